@@ -1,0 +1,142 @@
+// Rain, lightning, ash and the forecasters' commentaries.
+import { both } from '../language'
+import { dailyReleases, dailyRuns, everyHours, hours } from '../schedule'
+import { DAY, MINUTE } from '../time'
+import { defineFamily, type ChartEntry } from './chart'
+import { PAGES } from './pages'
+
+const layeredMap = (
+  everyMinutes: number,
+): Pick<ChartEntry, 'pages' | 'timeBasis' | 'isComposed' | 'topics' | 'schedule'> => ({
+  pages: PAGES.rain,
+  timeBasis: 'base',
+  isComposed: true,
+  topics: ['rain'],
+  schedule: { kind: 'interval', period: everyMinutes * MINUTE, delay: Math.min(everyMinutes, 20) * MINUTE },
+})
+const eachHour = (first: number, last: number): number[] =>
+  Array.from({ length: last - first + 1 }, (_, index) => first + index)
+
+export const disasterCharts = defineFamily('disaster', [
+  {
+    ...layeredMap(30),
+    id: 'rain-past-1h',
+    names: both('Analysed rainfall, past hour', '解析雨量（1時間）'),
+    shortNames: both('Rain, past hour', '解析雨量 1時間'),
+    purpose: both(
+      'Where heavy rain has just fallen, from radar and rain gauges.',
+      'レーダーと雨量計から、直前1時間に強い雨が降った場所を確かめます。',
+    ),
+  },
+  {
+    ...layeredMap(60),
+    id: 'rain-past-24h',
+    names: both('Analysed rainfall, past 24 hours', '解析雨量（24時間）'),
+    shortNames: both('Rain, past 24 h', '解析雨量 24時間'),
+    purpose: both(
+      "The day's accumulated rain, which raises the risk of landslides and floods.",
+      '土砂災害や洪水の危険を高める、24時間の積算雨量を確かめます。',
+    ),
+  },
+  {
+    ...layeredMap(30),
+    id: 'rain-next-6h',
+    names: both('Rain forecast, next 6 hours', '降水短時間予報'),
+    shortNames: both('Rain, next 6 h', '降水短時間予報'),
+    purpose: both(
+      'How the rain areas will move over the next six hours.',
+      '6時間先までの雨域の動きと強さを見通します。',
+    ),
+    panels: both('One for each hour, 1 to 6', '1〜6時間先を1時間ごとに'),
+    leadHours: eachHour(1, 6),
+  },
+  {
+    ...layeredMap(60),
+    id: 'rain-next-15h',
+    names: both('Rain forecast, 7 to 15 hours', '降水15時間予報'),
+    shortNames: both('Rain, 7 to 15 h', '降水15時間予報'),
+    purpose: both(
+      'Whether heavy rain is likely overnight or later in the day.',
+      '夜間や半日先に大雨となる可能性を見通します。',
+    ),
+    panels: both('One for each hour, 7 to 15', '7〜15時間先を1時間ごとに'),
+    leadHours: eachHour(7, 15),
+  },
+  {
+    ...layeredMap(10),
+    id: 'lightning',
+    names: both('Lightning nowcast', '雷ナウキャスト'),
+    shortNames: both('Lightning', '雷ナウキャスト'),
+    purpose: both(
+      'Lightning activity now, from level 1 (possible) to 4 (severe).',
+      '現在の雷の活動度を、1（雷可能性あり）から4（激しい雷）で示します。',
+    ),
+    pages: PAGES.radar,
+    topics: ['thunder'],
+  },
+  {
+    id: 'commentary-short',
+    names: both('Short-range forecast commentary', '短期予報解説資料'),
+    shortNames: both('Short-range notes', '短期予報解説'),
+    purpose: both(
+      "The agency's reasoning for the next two days and the hazards to watch, in Japanese.",
+      '明後日までの予報の根拠と防災上の着目点を、予報官の解説で読みます。',
+    ),
+    pages: PAGES.agency,
+    schedule: dailyReleases(everyHours(12, hours(6, 40))),
+    topics: ['commentary'],
+  },
+  {
+    id: 'commentary-week',
+    names: both('Weekly forecast commentary', '週間天気予報解説資料'),
+    shortNames: both('Weekly notes', '週間予報解説'),
+    purpose: both(
+      "The agency's reasoning for the week ahead and its uncertainty, in Japanese.",
+      '週間予報の根拠と不確実性を、予報官の解説で読みます。',
+    ),
+    panels: both('Every page, on one sheet', '全ページを1枚に配置'),
+    pages: PAGES.agency,
+    isComposed: true,
+    schedule: dailyReleases([hours(1)]),
+    topics: ['commentary'],
+  },
+  {
+    id: 'ashfall-sakurajima',
+    names: both('Ashfall forecast, Sakurajima', '降灰予報（桜島）'),
+    shortNames: both('Sakurajima ashfall', '降灰予報（桜島）'),
+    purpose: both(
+      'Where ash and small stones would fall if Sakurajima erupted.',
+      '桜島が噴火した場合に、火山灰や小さな噴石が降る範囲を確かめます。',
+    ),
+    pages: PAGES.agency,
+    schedule: dailyReleases(everyHours(3, hours(2))),
+    topics: ['volcano'],
+    aliases: ['さくらじま こうはい Kagoshima 鹿児島 かごしま'],
+  },
+  {
+    id: 'yellow-sand',
+    names: both('Yellow sand forecast', '黄砂解析予測図'),
+    shortNames: both('Yellow sand', '黄砂'),
+    purpose: both(
+      'Where Asian dust will reach the ground over the next few days.',
+      '数日先までに地表付近へ黄砂が飛来する範囲を見通します。',
+    ),
+    panels: both('Noon JST of each day', '各日の正午（日本時間）'),
+    pages: PAGES.yellowSand,
+    isComposed: true,
+    schedule: dailyReleases([hours(21)]),
+    aliases: ['こうさ kosa asian dust'],
+  },
+  {
+    id: 'sea-temperature',
+    names: both('Daily sea surface temperature', '日別海面水温'),
+    shortNames: both('Sea temperature', '海面水温'),
+    purpose: both(
+      'The warm water that feeds typhoons, heavy rain and snow.',
+      '台風・大雨・大雪を強める暖かい海域を確かめます。',
+    ),
+    pages: PAGES.seaTemperature,
+    schedule: dailyRuns([0], 2 * DAY),
+    aliases: ['sst ocean kuroshio 黒潮 くろしお かいめんすいおん'],
+  },
+])
