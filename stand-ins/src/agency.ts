@@ -1,0 +1,150 @@
+// A stand-in for the chart sources, on loopback: https://host/path is served at /host/path.
+import { createHash } from 'node:crypto'
+import { once } from 'node:events'
+import { createServer, type IncomingMessage, type ServerResponse } from 'node:http'
+import type { AddressInfo } from 'node:net'
+import { extname } from 'node:path'
+import { setTimeout as sleep } from 'node:timers/promises'
+
+import { HOUR, toMillis } from '@chart-viewer/core'
+import { LRUCache } from 'lru-cache'
+
+import { dated } from './agency/dated'
+import { overwritten } from './agency/overwritten'
+import { rain, weeklyCommentary, yellowSand } from './agency/parts'
+import { openRecording } from './agency/recording'
+import type { Published } from './agency/site'
+import { surface } from './agency/surface'
+import { encode, type Format } from './sheets/encode'
+import { A4_LANDSCAPE } from './sheets/layouts'
+import { sampleSheet } from './sheets/sample'
+
+/** `cutOff` drops the connection in mid-body; `half` sends half the file as if it were whole. */
+export type AgencyFault = { delayMs: number } | 'hang' | 'notFound' | 'html' | 'cutOff' | 'half'
+
+export interface AgencyReply {
+  body: Uint8Array | string
+  /** ISO. By default, the moment of the override. */
+  lastModified?: string
+  status?: number
+  headers?: Record<string, string>
+}
+
+export interface AgencyOptions {
+  recording?: string
+  /** ISO. By default the present, or the whole hour after a recording's last file. */
+  clockStart?: string
+  port?: number
+}
+
+export interface Agency {
+  url: string
+  /** Each with the source's own address: `https://host/path`. */
+  requests: { method: string; url: string; userAgent: string }[]
+  now: () => number
+  setClock: (iso: string) => void
+  /** A string matches any address that contains it, so '' matches all. The latest match applies. */
+  setFault: (match: string | RegExp, fault: AgencyFault | null) => void
+  override: (url: string, reply: AgencyReply | null) => void
+  close: () => Promise<void>
+}
+
+const SECTIONS = [overwritten, surface, rain, yellowSand, weeklyCommentary, dated]
+const CONTENT_TYPES: Record<string, string> = {
+  '.pdf': 'application/pdf',
+  '.png': 'image/png',
+  '.gif': 'image/gif',
+  '.json': 'application/json',
+  '.js': 'text/javascript',
+  '.txt': 'text/plain',
+}
+const ERROR_PAGE = '<!DOCTYPE html><html><body><h1>ページが見つかりません</h1></body></html>'
+const MAX_LOGGED_REQUESTS = 100_000
+
+/** A stamped sheet for `override`. Sheets that differ in `note` are different pictures of one issue. */
+export const sampleFile = (id: string, time: string, format: Format, note = ''): Promise<Buffer> =>
+  encode(format, sampleSheet(id, toMillis(time), A4_LANDSCAPE, note))
+
+type Served = Published & Pick<AgencyReply, 'status' | 'headers'>
+
+export async function startAgency(options: AgencyOptions = {}): Promise<Agency> {
+  const recording = options.recording ? await openRecording(options.recording) : undefined
+  const defaultStart = recording ? Math.ceil(recording.lastMoment / HOUR) * HOUR : Date.now()
+  let clockOffset = toMillis(options.clockStart ?? defaultStart) - Date.now()
+  const now = (): number => Date.now() + clockOffset
+
+  const requests: Agency['requests'] = []
+  const faults = new Map<string, { match: string | RegExp; fault: AgencyFault }>()
+  const overrides = new Map<string, Served>()
+  const drawn = new LRUCache<string, Promise<Uint8Array>>({ max: 200 })
+
+  function publishedAt(url: string): Served | undefined {
+    if (overrides.has(url)) return overrides.get(url)
+    if (recording?.has(url)) return recording.section(url, now())
+    const file = SECTIONS.reduce<Published | undefined>((found, section) => found ?? section(url, now()), undefined)
+    if (!file) return undefined
+    const key = `${url} ${file.modified}`
+    const bytes = (): Promise<Uint8Array> => {
+      const drawing = drawn.get(key) ?? Promise.resolve(file.bytes())
+      drawn.set(key, drawing)
+      return drawing
+    }
+    return { modified: file.modified, bytes }
+  }
+
+  async function answer(request: IncomingMessage, response: ServerResponse): Promise<unknown> {
+    const url = `https:/${request.url}`
+    if (requests.length >= MAX_LOGGED_REQUESTS) requests.shift()
+    requests.push({ method: request.method ?? '', url, userAgent: request.headers['user-agent'] ?? '' })
+    const fault = [...faults.values()].findLast(({ match }) =>
+      typeof match === 'string' ? url.includes(match) : url.search(match) >= 0,
+    )?.fault
+    if (fault === 'hang') return undefined
+    if (typeof fault === 'object') await sleep(fault.delayMs, undefined, { ref: false })
+
+    const file = fault === 'notFound' ? undefined : publishedAt(url)
+    if (file) response.setHeader('last-modified', new Date(file.modified).toUTCString())
+    if (!file || fault === 'html') {
+      return response.writeHead(fault === 'html' ? 200 : 404, { 'content-type': 'text/html' }).end(ERROR_PAGE)
+    }
+    const etag = `"${createHash('md5').update(`${url} ${file.modified}`).digest('hex')}"`
+    const headers = { etag, 'content-type': CONTENT_TYPES[extname(url)] ?? 'text/html', ...file.headers }
+    if (request.headers['if-none-match'] === headers.etag) return response.writeHead(304, headers).end()
+    if (request.method === 'HEAD') return response.writeHead(file.status ?? 200, headers).end()
+
+    const whole = await file.bytes()
+    const half = whole.subarray(0, whole.length >> 1)
+    const body = fault === 'half' ? half : whole
+    response.writeHead(file.status ?? 200, { 'content-length': body.length, ...headers })
+    return fault === 'cutOff' ? response.write(half, () => response.destroy()) : response.end(body)
+  }
+
+  const server = createServer((request, response) => {
+    answer(request, response).catch((error: unknown) => response.writeHead(500).end(String(error)))
+  })
+  await once(server.listen(options.port ?? 0, '127.0.0.1'), 'listening')
+
+  return {
+    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    requests,
+    now,
+    setClock(iso) {
+      clockOffset = toMillis(iso) - Date.now()
+    },
+    setFault(match, fault) {
+      faults.delete(String(match))
+      if (fault) faults.set(String(match), { match, fault })
+    },
+    override(url, reply) {
+      if (!reply) return void overrides.delete(url)
+      const body = Buffer.from(reply.body)
+      const etag = `"${createHash('md5').update(body).digest('hex')}"`
+      const modified = toMillis(reply.lastModified ?? now())
+      overrides.set(url, { modified, bytes: () => body, status: reply.status, headers: { etag, ...reply.headers } })
+    },
+    async close() {
+      server.close().closeAllConnections()
+      await once(server, 'close')
+    },
+  }
+}

@@ -1,0 +1,61 @@
+// Each sheet's page size and map panels. The measured frames are written out again here, to check core's against.
+import type { Box, Point, Size } from '@chart-viewer/core'
+
+export interface Panel {
+  box: Box
+  pole: Point
+  radius: number
+  meridian: number
+}
+export interface Layout extends Size {
+  /** The first is the one that an overlay uses. */
+  panels: Panel[]
+}
+
+const box = (left: number, top: number, right: number, bottom: number): Box => ({ left, top, right, bottom })
+
+/** A map centred on Japan, for sheets whose frame is not known. */
+function aroundJapan(area: Box): Panel {
+  const radius = 1.9 * Math.min(area.right - area.left, area.bottom - area.top)
+  const pole = { x: (area.left + area.right) / 2, y: (area.top + area.bottom) / 2 - 0.52 * radius }
+  return { box: area, pole, radius, meridian: 137 }
+}
+
+export function plainLayout(width: number, height: number, columns = 1, rows = 1): Layout {
+  const margin = Math.round(width / 50)
+  const header = 3 * margin
+  const across = (width - margin) / columns
+  const down = (height - header) / rows
+  const panels = Array.from({ length: columns * rows }, (_, index) => {
+    const left = margin + (index % columns) * across
+    const top = header + Math.floor(index / columns) * down
+    return aroundJapan(box(left, top, left + across - margin, top + down - margin))
+  })
+  return { width, height, panels }
+}
+
+export const ASIA_SURFACE: Layout = {
+  width: 3309,
+  height: 2339,
+  panels: [{ box: box(88, 76, 3220, 2261), pole: { x: 1659.3, y: -163 }, radius: 2390.1, meridian: 140 }],
+}
+export const ASIA_UPPER: Layout = {
+  width: 2016,
+  height: 2946,
+  panels: [0, 1440].map((drop) => ({
+    box: box(54, 119 + drop, 1960, 1419 + drop),
+    pole: { x: 1355, y: -357.2 + drop },
+    radius: 2177,
+    meridian: 140,
+  })),
+}
+export const PACIFIC_UPPER: Layout = {
+  width: 2048,
+  height: 1760,
+  panels: [{ box: box(102, 185, 2026, 1740), pole: { x: 1070.8, y: 296.6 }, radius: 1635.5, meridian: 141 }],
+}
+export const INDEX_NEAR = plainLayout(600, 581)
+export const INDEX_ASIA = plainLayout(600, 512)
+export const A4 = plainLayout(1653, 2339, 1, 2)
+export const A4_LANDSCAPE = plainLayout(2339, 1653)
+export const RAIN_MAP: Layout = { width: 940, height: 783, panels: [aroundJapan(box(0, 0, 940, 783))] }
