@@ -1,9 +1,6 @@
 // A sheet as a list of SVG paths, so that one drawing becomes a PDF or a bitmap.
-import { readFileSync } from 'node:fs'
-import { createRequire } from 'node:module'
-
 import type { Box, Size } from '@chart-viewer/core'
-import { create, type Font } from 'fontkit'
+import fonts from 'hersheytext/hersheytext.min.json' with { type: 'json' }
 
 export interface Shape {
   path: string
@@ -24,17 +21,24 @@ export const rectangle = ({ left, top, right, bottom }: Box): string =>
 export const disc = (x: number, y: number, radius: number): string =>
   `M${x - radius},${y}a${radius},${radius} 0 1 0 ${2 * radius},0a${radius},${radius} 0 1 0 ${-2 * radius},0Z`
 
-const fontFile = '@expo-google-fonts/geist-mono/500Medium/GeistMono_500Medium.ttf'
-const font = create(readFileSync(createRequire(import.meta.url).resolve(fontFile))) as Font
-const ADVANCE = font.glyphForCodePoint(32).advanceWidth / font.unitsPerEm
+// Hershey's stroke font starts at "!", has its baseline at 22, and gives each glyph's half width.
+const glyphOf = (character: string): { d: string; o: number } =>
+  fonts.futuram.chars[character.charCodeAt(0) - 33] ?? { d: '', o: 6 }
+const UNITS_PER_SIZE = 32
+const BASELINE = 22
 
-export const textWidth = (words: string, size: number): number => words.length * size * ADVANCE
+export const textWidth = (words: string, size: number): number =>
+  [...words].reduce((width, character) => width + (2 * glyphOf(character).o * size) / UNITS_PER_SIZE, 0)
 
-/** Outlines, so that no system font is needed. `y` is the baseline. */
-export function text(words: string, x: number, y: number, size: number): string {
-  const scale = size / font.unitsPerEm
-  return font
-    .glyphsForString(words)
-    .map((glyph, index) => glyph.path.transform(scale, 0, 0, -scale, x + index * size * ADVANCE, y).toSVG())
-    .join('')
+/** Drawn as strokes, so that no system font is needed. `y` is the baseline. */
+export function text(words: string, x: number, y: number, size: number, stroke = INK): Shape {
+  const scale = size / UNITS_PER_SIZE
+  const glyphs = [...words].map((character, index) => {
+    const left = x + textWidth(words.slice(0, index), size)
+    return glyphOf(character).d.replace(
+      /(-?\d+),(-?\d+)/g,
+      (_, across, down) => `${(left + across * scale).toFixed(1)},${(y + (down - BASELINE) * scale).toFixed(1)}`,
+    )
+  })
+  return { path: glyphs.join(''), stroke, width: 1.6 * scale }
 }

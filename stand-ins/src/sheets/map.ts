@@ -1,18 +1,17 @@
 // The parts of a map panel: coasts, graticule, and contours of a made-up field that drifts east with time.
-import { createRequire } from 'node:module'
-
 import { HOUR } from '@chart-viewer/core'
 import { contours } from 'd3-contour'
 import { geoGraticule10, geoIdentity, geoPath, geoStereographic, type GeoProjection } from 'd3-geo'
 import { feature } from 'topojson-client'
 import type { GeometryCollection, Topology } from 'topojson-specification'
+import atlas from 'world-atlas/land-50m.json' with { type: 'json' }
 
 import { CROSSINGS } from './crossings'
 import { disc, type Shape } from './drawing'
 import type { Panel } from './layouts'
 
 // Natural Earth's coasts, which are in the public domain.
-const world: Topology<{ land: GeometryCollection }> = createRequire(import.meta.url)('world-atlas/land-50m.json')
+const world = atlas as unknown as Topology<{ land: GeometryCollection }>
 const land = feature(world, world.objects.land)
 
 const projectionOf = ({ box, pole, radius, meridian }: Panel): GeoProjection =>

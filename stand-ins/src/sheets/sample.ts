@@ -24,11 +24,8 @@ function caption(id: string, time: number, note: string, { box }: Panel, size: n
   const right = left + Math.max(...lines.map((line) => textWidth(line, size))) + size
   return [
     { path: rectangle({ left, top, right, bottom: top + 5 * size }), fill: PAPER, stroke: INK, width: size / 20 },
-    { path: text('SAMPLE', left + size / 2, top + 1.8 * size, 1.7 * size), fill: SAMPLE_RED },
-    {
-      path: lines.map((line, row) => text(line, left + size / 2, top + (3.2 + 1.2 * row) * size, size)).join(''),
-      fill: INK,
-    },
+    text('SAMPLE', left + size / 2, top + 1.8 * size, 1.7 * size, SAMPLE_RED),
+    ...lines.map((line, row) => text(line, left + size / 2, top + (3.2 + 1.2 * row) * size, size)),
   ]
 }
 
