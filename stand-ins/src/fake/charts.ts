@@ -1,0 +1,123 @@
+// The fake's chart routes: every chart has the issues that its schedule gives, and any that a test publishes.
+import {
+  DAY,
+  DEMO_HEADER,
+  findChart,
+  HOUR,
+  IMAGE_SIZES,
+  isoTime,
+  ISSUE_HEADER,
+  MAP_FRAMES,
+  MAX_LATEST_IDS,
+  toDigits,
+  toIso,
+  toMillis,
+  validTimes,
+  type ChartDef,
+  type Instant,
+  type Issue,
+  type LatestEntry,
+  type Schedule,
+  type Size,
+} from '@chart-viewer/core'
+
+import { bytesReply, jsonReply, refuse, type Routes } from './exchange'
+import { labelledPng, labelledWebp } from './pictures'
+
+export interface FakeCharts {
+  routes: Routes
+  /** Adds an issue, or corrects the one of that time. */
+  publish: (chartId: string, issueTimeUtc: string, options?: { revision?: string }) => Issue
+  /** Newest first, as the times route lists them. */
+  issuesOf: (chartId: string) => Issue[]
+}
+
+const LISTED_SPAN = 3 * DAY
+
+function scheduledRuns(schedule: Schedule, now: number): { time: number; published: number }[] {
+  const { period, runs } =
+    'runs' in schedule ? schedule : { period: 6 * HOUR, ...schedule, runs: [{ at: 0, delay: 0, ...schedule }] }
+  const periods = Math.min(Math.ceil(LISTED_SPAN / period) + 3, 12)
+  return Array.from({ length: periods }, (_, back) => (Math.floor(now / period) - back) * period)
+    .flatMap((start) => runs.map(({ at, delay }) => ({ time: start + at, published: start + at + delay })))
+    .filter(({ published }) => published <= now)
+}
+
+function issueOf(chart: ChartDef, time: Instant, published: Instant, revision: string): Issue {
+  return { issueTimeUtc: toIso(time), publishedAt: toIso(published), revision, ...validTimes(chart, toIso(time)) }
+}
+
+function pageOf({ id, family }: ChartDef, isSmall: boolean): Size {
+  const frame = MAP_FRAMES[id]
+  if (isSmall || (family === 'surface' && !frame)) return { width: 600, height: frame ? 512 : 581 }
+  return frame?.page ?? { width: 1200, height: 900 }
+}
+
+function pictureChart(id: string): ChartDef | undefined {
+  const chart = findChart(id)
+  return chart?.isExternalPage ? undefined : chart
+}
+
+const unknownChart = (id: string): string => `There is no chart "${id}".`
+const chartOf = (id: string): ChartDef => pictureChart(id) ?? refuse('unknown_chart', unknownChart(id))
+
+export function createFakeCharts(now: () => number, isDemo: () => boolean): FakeCharts {
+  const published = new Map<string, Issue[]>()
+  let revisions = 0
+  const serverState = (): object => ({ serverTime: toIso(now()), demo: isDemo() })
+
+  function everyIssue(chart: ChartDef): Issue[] {
+    const scheduled = scheduledRuns(chart.schedule, now()).map((run) =>
+      issueOf(chart, run.time, run.published, `r${toDigits(run.time)}`),
+    )
+    const byTime = new Map([...scheduled, ...(published.get(chart.id) ?? [])].map((one) => [one.issueTimeUtc, one]))
+    return [...byTime.values()].sort((a, b) => toMillis(b.issueTimeUtc) - toMillis(a.issueTimeUtc))
+  }
+
+  function issuesOf(chartId: string): Issue[] {
+    const chart = chartOf(chartId)
+    const issues = everyIssue(chart)
+    const oldest = toMillis(issues[0]?.issueTimeUtc ?? 0) - (chart.supportsPast ? LISTED_SPAN : 0)
+    return issues.filter((issue) => toMillis(issue.issueTimeUtc) >= oldest)
+  }
+
+  const latestEntry = (id: string): LatestEntry =>
+    (pictureChart(id) && issuesOf(id)[0]) ?? { error: { code: 'unknown_chart', message: unknownChart(id) } }
+
+  const routes: Routes = {
+    'GET /charts/latest': ({ query }) => {
+      const ids = (query.ids ?? '').split(',').filter(Boolean)
+      if (ids.length === 0 || ids.length > MAX_LATEST_IDS) refuse('bad_request', `Give 1 to ${MAX_LATEST_IDS} ids.`)
+      return jsonReply({ ...serverState(), charts: Object.fromEntries(ids.map((id) => [id, latestEntry(id)])) })
+    },
+    'GET /charts/*/times': (_, id) => jsonReply({ ...serverState(), issues: issuesOf(id) }),
+    'GET /charts/*/image': ({ query }, id) => {
+      const chart = chartOf(id)
+      const time = isoTime.safeParse(query.time).data ?? refuse('bad_time', 'time must be an ISO 8601 time.')
+      const size = IMAGE_SIZES.find((known) => known === (query.size ?? 'full'))
+      if (!size || (size === 'small' && chart.family !== 'surface')) refuse('bad_request', 'There is no such size.')
+      const issue = everyIssue(chart).find(({ issueTimeUtc }) => issueTimeUtc === time)
+      if (!issue) refuse('unknown_time', `${chart.id} has no issue of ${time}.`)
+      const label = `${chart.id} ${time} ${issue.revision} ${size}`
+      const headers = {
+        [ISSUE_HEADER]: JSON.stringify(issue),
+        [DEMO_HEADER]: String(isDemo()),
+        'cache-control': query.revision === issue.revision ? 'public, max-age=31536000, immutable' : 'no-store',
+      }
+      return size === 'thumb'
+        ? bytesReply(labelledWebp(label), 'image/webp', headers)
+        : bytesReply(labelledPng(pageOf(chart, size === 'small'), label), 'image/png', headers)
+    },
+  }
+
+  return {
+    routes,
+    issuesOf,
+    publish(chartId, issueTimeUtc, { revision = `p${++revisions}` } = {}) {
+      const chart = chartOf(chartId)
+      const issue = issueOf(chart, issueTimeUtc, now(), revision)
+      published.set(chart.id, [...(published.get(chart.id) ?? []), issue])
+      return issue
+    },
+  }
+}
