@@ -1,0 +1,105 @@
+// The built server on the stand-in agency, on free loopback ports, for tests and benchmarks.
+import { spawn, type ChildProcess } from 'node:child_process'
+import { once } from 'node:events'
+import { existsSync, mkdtempSync, rmSync } from 'node:fs'
+import { tmpdir } from 'node:os'
+import { join } from 'node:path'
+import { fileURLToPath } from 'node:url'
+
+import { toIso } from '@chart-viewer/core'
+import { startAgency, type Agency } from '@chart-viewer/stand-ins/agency'
+
+const recordingFolder = fileURLToPath(new URL('../../../shared/recording', import.meta.url))
+
+/** The folder of real charts, where this checkout has one beside it. */
+export const RECORDING: string | null = existsSync(join(recordingFolder, 'manifest.tsv')) ? recordingFolder : null
+export const LAUNCHER = fileURLToPath(new URL('../../server/dist/bin/cli.js', import.meta.url))
+
+type Environment = Record<string, string>
+
+export interface Server {
+  url: string
+  process: ChildProcess
+  /** Everything that it has printed. */
+  output: () => string
+  stop: (signal?: NodeJS.Signals) => Promise<void>
+}
+
+export interface StackOptions {
+  /** ISO. By default the present, or the end of the recording. */
+  clockStart?: string
+  recording?: boolean
+  env?: Environment
+}
+
+export interface Stack {
+  url: string
+  agency: Agency
+  dataDir: string
+  /** The server that is running now. */
+  server: Server
+  /** Keeps the port and the data. A new time moves the agency's clock too. */
+  restart: (options?: { clockStart?: string }) => Promise<void>
+  stop: () => Promise<void>
+}
+
+/** Resolves once the server prints its address, and rejects with its output if it ends first. */
+export function startServer(env: Environment, command = [process.execPath, LAUNCHER], cwd?: string): Promise<Server> {
+  if (!env.SOURCE_MIRROR && !command.includes('--demo')) throw new Error('A test server must not use the live sources.')
+  const child = spawn(command[0]!, command.slice(1), {
+    cwd,
+    env: { ...process.env, HOST: '127.0.0.1', PORT: '0', DATABASE_URL: '', CLOCK_START: '', ...env },
+    stdio: ['ignore', 'pipe', 'pipe'],
+  })
+  const kill = (): boolean => child.kill('SIGKILL')
+  process.once('exit', kill)
+  const ended = once(child, 'close').finally(() => process.off('exit', kill))
+  const stop = async (signal: NodeJS.Signals = 'SIGTERM'): Promise<void> => {
+    child.kill(signal)
+    await ended
+  }
+  let output = ''
+  return new Promise((resolve, reject) => {
+    for (const stream of [child.stdout, child.stderr]) {
+      stream.setEncoding('utf8').on('data', (text: string) => {
+        output += text
+        const url = / is at (http:\S+)\n/.exec(output)?.[1]
+        if (url) resolve({ url, process: child, output: () => output, stop })
+      })
+    }
+    ended.then(() => reject(new Error(output)), reject)
+  })
+}
+
+export async function startStack({ clockStart, recording = false, env = {} }: StackOptions = {}): Promise<Stack> {
+  if (recording && !RECORDING) throw new Error('There is no recording here: skip this test when RECORDING is null.')
+  const agency = await startAgency({ recording: recording ? RECORDING! : undefined, clockStart })
+  const dataDir = env.DATA_DIR ?? mkdtempSync(join(tmpdir(), 'chart-stack-'))
+  const launch = (port: string): Promise<Server> =>
+    startServer({ SOURCE_MIRROR: agency.url, CLOCK_START: toIso(agency.now()), DATA_DIR: dataDir, PORT: port, ...env })
+  const clearUp = async (): Promise<void> => {
+    await agency.close()
+    if (!env.DATA_DIR) rmSync(dataDir, { recursive: true, force: true })
+  }
+
+  const server = await launch('0').catch(async (error: unknown) => {
+    await clearUp()
+    throw error
+  })
+  const stack: Stack = {
+    url: server.url,
+    agency,
+    dataDir,
+    server,
+    async restart(options = {}) {
+      await stack.server.stop()
+      if (options.clockStart) agency.setClock(options.clockStart)
+      stack.server = await launch(new URL(stack.url).port)
+    },
+    async stop() {
+      await stack.server.stop()
+      await clearUp()
+    },
+  }
+  return stack
+}

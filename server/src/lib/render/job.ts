@@ -1,0 +1,28 @@
+// What the renderer is given, and what it gives back.
+export interface Frame {
+  caption: string
+  /** Pictures of one size, from the bottom up. */
+  layers: Uint8Array[]
+}
+
+export interface Legend {
+  title: string
+  swatches: { colour: string; label: string }[]
+}
+
+export interface Composition {
+  title: string
+  frames: Frame[]
+  legend?: Legend
+  credit: string
+}
+
+/** A document is a PDF, PNG or GIF. */
+export type RenderJob = { document: Uint8Array } | Composition
+
+export interface Rendered {
+  full: Buffer
+  thumb: Buffer
+}
+
+export type WorkerReply = Rendered | { refusal: string }

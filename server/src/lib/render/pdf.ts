@@ -1,0 +1,71 @@
+// Draws every page of a PDF on one sheet, at 200 dpi where that fits.
+import { createRequire } from 'node:module'
+import { dirname } from 'node:path'
+
+import type { Size } from '@chart-viewer/core'
+import type { SKRSContext2D } from '@napi-rs/canvas'
+import { getDocument, type PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs'
+
+import { blankPaper, checkPixels, finish, gridFor, MAX_PIXELS, type Sheet } from './sheet'
+
+const PIXELS_PER_POINT = 200 / 72
+const MAX_PAGES = 16
+const PDFJS = dirname(createRequire(import.meta.url).resolve('pdfjs-dist/package.json'))
+
+function sizeOf(page: PDFPageProxy, scale = 1): Size {
+  const { width, height } = page.getViewport({ scale: PIXELS_PER_POINT })
+  const fit = (length: number): number => Math.max(1, Math.floor(Math.round(length) * scale))
+  return { width: fit(width), height: fit(height) }
+}
+
+async function drawPage(page: PDFPageProxy, scale: number): Promise<SKRSContext2D> {
+  const size = sizeOf(page, scale)
+  const paper = blankPaper(size)
+  const viewport = page.getViewport({ scale: 1 })
+  // Filling whole pixels exactly keeps a scanned page from being resampled.
+  const transform = [size.width / viewport.width, 0, 0, size.height / viewport.height, 0, 0]
+  await page.render({ canvas: paper.canvas as unknown as HTMLCanvasElement, viewport, transform }).promise
+  return paper
+}
+
+async function drawPages(pages: PDFPageProxy[]): Promise<SKRSContext2D> {
+  const sizes = pages.map((page) => sizeOf(page))
+  sizes.forEach(checkPixels)
+  const largest = (side: keyof Size): number => Math.max(...sizes.map((size) => size[side]))
+  const { columns, rows, scale } = gridFor(pages.length, { width: largest('width'), height: largest('height') })
+  if (pages.length === 1) return drawPage(pages[0]!, scale)
+
+  const cell = { width: Math.floor(largest('width') * scale), height: Math.floor(largest('height') * scale) }
+  const paper = blankPaper({ width: columns * cell.width, height: rows * cell.height })
+  paper.strokeStyle = 'silver'
+  for (const [index, page] of pages.entries()) {
+    const left = (index % columns) * cell.width
+    const top = Math.floor(index / columns) * cell.height
+    paper.drawImage((await drawPage(page, scale)).canvas, left, top)
+    paper.strokeRect(left, top, cell.width, cell.height)
+  }
+  return paper
+}
+
+export async function drawPdf(file: Buffer): Promise<Sheet> {
+  // pdf.js would mend a truncated file and draw what is left of it.
+  if (!file.subarray(-1024).includes('%%EOF')) throw new Error('the PDF is cut short')
+  const loading = getDocument({
+    data: new Uint8Array(file),
+    cMapUrl: `${PDFJS}/cmaps/`,
+    standardFontDataUrl: `${PDFJS}/standard_fonts/`,
+    wasmUrl: `${PDFJS}/wasm/`,
+    maxImageSize: MAX_PIXELS,
+    stopAtErrors: true,
+    isEvalSupported: false,
+    verbosity: 0,
+  })
+  try {
+    const pdf = await loading.promise
+    if (pdf.numPages > MAX_PAGES) throw new Error(`the PDF has more than ${MAX_PAGES} pages`)
+    const pages = await Promise.all(Array.from({ length: pdf.numPages }, (_, index) => pdf.getPage(index + 1)))
+    return finish(await drawPages(pages))
+  } finally {
+    await loading.destroy()
+  }
+}

@@ -1,0 +1,85 @@
+// Hands render jobs to a few child processes, started when needed and stopped when idle.
+import { fork, type ChildProcess } from 'node:child_process'
+import { availableParallelism } from 'node:os'
+
+import pLimit from 'p-limit'
+
+import { ApiError } from '../errors'
+import { RENDER_WORKER } from '../paths'
+import type { Rendered, RenderJob, WorkerReply } from './job'
+
+const PROCESSES = Math.min(2, availableParallelism())
+const TIME_LIMIT = 30_000
+const IDLE_LIMIT = 60_000
+
+function ask(worker: ChildProcess, job: RenderJob): Promise<WorkerReply> {
+  return new Promise((resolve) => {
+    const finish = (reply: WorkerReply): void => {
+      clearTimeout(timer)
+      worker.off('exit', died).off('message', finish)
+      resolve(reply)
+    }
+    const died = (): void => finish({ refusal: 'the renderer stopped before it had finished' })
+    const timer = setTimeout(() => worker.kill('SIGKILL'), TIME_LIMIT)
+    worker.on('exit', died).on('message', finish)
+    worker.send(job, (error) => error && died())
+  })
+}
+
+export class Renderer {
+  private readonly limit = pLimit(PROCESSES)
+  private readonly workers = new Set<ChildProcess>()
+  /** Each with the timer that will stop it. */
+  private readonly idle = new Map<ChildProcess, NodeJS.Timeout>()
+
+  async render(job: RenderJob): Promise<Rendered> {
+    const reply = await this.limit(async () => {
+      const [worker = this.start()] = this.idle.keys()
+      this.wake(worker)
+      return ask(worker, job).finally(() => this.rest(worker))
+    })
+    if ('refusal' in reply) throw new ApiError('source_invalid', `The source's file cannot be shown: ${reply.refusal}.`)
+    return reply
+  }
+
+  /** Lets a process load its libraries while a file is still downloading. */
+  prepare(): void {
+    if (this.workers.size === 0) this.rest(this.start())
+  }
+
+  close(): void {
+    this.limit.clearQueue()
+    for (const worker of this.workers) this.stop(worker)
+  }
+
+  private start(): ChildProcess {
+    const worker = fork(RENDER_WORKER, {
+      serialization: 'advanced',
+      execArgv: ['--expose-gc', '--max-old-space-size=1024'],
+      // Makes glibc hand large buffers back to the system.
+      env: { ...process.env, MALLOC_MMAP_THRESHOLD_: '131072' },
+      stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
+    })
+    worker.on('exit', () => this.stop(worker)).on('error', () => this.stop(worker))
+    this.workers.add(worker)
+    return worker
+  }
+
+  private wake(worker: ChildProcess): void {
+    clearTimeout(this.idle.get(worker))
+    this.idle.delete(worker)
+  }
+
+  private rest(worker: ChildProcess): void {
+    if (!this.workers.has(worker)) return
+    this.idle.set(
+      worker,
+      setTimeout(() => this.stop(worker), IDLE_LIMIT),
+    )
+  }
+
+  private stop(worker: ChildProcess): void {
+    this.wake(worker)
+    if (this.workers.delete(worker)) worker.kill('SIGKILL')
+  }
+}

@@ -1,0 +1,54 @@
+// A picture in memory, its limits, and how several are laid out on one sheet.
+import type { Size } from '@chart-viewer/core'
+import { createCanvas, GlobalFonts, type SKRSContext2D } from '@napi-rs/canvas'
+
+import { JAPANESE_FONT } from '../paths'
+
+export const MAX_SIDE = 4096
+export const MAX_PIXELS = 50_000_000
+
+/** Opaque RGBA. */
+export interface Sheet extends Size {
+  pixels: Uint8Array
+}
+
+// A PDF that does not embed its fonts gets one of these families, and its Japanese would come out as boxes.
+for (const family of ['sans-serif', 'serif', 'monospace']) GlobalFonts.registerFromPath(JAPANESE_FONT, family)
+
+export function checkPixels({ width, height }: Size): void {
+  if (width * height > MAX_PIXELS) throw new Error('a page is larger than 50 megapixels')
+}
+
+export function blankPaper({ width, height }: Size): SKRSContext2D {
+  const paper = createCanvas(width, height).getContext('2d')
+  paper.fillStyle = 'white'
+  paper.fillRect(0, 0, width, height)
+  return paper
+}
+
+export function finish({ canvas }: SKRSContext2D): Sheet {
+  // data() is a view of memory that is freed with the canvas, so it must be copied.
+  return { width: canvas.width, height: canvas.height, pixels: Buffer.from(canvas.data()) }
+}
+
+export interface Grid {
+  columns: number
+  rows: number
+  /** At most 1: how far the cells must shrink for the sheet to keep within its limit. */
+  scale: number
+}
+
+/** The squarest grid of `count` cells, with `margin` pixels of height kept for other things. */
+export function gridFor(count: number, cell: Size, margin = 0): Grid {
+  const grids = Array.from({ length: count }, (_, index) => {
+    const columns = index + 1
+    const rows = Math.ceil(count / columns)
+    return {
+      columns,
+      rows,
+      scale: Math.min(MAX_SIDE / (columns * cell.width), (MAX_SIDE - margin) / (rows * cell.height)),
+    }
+  })
+  const best = grids.reduce((squarest, grid) => (grid.scale > squarest.scale ? grid : squarest))
+  return { ...best, scale: Math.min(1, best.scale) }
+}

@@ -1,0 +1,26 @@
+// What the routes work with. The launcher builds it once; Next.js bundles the routes apart, so it travels on globalThis.
+import type { Charts } from './charts/charts'
+import type { Db } from './db/database'
+import type { InstallTokens } from './install-tokens'
+import type { Upstream } from './upstream/upstream'
+
+export interface Services {
+  db: Db
+  upstream: Upstream
+  /** The server's clock, in epoch milliseconds. */
+  now: () => number
+  isDemo: boolean
+  tokens: InstallTokens
+  charts: Charts
+}
+
+const shared = globalThis as { chartViewerServices?: Services }
+
+export function provideServices(services: Services): void {
+  shared.chartViewerServices = services
+}
+
+export function currentServices(): Services {
+  if (!shared.chartViewerServices) throw new Error('Start the server with `pnpm start`, not with `next` itself.')
+  return shared.chartViewerServices
+}
