@@ -15,6 +15,7 @@ import { rain, weeklyCommentary, yellowSand } from './agency/parts'
 import { openRecording } from './agency/recording'
 import type { Published } from './agency/site'
 import { surface } from './agency/surface'
+import { weather } from './agency/weather'
 import { encode, type Format } from './sheets/encode'
 import { A4_LANDSCAPE } from './sheets/layouts'
 import { sampleSheet } from './sheets/sample'
@@ -49,7 +50,7 @@ export interface Agency {
   close: () => Promise<void>
 }
 
-const SECTIONS = [overwritten, surface, rain, yellowSand, weeklyCommentary, dated]
+const SECTIONS = [overwritten, surface, rain, yellowSand, weeklyCommentary, dated, weather]
 const CONTENT_TYPES: Record<string, string> = {
   '.pdf': 'application/pdf',
   '.png': 'image/png',

@@ -4,7 +4,9 @@ import type { AxiosAdapter } from 'axios'
 
 import { createFakeCharts, type FakeCharts } from './fake/charts'
 import { bytesReply, dispatch, errorReply, jsonReply, type Call, type Reply, type Routes } from './fake/exchange'
+import { createFakeReports, type FakeReports } from './fake/reports'
 import { axiosAdapter, fetchHandler, type Outcome } from './fake/transports'
+import { weatherRoutes } from './fake/weather'
 
 export { labelledPng, labelOf } from './fake/pictures'
 export type { Call }
@@ -26,7 +28,7 @@ export type ApiFault =
   /** Images arrive cut in half. */
   | 'halfPng'
 
-export interface FakeApi extends Omit<FakeCharts, 'routes'> {
+export interface FakeApi extends Omit<FakeCharts & FakeReports, 'routes'> {
   handle: (request: Request) => Promise<Response>
   adapter: AxiosAdapter
   calls: Call[]
@@ -43,6 +45,8 @@ export function createFakeApi({ now = () => Date.now() }: { now?: () => number }
   let isDemo = false
 
   const { routes: chartRoutes, ...charts } = createFakeCharts(now, () => isDemo)
+  const { routes: reportRoutes, ...reports } = createFakeReports(now)
+  const routes = { ...chartRoutes, ...reportRoutes, ...weatherRoutes(now, () => isDemo) }
   const openRoutes: Routes = {
     'GET /health': () => jsonReply({ ok: true }),
     'POST /installs': () => {
@@ -55,7 +59,7 @@ export function createFakeApi({ now = () => Date.now() }: { now?: () => number }
   function route(call: Call): Reply {
     if (`${call.method} ${call.path}` in openRoutes) return dispatch(openRoutes, call)
     if (!tokens.has(call.headers.authorization ?? '')) return errorReply('unauthorized', 'Send a valid install token.')
-    return dispatch(chartRoutes, call)
+    return dispatch(routes, call)
   }
 
   async function answer(call: Call): Promise<Outcome> {
@@ -79,6 +83,7 @@ export function createFakeApi({ now = () => Date.now() }: { now?: () => number }
 
   return {
     ...charts,
+    ...reports,
     handle: fetchHandler(answer),
     adapter: axiosAdapter(answer),
     calls,

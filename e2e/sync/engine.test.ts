@@ -1,0 +1,106 @@
+import { characterCount } from '@chart-viewer/core'
+import { createFakeApi } from '@chart-viewer/stand-ins/fake-api'
+import { expect, test } from 'vitest'
+
+import { createDevice, newKey, type TestDevice } from '../support/syncDevice'
+
+async function twoDevices(title = 'Front') {
+  const fake = createFakeApi()
+  const key = newKey()
+  const [a, b] = [0, 1].map(() => createDevice({ baseURL: '/api', adapter: fake.adapter }, key))
+  const id = a.save({ title, note: 'first' })
+  const settle = async () => {
+    for (const one of [a, b, a]) await one.sync()
+  }
+  await settle()
+  fake.calls.length = 0
+  return { fake, a, b, id, settle }
+}
+const shown = (one: TestDevice) =>
+  one
+    .live()
+    .map(({ title, note }) => `${title}: ${note}`)
+    .sort()
+
+test.each([
+  ['the first to sync', '2026-02-02T00:00:00.000Z', ['Front (conflict copy): b', 'Front: a']],
+  ['the second to sync', '2026-02-04T00:00:00.000Z', ['Front (conflict copy): a', 'Front: b']],
+])('the newer of two edits wins when it is %s, and the other is one copy', async (_, updatedAt, expected) => {
+  const { a, b, id, settle } = await twoDevices()
+  a.save({ id, note: 'a', updatedAt: '2026-02-03T00:00:00.000Z' })
+  b.save({ id, note: 'b', updatedAt })
+  await settle()
+  expect([shown(a), shown(b)]).toEqual([expected, expected])
+  expect([a.disk.size, b.disk.size]).toEqual([8, 8])
+})
+
+test("a conflict copy's title is cut to fit, between characters", async () => {
+  const { a, b, id, settle } = await twoDevices('🌀'.repeat(60))
+  for (const one of [a, b]) one.save({ id, note: one === a ? 'a' : 'b' })
+  await settle()
+  const { title } = a.live().find((report) => report.id !== id)!
+  expect([title, characterCount(title)]).toEqual([`${'🌀'.repeat(44)} (conflict copy)`, 60])
+})
+
+test('edits in turn make no copy, though a clock is a year behind and a reply is lost', async () => {
+  const { fake, a, b, id, settle } = await twoDevices()
+  b.save({ id, note: 'second', updatedAt: '2020-01-01T00:00:00.000Z' })
+  fake.setFault('lostReply', /PUT \/reports\/[^/]+$/)
+  await expect(b.sync()).rejects.toMatchObject({ code: 'unreachable' })
+  fake.setFault('unreachable')
+  for (let edit = 0; edit < 150; edit++) {
+    b.save({ id, note: `edit ${edit}`, updatedAt: '2020-01-01T00:00:00.000Z' })
+    await b.sync().catch(() => undefined)
+  }
+  expect(b.records[id].syncState).toBe('pending')
+  fake.setFault(null)
+  await settle()
+  expect(shown(a)).toEqual(['Front: edit 149'])
+})
+
+test('an edit outlives a deletion made elsewhere, and a plain deletion spreads', async () => {
+  const { a, b, id, settle } = await twoDevices()
+  a.remove(id)
+  b.save({ id, note: 'kept' })
+  await settle()
+  expect(shown(a)).toEqual(['Front: kept'])
+  a.remove(id)
+  await settle()
+  expect([shown(b), b.disk.size]).toEqual([[], 0])
+})
+
+test('a rename sends one record and no file, and an idle round makes one call', async () => {
+  const { fake, a, id, settle } = await twoDevices()
+  await a.sync()
+  expect(fake.calls).toHaveLength(1)
+  a.records[id] = { ...a.records[id], title: 'Renamed', syncState: 'local' }
+  await settle()
+  expect(fake.calls.filter(({ path }) => path !== '/reports').map(({ path }) => path)).toEqual([`/reports/${id}`])
+})
+
+test('a report is not replaced while it is being drawn on', async () => {
+  const { a, b, id, settle } = await twoDevices()
+  b.editing.add(id)
+  a.save({ id, note: 'a' })
+  await settle()
+  b.save({ id, note: 'b', updatedAt: '2099-01-01T00:00:00.000Z' })
+  b.editing.delete(id)
+  await settle()
+  expect(shown(a)).toEqual(['Front (conflict copy): a', 'Front: b'])
+})
+
+test('a record lost from the device comes back, and is not taken for a deletion', async () => {
+  const { a, id } = await twoDevices()
+  delete a.records[id]
+  await a.sync()
+  expect(shown(a)).toEqual(['Front: first'])
+})
+
+test('a report that the server refuses stays pending, and the others still sync', async () => {
+  const { a, b } = await twoDevices()
+  const bad = a.save({ note: 'bad' }, { render: Buffer.from('not a picture') })
+  a.save({ note: 'good' })
+  expect((await a.sync()).failures.get(bad)).toMatchObject({ code: 'not_an_image' })
+  await b.sync()
+  expect([a.records[bad].syncState, shown(b)]).toEqual(['pending', ['Cold front: good', 'Front: first']])
+})

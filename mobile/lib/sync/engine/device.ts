@@ -1,0 +1,51 @@
+// What the sync engine needs of a device. The app supplies its real stores, and tests supply maps.
+import type { ReportContent } from '@chart-viewer/core'
+import { REPORT_PARTS, type ReportPart } from '@chart-viewer/core/sync'
+
+import type { Cloud } from './cloud'
+import type { Entry } from './ledger'
+
+export interface DeviceReport extends ReportContent {
+  strokesUri: string
+  renderUri: string
+  thumbUri: string
+  baseUri: string
+  layerUri: string | null
+  syncState: 'local' | 'pending' | 'synced' | 'conflict'
+  deleted: boolean
+}
+
+export interface Device {
+  cloud: Cloud
+  reports: {
+    getState(): Readonly<Record<string, DeviceReport>>
+    /** Writes `next` only if the record is still `expected`, and says whether it did. */
+    swap(expected: DeviceReport | undefined, next: DeviceReport): Promise<boolean>
+    /** A report is not replaced under someone who is drawing on it. */
+    isBeingEdited(id: string): boolean
+  }
+  files: {
+    read(path: string): Promise<Uint8Array>
+    write(path: string, bytes: Uint8Array): Promise<void>
+    remove(path: string): Promise<void>
+  }
+  /** Where a received file goes. `name` is unique to the report and the content. */
+  pathFor(name: string): string
+  ledger: {
+    getState(): Readonly<Record<string, Entry>>
+    put(id: string, entry: Entry): Promise<void>
+  }
+  cursor: {
+    read(): string | null
+    write(cursor: string | null): Promise<void>
+  }
+  newRevision(): string
+  /** What follows the title of a conflict's losing copy. */
+  conflictSuffix(): string
+}
+
+export const filesOf = (report: DeviceReport | undefined): [ReportPart, string][] =>
+  REPORT_PARTS.flatMap((part) => {
+    const path = report?.deleted === false ? report[`${part}Uri`] : null
+    return path ? [[part, path]] : []
+  })
