@@ -1,6 +1,7 @@
 // Hands /api to Next.js, open to any origin: callers prove themselves by a header, never by a cookie.
 import type { RequestListener } from 'node:http'
 
+import { stampClientAddress } from '../lib/http/client-address'
 import { SERVER_ROOT } from '../lib/paths'
 
 const PREFLIGHT = {
@@ -17,7 +18,7 @@ function isDecodable(url: string): boolean {
   }
 }
 
-export async function api(): Promise<RequestListener> {
+export async function api(trustedProxies: number): Promise<RequestListener> {
   Object.assign(process.env, { NODE_ENV: 'production', NEXT_TELEMETRY_DISABLED: '1' })
   const { default: next } = await import('next')
   const app = next({ dir: SERVER_ROOT, dev: false, quiet: true })
@@ -30,6 +31,7 @@ export async function api(): Promise<RequestListener> {
     response.setHeader('access-control-allow-origin', '*')
     response.setHeader('access-control-expose-headers', '*')
     if (request.method === 'OPTIONS') return void response.writeHead(204, PREFLIGHT).end()
+    stampClientAddress(request, trustedProxies)
     if (isDecodable(request.url ?? '')) return void handle(request, response)
     // Next.js would answer with a page of its own.
     const error = { code: 'bad_request', message: 'The path has a malformed percent escape.' }

@@ -19,12 +19,13 @@ Usage:
   weather-chart-viewer --help | --version
 
 Settings, from the environment:
-  PORT           3000, or 3001 with --demo
-  HOST           127.0.0.1; 0.0.0.0 lets a phone on the same network in
-  DATA_DIR       the folder of the embedded database; by default in the user's data folder
-  DATABASE_URL   a PostgreSQL server to use instead
-  SOURCE_MIRROR  fetch https://host/path as $SOURCE_MIRROR/host/path, and mark it as demo data
-  CLOCK_START    with a mirror only: start the server's clock at this ISO time`
+  PORT             3000, or 3001 with --demo
+  HOST             127.0.0.1; 0.0.0.0 lets a phone on the same network in
+  DATA_DIR         the folder of the embedded database; by default in the user's data folder
+  DATABASE_URL     a PostgreSQL server to use instead
+  TRUSTED_PROXIES  how many proxies stand in front and add to X-Forwarded-For; 0
+  SOURCE_MIRROR    fetch https://host/path as $SOURCE_MIRROR/host/path, and mark it as demo data
+  CLOCK_START      with a mirror only: start the server's clock at this ISO time`
 
 const flag = { type: 'boolean' } as const
 const OPTIONS = { help: { ...flag, short: 'h' }, version: flag, demo: flag, 'check-sources': flag }

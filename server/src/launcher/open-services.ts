@@ -7,6 +7,7 @@ import type { Database } from '../lib/db/database'
 import { migrate } from '../lib/db/migrate'
 import { loadSecret } from '../lib/db/secrets'
 import { rootCause } from '../lib/errors'
+import { RateLimit } from '../lib/http/rate-limit'
 import { InstallTokens } from '../lib/install-tokens'
 import { Renderer } from '../lib/render/renderer'
 import type { Services } from '../lib/services'
@@ -38,6 +39,7 @@ export async function openServices(settings: Settings): Promise<{ services: Serv
     now,
     isDemo,
     tokens: new InstallTokens(await loadSecret(db, 'install-tokens')),
+    limits: { installs: new RateLimit(1200, 'new installs'), failures: new RateLimit(3000, 'failed requests') },
     charts: new Charts({ upstream, renderer, now, shelf: new Shelf(new ChartImages(db, isDemo)) }),
   }
   const stopping = new AbortController()

@@ -34,7 +34,7 @@ async function listen({ port, host }: Settings): Promise<Server> {
 
 export async function serve(settings: Settings): Promise<Running> {
   const server = await listen(settings)
-  const opening = Promise.all([openServices(settings), api()])
+  const opening = Promise.all([openServices(settings), api(settings.trustedProxies)])
   const holdUntilOpen: RequestListener = (request, response) =>
     void opening.then(
       () => setImmediate(() => server.emit('request', request, response)),

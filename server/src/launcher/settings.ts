@@ -11,12 +11,14 @@ export interface Settings {
   dataDir: string
   databaseUrl?: string
   mirror?: string
+  trustedProxies: number
   now: () => number
 }
 
 export type Environment = Record<string, string | undefined>
 
-const portSchema = z.pipe(z.coerce.number(), z.int().check(z.minimum(0), z.maximum(65_535)))
+const wholeNumber = (most: number): z.ZodMiniType<number> =>
+  z.pipe(z.coerce.number(), z.int().check(z.minimum(0), z.maximum(most)))
 
 export function readSettings(environment: Environment): Settings {
   function read<Value>(name: string, schema: z.ZodMiniType<Value>, expected: string): Value | undefined {
@@ -32,11 +34,12 @@ export function readSettings(environment: Environment): Settings {
   if (clockStart && !mirror) throw new Error('CLOCK_START works only together with SOURCE_MIRROR.')
   const clockOffset = clockStart ? toMillis(clockStart) - Date.now() : 0
   return {
-    port: read('PORT', portSchema, 'a number from 0 to 65535') ?? 3000,
+    port: read('PORT', wholeNumber(65_535), 'a number from 0 to 65535') ?? 3000,
     host: read('HOST', z.string(), 'an address') ?? '127.0.0.1',
     dataDir: resolve(read('DATA_DIR', z.string(), 'a folder') ?? envPaths('weather-chart-viewer', { suffix: '' }).data),
     databaseUrl: read('DATABASE_URL', z.string().check(z.regex(/^postgres(ql)?:\/\//)), 'a postgres:// address'),
     mirror: mirror?.replace(/\/+$/, ''),
+    trustedProxies: read('TRUSTED_PROXIES', wholeNumber(9), 'a number from 0 to 9') ?? 0,
     now: () => Date.now() + clockOffset,
   }
 }

@@ -1,6 +1,7 @@
 // What the routes work with. The launcher builds it once; Next.js bundles the routes apart, so it travels on globalThis.
 import type { Charts } from './charts/charts'
 import type { Db } from './db/database'
+import type { RateLimit } from './http/rate-limit'
 import type { InstallTokens } from './install-tokens'
 import type { Upstream } from './upstream/upstream'
 
@@ -11,6 +12,7 @@ export interface Services {
   now: () => number
   isDemo: boolean
   tokens: InstallTokens
+  limits: { installs: RateLimit; failures: RateLimit }
   charts: Charts
 }
 

@@ -58,10 +58,20 @@ export class PictureMaker {
   }
 
   private async makeSheet(entry: Listed, visit: Visit): Promise<Made> {
-    const made = await this.makeWhole(entry, visit).catch((error: unknown) => this.fallBack(entry, visit, error))
-    await this.shelf.write(this.chart, made.issue, made.pictures)
+    let made = await this.madeElsewhere(entry.issue)
+    if (!made) {
+      made = await this.makeWhole(entry, visit).catch((error: unknown) => this.fallBack(entry, visit, error))
+      await this.shelf.write(this.chart, made.issue, made.pictures)
+    }
     this.ledger.hold(made.issue)
     return made
+  }
+
+  /** Another process on the same database may have been first. */
+  private async madeElsewhere(issue: Issue): Promise<Made | undefined> {
+    const full = await this.shelf.read(this.chart, issue, 'full')
+    const thumb = full && (await this.shelf.read(this.chart, issue, 'thumb'))
+    return thumb && { issue, pictures: { full, thumb } }
   }
 
   private async makeWhole(entry: Listed, visit: Visit): Promise<Made> {

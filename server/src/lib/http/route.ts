@@ -43,11 +43,19 @@ export function publicRoute<Params = unknown>(handle: Handler<Call<Params>>): Ne
 }
 
 export function route<Params = unknown>(handle: Handler<Call<Params> & { installId: string }>): NextHandler<Params> {
-  return publicRoute<Params>((call) => {
+  return publicRoute<Params>(async (call) => {
     const token = /^Bearer +(\S+)$/i.exec(call.request.headers.get('authorization') ?? '')?.[1]
     if (!token) throw new ApiError('unauthorized', 'The bearer token is missing. Get one from POST /api/installs.')
     const installId = call.services.tokens.verify(token)
     if (!installId) throw new ApiError('unauthorized', 'The token is not valid here. Get one from POST /api/installs.')
-    return handle({ ...call, installId })
+    // What succeeds is answered from a cache or bounded by a quota, so only failures are counted.
+    const { failures } = call.services.limits
+    await failures.check(installId)
+    try {
+      return await handle({ ...call, installId })
+    } catch (error) {
+      await failures.count(installId)
+      throw error
+    }
   })
 }
