@@ -1,16 +1,21 @@
 // Turns a sheet into the files that are served: a 256-colour PNG and a WebP thumbnail.
-import sharp, { type Sharp } from 'sharp'
+import sharp from 'sharp'
 
 import type { Rendered } from './job'
+import { toPalette } from './palette'
+import { indexedPng } from './png'
 import type { Sheet } from './sheet'
 
-const THUMB_WIDTH = 480
+const THUMB = { width: 480, height: 600, fit: 'inside', withoutEnlargement: true, kernel: 'linear' } as const
 
-export async function encode({ width, height, pixels }: Sheet): Promise<Rendered> {
-  const open = (): Sharp => sharp(pixels, { raw: { width, height, channels: 4 } }).removeAlpha()
-  const [full, thumb] = await Promise.all([
-    open().png({ palette: true, effort: 1, dither: 0 }).toBuffer(),
-    open().resize({ width: THUMB_WIDTH, withoutEnlargement: true }).webp({ quality: 40, effort: 2 }).toBuffer(),
-  ])
+export async function encode(sheet: Sheet): Promise<Rendered> {
+  const { width, height, pixels } = sheet
+  // Begun first, so that it runs on other threads while this one makes the palette.
+  const thumbnail = sharp(pixels, { raw: { width, height, channels: 4, premultiplied: true } })
+    .resize(THUMB)
+    .removeAlpha()
+    .webp({ quality: 35, effort: 3 })
+    .toBuffer()
+  const [thumb, full] = await Promise.all([thumbnail, indexedPng(sheet, toPalette(pixels))])
   return { full, thumb }
 }
