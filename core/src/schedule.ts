@@ -38,14 +38,16 @@ export const dailyReleases = (times: number[]): Schedule => ({
 const spacing = (schedule: Exclude<Schedule, { kind: 'irregular' }>): number =>
   schedule.kind === 'interval' ? schedule.period : schedule.period / schedule.runs.length
 
+const firstAfter = (time: number, offset: number, period: number): number =>
+  (Math.floor((time - offset) / period) + 1) * period + offset
+
 /** When the issue after this one should be out, or null where the chart keeps no schedule. */
 export function nextExpectedAt(schedule: Schedule, issueTime: Instant): number | null {
   if (schedule.kind === 'irregular') return null
   const issued = toMillis(issueTime)
   if (schedule.kind === 'interval') return issued + schedule.period + schedule.delay
   const after = schedule.kind === 'releases' ? issued + spacing(schedule) / 2 : issued
-  const { period, runs } = schedule
-  return Math.min(...runs.map(({ at, delay }) => (Math.floor((after - at) / period) + 1) * period + at + delay))
+  return Math.min(...schedule.runs.map(({ at, delay }) => firstAfter(after, at, schedule.period) + delay))
 }
 
 /** A source is late once the next issue is overdue by a quarter of the spacing, kept between 1 and 12 hours. */
@@ -58,4 +60,10 @@ export function lateAt(schedule: Schedule, issueTime: Instant): number | null {
 export function freshness(schedule: Schedule, issueTime: Instant, now: number): Freshness {
   if (now >= (lateAt(schedule, issueTime) ?? Infinity)) return 'late'
   return now >= (nextExpectedAt(schedule, issueTime) ?? Infinity) ? 'due' : 'current'
+}
+
+/** The first publication that the timetable promises after `now`, whatever has been issued so far. */
+export function nextReleaseAfter(schedule: Schedule, now: number): number | null {
+  if (schedule.kind === 'irregular' || schedule.kind === 'interval') return null
+  return Math.min(...schedule.runs.map(({ at, delay }) => firstAfter(now, at + delay, schedule.period)))
 }

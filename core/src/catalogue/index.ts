@@ -41,6 +41,6 @@ const byId = new Map(CATALOGUE.map((chart) => [chart.id, chart]))
 export const findChart = (id: string): ChartDef | undefined =>
   byId.get(id) ?? byId.get(id.normalize('NFKC').trim().toLowerCase())
 
-/** `ASAS Analysis, Asia`: the code where there is one, then the short name. */
+/** `ASAS · Analysis, Asia`: the code where there is one, then the short name. */
 export const chartLabel = (chart: ChartDef, language: Language): string =>
-  [chart.code, chart.shortNames[language]].filter(Boolean).join(' ')
+  [chart.code, chart.shortNames[language]].filter(Boolean).join(' · ')

@@ -1,0 +1,57 @@
+// Which cached pictures must go.
+import type { ImageSize, Issue } from './api'
+
+export const CACHE_LIMITS = { issuesPerChart: 10, bytes: 300 * 1024 * 1024 }
+
+export interface Evictable {
+  chartDefId: string
+  demo: boolean
+  issue: Pick<Issue, 'issueTimeUtc'>
+  size: ImageSize
+  bytes: number
+  fetchedAt: string
+}
+
+const chartKey = ({ chartDefId, demo }: Evictable): string => `${chartDefId} ${demo}`
+const issueKey = (picture: Evictable): string => `${chartKey(picture)} ${picture.issue.issueTimeUtc}`
+const descending = (a: string, b: string): number => (a < b ? 1 : a > b ? -1 : 0)
+
+export const newestFirst = (a: Evictable, b: Evictable): number =>
+  descending(a.issue.issueTimeUtc, b.issue.issueTimeUtc) || descending(a.fetchedAt, b.fetchedAt)
+
+/** Oldest out first. A pin's newest picture of each size stays, and so does the issue that has just arrived. */
+export function chooseEvictions<T extends Evictable>(
+  pictures: readonly T[],
+  pinnedIds: readonly string[],
+  arrived: Evictable,
+  limits = CACHE_LIMITS,
+): T[] {
+  const sorted = [...pictures].sort(newestFirst)
+  const sizesSeen = new Set<string>()
+  const safe = new Set(
+    sorted.filter((picture) => {
+      const key = `${chartKey(picture)} ${picture.size}`
+      const isNewest = !sizesSeen.has(key)
+      sizesSeen.add(key)
+      return (isNewest && pinnedIds.includes(picture.chartDefId)) || issueKey(picture) === issueKey(arrived)
+    }),
+  )
+
+  const keptIssues = new Map<string, Set<string>>()
+  const kept = [...safe, ...sorted.filter((picture) => !safe.has(picture))].filter((picture) => {
+    const issues = keptIssues.get(chartKey(picture)) ?? new Set()
+    keptIssues.set(chartKey(picture), issues)
+    if (safe.has(picture) || issues.size < limits.issuesPerChart) issues.add(issueKey(picture))
+    return issues.has(issueKey(picture))
+  })
+
+  const survivors = new Set(kept)
+  let bytes = kept.reduce((sum, picture) => sum + picture.bytes, 0)
+  for (const picture of kept.sort((a, b) => descending(b.fetchedAt, a.fetchedAt))) {
+    if (bytes <= limits.bytes) break
+    if (safe.has(picture)) continue
+    survivors.delete(picture)
+    bytes -= picture.bytes
+  }
+  return pictures.filter((picture) => !survivors.has(picture))
+}
