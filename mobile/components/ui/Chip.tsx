@@ -1,0 +1,57 @@
+// One choice among several, with an optional count. Put a set of them in a `radiogroup`.
+import type { ReactNode } from 'react'
+import { Pressable, StyleSheet } from 'react-native'
+
+import { colors, radius, space, TOUCH_TARGET } from '@/constants/theme'
+import { lightHaptic } from '@/lib/platform/haptics'
+
+import { Text } from './Text'
+
+interface Props {
+  label: string
+  onPress: () => void
+  /** Left out, the chip is a plain button. */
+  chosen?: boolean
+  count?: number
+  testID?: string
+}
+
+export function Chip({ label, onPress, chosen, count, testID }: Props): ReactNode {
+  return (
+    <Pressable
+      role={chosen === undefined ? 'button' : 'radio'}
+      aria-checked={chosen}
+      testID={testID}
+      onPress={() => {
+        lightHaptic()
+        onPress()
+      }}
+      style={({ pressed }) => [styles.chip, pressed && styles.pressed, chosen && styles.chosen]}
+    >
+      <Text size="small" face="strong" tone={chosen ? 'onAccent' : 'text'}>
+        {label}
+      </Text>
+      {count !== undefined && (
+        <Text size="caption" face="figures" tone={chosen ? 'onAccent' : 'quiet'}>
+          {count}
+        </Text>
+      )}
+    </Pressable>
+  )
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    minHeight: TOUCH_TARGET,
+    minWidth: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: space.lg,
+    borderRadius: radius.chip,
+    backgroundColor: colors.raised,
+  },
+  pressed: { backgroundColor: colors.pressed },
+  chosen: { backgroundColor: colors.accent },
+})

@@ -1,0 +1,58 @@
+// The frame of every screen: its title, safe edges, an optional footer, and the toast and question of the moment.
+import { Stack, useIsFocused } from 'expo-router'
+import type { ReactNode } from 'react'
+import { ScrollView, StyleSheet, View } from 'react-native'
+import { SafeAreaView } from 'react-native-safe-area-context'
+
+import { colors, READING_WIDTH, space } from '@/constants/theme'
+
+import { QuestionSheet } from './QuestionSheet'
+import { ToastBar } from './ToastBar'
+
+interface Props {
+  title: string
+  children: ReactNode
+  /** Lays the children out as a padded, scrolling column of reading width. */
+  scrolls?: boolean
+  footer?: ReactNode
+  testID?: string
+}
+
+export function Screen({ title, children, scrolls, footer, testID }: Props): ReactNode {
+  const isFocused = useIsFocused()
+  return (
+    <SafeAreaView edges={['left', 'right', 'bottom']} testID={testID} style={styles.screen}>
+      <Stack.Screen options={{ title }} />
+      <View style={styles.body}>
+        {scrolls ? (
+          <ScrollView
+            tabIndex={0}
+            automaticallyAdjustKeyboardInsets
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.column}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          children
+        )}
+        {isFocused && <ToastBar />}
+      </View>
+      {footer}
+      {isFocused && <QuestionSheet />}
+    </SafeAreaView>
+  )
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.screen },
+  body: { flex: 1 },
+  column: {
+    flexGrow: 1,
+    width: '100%',
+    maxWidth: READING_WIDTH,
+    alignSelf: 'center',
+    padding: space.lg,
+    gap: space.md,
+  },
+})

@@ -1,0 +1,60 @@
+// Why a call failed, in the few kinds that a reader is told apart.
+import { errorReplySchema } from '@chart-viewer/core'
+import { isAxiosError } from 'axios'
+
+import { looksOffline } from './network'
+
+export type FailureKind =
+  /** No connection was made, and the device says that it has no network. */
+  | 'offline'
+  /** No connection was made, though the device has a network. */
+  | 'unreachable'
+  /** Our server timed out, or its answer was no use. */
+  | 'server'
+  | 'notPublished'
+  | 'unknownTime'
+  /** The agency's site is slow, down or sending something that is not the chart. */
+  | 'source'
+  | 'diskFull'
+
+export class Failure extends Error {
+  constructor(
+    readonly kind: FailureKind,
+    message: string = kind,
+    /** The server's own error code and status, where it gave them. */
+    readonly reply?: { code: string; status?: number },
+  ) {
+    super(message)
+  }
+}
+
+export function kindOfCode(code: string): FailureKind {
+  if (code === 'not_published') return 'notPublished'
+  if (code === 'unknown_time' || code === 'bad_time') return 'unknownTime'
+  return code.startsWith('source_') ? 'source' : 'server'
+}
+
+function errorBody(data: unknown): unknown {
+  if (typeof data !== 'object' || data === null || !('byteLength' in data)) return data
+  try {
+    return JSON.parse(new TextDecoder().decode(data as ArrayBuffer))
+  } catch {
+    return undefined
+  }
+}
+
+export function toFailure(error: unknown): Failure {
+  if (error instanceof Failure) return error
+  if (!isAxiosError(error)) return new Failure('server', String(error))
+  if (!error.response) {
+    const timedOut = error.code === 'ETIMEDOUT' || error.code === 'ECONNABORTED'
+    return new Failure(looksOffline() ? 'offline' : timedOut ? 'server' : 'unreachable', error.message)
+  }
+  const { code, message } = errorReplySchema.safeParse(errorBody(error.response.data)).data?.error ?? {
+    code: 'internal',
+    message: error.message,
+  }
+  return new Failure(kindOfCode(code), message, { code, status: error.response.status })
+}
+
+export const isDisconnected = (kind: FailureKind): boolean => kind === 'offline' || kind === 'unreachable'

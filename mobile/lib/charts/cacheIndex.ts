@@ -1,0 +1,62 @@
+// The index of cached pictures. Each entry carries its own issue, so that a label can only come from its pixels.
+import { IMAGE_SIZES, isoTime, issueSchema, newestFirst, type ImageSize, type Issue } from '@chart-viewer/core'
+import { useMemo } from 'react'
+import * as z from 'zod/mini'
+import { useStore } from 'zustand'
+
+import { storedCollection, type Records } from '@/lib/storage/storedCollection'
+
+import { serverState, useIsDemo } from './serverState'
+
+const chartImageSchema = z.object({
+  chartDefId: z.string(),
+  issue: issueSchema,
+  size: z.enum(IMAGE_SIZES),
+  /** Relative to the app's folder. */
+  localUri: z.string(),
+  fetchedAt: isoTime,
+  bytes: z.int(),
+  /** Zero for a thumbnail, which is never laid out by its pixels. */
+  width: z.int(),
+  height: z.int(),
+  demo: z.boolean(),
+})
+export type ChartImage = z.output<typeof chartImageSchema>
+
+/** A list for each chart. */
+export const cacheIndex = storedCollection('cache', { version: 1, schema: z.array(chartImageSchema) })
+
+export const allImages = (index: Records<ChartImage[]> = cacheIndex.getState()): ChartImage[] =>
+  Object.values(index).flat()
+
+const inMode = (images: ChartImage[] = [], demo: boolean): ChartImage[] =>
+  images.filter((image) => image.demo === demo).sort(newestFirst)
+
+/** Newest first. A demo's pictures and real ones never appear together. */
+export const imagesOf = (chartId: string): ChartImage[] =>
+  inMode(cacheIndex.getState()[chartId], serverState.getState().demo)
+
+export function useImagesOf(chartId: string): ChartImage[] {
+  const images = useStore(cacheIndex, (index) => index[chartId])
+  const demo = useIsDemo()
+  return useMemo(() => inMode(images, demo), [images, demo])
+}
+
+export const issueKey = (issue: Issue): string => `${issue.issueTimeUtc} ${issue.revision}`
+
+export const findImage = (images: ChartImage[], issue: Issue, size: ImageSize): ChartImage | undefined =>
+  images.find((image) => image.size === size && issueKey(image.issue) === issueKey(issue))
+
+/** The newest issue's picture for a tile: its thumbnail where there is one, since a sheet decodes to 31 MB. */
+export function newestPreview(images: ChartImage[]): ChartImage | undefined {
+  const newest = images.find(({ size }) => size !== 'small')
+  return newest && (findImage(images, newest.issue, 'thumb') ?? newest)
+}
+
+export function isNewestSaved(images: ChartImage[]): boolean {
+  const newest = newestPreview(images)
+  return newest !== undefined && findImage(images, newest.issue, 'full') !== undefined
+}
+
+export const useCacheBytes = (): number =>
+  useStore(cacheIndex, (index) => allImages(index).reduce((sum, { bytes }) => sum + bytes, 0))

@@ -1,0 +1,33 @@
+// A chart's issues as the source lists them, newest first.
+import { timesReplySchema, type ChartDef, type Issue } from '@chart-viewer/core'
+import { queryOptions, useQuery, type UseQueryResult } from '@tanstack/react-query'
+
+import { requestJson } from '@/lib/api/client'
+import { Failure } from '@/lib/api/failure'
+import { queryClient } from '@/lib/api/queryClient'
+
+import type { ChartImage } from './cacheIndex'
+import { ensureSheet } from './download'
+import { RETRY_WAIT, waitBeforeAsking } from './polling'
+import { noteServerState } from './serverState'
+
+const issuesQuery = (chart: ChartDef): ReturnType<typeof queryOptions<Issue[]>> =>
+  queryOptions<Issue[]>({
+    queryKey: ['times', chart.id],
+    async queryFn() {
+      const reply = await requestJson({ url: `/charts/${chart.id}/times` }, timesReplySchema)
+      noteServerState(reply)
+      return reply.issues
+    },
+    refetchInterval: ({ state }) =>
+      state.data?.[0] && !state.error ? waitBeforeAsking(chart, state.data[0]) : RETRY_WAIT,
+  })
+
+export const useIssues = (chart: ChartDef): UseQueryResult<Issue[]> => useQuery(issuesQuery(chart))
+
+/** Asks which issue is the latest, and brings its sheet into the cache. Rejects only with a `Failure`. */
+export async function ensureLatestSheet(chart: ChartDef): Promise<ChartImage> {
+  const [latest] = await queryClient.fetchQuery(issuesQuery(chart))
+  if (!latest) throw new Failure('notPublished')
+  return ensureSheet(chart.id, latest)
+}

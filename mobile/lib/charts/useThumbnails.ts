@@ -1,0 +1,55 @@
+// Keeps the thumbnails of several charts at their latest issue, with one call to learn which that is.
+import type { ChartDef } from '@chart-viewer/core'
+import { useEffect, useMemo, useState } from 'react'
+
+import { kindOfCode, type Failure, type FailureKind } from '@/lib/api/failure'
+
+import { ensureImage } from './download'
+import { issueOf, useLatest, type Latest } from './useLatest'
+
+export interface Thumbnails {
+  latest: Latest
+  /** Why the call itself failed. */
+  failure: FailureKind | null
+  failureOf: (chartId: string) => FailureKind | null
+  /** Resolves when the server has answered, or failed to. */
+  refresh: () => Promise<unknown>
+}
+
+const NOTHING_KNOWN: Latest = {}
+
+export function useThumbnails(charts: readonly ChartDef[], enabled = true): Thumbnails {
+  const {
+    data: latest = NOTHING_KNOWN,
+    error,
+    dataUpdatedAt,
+    refetch,
+  } = useLatest(
+    charts.map(({ id }) => id),
+    enabled,
+  )
+  const [failed, setFailed] = useState<Record<string, FailureKind | null>>({})
+
+  useEffect(() => {
+    for (const [chartId, entry] of Object.entries(latest)) {
+      const issue = issueOf(entry)
+      const note = (kind: FailureKind | null): void =>
+        setFailed((known) => ((known[chartId] ?? null) === kind ? known : { ...known, [chartId]: kind }))
+      if (issue)
+        ensureImage(chartId, issue, 'thumb').then(
+          () => note(null),
+          ({ kind }: Failure) => note(kind),
+        )
+    }
+    // An unchanged answer is still a reason to try a failed thumbnail again.
+  }, [latest, dataUpdatedAt])
+
+  return useMemo(() => {
+    const failure = error?.kind ?? null
+    const failureOf = (chartId: string): FailureKind | null => {
+      const entry = latest[chartId]
+      return failure ?? (entry && 'error' in entry ? kindOfCode(entry.error.code) : (failed[chartId] ?? null))
+    }
+    return { latest, failure, failureOf, refresh: refetch }
+  }, [latest, error, failed, refetch])
+}

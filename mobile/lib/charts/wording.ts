@@ -1,0 +1,22 @@
+// An issue's times, in words.
+import { formatClock, formatDay, formatTime, type ChartDef, type Issue } from '@chart-viewer/core'
+
+import type { Words } from '@/lib/i18n/language'
+
+/** Says which kind of time it is: an analysis, a forecast's run, or only a publication. */
+export function issueWords(chart: ChartDef, issue: Issue, { t, language }: Words): string {
+  const time = formatTime(issue.issueTimeUtc, language)
+  if (chart.timeBasis === 'published') return t('charts.published', { time })
+  return issue.validFrom ? t('charts.run', { time }) : time
+}
+
+export function validWords({ validFrom, validTo }: Issue, { t, language }: Words): string | null {
+  if (!validFrom) return null
+  const from = formatTime(validFrom, language)
+  return validTo && validTo !== validFrom
+    ? t('charts.validSpan', { from, to: formatTime(validTo, language) })
+    : t('charts.valid', { time: from })
+}
+
+export const cachedWords = ({ issueTimeUtc }: Issue, { t, language }: Words): string =>
+  t('charts.cached', { clock: formatClock(issueTimeUtc, 'UTC'), day: formatDay(issueTimeUtc, 'UTC', language) })

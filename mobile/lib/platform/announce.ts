@@ -1,0 +1,4 @@
+// Speaks a message through the screen reader.
+import { AccessibilityInfo } from 'react-native'
+
+export const announce = (message: string): void => AccessibilityInfo.announceForAccessibility(message)

@@ -1,0 +1,3 @@
+export const reports = {
+  empty: 'No reports yet — annotate a chart to create one.',
+}

@@ -1,0 +1,31 @@
+export const settings = {
+  title: 'Settings',
+  plan: 'Plan',
+  storage: 'Storage',
+  cache: 'Cached charts: {{size}} MB',
+  cacheLimits: 'Up to {{issues}} issues a chart, and {{size}} MB in all',
+  clear: 'Clear',
+  clearTitle: 'Clear the cache?',
+  clearMessage:
+    'This removes {{size}} MB of charts, including those saved for offline. They will need a connection to open, and past issues may be gone for good. Pins and reports are kept.',
+  cleared: 'Cache cleared',
+  language: 'Language',
+  languages: {
+    device: "Device's language",
+    en: 'English',
+    ja: '日本語',
+  },
+  credits: 'Data credits',
+  sources: {
+    agency: 'Japan Meteorological Agency website',
+    noaa: 'NOAA Aviation Weather Center',
+  },
+  terms: {
+    agency:
+      'Charts, observations and forecasts, under the Public Data License 1.0. Overlaid, composed and annotated charts are edited.',
+    noaa: 'High-level significant weather and FL340 winds.',
+  },
+  about: 'About',
+  licences: 'Third-party licences',
+  version: 'Version {{version}}',
+}

@@ -1,0 +1,4 @@
+export const viewer = {
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+}

@@ -1,0 +1,41 @@
+import type { catalogue as english } from '../en/catalogue'
+
+export const catalogue: typeof english = {
+  title: 'カタログ',
+  search: '天気図を検索',
+  searchHint: 'コード・名前・高度・要素',
+  clearSearch: '検索を消去',
+  filters: '絞り込み',
+  filter: {
+    all: 'すべて',
+    free: '無料',
+    pinned: 'ピン留め',
+  },
+  recent: '最近開いた図',
+  about: '{{chart}}について',
+  open: '開く',
+  members: '{{total}}図',
+  membersPinned: '{{pinned}}図をピン留め',
+  validDay: '対象 {{day}}（{{weekday}}）JST',
+  noMatch: '「{{query}}」に合う天気図はありません。',
+  nonePinned: 'ピン留めした図はまだありません。',
+  noMatchHint: 'FXFE502などのコード、500hPaなどの高度、渦度などの要素で探せます。',
+  showOthers: 'すべての分類の{{total}}件を表示',
+  clearFilters: '絞り込みを解除',
+  surface: '地上',
+  hours: '{{list}}時間',
+  facts: {
+    panels: '図の構成',
+    levels: '高度',
+    leads: '予想時間',
+    base: '解析・初期時刻',
+    published: '発表時刻の目安',
+    next: '次の発表の見込み',
+  },
+  schedule: {
+    irregular: '随時',
+    everyHours: 'およそ{{hours}}時間ごと',
+    everyMinutes: 'およそ{{minutes}}分ごと',
+    thursdays: '毎週木曜日（JST）',
+  },
+}

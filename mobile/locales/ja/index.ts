@@ -1,0 +1,8 @@
+export { catalogue } from './catalogue'
+export { charts } from './charts'
+export { common } from './common'
+export { pins } from './pins'
+export { plan } from './plan'
+export { reports } from './reports'
+export { settings } from './settings'
+export { viewer } from './viewer'

@@ -1,0 +1,33 @@
+import type { settings as english } from '../en/settings'
+
+export const settings: typeof english = {
+  title: '設定',
+  plan: 'プラン',
+  storage: 'ストレージ',
+  cache: '天気図のキャッシュ：{{size}} MB',
+  cacheLimits: '各図{{issues}}時刻分、合計{{size}} MBまで',
+  clear: '消去',
+  clearTitle: 'キャッシュを消去しますか？',
+  clearMessage:
+    'オフライン用に保存した図を含む{{size}} MBを消去します。再び開くには通信が必要で、過去の図は取得できない場合があります。ピンとレポートは残ります。',
+  cleared: 'キャッシュを消去しました',
+  language: '言語',
+  languages: {
+    device: '端末の言語',
+    en: 'English',
+    ja: '日本語',
+  },
+  credits: 'データの出典',
+  sources: {
+    agency: '気象庁ホームページ',
+    noaa: '米国海洋大気庁（NOAA）航空気象センター',
+  },
+  terms: {
+    agency:
+      '天気図・観測値・予報を、公共データ利用規約（第1.0版）に基づき利用しています。重ね合わせ・合成・書き込みをした図は加工したものです。',
+    noaa: '高高度悪天予想図とFL340の風・気温。',
+  },
+  about: 'このアプリについて',
+  licences: 'サードパーティのライセンス',
+  version: 'バージョン {{version}}',
+}
