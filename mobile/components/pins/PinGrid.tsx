@@ -1,0 +1,54 @@
+// The tiles, in the user's order. A long press lifts one to drag it.
+import { useCallback, type ReactNode } from 'react'
+import { useWindowDimensions } from 'react-native'
+import type Animated from 'react-native-reanimated'
+import type { AnimatedRef } from 'react-native-reanimated'
+import Sortable, { type SortableGridRenderItem } from 'react-native-sortables'
+
+import { space } from '@/constants/theme'
+import { issueOf } from '@/lib/charts/useLatest'
+import type { Thumbnails } from '@/lib/charts/useThumbnails'
+import { placePin } from '@/lib/pins/actions'
+import { selectPin } from '@/lib/pins/editing'
+import { lightHaptic } from '@/lib/platform/haptics'
+
+import { PinTile } from './PinTile'
+
+const NARROWEST_TILE = 200
+
+interface Props {
+  chartIds: string[]
+  thumbnails: Thumbnails
+  scroller: AnimatedRef<Animated.ScrollView>
+}
+
+export function PinGrid({ chartIds, thumbnails: { latest, failureOf }, scroller }: Props): ReactNode {
+  const { width, fontScale } = useWindowDimensions()
+  const columns = Math.max(fontScale > 1.5 ? 1 : 2, Math.floor(width / (NARROWEST_TILE * Math.max(1, fontScale))))
+  const renderItem = useCallback<SortableGridRenderItem<string>>(
+    ({ item }) => <PinTile chartId={item} latest={issueOf(latest[item])} failure={failureOf(item)} />,
+    [latest, failureOf],
+  )
+  return (
+    <Sortable.Grid
+      data={chartIds}
+      renderItem={renderItem}
+      columns={columns}
+      rowGap={space.md}
+      columnGap={space.md}
+      scrollableRef={scroller}
+      dragActivationDelay={350}
+      activeItemScale={1.05}
+      inactiveItemOpacity={1}
+      enableActiveItemSnap={false}
+      itemEntering={null}
+      itemExiting={null}
+      onDragStart={({ key }) => {
+        lightHaptic()
+        selectPin(key)
+      }}
+      onOrderChange={lightHaptic}
+      onDragEnd={({ key, fromIndex, toIndex }) => fromIndex !== toIndex && placePin(key, toIndex)}
+    />
+  )
+}

@@ -1,0 +1,114 @@
+// A pin on Home: opened by a tap, and moved by drag, keys or screen-reader actions.
+import type { Issue } from '@chart-viewer/core'
+import { memo, useState, type ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import Sortable from 'react-native-sortables'
+
+import { IconButton } from '@/components/ui/IconButton'
+import { colors, radius, TOUCH_TARGET } from '@/constants/theme'
+import type { FailureKind } from '@/lib/api/failure'
+import { useWords } from '@/lib/i18n/language'
+import { labelOf, MOVES, stepPin, unpin } from '@/lib/pins/actions'
+import { editing, selectPin, useEditing } from '@/lib/pins/editing'
+import { useTile } from '@/lib/pins/useTile'
+import { nextWords, timeLines } from '@/lib/pins/wording'
+import { keyboardProps } from '@/lib/platform/keyboard'
+import { openChart } from '@/lib/shell/navigation'
+
+import { TileFace } from './TileFace'
+
+interface Props {
+  chartId: string
+  latest: Issue | undefined
+  failure: FailureKind | null
+}
+
+export const PinTile = memo(function PinTile({ chartId, latest, failure }: Props): ReactNode {
+  const words = useWords()
+  const { t } = words
+  const tile = useTile(chartId, latest, failure)
+  const { chart, preview } = tile
+  const isEditing = useEditing((state) => state.isEditing)
+  const isSelected = useEditing((state) => state.selectedId === chartId)
+  const [isPressed, setPressed] = useState(false)
+
+  const activate = (): void =>
+    editing.getState().isEditing || !chart ? selectPin(chartId) : openChart(chartId, 'home')
+  const actions: Record<string, () => void> = {
+    activate,
+    ...Object.fromEntries(MOVES.map((move) => [move, () => stepPin(chartId, move)])),
+    remove: () => unpin(chartId),
+  }
+  const editKeys = {
+    ArrowLeft: actions.earlier,
+    ArrowUp: actions.earlier,
+    ArrowRight: actions.later,
+    ArrowDown: actions.later,
+    Home: actions.first,
+    End: actions.last,
+    Delete: actions.remove,
+  }
+  const spoken = [
+    labelOf(chartId),
+    tile.isNew && t('pins.new'),
+    ...(chart && preview ? timeLines(chart, preview.issue, words) : []),
+    t(`charts.state.${tile.state}`),
+    nextWords(tile, words),
+    tile.isSaved && t('pins.saved'),
+    isSelected && t('pins.selected'),
+  ]
+
+  return (
+    <View>
+      <Sortable.Touchable
+        accessible
+        role="button"
+        aria-label={spoken.filter(Boolean).join(', ')}
+        accessibilityActions={[
+          { name: 'activate' },
+          ...MOVES.map((move) => ({ name: move, label: t(`pins.move.${move}`) })),
+          { name: 'remove', label: t('pins.unpin') },
+        ]}
+        onAccessibilityAction={({ nativeEvent }) => actions[nativeEvent.actionName]?.()}
+        {...keyboardProps({ Enter: activate, ...(isEditing && editKeys) })}
+        testID={`pin-tile-${chartId}`}
+        onTap={activate}
+        onTouchesDown={() => setPressed(true)}
+        onTouchesUp={() => setPressed(false)}
+        style={[styles.tile, isPressed && styles.pressed]}
+      >
+        <TileFace chartId={chartId} {...tile} />
+        {isSelected && <View style={styles.selection} />}
+      </Sortable.Touchable>
+      {(isEditing || !chart) && (
+        <IconButton
+          icon="remove-circle"
+          tone="danger"
+          label={t('pins.remove', { chart: labelOf(chartId) })}
+          testID={`pin-remove-${chartId}`}
+          onPress={actions.remove}
+          style={styles.remove}
+        />
+      )}
+    </View>
+  )
+})
+
+const styles = StyleSheet.create({
+  tile: {
+    overflow: 'hidden',
+    borderRadius: radius.card,
+    borderCurve: 'continuous',
+    backgroundColor: colors.card,
+    cursor: 'pointer',
+  },
+  pressed: { backgroundColor: colors.pressed },
+  selection: {
+    ...StyleSheet.absoluteFill,
+    borderRadius: radius.card,
+    borderWidth: 3,
+    borderColor: colors.accent,
+    pointerEvents: 'none',
+  },
+  remove: { position: 'absolute', top: -4, right: -4, borderRadius: TOUCH_TARGET / 2, backgroundColor: colors.raised },
+})

@@ -1,0 +1,64 @@
+// Settings. Everything but sync works offline.
+import { PAGES } from '@chart-viewer/core'
+import Constants from 'expo-constants'
+import { router } from 'expo-router'
+import type { ReactNode } from 'react'
+import { useStore } from 'zustand'
+
+import { DisclaimerCard } from '@/components/shell/DisclaimerCard'
+import { Card } from '@/components/ui/Card'
+import { Icon } from '@/components/ui/Icon'
+import { Row } from '@/components/ui/Row'
+import { Screen } from '@/components/ui/Screen'
+import { LANGUAGE_CHOICES, languageChoice, useWords } from '@/lib/i18n/language'
+import { openPage } from '@/lib/platform/openPage'
+
+import { CacheSection } from './CacheSection'
+import { PlanSection } from './PlanSection'
+
+export function SettingsScreen(): ReactNode {
+  const { t, language } = useWords()
+  const chosen = useStore(languageChoice)
+  return (
+    <Screen title={t('settings.title')} scrolls>
+      <PlanSection />
+      <CacheSection />
+      <Card flush heading={t('settings.language')} role="radiogroup" aria-label={t('settings.language')}>
+        {LANGUAGE_CHOICES.map((choice) => (
+          <Row
+            key={choice}
+            title={t(`settings.languages.${choice}`)}
+            chosen={choice === chosen}
+            testID={`language-${choice}`}
+            onPress={() => void languageChoice.save(choice)}
+          />
+        ))}
+      </Card>
+      <DisclaimerCard />
+      <Card flush heading={t('settings.credits')}>
+        {(['agency', 'noaa'] as const).map((source) => (
+          <Row
+            key={source}
+            title={t(`settings.sources.${source}`)}
+            subtitle={t(`settings.terms.${source}`)}
+            trailing={<Icon name="open-outline" />}
+            onPress={() => openPage(PAGES[source][language])}
+          />
+        ))}
+      </Card>
+      <Card flush heading={t('settings.about')}>
+        <Row
+          icon="code-slash"
+          title={t('settings.licences')}
+          testID="settings-licences"
+          onPress={() => router.push('/settings/licences')}
+        />
+        <Row
+          icon="information-circle"
+          title={t('common.appName')}
+          subtitle={t('settings.version', { version: Constants.expoConfig?.version })}
+        />
+      </Card>
+    </Screen>
+  )
+}

@@ -1,0 +1,74 @@
+// The root: nothing renders until storage has loaded, and no screen until the disclaimer is acknowledged.
+import { QueryClientProvider } from '@tanstack/react-query'
+import { useFonts } from 'expo-font'
+import { Stack, ThemeProvider } from 'expo-router'
+import * as SplashScreen from 'expo-splash-screen'
+import { StatusBar } from 'expo-status-bar'
+import { useEffect, useState, type ReactNode } from 'react'
+import { Platform, StyleSheet } from 'react-native'
+import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import { useStore } from 'zustand'
+
+import { Button } from '@/components/ui/Button'
+import { Notice } from '@/components/ui/Notice'
+import { fontFiles } from '@/constants/fonts'
+import { navigationTheme, stackOptions } from '@/constants/navigation'
+import { colors } from '@/constants/theme'
+import { queryClient } from '@/lib/api/queryClient'
+import { useWords } from '@/lib/i18n/language'
+import { disclaimerAccepted } from '@/lib/shell/disclaimer'
+import { startServices } from '@/lib/shell/startServices'
+import { loadStorage } from '@/lib/storage/disk'
+
+import { Welcome } from './Welcome'
+
+void SplashScreen.preventAutoHideAsync()
+
+export function AppRoot(): ReactNode {
+  const { t } = useWords()
+  const [storage, setStorage] = useState<'loading' | 'loaded' | 'failed'>('loading')
+  const [fontsLoaded, fontError] = useFonts(fontFiles)
+  // A browser swaps its fonts in as they arrive; a phone must have them before the first text.
+  const isReady = storage !== 'loading' && (Platform.OS === 'web' || fontsLoaded || fontError !== null)
+
+  useEffect(() => {
+    if (storage !== 'loading') return
+    loadStorage().then(
+      () => setStorage('loaded'),
+      () => setStorage('failed'),
+    )
+  }, [storage])
+  useEffect(() => {
+    if (isReady) SplashScreen.hide()
+  }, [isReady])
+
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <StatusBar style="light" />
+      {isReady && storage === 'loaded' && <LoadedApp />}
+      {isReady && storage === 'failed' && (
+        <Notice icon="alert-circle-outline" title={t('common.storage.unreadable')}>
+          <Button label={t('common.retry')} onPress={() => setStorage('loading')} />
+        </Notice>
+      )}
+    </GestureHandlerRootView>
+  )
+}
+
+function LoadedApp(): ReactNode {
+  const isAccepted = useStore(disclaimerAccepted)
+  useEffect(() => startServices(), [])
+  if (!isAccepted) return <Welcome />
+  return (
+    <QueryClientProvider client={queryClient}>
+      <ThemeProvider value={navigationTheme}>
+        <Stack screenOptions={stackOptions}>
+          <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
+          <Stack.Screen name="paywall" options={{ headerShown: false, animation: 'slide_from_bottom' }} />
+        </Stack>
+      </ThemeProvider>
+    </QueryClientProvider>
+  )
+}
+
+const styles = StyleSheet.create({ root: { flex: 1, backgroundColor: colors.screen } })

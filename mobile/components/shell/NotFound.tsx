@@ -1,0 +1,22 @@
+// Where a link to nothing ends.
+import { router } from 'expo-router'
+import type { ReactNode } from 'react'
+
+import { Button } from '@/components/ui/Button'
+import { Notice } from '@/components/ui/Notice'
+import { Screen } from '@/components/ui/Screen'
+import { useWords } from '@/lib/i18n/language'
+
+export function NotFound({ chartId }: { chartId?: string }): ReactNode {
+  const { t } = useWords()
+  return (
+    <Screen title={t('common.appName')}>
+      <Notice
+        icon="help-circle-outline"
+        title={chartId ? t('common.noSuchChart', { id: chartId.slice(0, 40) }) : t('common.noSuchPage')}
+      >
+        <Button label={t('pins.browse')} onPress={() => router.dismissTo('/catalogue')} />
+      </Notice>
+    </Screen>
+  )
+}

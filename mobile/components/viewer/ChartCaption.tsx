@@ -1,0 +1,75 @@
+// A picture's own time, and every reason not to take it for the latest.
+import { freshness, type ChartDef } from '@chart-viewer/core'
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { Button } from '@/components/ui/Button'
+import { IconButton } from '@/components/ui/IconButton'
+import { Pill } from '@/components/ui/Pill'
+import { Text } from '@/components/ui/Text'
+import { space } from '@/constants/theme'
+import type { ChartImage } from '@/lib/charts/cacheIndex'
+import { useByServerTime } from '@/lib/charts/serverState'
+import type { ChartImageState } from '@/lib/charts/useChartImage'
+import { cachedWords, issueWords, validWords } from '@/lib/charts/wording'
+import { useWords } from '@/lib/i18n/language'
+import { openPage } from '@/lib/platform/openPage'
+
+interface Props {
+  chart: ChartDef
+  shown: ChartImage
+  state: ChartImageState
+}
+
+export function ChartCaption({ chart, shown, state: { failure, hasNewer, isLoading, retry } }: Props): ReactNode {
+  const words = useWords()
+  const { t, language } = words
+  const age = useByServerTime((now) => freshness(chart.schedule, shown.issue.issueTimeUtc, now))
+  const valid = validWords(shown.issue, words)
+  return (
+    <View style={styles.caption}>
+      <View style={styles.line}>
+        <Text testID="chart-time" face="strong">
+          {issueWords(chart, shown.issue, words)}
+        </Text>
+        {shown.demo && <Pill label={t('charts.demo')} icon="flask" tone="accent" />}
+        {hasNewer && <Pill label={t('charts.notLatest')} icon="time" tone="warning" testID="not-latest" />}
+        {!hasNewer && !failure && age !== 'current' && (
+          <Pill
+            label={t(isLoading ? 'charts.state.checking' : `charts.state.${age}`)}
+            tone={age === 'late' && !isLoading ? 'danger' : 'warning'}
+          />
+        )}
+      </View>
+      {valid && (
+        <Text testID="chart-valid" size="caption" tone="quiet">
+          {valid}
+        </Text>
+      )}
+      {failure && (
+        <View style={styles.line}>
+          <View style={styles.reason}>
+            <Pill label={cachedWords(shown.issue, words)} icon="cloud-offline" tone="warning" testID="chart-cached" />
+            <Text size="caption" tone="quiet">
+              {t(`charts.failure.${failure}`)}
+            </Text>
+          </View>
+          {failure !== 'offline' && (
+            <IconButton
+              icon="open-outline"
+              label={t('charts.officialPage')}
+              onPress={() => openPage(chart.pages[language])}
+            />
+          )}
+          <Button kind="plain" label={t('common.retry')} onPress={retry} testID="chart-retry" />
+        </View>
+      )}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  caption: { paddingHorizontal: space.lg, paddingVertical: space.sm, gap: space.xs },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm, rowGap: space.xs },
+  reason: { flex: 1, gap: 2 },
+})

@@ -1,0 +1,34 @@
+// Draws a stored file. Keyed by its path, so that one picture never lingers under the next one's label.
+import { Image, type ImageProps } from 'expo-image'
+import { useCallback, type ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
+
+import { forgetImage } from '@/lib/charts/imageCache'
+import { noteFailedWrite } from '@/lib/storage/disk'
+import { useFileUri } from '@/lib/storage/useFileUri'
+
+interface Props extends Omit<ImageProps, 'source'> {
+  path: string
+}
+
+export function StoredImage({ path, style, ...props }: Props): ReactNode {
+  const forget = useCallback(() => void forgetImage(path).catch(noteFailedWrite), [path])
+  const uri = useFileUri(path, forget)
+  if (!uri) return null
+  return (
+    <Image
+      key={path}
+      source={{ uri }}
+      alt=""
+      // `fill` keeps every pixel; any other fit decodes at the view's size and blurs under zoom.
+      contentFit="fill"
+      cachePolicy="none"
+      loading="eager"
+      draggable={false}
+      {...props}
+      style={[styles.image, style]}
+    />
+  )
+}
+
+const styles = StyleSheet.create({ image: { ...StyleSheet.absoluteFill, pointerEvents: 'none' } })

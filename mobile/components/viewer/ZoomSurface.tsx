@@ -1,0 +1,78 @@
+// The one zoomable surface. Its children are drawn at the fitted size, and moved as a whole.
+import type { Size } from '@chart-viewer/core'
+import { useMemo, useState, type ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { Gesture, GestureDetector, type GestureType } from 'react-native-gesture-handler'
+import Animated, { useAnimatedStyle } from 'react-native-reanimated'
+
+import type { Zoom } from '@/lib/viewer/useZoom'
+import { zoomGestures, type ZoomOptions } from '@/lib/viewer/zoomGestures'
+import { held, stageFor, type Stage } from '@/lib/viewer/zoomMath'
+
+import { PointerZoom } from './PointerZoom'
+
+interface Props extends ZoomOptions {
+  zoom: Zoom
+  picture: Size
+  label: string
+  /** A further gesture on the pane, such as ink. `pictureAt` turns its points into the picture's. Keep it stable. */
+  gestureFor?: (stage: Stage) => GestureType
+  children: (stage: Stage) => ReactNode
+  testID?: string
+}
+
+export function ZoomSurface({ picture: { width, height }, ...props }: Props): ReactNode {
+  const [pane, setPane] = useState<Size | null>(null)
+  const stage = useMemo(() => pane && stageFor(pane, { width, height }), [pane, width, height])
+  return (
+    <View
+      testID="zoom-pane"
+      style={styles.pane}
+      // A screen that is covered measures zero on the web.
+      onLayout={({ nativeEvent: { layout } }) =>
+        layout.width > 0 && layout.height > 0 && setPane({ width: layout.width, height: layout.height })
+      }
+    >
+      {stage && <Staged {...props} stage={stage} />}
+    </View>
+  )
+}
+
+function Staged({
+  zoom,
+  stage,
+  label,
+  gestureFor,
+  twoFingers,
+  onSwipe,
+  children,
+  testID,
+}: Omit<Props, 'picture'> & { stage: Stage }): ReactNode {
+  const gesture = useMemo(() => {
+    const zooming = zoomGestures(zoom, stage, { twoFingers, onSwipe })
+    return gestureFor ? Gesture.Simultaneous(zooming, gestureFor(stage)) : zooming
+  }, [zoom, stage, twoFingers, onSwipe, gestureFor])
+  const placement = useAnimatedStyle(() => {
+    const { scale, x, y } = held(zoom.get(), stage)
+    const { width, height } = stage.fitted
+    return {
+      transform: [{ translateX: (0.5 - x) * width * scale }, { translateY: (0.5 - y) * height * scale }, { scale }],
+    }
+  })
+  return (
+    <PointerZoom zoom={zoom} stage={stage}>
+      <GestureDetector gesture={gesture}>
+        <View collapsable={false} style={styles.centre}>
+          <Animated.View accessible role="img" aria-label={label} testID={testID} style={[stage.fitted, placement]}>
+            {children(stage)}
+          </Animated.View>
+        </View>
+      </GestureDetector>
+    </PointerZoom>
+  )
+}
+
+const styles = StyleSheet.create({
+  pane: { flex: 1, overflow: 'hidden' },
+  centre: { ...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'center' },
+})

@@ -1,0 +1,54 @@
+// Feeds the user's present standing to the one plan rule, and sends refusals to the Paywall.
+import { decide, type Intent, type Refusal, type Standing, type Verdict } from '@chart-viewer/core'
+import { router } from 'expo-router'
+import { useSyncExternalStore } from 'react'
+import { createStore } from 'zustand'
+
+import { pinnedIds, pins } from '@/lib/pins/store'
+import { countReports, reports } from '@/lib/reports/store'
+
+import { isPro, onPlanChange } from './entitlement'
+import { trials, usedTrials } from './trials'
+
+export const standing = (): Standing => ({
+  isPro: isPro(),
+  // Computed on demand: every catalogue row asks, and most verdicts need none of these.
+  get pinnedIds() {
+    return pinnedIds()
+  },
+  get reportCount() {
+    return countReports()
+  },
+  get usedTrials() {
+    return usedTrials()
+  },
+})
+
+export const verdictOn = (intent: Intent): Verdict => decide(intent, standing())
+
+function refusalOf(intent: Intent): Refusal | null {
+  const verdict = verdictOn(intent)
+  return verdict.allowed ? null : verdict.reason
+}
+
+function onStandingChange(listener: () => void): () => void {
+  const stops = [onPlanChange(listener), ...[pins, reports, trials].map((store) => store.subscribe(listener))]
+  return () => stops.forEach((stop) => stop())
+}
+
+/** Why the user may not do this now, or null if they may. */
+export const useRefusal = (intent: Intent): Refusal | null =>
+  useSyncExternalStore(onStandingChange, () => refusalOf(intent))
+
+export const useIsLocked = (chartId: string): boolean => useRefusal({ action: 'open', chartId }) !== null
+export const isLocked = (chartId: string): boolean => refusalOf({ action: 'open', chartId }) !== null
+
+/** What the Paywall interrupted, to name it and to carry on after a purchase. */
+export const interrupted = createStore<{ intent: Intent; proceed: () => void } | null>(() => null)
+
+/** Does it now if the plan allows, and otherwise after a purchase on the Paywall. */
+export function withAccess(intent: Intent, proceed: () => void): void {
+  if (verdictOn(intent).allowed) return proceed()
+  interrupted.setState({ intent, proceed }, true)
+  router.navigate('/paywall')
+}

@@ -1,0 +1,14 @@
+// Ways between screens that several subjects share.
+import { router } from 'expo-router'
+
+import { withAccess } from '@/lib/plan/access'
+
+/** A screen opened by a link has nothing behind it. */
+export const goBack = (): void => (router.canGoBack() ? router.back() : router.replace('/'))
+
+/** Opened from Home, the viewer can step through the pins. */
+export function openChart(chartId: string, from?: 'home'): void {
+  withAccess({ action: 'open', chartId }, () =>
+    router.navigate({ pathname: '/chart/[id]', params: { id: chartId, from } }),
+  )
+}

@@ -1,0 +1,53 @@
+// The arithmetic of zoom and pan. A view is kept in the picture's own terms, so panes of any size can share one.
+import type { Point, Size } from '@chart-viewer/core'
+
+/** `x` and `y` are the point of the picture, as fractions, that lies at the pane's centre. */
+export interface ZoomView extends Point {
+  scale: number
+}
+
+export interface Stage {
+  pane: Size
+  /** The picture's size on screen at scale 1. */
+  fitted: Size
+  maxScale: number
+}
+
+export const WHOLE_VIEW: ZoomView = { scale: 1, x: 0.5, y: 0.5 }
+
+export function stageFor(pane: Size, picture: Size): Stage {
+  const fit = Math.min(pane.width / picture.width, pane.height / picture.height)
+  return { pane, fitted: { width: picture.width * fit, height: picture.height * fit }, maxScale: Math.max(6, 2 / fit) }
+}
+
+function holdAxis(centre: number, pane: number, drawn: number): number {
+  'worklet'
+  const margin = Math.min(0.5, pane / drawn / 2)
+  return Math.min(Math.max(centre, margin), 1 - margin)
+}
+
+/** Keeps the picture's edges from coming inside the pane. */
+export function held({ scale, x, y }: ZoomView, { pane, fitted }: Stage): ZoomView {
+  'worklet'
+  return { scale, x: holdAxis(x, pane.width, fitted.width * scale), y: holdAxis(y, pane.height, fitted.height * scale) }
+}
+
+/** The point of the picture, as fractions, under a point of the pane. */
+export function pictureAt(view: ZoomView, stage: Stage, point: Point): Point {
+  'worklet'
+  const { scale, x, y } = held(view, stage)
+  return {
+    x: x + (point.x - stage.pane.width / 2) / (stage.fitted.width * scale),
+    y: y + (point.y - stage.pane.height / 2) / (stage.fitted.height * scale),
+  }
+}
+
+/** Scales by `factor`, and carries the part of the picture under `from` to `to`. */
+export function moved(view: ZoomView, stage: Stage, from: Point, to: Point, factor: number): ZoomView {
+  'worklet'
+  const anchor = pictureAt(view, stage, from)
+  const scale = Math.min(Math.max(view.scale * factor, 1), stage.maxScale)
+  const x = anchor.x - (to.x - stage.pane.width / 2) / (stage.fitted.width * scale)
+  const y = anchor.y - (to.y - stage.pane.height / 2) / (stage.fitted.height * scale)
+  return held({ scale, x, y }, stage)
+}
