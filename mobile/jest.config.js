@@ -1,0 +1,20 @@
+// The same tests run under the iOS and Android presets.
+const project = (platform) => {
+  const { watchPlugins: _watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`)
+  return {
+    ...preset,
+    displayName: platform,
+    testMatch: ['<rootDir>/test/**/*.test.ts?(x)'],
+    resolver: '<rootDir>/test/support/resolver.js',
+    setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
+    moduleNameMapper: {
+      ...preset.moduleNameMapper,
+      '^@/(.*)$': '<rootDir>/$1',
+    },
+    transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
+      pattern.replace('(.pnpm|', '(.pnpm|p-limit|yocto-queue|'),
+    ),
+  }
+}
+
+module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 120_000 }
