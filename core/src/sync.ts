@@ -16,9 +16,9 @@ export const SYNC_LIMITS = {
   recordsPerKey: 50_000,
   bytesPerKey: 4 * 2 ** 30,
   requestsPerMinute: 6000,
-  /** Tries of a key that has no cloud copy, in ten minutes. */
+  /** Tries of a key that has no cloud copy, a minute. */
   guessesPerInstall: 10,
-  guessesPerAddress: 200,
+  guessesPerAddress: 120,
   pageSize: 100,
   ancestors: 100,
 }

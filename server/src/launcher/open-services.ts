@@ -11,7 +11,11 @@ import { RateLimit } from '../lib/http/rate-limit'
 import { InstallTokens } from '../lib/install-tokens'
 import { Renderer } from '../lib/render/renderer'
 import type { Services } from '../lib/services'
+import { SyncAccess } from '../lib/sync/access'
+import { localPlanVerifier } from '../lib/sync/plan-verifier'
+import { SyncedReports } from '../lib/sync/synced-reports'
 import { Upstream } from '../lib/upstream/upstream'
+import { Weather } from '../lib/weather/weather'
 import type { Settings } from './settings'
 
 async function openDatabase({ databaseUrl, dataDir }: Settings): Promise<Database> {
@@ -41,6 +45,9 @@ export async function openServices(settings: Settings): Promise<{ services: Serv
     tokens: new InstallTokens(await loadSecret(db, 'install-tokens')),
     limits: { installs: new RateLimit(1200, 'new installs'), failures: new RateLimit(3000, 'failed requests') },
     charts: new Charts({ upstream, renderer, now, shelf: new Shelf(new ChartImages(db, isDemo)) }),
+    syncAccess: new SyncAccess(db, localPlanVerifier, now),
+    reports: new SyncedReports(db),
+    weather: new Weather(upstream, now),
   }
   const stopping = new AbortController()
   void refreshInBackground(services.charts, now, stopping.signal)

@@ -3,7 +3,10 @@ import type { Charts } from './charts/charts'
 import type { Db } from './db/database'
 import type { RateLimit } from './http/rate-limit'
 import type { InstallTokens } from './install-tokens'
+import type { SyncAccess } from './sync/access'
+import type { SyncedReports } from './sync/synced-reports'
 import type { Upstream } from './upstream/upstream'
+import type { Weather } from './weather/weather'
 
 export interface Services {
   db: Db
@@ -14,6 +17,9 @@ export interface Services {
   tokens: InstallTokens
   limits: { installs: RateLimit; failures: RateLimit }
   charts: Charts
+  syncAccess: SyncAccess
+  reports: SyncedReports
+  weather: Weather
 }
 
 const shared = globalThis as { chartViewerServices?: Services }

@@ -86,14 +86,16 @@ export function createFakeCharts(now: () => number, isDemo: () => boolean): Fake
 
   const routes: Routes = {
     'GET /charts/latest': ({ query }) => {
-      const ids = (query.ids ?? '').split(',').filter(Boolean)
-      if (ids.length === 0 || ids.length > MAX_LATEST_IDS) refuse('bad_request', `Give 1 to ${MAX_LATEST_IDS} ids.`)
+      const ids = query.ids?.split(',').filter(Boolean)
+      if (!ids || ids.length > MAX_LATEST_IDS) refuse('bad_request', `Name up to ${MAX_LATEST_IDS} charts in ids.`)
       return jsonReply({ ...serverState(), charts: Object.fromEntries(ids.map((id) => [id, latestEntry(id)])) })
     },
     'GET /charts/*/times': (_, id) => jsonReply({ ...serverState(), issues: issuesOf(id) }),
     'GET /charts/*/image': ({ query }, id) => {
       const chart = chartOf(id)
-      const time = isoTime.safeParse(query.time).data ?? refuse('bad_time', 'time must be an ISO 8601 time.')
+      const time =
+        isoTime.safeParse(query.time ?? issuesOf(id)[0]?.issueTimeUtc).data ??
+        refuse('bad_time', 'time must be an ISO 8601 time.')
       const size = IMAGE_SIZES.find((known) => known === (query.size ?? 'full'))
       if (!size || (size === 'small' && chart.family !== 'surface')) refuse('bad_request', 'There is no such size.')
       const issue = everyIssue(chart).find(({ issueTimeUtc }) => issueTimeUtc === time)

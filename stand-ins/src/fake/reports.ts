@@ -1,7 +1,7 @@
 // The fake's sync routes: each key's reports, files and history in maps.
 import { createHash, randomUUID } from 'node:crypto'
 
-import { entitlementSchema, hasPro, wholePngSize } from '@chart-viewer/core'
+import { entitlementSchema, hasPro, MINUTE, wholePngSize } from '@chart-viewer/core'
 import {
   changeSchema,
   ENTITLEMENT_HEADER,
@@ -18,7 +18,7 @@ import {
 } from '@chart-viewer/core/sync'
 import { readRecoveryCode } from '@chart-viewer/core/syncKey'
 import { holdsStrokes } from '@chart-viewer/core/syncStrokes'
-import type * as z from 'zod/mini'
+import * as z from 'zod/mini'
 
 import { bytesReply, jsonReply, refuse, type Call, type Reply, type Routes } from './exchange'
 
@@ -64,7 +64,7 @@ const copyOf = (spaces: Map<string, Space>): Map<string, Space> =>
 export function createFakeReports(now: () => number): FakeReports {
   const limits = { ...SYNC_LIMITS }
   let spaces = new Map<string, Space>()
-  const guesses = new Map<string, number>()
+  const guesses = new Map<string, number[]>()
 
   function paidKeyOf(call: Call): string {
     const claim = fromJson(call.headers[ENTITLEMENT_HEADER] ?? '', entitlementSchema)
@@ -80,10 +80,10 @@ export function createFakeReports(now: () => number): FakeReports {
   function join(call: Call): Reply {
     const [key, install] = [paidKeyOf(call), call.headers.authorization ?? '']
     const { create } = fromJson(call.body, joinRequestSchema) ?? refuse('bad_request', 'create must be a boolean.')
-    const misses = guesses.get(install) ?? 0
-    if (misses >= limits.guessesPerInstall) refuse('rate_limited', 'Too many unknown keys were tried.')
+    const misses = guesses.get(install)?.filter((time) => time > now() - MINUTE) ?? []
+    if (misses.length >= limits.guessesPerInstall) refuse('rate_limited', 'Too many unknown keys were tried.')
     if (!spaces.has(key)) {
-      guesses.set(install, misses + 1)
+      guesses.set(install, [...misses, now()])
       if (!create) refuse('not_found', 'No cloud copy has that key.')
       spaces.set(key, { members: [], history: [], files: new Map() })
     }
@@ -151,6 +151,7 @@ export function createFakeReports(now: () => number): FakeReports {
     },
     'PUT /reports/*/*': (call, id, name) => {
       const [{ files }, part, { body }] = [spaceOf(call), partOf(name), call]
+      if (!z.validate(z.uuid(), id)) refuse('bad_request', "A report's id must be a UUID.")
       if (body.length > limits.fileBytes) refuse('too_large', 'The file is too large.')
       if (part === 'strokes' && !holdsStrokes(body)) refuse('bad_request', 'That is not a list of strokes.')
       if (part !== 'strokes' && !wholePngSize(body)) refuse('not_an_image', 'That is not a whole PNG.')
@@ -161,7 +162,10 @@ export function createFakeReports(now: () => number): FakeReports {
       return jsonReply({ digest })
     },
     'GET /reports/*/*': (call, id, name) => {
-      const file = spaceOf(call).files.get(`${id} ${name} ${call.query.digest}`)
+      const space = spaceOf(call)
+      const current = currentOf(space).get(id)
+      const digest = call.query.digest ?? (current && 'files' in current && current.files[partOf(name)])
+      const file = space.files.get(`${id} ${name} ${digest}`)
       return bytesReply(file ?? refuse('not_found', 'There is no such file.'), mediaTypeOf(partOf(name)))
     },
   }

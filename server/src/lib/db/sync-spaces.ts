@@ -1,0 +1,85 @@
+// The tables of sync keys, each of which owns a space of reports, and of the installs that have joined them.
+import { createHash, randomUUID } from 'node:crypto'
+
+import { and, desc, eq, notInArray, sql } from 'drizzle-orm'
+import { integer, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core'
+
+import { bytea } from './columns'
+import type { Db } from './database'
+
+const spaces = pgTable('sync_spaces', {
+  id: uuid().primaryKey(),
+  keyHash: bytea('key_hash').notNull(),
+  position: integer().notNull().default(0),
+})
+
+const members = pgTable('sync_members', {
+  space: uuid().notNull(),
+  install: text().notNull(),
+  joinedAt: timestamp('joined_at', { withTimezone: true }).notNull().defaultNow(),
+})
+
+/** An install that is dropped simply joins again. */
+const MAX_MEMBERS = 100
+
+// A key is 120 random bits, so a fast hash is enough.
+const hashOf = (key: string): Buffer => createHash('sha256').update(key).digest()
+
+export async function findSpace(db: Db, key: string): Promise<string | undefined> {
+  const [row] = await db
+    .select({ id: spaces.id })
+    .from(spaces)
+    .where(eq(spaces.keyHash, hashOf(key)))
+  return row?.id
+}
+
+export async function findJoinedSpace(db: Db, key: string, install: string): Promise<string | undefined> {
+  const [row] = await db
+    .select({ id: spaces.id })
+    .from(spaces)
+    .innerJoin(members, and(eq(members.space, spaces.id), eq(members.install, install)))
+    .where(eq(spaces.keyHash, hashOf(key)))
+  return row?.id
+}
+
+/** Makes the space if there is none. */
+export function joinSpace(db: Db, key: string, install: string): Promise<void> {
+  return db.transaction(async (transaction) => {
+    const keyHash = hashOf(key)
+    const [row] = await transaction
+      .insert(spaces)
+      .values({ id: randomUUID(), keyHash })
+      .onConflictDoUpdate({ target: spaces.keyHash, set: { keyHash } })
+      .returning({ id: spaces.id })
+    const space = row!.id
+    await transaction.insert(members).values({ space, install }).onConflictDoNothing()
+    const newest = transaction
+      .select({ install: members.install })
+      .from(members)
+      .where(eq(members.space, space))
+      .orderBy(desc(members.joinedAt))
+      .limit(MAX_MEMBERS)
+    await transaction.delete(members).where(and(eq(members.space, space), notInArray(members.install, newest)))
+  })
+}
+
+/** Its members, reports, files and history go with it. */
+export async function deleteSpace(db: Db, key: string): Promise<void> {
+  await db.delete(spaces).where(eq(spaces.keyHash, hashOf(key)))
+}
+
+/** Holds the space's row until the transaction ends, and says whether it still exists. */
+export async function lockSpace(transaction: Db, space: string): Promise<boolean> {
+  const rows = await transaction.select({ id: spaces.id }).from(spaces).where(eq(spaces.id, space)).for('update')
+  return rows.length > 0
+}
+
+/** Taken under the lock, so positions commit in order whichever process takes them. */
+export async function nextPosition(transaction: Db, space: string): Promise<number> {
+  const [row] = await transaction
+    .update(spaces)
+    .set({ position: sql`${spaces.position} + 1` })
+    .where(eq(spaces.id, space))
+    .returning({ position: spaces.position })
+  return row!.position
+}

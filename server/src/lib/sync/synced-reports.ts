@@ -1,0 +1,112 @@
+// A space's reports. A change is taken only if it knows of the stored one; the devices settle conflicts.
+import { createHash } from 'node:crypto'
+
+import { idOfChange, replaces, SYNC_LIMITS } from '@chart-viewer/core/sync'
+import type { Change, ChangesReply, ReportPart } from '@chart-viewer/core/sync'
+
+import type { Db } from '../db/database'
+import * as files from '../db/report-files'
+import { changesAfter, countRecords, isInHistory, readChange, writeChange, type Cursor } from '../db/reports'
+import { lockSpace, nextPosition } from '../db/sync-spaces'
+import { ApiError } from '../errors'
+import { checkUpload } from './uploads'
+
+const BEGINNING = '0'
+
+const fileName = (part: string, digest: string | undefined): string => `${part}/${digest}`
+const noSuchReport = (): ApiError => new ApiError('not_found', 'There is no such report.')
+
+function readCursor(text: string | null): Cursor | null {
+  if (!text || text === BEGINNING) return null
+  const [, position, tag] = /^(\d{1,9})-(\w{1,32})$/.exec(text) ?? []
+  if (!tag) throw new ApiError('bad_request', 'since must be the cursor of an earlier reply, not a time.')
+  return { position: Number(position), tag }
+}
+
+export class SyncedReports {
+  constructor(
+    private readonly db: Db,
+    private readonly limits = SYNC_LIMITS,
+  ) {}
+
+  async list(space: string, since: string | null): Promise<ChangesReply> {
+    const given = readCursor(since)
+    const start = given && (await isInHistory(this.db, space, given)) ? given : null
+    const rows = await changesAfter(this.db, space, start?.position ?? 0, this.limits.pageSize + 1)
+    const page = rows.slice(0, this.limits.pageSize)
+    const end = page.at(-1) ?? start
+    return {
+      changes: page.map(({ change }) => change),
+      cursor: end ? `${end.position}-${end.tag}` : BEGINNING,
+      hasMore: rows.length > page.length,
+      restarted: given !== start,
+    }
+  }
+
+  async read(space: string, id: string): Promise<Change> {
+    const change = await readChange(this.db, space, id)
+    if (change) return change
+    throw noSuchReport()
+  }
+
+  store(space: string, change: Change): Promise<void> {
+    const owner = { space, report: idOfChange(change) }
+    return this.exclusively(space, async (db) => {
+      const stored = await readChange(db, space, owner.report)
+      if (stored?.revision === change.revision) return
+      if (stored && !replaces(change, stored)) {
+        throw new ApiError('conflict', 'The report has changed since that revision. Pull it, and settle the two.')
+      }
+      if (!stored && 'deleted' in change) throw noSuchReport()
+      if ('content' in change && (!stored || 'deleted' in stored)) await this.checkRoomForReport(db, space)
+
+      const names = 'files' in change ? Object.entries(change.files).map((file) => fileName(...file)) : []
+      const uploaded = await files.fileNames(db, owner)
+      const missing = names.find((name) => !uploaded.includes(name))
+      if (missing) throw new ApiError('not_found', `The file ${missing} must be uploaded before its report.`)
+      await files.keepFiles(db, owner, names)
+      await writeChange(db, space, await nextPosition(db, space), change)
+    })
+  }
+
+  /** Resolves to the file's digest. */
+  async upload(owner: files.Owner, part: ReportPart, bytes: Buffer): Promise<string> {
+    await checkUpload(part, bytes)
+    const digest = createHash('sha256').update(bytes).digest('hex').slice(0, 32)
+    await this.exclusively(owner.space, async (db) => {
+      await files.dropAbandonedFiles(db, owner.space)
+      if ((await files.fileNames(db, owner)).includes(fileName(part, digest))) return
+      if ((await files.bytesStored(db, owner.space)) + bytes.length > this.limits.bytesPerKey) {
+        throw new ApiError('quota_exceeded', `A key holds at most ${this.limits.bytesPerKey / 2 ** 30} GB of files.`)
+      }
+      await files.writeFile(db, owner, fileName(part, digest), bytes)
+    })
+    return digest
+  }
+
+  /** With no digest, the file of the report as it now stands. */
+  async download(owner: files.Owner, part: ReportPart, digest: string | undefined): Promise<Buffer> {
+    const current = digest ? undefined : await this.read(owner.space, owner.report)
+    const wanted = current && 'files' in current ? current.files[part] : digest
+    const bytes = await files.readFile(this.db, owner, fileName(part, wanted))
+    if (bytes) return bytes
+    throw new ApiError('not_found', `The report has no such ${part}.`)
+  }
+
+  private async checkRoomForReport(db: Db, space: string): Promise<void> {
+    const { reportsPerKey, recordsPerKey } = this.limits
+    const { live, all } = await countRecords(db, space)
+    if (live < reportsPerKey && all < recordsPerKey) return
+    throw new ApiError(
+      'quota_exceeded',
+      `A key holds ${reportsPerKey} reports, or ${recordsPerKey} with those deleted.`,
+    )
+  }
+
+  private exclusively(space: string, work: (transaction: Db) => Promise<void>): Promise<void> {
+    return this.db.transaction(async (transaction) => {
+      if (!(await lockSpace(transaction, space))) throw new ApiError('not_found', 'The cloud copy has been deleted.')
+      await work(transaction)
+    })
+  }
+}
