@@ -1,6 +1,7 @@
 export { catalogue } from './catalogue'
 export { charts } from './charts'
 export { common } from './common'
+export { ink } from './ink'
 export { pins } from './pins'
 export { plan } from './plan'
 export { reports } from './reports'

@@ -1,0 +1,44 @@
+// The ways into Annotate: a scene on screen, a saved report, or a drawing that was left unsaved.
+import { randomUUID } from 'expo-crypto'
+import { router } from 'expo-router'
+
+import { showToast } from '@/lib/feedback/toast'
+import { words } from '@/lib/i18n/language'
+import { readStrokes } from '@/lib/reports/files'
+import { sceneOf } from '@/lib/reports/scene'
+import type { Report } from '@/lib/reports/store'
+import type { Scene } from '@/lib/viewer/scene'
+
+import { createDraft, draftOn, drafts } from './drafts'
+
+export const resumeDraft = (id: string): void => router.navigate({ pathname: '/annotate', params: { draft: id } })
+
+let isOpening = false
+
+function open(id: string, create: () => Promise<void>): void {
+  if (drafts.getState()[id]?.isUnsaved) return resumeDraft(id)
+  if (isOpening) return
+  isOpening = true
+  create()
+    .then(
+      () => resumeDraft(id),
+      () => showToast(words().t('ink.notOpened')),
+    )
+    .finally(() => (isOpening = false))
+}
+
+export function startAnnotation(scene: Scene): void {
+  const id = draftOn(scene)?.id ?? randomUUID()
+  open(id, () => createDraft({ id, title: '', note: '', basedOn: null }, scene, []))
+}
+
+export function editReport(report: Report): void {
+  const { id, title, note, createdAt, updatedAt } = report
+  open(id, async () =>
+    createDraft(
+      { id, title, note, createdAt, basedOn: updatedAt },
+      sceneOf(report),
+      await readStrokes(report.strokesUri),
+    ),
+  )
+}
