@@ -1,0 +1,68 @@
+import { describe, expect, test } from 'vitest'
+
+import { CATALOGUE, CHARTS, creditLine, FAMILIES, findChart, isAgencyPage, validTimes } from '../src'
+
+const ids = (charts) => charts.map(({ id }) => id)
+
+describe('the catalogue', () => {
+  test('holds 102 charts and 5 map pages, family by family', () => {
+    expect(CHARTS).toHaveLength(102)
+    expect(new Set(ids(CATALOGUE)).size).toBe(107)
+    expect([...new Set(CATALOGUE.map(({ family }) => family))]).toEqual(FAMILIES)
+    expect(FAMILIES.map((name) => CATALOGUE.filter(({ family }) => family === name).length)).toEqual([
+      6, 9, 4, 22, 12, 39, 10, 5,
+    ])
+  })
+
+  test('gives away six surface and ten disaster charts', () => {
+    const free = CHARTS.filter(({ tier }) => tier === 'free').map(({ family }) => family)
+    expect(free).toEqual([...Array(6).fill('surface'), ...Array(10).fill('disaster')])
+  })
+
+  test('offers past times for the four analyses only', () => {
+    expect(ids(CATALOGUE.filter(({ supportsPast }) => supportsPast))).toEqual(['spas', 'asas', 'awjp', 'awpn'])
+  })
+
+  test.each(['en', 'ja'])('tells every entry from every other by name, in %s', (language) => {
+    expect(new Set(CATALOGUE.map(({ names }) => names[language])).size).toBe(107)
+    for (const { purpose } of CATALOGUE)
+      expect(purpose[language]).toMatch(language === 'ja' ? /^[^。]+。$/ : /^[A-Z].+\.$/)
+  })
+
+  test('finds an id in any case or width', () => {
+    expect(findChart(' ＡＳＡＳ ')?.id).toBe('asas')
+    expect(findChart('constructor')).toBeUndefined()
+  })
+})
+
+describe('valid times', () => {
+  const run = '2026-01-21T12:00:00.000Z'
+  test.each([
+    ['fxfe502', { validFrom: '2026-01-22T00:00:00.000Z', validTo: '2026-01-22T12:00:00.000Z' }],
+    ['feas526', { validFrom: '2026-02-01T12:00:00.000Z', validTo: '2026-02-01T12:00:00.000Z' }],
+    ['asas', {}],
+    // Only its publication time is known.
+    ['fbtk06', {}],
+  ])('%s', (id, expected) => expect(validTimes(findChart(id), run)).toEqual(expected))
+})
+
+test("a credit names the chart's own source, and says when it is edited", () => {
+  expect(creditLine(findChart('asas'), 'en')).toBe(
+    'Source: Japan Meteorological Agency website (https://www.jma.go.jp/bosai/weather_map/)',
+  )
+  expect(creditLine(findChart('asas'), 'ja', true)).toMatch(/^出典：気象庁ホームページ.*を加工して作成$/)
+  expect(creditLine(findChart('rain-past-1h'), 'en')).toMatch(/edited$/)
+  expect(creditLine(findChart('sigwx-high-asia'), 'en')).toMatch(/^Source: NOAA/)
+})
+
+test("only the agency's own hosts count as its pages", () => {
+  for (const { pages } of CATALOGUE.filter(({ isExternalPage }) => isExternalPage))
+    expect(Object.values(pages).every(isAgencyPage)).toBe(true)
+  const others = [
+    'https://www.jma.go.jp.example/',
+    'https://www.jma.go.jp@other.example/',
+    'http://www.jma.go.jp/',
+    'javascript:0',
+  ]
+  expect(others.filter(isAgencyPage)).toEqual([])
+})
