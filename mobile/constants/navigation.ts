@@ -1,6 +1,7 @@
 // The one definition of how headers and stacks look.
 import { DarkTheme, type NativeStackNavigationOptions, type Theme } from 'expo-router'
 
+import { fonts } from './fonts'
 import { colors, typeScale } from './theme'
 
 export const navigationTheme: Theme = {
@@ -19,5 +20,5 @@ export const stackOptions: NativeStackNavigationOptions = {
   headerShadowVisible: false,
   headerBackButtonDisplayMode: 'minimal',
   headerTintColor: colors.accent,
-  headerTitleStyle: { color: colors.text, fontSize: typeScale.title.fontSize, fontWeight: '600' },
+  headerTitleStyle: { color: colors.text, fontSize: typeScale.title.fontSize, fontFamily: fonts.strong },
 }

@@ -47,7 +47,7 @@ export function InfoSheet({ chart, onClose }: { chart: ChartDef; onClose: () => 
   const footer = (
     <>
       <Button
-        icon={isPinned ? 'bookmark' : 'bookmark-outline'}
+        icon={isPinned ? 'pin' : 'pin-outline'}
         label={t(isPinned ? 'pins.unpin' : 'pins.pin')}
         testID="info-pin"
         onPress={pin}

@@ -39,9 +39,8 @@ export function HomeScreen(): ReactNode {
   const [isRefreshing, setRefreshing] = useState(false)
   const isEmpty = chartIds.length === 0
 
-  useEffect(() => {
-    if (!isFocused || isEmpty) stopEditing()
-  }, [isFocused, isEmpty])
+  // Edit mode ends on leaving Home, and with the last pin.
+  useEffect(() => stopEditing, [isFocused, isEmpty])
 
   function refresh(): void {
     if (charts.length === 0) return
@@ -84,7 +83,7 @@ export function HomeScreen(): ReactNode {
         {isEmpty ? (
           <>
             <Card flush>
-              <Notice icon="bookmark-outline" title={t('pins.empty')} testID="home-empty">
+              <Notice icon="pin-outline" title={t('pins.empty')} testID="home-empty">
                 {browse}
               </Notice>
             </Card>

@@ -1,4 +1,5 @@
 // The tiles, in the user's order. A long press lifts one to drag it.
+import { findChart } from '@chart-viewer/core'
 import { useCallback, type ReactNode } from 'react'
 import { useWindowDimensions } from 'react-native'
 import type Animated from 'react-native-reanimated'
@@ -10,6 +11,7 @@ import { issueOf } from '@/lib/charts/useLatest'
 import type { Thumbnails } from '@/lib/charts/useThumbnails'
 import { placePin } from '@/lib/pins/actions'
 import { selectPin } from '@/lib/pins/editing'
+import { detailLineCount } from '@/lib/pins/wording'
 import { lightHaptic } from '@/lib/platform/haptics'
 
 import { PinTile } from './PinTile'
@@ -25,9 +27,12 @@ interface Props {
 export function PinGrid({ chartIds, thumbnails: { latest, failureOf }, scroller }: Props): ReactNode {
   const { width, fontScale } = useWindowDimensions()
   const columns = Math.max(fontScale > 1.5 ? 1 : 2, Math.floor(width / (NARROWEST_TILE * Math.max(1, fontScale))))
+  const detailLines = Math.max(...chartIds.map((id) => detailLineCount(findChart(id))))
   const renderItem = useCallback<SortableGridRenderItem<string>>(
-    ({ item }) => <PinTile chartId={item} latest={issueOf(latest[item])} failure={failureOf(item)} />,
-    [latest, failureOf],
+    ({ item }) => (
+      <PinTile chartId={item} latest={issueOf(latest[item])} failure={failureOf(item)} detailLines={detailLines} />
+    ),
+    [latest, failureOf, detailLines],
   )
   return (
     <Sortable.Grid

@@ -21,9 +21,10 @@ interface Props {
   chartId: string
   latest: Issue | undefined
   failure: FailureKind | null
+  detailLines: number
 }
 
-export const PinTile = memo(function PinTile({ chartId, latest, failure }: Props): ReactNode {
+export const PinTile = memo(function PinTile({ chartId, latest, failure, detailLines }: Props): ReactNode {
   const words = useWords()
   const { t } = words
   const tile = useTile(chartId, latest, failure)
@@ -77,7 +78,7 @@ export const PinTile = memo(function PinTile({ chartId, latest, failure }: Props
         onTouchesUp={() => setPressed(false)}
         style={[styles.tile, isPressed && styles.pressed]}
       >
-        <TileFace chartId={chartId} {...tile} />
+        <TileFace chartId={chartId} detailLines={detailLines} {...tile} />
         {isSelected && <View style={styles.selection} />}
       </Sortable.Touchable>
       {(isEditing || !chart) && (

@@ -17,7 +17,7 @@ export function PinToggle({ chartId, testID, captioned }: Props): ReactNode {
   const isPinned = useIsPinned(chartId)
   return (
     <IconButton
-      icon={isPinned ? 'bookmark' : 'bookmark-outline'}
+      icon={isPinned ? 'pin' : 'pin-outline'}
       tone={isPinned || captioned ? 'accent' : 'quiet'}
       label={t('pins.toggle', { chart: labelOf(chartId) })}
       caption={captioned ? t(isPinned ? 'pins.pinned' : 'pins.pin') : undefined}

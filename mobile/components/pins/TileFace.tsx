@@ -8,7 +8,7 @@ import { Pill } from '@/components/ui/Pill'
 import { Skeleton } from '@/components/ui/Skeleton'
 import { Text } from '@/components/ui/Text'
 import { StoredImage } from '@/components/viewer/StoredImage'
-import { colors, radius, space, type Tone } from '@/constants/theme'
+import { colors, radius, space, typeScale, type Tone } from '@/constants/theme'
 import { useWords } from '@/lib/i18n/language'
 import type { TileState } from '@/lib/pins/tileState'
 import type { Tile } from '@/lib/pins/useTile'
@@ -26,14 +26,20 @@ const LOOKS: Record<TileState, { tone: Tone; icon?: IconName }> = {
   retired: { tone: 'danger', icon: 'close-circle' },
 }
 
-export const TileFace = memo(function TileFace({ chartId, ...tile }: Tile & { chartId: string }): ReactNode {
+interface Props extends Tile {
+  chartId: string
+  /** Room is kept for this many, so that the tiles are of one height and none shifts as its times arrive. */
+  detailLines: number
+}
+
+export const TileFace = memo(function TileFace({ chartId, detailLines, ...tile }: Props): ReactNode {
   const words = useWords()
   const { t, language } = words
   const { chart, preview, state, isNew, isSaved } = tile
   const look = LOOKS[state]
   const [issued, ...otherTimes] = chart && preview ? timeLines(chart, preview.issue, words) : []
   const details = [...otherTimes, nextWords(tile, words)].filter(Boolean).join('\n')
-  const code = chart ? chart.code : chartId.toUpperCase()
+  const isMap = chart && state === 'mapPage'
   return (
     <>
       <View style={[styles.picture, preview && styles.paper]}>
@@ -43,59 +49,53 @@ export const TileFace = memo(function TileFace({ chartId, ...tile }: Tile & { ch
           <Skeleton style={StyleSheet.absoluteFill} />
         ) : (
           <Icon
-            name={chart && state === 'mapPage' ? FAMILY_ICONS[chart.family] : (look.icon ?? 'image')}
+            name={isMap ? FAMILY_ICONS[chart.family] : (look.icon ?? 'image')}
             size={36}
-            tone={state === 'mapPage' ? 'accent' : 'quiet'}
+            tone={isMap ? 'accent' : 'quiet'}
           />
         )}
-        {isNew && (
-          <Text size="micro" face="strong" tone="onAccent" style={styles.new}>
-            {t('pins.new')}
-          </Text>
-        )}
-        <View style={styles.badges}>
+        <View style={[styles.badges, styles.top]}>
+          {chart?.code && (
+            <Text size="caption" face="figures" tone="accent" style={[styles.badge, styles.code]}>
+              {chart.code}
+            </Text>
+          )}
+          {isNew && (
+            <Text size="caption" face="strong" tone="onAccent" style={[styles.badge, styles.new]}>
+              {t('pins.new')}
+            </Text>
+          )}
+        </View>
+        <View style={[styles.badges, styles.bottom]}>
           <Pill label={t(`charts.state.${state}`)} {...look} />
           {isSaved && <Pill label={t('pins.saved')} icon="download" tone="good" />}
         </View>
       </View>
-      <View style={styles.caption}>
-        <Text size="small" face="strong">
-          {code && <Text size="small" face="figures" tone="accent">{`${code} `}</Text>}
-          {chart?.shortNames[language]}
+      <View style={[styles.caption, { minHeight: CAPTION_HEIGHT + detailLines * typeScale.micro.lineHeight }]}>
+        <Text size="small" face="strong" numberOfLines={issued ? 1 : 2}>
+          {chart?.shortNames[language] ?? chartId.toUpperCase()}
         </Text>
         {issued && <Text size="caption">{issued}</Text>}
-        {details !== '' && (
-          <Text size="micro" tone="quiet">
-            {details}
-          </Text>
-        )}
+        <Text size="micro" tone="quiet">
+          {isMap ? chart.purpose[language] : state === 'retired' ? t('pins.retired') : details}
+        </Text>
       </View>
     </>
   )
 })
 
+const PADDING = 10
+const GAP = 2
+const CAPTION_HEIGHT = 2 * PADDING + 2 * GAP + typeScale.small.lineHeight + typeScale.caption.lineHeight
+
 const styles = StyleSheet.create({
-  picture: { aspectRatio: 4 / 3, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.bar },
+  picture: { aspectRatio: 4 / 3, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.raised },
   paper: { backgroundColor: colors.paper },
-  new: {
-    position: 'absolute',
-    top: 6,
-    left: 6,
-    paddingHorizontal: 6,
-    paddingVertical: 2,
-    borderRadius: radius.badge,
-    overflow: 'hidden',
-    backgroundColor: colors.accent,
-  },
-  badges: {
-    position: 'absolute',
-    left: 6,
-    right: 6,
-    bottom: 6,
-    flexDirection: 'row',
-    flexWrap: 'wrap-reverse',
-    justifyContent: 'space-between',
-    gap: space.xs,
-  },
-  caption: { padding: 10, gap: 2 },
+  badges: { position: 'absolute', left: 6, right: 6, flexDirection: 'row', gap: space.xs },
+  top: { top: 6, flexWrap: 'wrap' },
+  bottom: { bottom: 6, flexWrap: 'wrap-reverse', justifyContent: 'space-between' },
+  badge: { paddingHorizontal: 6, paddingVertical: 2, borderRadius: radius.badge, overflow: 'hidden' },
+  code: { backgroundColor: colors.screen },
+  new: { backgroundColor: colors.accent },
+  caption: { padding: PADDING, gap: GAP },
 })

@@ -1,6 +1,6 @@
 // A 44 pt button that shows an icon, and optionally a caption under it.
 import type { ReactNode } from 'react'
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native'
+import { Pressable, StyleSheet, View, type PressableProps, type StyleProp, type ViewStyle } from 'react-native'
 
 import { colors, radius, TOUCH_TARGET, type Tone } from '@/constants/theme'
 
@@ -26,7 +26,10 @@ export function IconButton({ icon, label, caption, tone = 'accent', checked, sty
       {...props}
       style={({ pressed }) => [styles.button, style, pressed && styles.pressed, props.disabled && styles.disabled]}
     >
-      <Icon name={icon} size={22} tone={tone} />
+      {/* A switch that is on is filled, so that its state does not rest on a hue. */}
+      <View style={checked && styles.checked}>
+        <Icon name={icon} size={22} tone={checked ? 'onAccent' : tone} />
+      </View>
       {caption && (
         <Text size="micro" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.3}>
           {caption}
@@ -45,6 +48,7 @@ const styles = StyleSheet.create({
     gap: 2,
     borderRadius: radius.control,
   },
+  checked: { padding: 3, margin: -3, borderRadius: radius.chip, backgroundColor: colors.accent },
   pressed: { backgroundColor: colors.pressed },
   disabled: { opacity: 0.35 },
 })

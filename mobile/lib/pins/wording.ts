@@ -17,15 +17,14 @@ export function timeLines(
     formatInZone(issueTimeUtc, 'JST', language),
   ]
   if (!validFrom) return lines
-  const from = formatInZone(validFrom, 'UTC', language)
+  const valid = t('charts.valid', { time: formatInZone(validFrom, 'UTC', language) })
   const isSpan = validTo !== undefined && validTo !== validFrom
-  return [
-    ...lines,
-    isSpan
-      ? t('charts.validSpan', { from, to: formatInZone(validTo, 'UTC', language) })
-      : t('charts.valid', { time: from }),
-  ]
+  return [...lines, valid, ...(isSpan ? [t('pins.validUntil', { time: formatInZone(validTo, 'UTC', language) })] : [])]
 }
+
+/** The most lines that can stand under a tile's issue time: JST, the valid times, and the next issue. */
+export const detailLineCount = (chart: ChartDef | undefined): number =>
+  2 + (chart?.timeBasis === 'base' ? Math.min(chart.leadHours.length, 2) : 0)
 
 export function nextWords({ chart, preview, state }: Tile, { t, language }: Words): string | null {
   const next =

@@ -37,6 +37,8 @@ export const pins = {
   next: 'Next pin',
   new: 'New',
   saved: 'Saved',
+  validUntil: 'to {{time}}',
+  retired: 'This chart has left the catalogue. You can remove its pin.',
   nextExpected: 'Next ≈ {{day}} {{clock}} UTC',
   saveAll: 'Save all for offline',
   saving: 'Saving: {{done}} of {{total}}',

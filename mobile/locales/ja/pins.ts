@@ -39,6 +39,8 @@ export const pins: typeof english = {
   next: '次のピン',
   new: '新着',
   saved: '保存済',
+  validUntil: '〜{{time}}',
+  retired: 'この図はカタログにありません。ピンを外せます。',
   nextExpected: '次回 {{day}} {{clock}} UTC頃',
   saveAll: 'すべてオフライン用に保存',
   saving: '保存中：{{done}} / {{total}}',
