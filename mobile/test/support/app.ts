@@ -9,8 +9,9 @@ import { Image } from 'expo-image'
 import { renderRouter } from 'expo-router/testing-library'
 import * as SecureStore from 'expo-secure-store'
 import { Dimensions } from 'react-native'
+import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated'
 
-import { http } from '@/lib/api/client'
+import { http, request } from '@/lib/api/client'
 import { queryClient } from '@/lib/api/queryClient'
 import { dismissToast } from '@/lib/feedback/toast'
 import { storageTrouble } from '@/lib/storage/disk'
@@ -20,6 +21,8 @@ export const PHONE = { width: 390, height: 844 }
 export const TABLET = { width: 1180, height: 820 }
 
 configure({ asyncUtilTimeout: 10_000 })
+// Views have no native tag here, which the grid's scroll tracking warns of on every mount.
+configureReanimatedLogger({ level: ReanimatedLogLevel.error })
 
 export let api = createFakeApi()
 let running: ReturnType<typeof renderRouter> | undefined
@@ -33,6 +36,9 @@ beforeEach(async () => {
   jest.useFakeTimers({ now: new Date(NOW) })
   api = createFakeApi()
   http.defaults.adapter = api.adapter
+  // The client still holds the last test's token; this trades it for one that the new fake knows.
+  await request({ url: '/charts/asas/times' })
+  api.calls.length = 0
   await AsyncStorage.clear()
   SecureStore.kept.clear()
   for (const entry of new Directory(Paths.document).list()) entry.delete()
@@ -44,7 +50,12 @@ afterEach(quit)
 export const seed = (state?: DeviceState) => AsyncStorage.multiSet(storedEntries(state))
 
 /** Lets promises and `ms` of timers run. */
-export const settle = (ms = 100) => act(() => jest.advanceTimersByTimeAsync(ms))
+export async function settle(ms = 100) {
+  // React holds effects back until an `act` ends, so each link of a chain (load, ask, download, draw) needs its own.
+  const rounds = 10
+  await act(() => jest.advanceTimersByTimeAsync(Math.max(0, ms - rounds * 10)))
+  for (let round = 0; round < rounds; round++) await act(() => jest.advanceTimersByTimeAsync(Math.min(ms / rounds, 10)))
+}
 
 export async function quit() {
   await settle()
