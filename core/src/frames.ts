@@ -92,7 +92,8 @@ export interface Placement {
 
 type Sheet = Size & { chartDefId: string }
 
-const hasProportions = (image: Size, page: Size): boolean =>
+/** To within 0.5%. */
+export const hasProportions = (image: Size, page: Size): boolean =>
   Math.abs(image.width / image.height / (page.width / page.height) - 1) <= 0.005
 
 /** A frame holds only for a picture of its page's proportions: a small fallback picture has none. */
@@ -111,12 +112,23 @@ function frameOf(sheet: Sheet): MapFrame | null {
   }
 }
 
+const isNearJapan = (sheet: Sheet): boolean =>
+  NEAR_JAPAN.includes(sheet.chartDefId) && hasProportions(sheet, NEAR_JAPAN_PAGE)
+
+/** Whether it is known where this picture's map lies on it. */
+export const hasFrame = (sheet: Sheet): boolean => isNearJapan(sheet) || frameOf(sheet) !== null
+
+/** Leaves a picture whole, and where it is. */
+export const inPlace = ({ width, height }: Size): Placement => ({
+  crop: { left: 0, top: 0, right: width, bottom: height },
+  scale: 1,
+  radians: 0,
+  shift: { x: 0, y: 0 },
+})
+
 /** How these two pictures register, in the base's pixels, or null where that is not known. */
 export function placeLayer(base: Sheet, layer: Sheet): Placement | null {
-  if ([base, layer].every((sheet) => NEAR_JAPAN.includes(sheet.chartDefId) && hasProportions(sheet, NEAR_JAPAN_PAGE))) {
-    const crop = { left: 0, top: 0, right: layer.width, bottom: layer.height }
-    return { crop, scale: base.width / layer.width, radians: 0, shift: { x: 0, y: 0 } }
-  }
+  if (isNearJapan(base) && isNearJapan(layer)) return { ...inPlace(layer), scale: base.width / layer.width }
   const to = frameOf(base)
   const from = frameOf(layer)
   if (!to || !from) return null

@@ -17,19 +17,36 @@ import { openPage } from '@/lib/platform/openPage'
 
 interface Props {
   chart: ChartDef
-  shown: ChartImage
   state: ChartImageState
+  /** Tells it from another chart on the same screen. */
+  name?: string
+  testID?: string
 }
 
-export function ChartCaption({ chart, shown, state: { failure, hasNewer, isLoading, retry } }: Props): ReactNode {
+export function ChartCaption({ chart, state, name, testID }: Props): ReactNode {
+  const shown = state.image ?? (state.failure ? undefined : state.preview)
+  return (
+    <View testID={testID} style={styles.caption}>
+      {name && (
+        <Text size="caption" tone="quiet">
+          {name}
+        </Text>
+      )}
+      {shown && <Times chart={chart} state={state} shown={shown} />}
+    </View>
+  )
+}
+
+function Times({ chart, shown, state }: Props & { shown: ChartImage }): ReactNode {
+  const { failure, hasNewer, isLoading, retry } = state
   const words = useWords()
   const { t, language } = words
   const age = useByServerTime((now) => freshness(chart.schedule, shown.issue.issueTimeUtc, now))
   const valid = validWords(shown.issue, words)
   return (
-    <View style={styles.caption}>
+    <>
       <View style={styles.line}>
-        <Text testID="chart-time" face="strong">
+        <Text testID="chart-time" face="strong" style={styles.time}>
           {issueWords(chart, shown.issue, words)}
         </Text>
         {shown.demo && <Pill label={t('charts.demo')} icon="flask" tone="accent" />}
@@ -64,12 +81,13 @@ export function ChartCaption({ chart, shown, state: { failure, hasNewer, isLoadi
           <Button kind="plain" label={t('common.retry')} onPress={retry} testID="chart-retry" />
         </View>
       )}
-    </View>
+    </>
   )
 }
 
 const styles = StyleSheet.create({
-  caption: { paddingHorizontal: space.lg, paddingVertical: space.sm, gap: space.xs },
+  caption: { paddingHorizontal: space.lg, paddingVertical: space.xs, gap: 2 },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm, rowGap: space.xs },
-  reason: { flex: 1, gap: 2 },
+  time: { flexShrink: 1 },
+  reason: { flexGrow: 1, flexShrink: 1, flexBasis: 200, gap: 2 },
 })

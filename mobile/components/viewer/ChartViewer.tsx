@@ -1,19 +1,21 @@
 // The Chart Viewer. Offline it shows the cached picture with its date, or says that there is none.
 import { chartLabel, type ChartDef } from '@chart-viewer/core'
-import { useIsFocused } from 'expo-router'
-import { useEffect, type ReactNode } from 'react'
+import { router } from 'expo-router'
+import type { ReactNode } from 'react'
 
 import { PinStepper } from '@/components/pins/PinStepper'
-import { Screen } from '@/components/ui/Screen'
-import { noteOpened } from '@/lib/charts/history'
-import { useChartImage } from '@/lib/charts/useChartImage'
 import { useWords } from '@/lib/i18n/language'
 import { usePinRound } from '@/lib/pins/usePinRound'
+import { withAccess } from '@/lib/plan/access'
+import { useCanSplit } from '@/lib/split/useCanSplit'
 import { useZoom } from '@/lib/viewer/useZoom'
 
-import { ChartPane } from './ChartPane'
+import { Action } from './ActionBar'
+import { ChartCaption } from './ChartCaption'
+import { ChartLayout } from './ChartLayout'
+import { ChartPicture } from './ChartPicture'
 import { Credit } from './Credit'
-import { ViewerActions } from './ViewerActions'
+import { useViewerParts } from './useViewerParts'
 
 interface Props {
   chart: ChartDef
@@ -22,22 +24,33 @@ interface Props {
 }
 
 export function ChartViewer({ chart, time, fromHome }: Props): ReactNode {
-  const { language } = useWords()
-  const state = useChartImage(chart, time)
-  const { image } = state
+  const { t, language } = useWords()
+  const { state, actions, timePicker } = useViewerParts(chart, time, (chosen) => router.setParams({ time: chosen }))
   const zoom = useZoom()
-  const round = usePinRound(chart.id, fromHome, image !== undefined)
-  const isFocused = useIsFocused()
-
-  useEffect(() => {
-    if (image && isFocused) noteOpened(chart.id, image.issue.issueTimeUtc, image.demo)
-  }, [chart.id, image, isFocused])
+  const round = usePinRound(chart.id, fromHome, state.image !== undefined)
+  const canSplit = useCanSplit()
+  const split = (): void =>
+    withAccess({ action: 'split' }, () =>
+      router.navigate({ pathname: '/split', params: { left: chart.id, leftTime: time } }),
+    )
 
   return (
-    <Screen title={chartLabel(chart, language)} footer={<ViewerActions chart={chart} />}>
-      <ChartPane chart={chart} state={state} zoom={zoom} onSwipe={round?.step} />
-      {round && <PinStepper round={round} />}
-      <Credit chart={chart} />
-    </Screen>
+    <ChartLayout
+      title={chartLabel(chart, language)}
+      caption={<ChartCaption chart={chart} state={state} />}
+      controls={round && <PinStepper round={round} />}
+      credit={<Credit chart={chart} />}
+      actions={
+        <>
+          {actions}
+          {canSplit && (
+            <Action icon="browsers-outline" label={t('split.title')} testID="action-split" onPress={split} />
+          )}
+        </>
+      }
+    >
+      <ChartPicture chart={chart} state={state} zoom={zoom} onSwipe={round?.step} />
+      {timePicker}
+    </ChartLayout>
   )
 }

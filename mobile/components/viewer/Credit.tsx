@@ -7,11 +7,19 @@ import { Text } from '@/components/ui/Text'
 import { space } from '@/constants/theme'
 import { useWords } from '@/lib/i18n/language'
 
-export function Credit({ chart, edited }: { chart: ChartDef; edited?: boolean }): ReactNode {
+interface Props {
+  chart: ChartDef
+  /** A chart drawn with it, credited too where its page differs. */
+  second?: ChartDef
+  edited?: boolean
+}
+
+export function Credit({ chart, second = chart, edited }: Props): ReactNode {
   const { language } = useWords()
+  const lines = new Set([chart, second].map((credited) => creditLine(credited, language, edited)))
   return (
     <Text testID="chart-credit" size="micro" tone="quiet" maxFontSizeMultiplier={1.3} style={styles.credit}>
-      {creditLine(chart, language, edited)}
+      {[...lines].join('\n')}
     </Text>
   )
 }

@@ -1,9 +1,10 @@
 // Draws a scene at a given width, with the layer cropped to its map box and registered on the base.
+import { inPlace, type Placement } from '@chart-viewer/core'
 import type { ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { PixelRatio, Platform, StyleSheet, View } from 'react-native'
 
 import { colors } from '@/constants/theme'
-import type { Scene } from '@/lib/viewer/scene'
+import type { Scene, ScenePicture } from '@/lib/viewer/scene'
 
 import { StoredImage } from './StoredImage'
 
@@ -19,41 +20,43 @@ export function SceneView({ scene: { base, layer, opacity, swapped }, width, onD
   const onTop = { opacity: opacity / 100, zIndex: 1 }
   return (
     <View style={[styles.paper, { width, height: base.height * fit }]}>
-      <View style={[StyleSheet.absoluteFill, layer && swapped && onTop]}>
-        <StoredImage path={base.localUri} onDisplay={() => onDisplay?.('base')} />
+      <View testID="scene-base" style={[StyleSheet.absoluteFill, layer && swapped && onTop]}>
+        <Placed picture={base} placement={inPlace(base)} fit={fit} onDisplay={() => onDisplay?.('base')} />
       </View>
       {layer && (
-        <View style={[StyleSheet.absoluteFill, !swapped && onTop]}>
-          <PlacedLayer layer={layer} fit={fit} onDisplay={() => onDisplay?.('layer')} />
+        <View testID="scene-layer" style={[StyleSheet.absoluteFill, !swapped && onTop]}>
+          <Placed picture={layer} placement={layer.placement} fit={fit} onDisplay={() => onDisplay?.('layer')} />
         </View>
       )}
     </View>
   )
 }
 
-interface LayerProps {
-  layer: NonNullable<Scene['layer']>
+interface PlacedProps {
+  picture: ScenePicture
+  placement: Placement
   fit: number
   onDisplay: () => void
 }
 
-// Laid out in the layer's own pixels and placed by transforms alone: layout rounds to the screen's pixels, and zoom would magnify that.
-function PlacedLayer({ layer, fit, onDisplay }: LayerProps): ReactNode {
-  const { crop, scale, radians, shift } = layer.placement
+// Layout rounds to the screen's pixels and zoom would magnify that, so a picture is laid out pixel for pixel and
+// placed by transforms alone. A point for each pixel would make a view larger than a phone's largest texture.
+function Placed({ picture, placement: { crop, scale, radians, shift }, fit, onDisplay }: PlacedProps): ReactNode {
+  const pixel = Platform.OS === 'web' ? 1 : 1 / PixelRatio.get()
   const placed = [
-    { scale: fit },
-    { translateX: shift.x },
-    { translateY: shift.y },
+    { translateX: shift.x * fit },
+    { translateY: shift.y * fit },
     { rotate: `${radians}rad` },
-    { scale },
-    { translateX: crop.left },
-    { translateY: crop.top },
+    { scale: (scale * fit) / pixel },
+    { translateX: crop.left * pixel },
+    { translateY: crop.top * pixel },
   ]
-  const uncropped = [{ translateX: -crop.left }, { translateY: -crop.top }]
+  const box = { width: (crop.right - crop.left) * pixel, height: (crop.bottom - crop.top) * pixel, transform: placed }
+  const uncropped = [{ translateX: -crop.left * pixel }, { translateY: -crop.top * pixel }]
   return (
-    <View style={[styles.crop, { width: crop.right - crop.left, height: crop.bottom - crop.top, transform: placed }]}>
-      <View style={{ width: layer.width, height: layer.height, transform: uncropped }}>
-        <StoredImage path={layer.localUri} onDisplay={onDisplay} />
+    <View style={[styles.crop, box]}>
+      <View style={{ width: picture.width * pixel, height: picture.height * pixel, transform: uncropped }}>
+        <StoredImage path={picture.localUri} onDisplay={onDisplay} />
       </View>
     </View>
   )

@@ -1,7 +1,7 @@
 // Draws a stored file. Keyed by its path, so that one picture never lingers under the next one's label.
 import { Image, type ImageProps } from 'expo-image'
 import { useCallback, type ReactNode } from 'react'
-import { StyleSheet } from 'react-native'
+import { Platform, StyleSheet } from 'react-native'
 
 import { forgetImage } from '@/lib/charts/imageCache'
 import { noteFailedWrite } from '@/lib/storage/disk'
@@ -11,7 +11,7 @@ interface Props extends Omit<ImageProps, 'source'> {
   path: string
 }
 
-export function StoredImage({ path, style, ...props }: Props): ReactNode {
+export function StoredImage({ path, style, contentFit = 'fill', ...props }: Props): ReactNode {
   const forget = useCallback(() => void forgetImage(path).catch(noteFailedWrite), [path])
   const uri = useFileUri(path, forget)
   if (!uri) return null
@@ -20,8 +20,9 @@ export function StoredImage({ path, style, ...props }: Props): ReactNode {
       key={path}
       source={{ uri }}
       alt=""
-      // `fill` keeps every pixel; any other fit decodes at the view's size and blurs under zoom.
-      contentFit="fill"
+      // A picture decoded at its view's size blurs under zoom. `fill` keeps every pixel on Android; iOS must be told too.
+      contentFit={contentFit}
+      allowDownscaling={Platform.OS !== 'ios' || contentFit !== 'fill'}
       cachePolicy="none"
       loading="eager"
       draggable={false}

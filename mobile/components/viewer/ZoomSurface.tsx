@@ -18,6 +18,8 @@ interface Props extends ZoomOptions {
   /** A further gesture on the pane, such as ink. `pictureAt` turns its points into the picture's. Keep it stable. */
   gestureFor?: (stage: Stage) => GestureType
   children: (stage: Stage) => ReactNode
+  /** Drawn over the pane, and not zoomed. */
+  above?: (stage: Stage) => ReactNode
   testID?: string
 }
 
@@ -46,6 +48,7 @@ function Staged({
   twoFingers,
   onSwipe,
   children,
+  above,
   testID,
 }: Omit<Props, 'picture'> & { stage: Stage }): ReactNode {
   const gesture = useMemo(() => {
@@ -68,6 +71,7 @@ function Staged({
           </Animated.View>
         </View>
       </GestureDetector>
+      {above?.(stage)}
     </PointerZoom>
   )
 }

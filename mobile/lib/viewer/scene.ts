@@ -18,10 +18,12 @@ export interface Scene {
   demo: boolean
 }
 
+export const FIRST_OPACITY = 50
+
 export const plainScene = (base: ScenePicture & { demo: boolean }): Scene => ({
   base,
   layer: null,
-  opacity: 50,
+  opacity: FIRST_OPACITY,
   swapped: false,
   demo: base.demo,
 })

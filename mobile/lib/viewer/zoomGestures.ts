@@ -1,11 +1,10 @@
 // Pinch, pan, double tap and swipe, as changes to a zoom state.
-import type { Point } from '@chart-viewer/core'
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler'
 import { makeMutable, withTiming } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
 
 import type { Zoom } from './useZoom'
-import { moved, WHOLE_VIEW, type Stage } from './zoomMath'
+import { dragged, gripOf, isWhole, moved, WHOLE_VIEW, type Grip, type Stage } from './zoomMath'
 
 const DOUBLE_TAP_SCALE = 3
 const SWIPE_DISTANCE = 60
@@ -18,53 +17,43 @@ export interface ZoomOptions {
 }
 
 export function zoomGestures(zoom: Zoom, stage: Stage, { twoFingers = false, onSwipe }: ZoomOptions): ComposedGesture {
-  const lastFocus = makeMutable<Point | null>(null)
-  const lastTouch = makeMutable<Point | null>(null)
-  const maySwipe = makeMutable(false)
+  const fewestFingers = twoFingers ? 2 : 1
+  const lastGrip = makeMutable<Grip | null>(null)
+  const wasPinched = makeMutable(false)
 
-  const pinch = Gesture.Pinch()
-    .withTestId('zoom-pinch')
-    .onStart(({ focalX, focalY }) => {
-      lastFocus.set({ x: focalX, y: focalY })
-      maySwipe.set(false)
-    })
-    .onChange(({ focalX, focalY, scaleChange, numberOfPointers }) => {
-      // As a finger lifts, the focus leaps to the one that is left.
-      const focus = numberOfPointers === 2 ? { x: focalX, y: focalY } : null
-      const from = lastFocus.get()
-      if (from && focus) zoom.set(moved(zoom.get(), stage, from, focus, scaleChange))
-      lastFocus.set(focus)
-      lastTouch.set(null)
-    })
-
-  const pan = Gesture.Pan()
+  // The fingers are read directly. The library's pinch waits for them to part, so two cannot simply drag;
+  // its focus leaps as one lifts; and on the web that focus is measured from the page, not the pane.
+  const drag = Gesture.Pan()
     .withTestId('zoom-pan')
-    .enabled(!twoFingers)
-    .maxPointers(1)
-    .onStart(({ x, y }) => {
-      lastTouch.set({ x, y })
-      maySwipe.set(zoom.get().scale < 1.01)
+    .minPointers(fewestFingers)
+    .onTouchesDown(({ allTouches }) => {
+      lastGrip.set(gripOf(allTouches))
+      if (allTouches.length > 1) wasPinched.set(true)
     })
-    .onUpdate(({ x, y }) => {
-      const from = lastTouch.get()
-      if (from) zoom.set(moved(zoom.get(), stage, from, { x, y }, 1))
-      lastTouch.set({ x, y })
+    .onTouchesMove(({ allTouches }) => {
+      const from = lastGrip.get()
+      const to = gripOf(allTouches)
+      if (from && to.fingers >= fewestFingers) zoom.set(dragged(zoom.get(), stage, from, to))
+      lastGrip.set(to)
     })
+    .onTouchesUp(() => lastGrip.set(null))
     .onEnd(({ translationX, translationY }, completed) => {
       const isSideways = Math.abs(translationX) > Math.max(SWIPE_DISTANCE, 2 * Math.abs(translationY))
-      if (onSwipe && completed && maySwipe.get() && isSideways) scheduleOnRN(onSwipe, translationX < 0 ? 1 : -1)
+      const isSwipe = completed && isSideways && !wasPinched.get() && isWhole(zoom.get())
+      if (onSwipe && isSwipe) scheduleOnRN(onSwipe, translationX < 0 ? 1 : -1)
     })
+    .onFinalize(() => wasPinched.set(false))
 
   const doubleTap = Gesture.Tap()
     .withTestId('zoom-double-tap')
     .enabled(!twoFingers)
     .numberOfTaps(2)
     .maxDistance(24)
-    .onEnd(({ x, y }) => {
+    .onEnd(({ x, y }, completed) => {
       const view = zoom.get()
-      const target = view.scale > 1.01 ? WHOLE_VIEW : moved(view, stage, { x, y }, { x, y }, DOUBLE_TAP_SCALE)
-      zoom.set(withTiming({ ...target }, { duration: 200 }))
+      const target = isWhole(view) ? moved(view, stage, { x, y }, { x, y }, DOUBLE_TAP_SCALE) : WHOLE_VIEW
+      if (completed) zoom.set(withTiming({ ...target }, { duration: 200 }))
     })
 
-  return Gesture.Simultaneous(pinch, pan, doubleTap)
+  return Gesture.Simultaneous(drag, doubleTap)
 }

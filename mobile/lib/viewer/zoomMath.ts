@@ -51,3 +51,30 @@ export function moved(view: ZoomView, stage: Stage, from: Point, to: Point, fact
   const y = anchor.y - (to.y - stage.pane.height / 2) / (stage.fitted.height * scale)
   return held({ scale, x, y }, stage)
 }
+
+export function isWhole({ scale }: ZoomView): boolean {
+  'worklet'
+  return scale < 1.01
+}
+
+/** The fingers on a pane: their middle, and their mean distance from it. */
+export interface Grip extends Point {
+  fingers: number
+  spread: number
+}
+
+export function gripOf(touches: Point[]): Grip {
+  'worklet'
+  const fingers = touches.length
+  const x = touches.reduce((sum, touch) => sum + touch.x, 0) / fingers
+  const y = touches.reduce((sum, touch) => sum + touch.y, 0) / fingers
+  const spread = touches.reduce((sum, touch) => sum + Math.hypot(touch.x - x, touch.y - y), 0) / fingers
+  return { fingers, x, y, spread }
+}
+
+/** The picture follows the fingers. As one lands or lifts their middle leaps, and the picture holds still. */
+export function dragged(view: ZoomView, stage: Stage, from: Grip, to: Grip): ZoomView {
+  'worklet'
+  if (from.fingers !== to.fingers) return view
+  return moved(view, stage, from, to, from.spread > 0 && to.spread > 0 ? to.spread / from.spread : 1)
+}

@@ -1,0 +1,1 @@
+export { OverlayScreen as default } from '@/components/overlay/OverlayScreen'

@@ -1,0 +1,65 @@
+// Chooses a chart for one side: pins first, then the families, or the results of a search.
+import { chartLabel, CHARTS, FAMILIES, FAMILY_NAMES, QUERY_LIMIT, type ChartDef } from '@chart-viewer/core'
+import { useState, type ReactNode } from 'react'
+
+import { Card } from '@/components/ui/Card'
+import { Field } from '@/components/ui/Field'
+import { Row } from '@/components/ui/Row'
+import { Sheet } from '@/components/ui/Sheet'
+import { Text } from '@/components/ui/Text'
+import { searchCatalogue } from '@/lib/catalogue/filters'
+import { useWords } from '@/lib/i18n/language'
+import { useReadablePins } from '@/lib/pins/readable'
+
+interface Props {
+  chosen: ChartDef
+  onChoose: (chartId: string) => void
+  onClose: () => void
+}
+
+export function ChartChooser({ chosen, onChoose, onClose }: Props): ReactNode {
+  const { t, language } = useWords()
+  const [query, setQuery] = useState('')
+  const pins = useReadablePins()
+  const groups = (
+    query
+      ? [{ name: t('split.found'), charts: searchCatalogue(query).filter((chart) => !chart.isExternalPage) }]
+      : [
+          { name: t('pins.pinned'), charts: pins },
+          ...FAMILIES.map((family) => ({
+            name: FAMILY_NAMES[family][language],
+            charts: CHARTS.filter((chart) => chart.family === family),
+          })),
+        ]
+  ).filter(({ charts }) => charts.length > 0)
+
+  return (
+    <Sheet title={t('split.choose')} onClose={onClose} testID="chart-chooser">
+      <Field
+        label={t('catalogue.search')}
+        testID="chooser-search"
+        autoCapitalize="none"
+        spellCheck={false}
+        maxLength={QUERY_LIMIT}
+        onChangeText={(text) => setQuery(text.trim())}
+      />
+      {groups.length === 0 && <Text tone="quiet">{t('catalogue.noMatch', { query })}</Text>}
+      {groups.map(({ name, charts }) => (
+        <Card key={name} flush heading={name} role="radiogroup" aria-label={name}>
+          {charts.map((chart) => (
+            <Row
+              key={chart.id}
+              testID={`choose-${chart.id}`}
+              title={chartLabel(chart, language)}
+              chosen={chart === chosen}
+              onPress={() => {
+                onClose()
+                onChoose(chart.id)
+              }}
+            />
+          ))}
+        </Card>
+      ))}
+    </Sheet>
+  )
+}

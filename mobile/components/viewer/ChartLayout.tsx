@@ -1,0 +1,75 @@
+// A screen around a chart. Its words and controls stand above and below, or beside it in a low window.
+import type { ReactNode } from 'react'
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
+
+import { Screen } from '@/components/ui/Screen'
+import { colors } from '@/constants/theme'
+import { useIsShort } from '@/lib/viewer/useIsShort'
+
+import { ActionBar } from './ActionBar'
+
+interface Props {
+  title: string
+  caption?: ReactNode
+  controls?: ReactNode
+  credit: ReactNode
+  actions: ReactNode
+  /** With many controls, which then stand beside the chart in any window that is wider than high. */
+  isBusy?: boolean
+  children: ReactNode
+  testID?: string
+}
+
+// The chart keeps its place in the tree, so that turning the device does not load it again.
+export function ChartLayout({ title, caption, controls, credit, actions, isBusy, children, testID }: Props): ReactNode {
+  const { width, height } = useWindowDimensions()
+  const isBeside = useIsShort() || (isBusy && width > height)
+  const bar = <ActionBar>{actions}</ActionBar>
+  return (
+    <Screen title={title} footer={!isBeside && bar} testID={testID}>
+      <View style={[styles.fill, isBeside && styles.row]}>
+        {!isBeside && <Band>{caption}</Band>}
+        <View style={styles.chart}>
+          {children}
+          {isBeside && !caption && credit}
+        </View>
+        {isBeside ? (
+          <View style={[styles.side, caption ? styles.panel : styles.rail]}>
+            {caption && (
+              <ScrollView tabIndex={0}>
+                {caption}
+                {controls}
+                {credit}
+              </ScrollView>
+            )}
+            {bar}
+          </View>
+        ) : (
+          <ScrollView tabIndex={0} alwaysBounceVertical={false} style={styles.below}>
+            {controls}
+            {credit}
+          </ScrollView>
+        )}
+      </View>
+    </Screen>
+  )
+}
+
+/** As high as its content, until large text would crowd the chart out: then it scrolls. */
+export const Band = ({ children }: { children: ReactNode }): ReactNode =>
+  children && (
+    <ScrollView tabIndex={0} alwaysBounceVertical={false} style={styles.band}>
+      {children}
+    </ScrollView>
+  )
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  row: { flexDirection: 'row' },
+  band: { flexGrow: 0, flexShrink: 0, maxHeight: '33%' },
+  chart: { flex: 1, minHeight: '45%' },
+  below: { flexGrow: 0, flexShrink: 1 },
+  side: { justifyContent: 'center', backgroundColor: colors.bar },
+  panel: { width: '40%', maxWidth: 360 },
+  rail: { width: 76 },
+})

@@ -1,0 +1,73 @@
+// The Time Picker. Offline it lists the cached times, and says so.
+import { formatTime } from '@chart-viewer/core'
+import type { ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
+
+import { Button } from '@/components/ui/Button'
+import { Card } from '@/components/ui/Card'
+import { Row } from '@/components/ui/Row'
+import { Sheet } from '@/components/ui/Sheet'
+import { Skeleton } from '@/components/ui/Skeleton'
+import { Text } from '@/components/ui/Text'
+import { radius, TOUCH_TARGET } from '@/constants/theme'
+import { useWords } from '@/lib/i18n/language'
+import { lightHaptic } from '@/lib/platform/haptics'
+import type { TimeChoices } from '@/lib/viewer/useTimeChoices'
+import { hoursApart } from '@/lib/viewer/wording'
+
+interface Props {
+  title: string
+  choices: TimeChoices
+  chosen: string | undefined
+  /** Offers only the times before this one. */
+  before?: string
+  onChoose: (time: string) => void
+  onClose: () => void
+}
+
+export function TimePicker({ title, choices, chosen, before, onChoose, onClose }: Props): ReactNode {
+  const { t, language } = useWords()
+  const { isListed, failure, retry } = choices
+  const times = choices.times.filter((time) => !before || time < before)
+  const newest = before ?? times[0]
+
+  function ageOf(time: string): string {
+    if (newest && time < newest) return t('viewer.hoursEarlier', { hours: hoursApart(time, newest) })
+    return t(isListed ? 'viewer.latest' : 'viewer.newestCached')
+  }
+
+  return (
+    <Sheet title={title} onClose={onClose} testID="time-picker">
+      {failure && (
+        <>
+          <Text size="small" tone="quiet" testID="times-failure">
+            {`${t(`charts.failure.${failure}`)} ${t('viewer.cachedTimesOnly')}`}
+          </Text>
+          <Button label={t('common.retry')} icon="refresh" onPress={retry} testID="times-retry" />
+        </>
+      )}
+      {times.length > 0 && (
+        <Card flush role="radiogroup" aria-label={title}>
+          {times.map((time) => (
+            <Row
+              key={time}
+              testID={`time-${time}`}
+              title={formatTime(time, language)}
+              subtitle={ageOf(time)}
+              chosen={time === chosen}
+              onPress={() => {
+                lightHaptic()
+                onClose()
+                onChoose(time)
+              }}
+            />
+          ))}
+        </Card>
+      )}
+      {isListed && times.length === 0 && <Text tone="quiet">{t('viewer.noTimes')}</Text>}
+      {!isListed && !failure && <Skeleton style={styles.loading} />}
+    </Sheet>
+  )
+}
+
+const styles = StyleSheet.create({ loading: { height: TOUCH_TARGET, borderRadius: radius.card } })

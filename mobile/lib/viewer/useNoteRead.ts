@@ -1,0 +1,13 @@
+// Enters the picture on screen in the reading history.
+import { useIsFocused } from 'expo-router'
+import { useEffect } from 'react'
+
+import type { ChartImage } from '@/lib/charts/cacheIndex'
+import { noteOpened } from '@/lib/charts/history'
+
+export function useNoteRead(image: ChartImage | undefined): void {
+  const isFocused = useIsFocused()
+  useEffect(() => {
+    if (image && isFocused) noteOpened(image.chartDefId, image.issue.issueTimeUtc, image.demo)
+  }, [image, isFocused])
+}

@@ -1,0 +1,18 @@
+import type { overlay as english } from '../en/overlay'
+
+export const overlay: typeof english = {
+  title: '重ね合わせ',
+  layer: '重ねる図',
+  upperLayer: '{{level}}hPa {{code}}',
+  forecastLayer: '{{hours}}時間予想',
+  opacity: '不透明度',
+  swap: '上下入替',
+  onTop: '{{name}}（上）',
+  loading: '{{name}}：読み込み中',
+  baseTime: '実況天気図の時刻',
+  layerFailed: '{{name}}を読み込めませんでした。{{reason}}',
+  noFrame:
+    'この{{code}}は通常と異なる版で、地図の位置を合わせられないため、{{name}}を重ねていません。後で再試行するか、別の時刻や図を選んでください。',
+  notOffered:
+    'この図は重ね合わせできません。実況天気図に重ねられるのは、200・250・300hPaの天気図と24・48時間予想図です。',
+}
