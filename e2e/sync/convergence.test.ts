@@ -1,6 +1,6 @@
 import { toIso } from '@chart-viewer/core'
 import { createFakeApi, labelOf } from '@chart-viewer/stand-ins/fake-api'
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 import { expect, test } from 'vitest'
 
 import { createDevice, newKey, strokesFile, type TestDevice } from '../support/syncDevice'

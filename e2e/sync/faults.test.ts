@@ -2,7 +2,7 @@ import { ERROR_STATUS } from '@chart-viewer/core'
 import { ENTITLEMENT_HEADER, REPORT_PARTS, SYNC_KEY_HEADER } from '@chart-viewer/core/sync'
 import { labelOf } from '@chart-viewer/stand-ins/fake-api'
 import { canRunPostgres } from '@chart-viewer/stand-ins/postgres'
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 import { expect, onTestFinished, test, vi } from 'vitest'
 
 import { edited, joinedInstall, transportTo } from '../support/apiClient'

@@ -3,7 +3,7 @@ import { fileURLToPath } from 'node:url'
 
 import { summarySchema } from '@chart-viewer/core/weather'
 import { startAgency, type Agency } from '@chart-viewer/stand-ins/agency'
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 import { afterEach, beforeEach, describe, expect, test } from 'vitest'
 
 import { isApiError } from '@/lib/errors'

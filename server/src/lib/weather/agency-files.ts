@@ -10,7 +10,7 @@ const RETRY_AFTER = 30_000
 export type Kept<Value> = (key: string, errand: Errand) => Promise<Value>
 
 /** Callers share one load. While the source fails the last value stands, so callers check its date. */
-export function keptFor<Value extends {}>(ttl: number, max: number, load: Kept<Value>): Kept<Value> {
+export function keptFor<Value extends object>(ttl: number, max: number, load: Kept<Value>): Kept<Value> {
   const cache = new LRUCache<string, Value, Errand>({
     max,
     ttl,
