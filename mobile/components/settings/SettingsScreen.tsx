@@ -6,6 +6,7 @@ import type { ReactNode } from 'react'
 import { useStore } from 'zustand'
 
 import { DisclaimerCard } from '@/components/shell/DisclaimerCard'
+import { SyncSettings } from '@/components/sync/SyncSettings'
 import { Card } from '@/components/ui/Card'
 import { Icon } from '@/components/ui/Icon'
 import { Row } from '@/components/ui/Row'
@@ -22,6 +23,7 @@ export function SettingsScreen(): ReactNode {
   return (
     <Screen title={t('settings.title')} scrolls>
       <PlanSection />
+      <SyncSettings />
       <CacheSection />
       <Card flush heading={t('settings.language')} role="radiogroup" aria-label={t('settings.language')}>
         {LANGUAGE_CHOICES.map((choice) => (

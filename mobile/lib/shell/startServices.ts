@@ -9,6 +9,7 @@ import { showToast } from '@/lib/feedback/toast'
 import { words } from '@/lib/i18n/language'
 import { checkEntitlement, watchExpiry } from '@/lib/plan/entitlement'
 import { noteFailedWrite, storageTrouble } from '@/lib/storage/disk'
+import { startSync } from '@/lib/sync/runner'
 
 const refreshScreens = (): void => void queryClient.invalidateQueries(undefined, { cancelRefetch: false })
 
@@ -42,6 +43,7 @@ export function startServices(): () => void {
     watchForeground(),
     onReconnect(() => void queryClient.invalidateQueries()),
     reportStorageTrouble(),
+    startSync(),
   ]
   return () => stops.forEach((stop) => stop())
 }

@@ -29,6 +29,8 @@ export interface Cloud {
 
 /** `code` is the server's error code, `unreachable` where there was no answer, or `bad_reply`. */
 export class CloudError extends Error {
+  override readonly name = 'CloudError'
+
   constructor(
     readonly code: string,
     message: string,
@@ -37,8 +39,11 @@ export class CloudError extends Error {
   }
 }
 
-export const hasCode = (error: unknown, ...codes: string[]): boolean =>
-  error instanceof CloudError && codes.includes(error.code)
+/** Undefined for a failure on the device itself. */
+export const codeOf = (error: unknown): string | undefined =>
+  error instanceof Error && error.name === 'CloudError' ? (error as CloudError).code : undefined
+
+export const hasCode = (error: unknown, ...codes: string[]): boolean => codes.includes(codeOf(error) ?? '')
 
 export function cloudOver(send: Send): Cloud {
   // Even a write's reply is checked: a captive portal answers 200 to anything.

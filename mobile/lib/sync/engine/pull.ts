@@ -22,6 +22,7 @@ export async function pull(device: Device): Promise<Map<string, Change>> {
   const listed = new Map<string, Change>()
   let isWholeList = since === null
   let cursor = since
+  if (since === null) await device.cloud.join(true)
   for (let hasMore = true; hasMore;) {
     const page = await listAsMember(device.cloud, cursor)
     if (page.restarted) listed.clear()

@@ -1,7 +1,7 @@
 // One round of sync: note local changes, pull, receive, send, and go again until nothing moves.
 import pLimit from 'p-limit'
 
-import { CloudError, hasCode } from './cloud'
+import { codeOf, hasCode } from './cloud'
 import type { Device } from './device'
 import { entryOf, idsStanding, note, standingOf, successorOf, type Standing } from './ledger'
 import { pull } from './pull'
@@ -52,7 +52,7 @@ export async function syncRound(device: Device): Promise<RoundResult> {
       if (halt || standingOf(device, id) !== standing) return
       await move(id).catch((error: unknown) => {
         if (hasCode(error, ...RACES)) return
-        if (error instanceof CloudError && !hasCode(error, ...ONE_REPORTS_FAULTS)) halt = error
+        if (codeOf(error) && !hasCode(error, ...ONE_REPORTS_FAULTS)) halt = error
         else failures.set(id, error)
       })
     }

@@ -12,8 +12,14 @@ async function uploadFiles(
   known: Entry['digests'],
 ): Promise<SyncedReport['files']> {
   const digests: Entry['digests'] = {}
-  for (const [part, path] of filesOf(report)) {
-    digests[path] = known[path] ?? (await device.cloud.upload(report.id, part, await device.files.read(path)))
+  try {
+    for (const [part, path] of filesOf(report)) {
+      digests[path] = known[path] ?? (await device.cloud.upload(report.id, part, await device.files.read(path)))
+    }
+  } catch (error) {
+    // On a poor link each try then gets further than the last.
+    await note(device, report.id, { digests: { ...entryOf(device, report.id).digests, ...digests } })
+    throw error
   }
   await note(device, report.id, { digests })
   return Object.fromEntries(filesOf(report).map(([part, path]) => [part, digests[path]])) as SyncedReport['files']

@@ -1,0 +1,78 @@
+// Takes another device's recovery code. The typed text is never rewritten, and stays after a refusal.
+import { useState, type ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
+
+import { Button } from '@/components/ui/Button'
+import { Field } from '@/components/ui/Field'
+import { Sheet } from '@/components/ui/Sheet'
+import { Text } from '@/components/ui/Text'
+import { showToast } from '@/lib/feedback/toast'
+import { useWords } from '@/lib/i18n/language'
+import { joinWithCode, type SyncProblem } from '@/lib/sync/actions'
+
+interface Props {
+  /** The device has a code of its own, which joining forgets. */
+  replacesCode: boolean
+  onJoined: () => void
+  onClose: () => void
+}
+
+export function JoinSheet({ replacesCode, onJoined, onClose }: Props): ReactNode {
+  const { t } = useWords()
+  const [typed, setTyped] = useState('')
+  const [problem, setProblem] = useState<SyncProblem | null>(null)
+  const [isJoining, setIsJoining] = useState(false)
+
+  async function join(): Promise<void> {
+    setIsJoining(true)
+    const refusal = await joinWithCode(typed)
+    setIsJoining(false)
+    setProblem(refusal)
+    if (refusal) return
+    showToast(t('sync.join.done'))
+    onJoined()
+    onClose()
+  }
+
+  return (
+    <Sheet
+      title={t('sync.join.title')}
+      onClose={onClose}
+      footer={
+        <Button
+          kind="primary"
+          label={t(isJoining ? 'sync.join.joining' : 'sync.join.confirm')}
+          disabled={isJoining}
+          testID="sync-join-confirm"
+          onPress={() => void join()}
+          style={styles.wide}
+        />
+      }
+    >
+      <Text size="small" tone="quiet">
+        {t('sync.join.explanation')}
+      </Text>
+      {replacesCode && (
+        <Text size="small" tone="warning">
+          {t('sync.join.replaces')}
+        </Text>
+      )}
+      <Field
+        label={t('sync.code.title')}
+        value={typed}
+        error={problem ? t(`sync.problem.${problem}`) : undefined}
+        autoFocus
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        spellCheck={false}
+        returnKeyType="join"
+        testID="sync-join-code"
+        onChangeText={setTyped}
+        onSubmitEditing={() => void join()}
+      />
+    </Sheet>
+  )
+}
+
+const styles = StyleSheet.create({ wide: { flexGrow: 1 } })

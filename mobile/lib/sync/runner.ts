@@ -1,0 +1,130 @@
+// Decides when a round of sync runs, one at a time, and keeps its outcome for Settings.
+import { MINUTE } from '@chart-viewer/core'
+import pLimit from 'p-limit'
+import { AppState } from 'react-native'
+import { createStore } from 'zustand'
+
+import { onReconnect } from '@/lib/api/network'
+import { checkEntitlement, entitlement, isPro, onPlanChange } from '@/lib/plan/entitlement'
+import { secrets } from '@/lib/platform/secrets'
+import { openForEditing } from '@/lib/reports/editing'
+import { reports } from '@/lib/reports/store'
+
+import { appDevice, cloudFor } from './appDevice'
+import { codeOf } from './engine/cloud'
+import { syncRound } from './engine/round'
+import { syncIsOn } from './stored'
+
+/** How the last round ended. */
+export type Outcome = 'synced' | 'unreachable' | 'paused' | 'full' | 'refused' | 'deviceFailed'
+
+export interface SyncStatus {
+  isRunning: boolean
+  outcome?: Outcome
+  syncedAt?: number
+}
+export const syncStatus = createStore<SyncStatus>(() => ({ isRunning: false }))
+
+/** Lets the first screen have the device to itself. */
+const AFTER_LAUNCH = 2000
+/** What will not mend by itself is tried seldom, since each try may send a whole picture. */
+const NEXT_ROUND: Record<Outcome, number> = {
+  synced: MINUTE,
+  unreachable: MINUTE / 2,
+  paused: 15 * MINUTE,
+  full: 15 * MINUTE,
+  refused: 15 * MINUTE,
+  deviceFailed: 15 * MINUTE,
+}
+const OUTCOME_OF_CODE: Record<string, Outcome> = {
+  plan_required: 'paused',
+  quota_exceeded: 'full',
+  too_large: 'refused',
+  not_an_image: 'refused',
+  bad_request: 'refused',
+}
+
+function outcomeOf(error: unknown): Outcome {
+  const code = codeOf(error)
+  return code ? (OUTCOME_OF_CODE[code] ?? 'unreachable') : 'deviceFailed'
+}
+
+const inTurn = pLimit(1)
+let timer: ReturnType<typeof setTimeout> | undefined
+let round = new AbortController()
+let isStarted = false
+let isQueued = false
+
+function scheduleRound(delay: number): void {
+  clearTimeout(timer)
+  if (isStarted && syncIsOn.getState()) timer = setTimeout(requestSync, delay)
+}
+
+async function attempt(signal: AbortSignal): Promise<Outcome | undefined> {
+  if (!isPro()) return 'paused'
+  const key = await secrets.read('sync-key')
+  // A phone restored from a backup has the switch but not the key.
+  if (!key) return void (await syncIsOn.save(false))
+  const { failures, isAtRest } = await syncRound(appDevice(cloudFor(key, signal)))
+  if (failures.size > 0) return outcomeOf([...failures.values()][0])
+  return isAtRest ? 'synced' : 'unreachable'
+}
+
+async function runRound(): Promise<void> {
+  isQueued = false
+  if (!isStarted || !syncIsOn.getState()) return
+  const { signal } = (round = new AbortController())
+  syncStatus.setState({ isRunning: true })
+  const outcome = await attempt(signal).catch(outcomeOf)
+  syncStatus.setState({ isRunning: false })
+  if (!outcome || signal.aborted) return
+  syncStatus.setState(outcome === 'synced' ? { outcome, syncedAt: Date.now() } : { outcome })
+  // The server's refusal never changes the plan; only billing does.
+  if (outcome === 'paused' && isPro()) void checkEntitlement()
+  scheduleRound(NEXT_ROUND[outcome])
+}
+
+/** Runs a round as soon as the present one ends. Does nothing while sync is off. */
+export function requestSync(): void {
+  if (isQueued) return
+  isQueued = true
+  void inTurn(runRound)
+}
+
+/** Cuts the present round short, does `change` while none runs, then carries on. */
+export function betweenRounds<T>(change: () => Promise<T>): Promise<T> {
+  round.abort()
+  return inTurn(change).finally(requestSync)
+}
+
+function onPlanTerms(listener: () => void): () => void {
+  const terms = (): string => `${isPro()} ${entitlement.getState().expiresAt}`
+  let known = terms()
+  return onPlanChange(() => {
+    if (known !== terms()) listener()
+    known = terms()
+  })
+}
+
+export function startSync(): () => void {
+  isStarted = true
+  scheduleRound(AFTER_LAUNCH)
+  const appState = AppState.addEventListener('change', (state) => state === 'active' && requestSync())
+  const stops = [
+    () => appState.remove(),
+    onReconnect(requestSync),
+    onPlanTerms(requestSync),
+    openForEditing.subscribe((now, before) => now.length < before.length && requestSync()),
+    reports.subscribe((now, before) => {
+      const isUsersChange = (id: string): boolean => now[id] !== before[id] && now[id]?.syncState === 'local'
+      if (syncIsOn.getState() && Object.keys(now).some(isUsersChange)) requestSync()
+    }),
+  ]
+  return () => {
+    isStarted = false
+    clearTimeout(timer)
+    round.abort()
+    syncStatus.setState({ isRunning: false }, true)
+    for (const stop of stops) stop()
+  }
+}

@@ -1,0 +1,58 @@
+export const sync = {
+  heading: 'Cloud sync',
+  toggle: 'Sync reports',
+  purpose: 'Keeps your reports the same on your devices. Pins stay on each.',
+  needsPro: 'Part of Pro. Keeps your reports the same on your devices.',
+  state: {
+    running: 'Syncing…',
+    synced: 'Up to date',
+    unreachable: 'Waiting for the server',
+    paused: 'Sync is paused',
+    full: 'The cloud copy is full',
+    refused: 'A report could not be synced',
+    deviceFailed: 'A report could not be read or saved',
+  },
+  stateDetail: {
+    running: 'You can carry on working.',
+    synced: '{{time}}',
+    unreachable: 'Changes are kept here, and go when it can be reached.',
+    paused: 'It needs an active Pro plan. Your reports are kept on this device.',
+    full: 'Delete reports that you no longer need. Nothing is lost here.',
+    refused: 'It is too large or damaged, and stays on this device. The others are synced.',
+    deviceFailed: 'Check that this device has free space, then tap to try again.',
+  },
+  code: {
+    title: 'Recovery code',
+    hint: 'For adding a device, or replacing this one',
+    explanation:
+      'Enter this code on another device to get the same reports. Keep it somewhere safe: anyone who has it can read and change them, and there is no account to recover it from.',
+    copy: 'Copy',
+    copied: 'Copied',
+    notCopied: 'Could not copy. Select the code instead',
+  },
+  join: {
+    title: 'Enter a recovery code',
+    hint: 'Join the reports of another device',
+    explanation: 'The code is in Settings on the other device. Reports on this device are added to the ones there.',
+    replaces: "This device's present code will be replaced. Note it first if you still need it.",
+    confirm: 'Join',
+    joining: 'Joining…',
+    done: 'Joined. Your reports are on their way.',
+  },
+  erase: {
+    row: 'Delete cloud copy',
+    title: 'Delete the cloud copy?',
+    message:
+      'Your reports stay on this device, and sync turns off here. Turn it off on your other devices first, or they will upload theirs again.',
+    confirm: 'Delete',
+    done: 'The cloud copy has been deleted.',
+  },
+  problem: {
+    malformed: 'A recovery code has 24 letters and digits. Check for one missing or extra.',
+    unknownCode: 'No cloud copy has that code. Check it, and that the other device has synced.',
+    tooManyTries: 'Too many tries. Wait a minute, then try again.',
+    planRequired: 'Sync needs an active Pro plan.',
+    unreachable: 'The server could not be reached. Nothing has changed.',
+    deviceFailed: 'That could not be saved on this device. Free some space and try again.',
+  },
+}

@@ -1,0 +1,236 @@
+import { randomUUID } from 'node:crypto'
+
+import { toRecoveryCode } from '@chart-viewer/core/syncKey'
+import { labelOf } from '@chart-viewer/stand-ins/fake-api'
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import { act, fireEvent, screen } from '@testing-library/react-native'
+import * as Linking from 'expo-linking'
+import * as Location from 'expo-location'
+import * as SecureStore from 'expo-secure-store'
+
+import { http } from '@/lib/api/client'
+import { queryClient } from '@/lib/api/queryClient'
+import { billing, entitlement, isPro } from '@/lib/plan/entitlement'
+import { files } from '@/lib/platform/files'
+import { reports } from '@/lib/reports/store'
+
+import { createDevice, newKey, picture, reportContent, strokesFile } from '../../e2e/support/syncDevice'
+import { api, launch, NOW, press, setNetworkHint, settle, start } from './support/app'
+
+jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), openSettings: jest.fn(async () => {}) }))
+jest.mock('expo-location', () => ({
+  Accuracy: { Low: 2 },
+  PermissionStatus: { GRANTED: 'granted' },
+  requestForegroundPermissionsAsync: jest.fn(),
+  getForegroundPermissionsAsync: jest.fn(),
+  getLastKnownPositionAsync: jest.fn(),
+  getCurrentPositionAsync: jest.fn(),
+}))
+
+const everythingStored = async () => JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()))
+const callsTo = (start: string) => api.calls.filter(({ path }) => path.startsWith(start))
+
+describe('current location weather', () => {
+  function standAt(latitude: number, longitude: number, status = 'granted') {
+    for (const mock of Object.values(Location).filter(jest.isMockFunction)) mock.mockReset()
+    Location.requestForegroundPermissionsAsync.mockResolvedValue({ status })
+    Location.getForegroundPermissionsAsync.mockResolvedValue({ status })
+    Location.getLastKnownPositionAsync.mockResolvedValue(null)
+    Location.getCurrentPositionAsync.mockResolvedValue({ coords: { latitude, longitude } })
+  }
+  beforeEach(() => standAt(35.731234, 139.811234))
+
+  test("Home reads no location; the screen shows the nearest station's weather and sends only its position", async () => {
+    await start()
+    expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled()
+    await press('weather-card')
+    for (const text of ['Tokyo', 'Observed 21 Jan 07:00 UTC (16:00 JST)', 'Cloudy', '18.5 °C', 'From WSW', '30 %']) {
+      expect(await screen.findByText(text)).toBeTruthy()
+    }
+    expect(Location.getCurrentPositionAsync.mock.calls[0][0].accuracy).toBe(Location.Accuracy.Low)
+    expect(callsTo('/weather/summary').map(({ query }) => query)).toEqual([{ lat: '35.69', lon: '139.75' }])
+    await settle(5000)
+    expect(await everythingStored()).not.toMatch(/35\.7|139\.|Tokyo|temperature/)
+  })
+
+  test('denied, it reads no location, explains, links to Settings, and does not ask again by itself', async () => {
+    standAt(35.7, 139.8, 'denied')
+    await start({}, '/weather')
+    expect(await screen.findByText(/needs your approximate location/)).toBeTruthy()
+    await press('weather-settings')
+    expect(Linking.openSettings).toHaveBeenCalled()
+    expect(Location.getCurrentPositionAsync).not.toHaveBeenCalled()
+    expect(Location.getLastKnownPositionAsync).not.toHaveBeenCalled()
+    expect(callsTo('/weather')).toEqual([])
+
+    Location.getForegroundPermissionsAsync.mockResolvedValue({ status: 'granted' })
+    act(() => void queryClient.invalidateQueries())
+    expect(await screen.findByText('Tokyo')).toBeTruthy()
+    expect(Location.requestForegroundPermissionsAsync).toHaveBeenCalledTimes(1)
+  })
+
+  test('far from any station it says so, and asks for no summary', async () => {
+    standAt(51.5, -0.1)
+    await start({}, '/weather')
+    expect(await screen.findByText('The summary covers Japan only')).toBeTruthy()
+    expect(callsTo('/weather/summary')).toEqual([])
+  })
+
+  test('a failure, or a position that never comes, says "Weather unavailable", and Retry mends it', async () => {
+    api.setFault({ error: 'source_timeout' }, '/summary')
+    Location.getCurrentPositionAsync.mockReturnValueOnce(new Promise(() => {}))
+    await start({}, '/weather')
+    await settle(16_000)
+    expect(await screen.findByText(/could not find its position/)).toBeTruthy()
+    await press('weather-retry')
+    expect(screen.getByText('Weather unavailable')).toBeTruthy()
+    api.setFault(null)
+    await press('weather-retry')
+    expect(screen.getByText('Tokyo')).toBeTruthy()
+  })
+})
+
+describe('cloud sync', () => {
+  const otherDevice = (key = SecureStore.kept.get('sync-key')) =>
+    createDevice({ baseURL: '/api', adapter: api.adapter }, key)
+  const stateOf = (id: string) => reports.getState()[id].syncState
+
+  async function saveReport(note: string) {
+    const id = randomUUID()
+    const paths = {}
+    for (const part of ['strokes', 'render', 'thumb', 'base']) {
+      paths[`${part}Uri`] = `reports/${id}-${part}`
+      await files.write(paths[`${part}Uri`], part === 'strokes' ? strokesFile(2) : picture(note))
+    }
+    const report = { ...reportContent({ id, note }), ...paths, layerUri: null, syncState: 'local', deleted: false }
+    await act(() => reports.put(id, report))
+    await settle()
+    return id
+  }
+  async function startSyncing() {
+    await start({ pro: true }, '/settings')
+    await press('sync-toggle')
+    await press('sheet-close')
+  }
+
+  test('a free user meets the Paywall, and buying turns sync on and shows the code', async () => {
+    await start({}, '/settings')
+    await press('sync-toggle')
+    expect([SecureStore.kept.has('sync-key'), callsTo('/reports')]).toEqual([false, []])
+    await press('buy-pro_lifetime')
+    const key = SecureStore.kept.get('sync-key')
+    expect(await screen.findByTestId('sync-code')).toHaveTextContent(toRecoveryCode(key))
+    expect(await everythingStored()).not.toContain(key)
+  })
+
+  test('a change waits as pending, survives a restart, and goes when the connection returns', async () => {
+    await startSyncing()
+    api.setFault('unreachable')
+    const id = await saveReport('offline')
+    expect(stateOf(id)).toBe('pending')
+    await launch('/settings')
+    await setNetworkHint(false)
+    await settle(3000)
+    expect(screen.getByText('Waiting for the server')).toBeTruthy()
+    api.setFault(null)
+    await setNetworkHint(true)
+    expect(stateOf(id)).toBe('synced')
+    expect(screen.getByText('Up to date')).toBeTruthy()
+  })
+
+  test('a call times out after 15 s of silence, but not while a slow upload is moving', async () => {
+    await startSyncing()
+    api.setFault('hang', '/render')
+    const id = await saveReport('slow')
+    await settle(15_000)
+    expect(screen.getByText('Waiting for the server')).toBeTruthy()
+
+    api.setFault({ delayMs: 40_000 }, '/render')
+    http.defaults.adapter = (config) => {
+      const trickle = setInterval(config.onUploadProgress, 5000)
+      return api.adapter(config).finally(() => clearInterval(trickle))
+    }
+    await press('sync-status')
+    await settle(41_000)
+    expect([stateOf(id), callsTo(`/reports/${id}/strokes`).length]).toEqual(['synced', 1])
+  })
+
+  test('after a 401 it registers once and rejoins the same reports', async () => {
+    await startSyncing()
+    await saveReport('before')
+    api.setFault(401)
+    api.calls.length = 0
+    await saveReport('after')
+    expect(callsTo('/installs')).toHaveLength(1)
+    const other = otherDevice()
+    await other.sync()
+    expect(
+      other
+        .live()
+        .map(({ note }) => note)
+        .sort(),
+    ).toEqual(['after', 'before'])
+  })
+
+  test('a 403 pauses with everything kept, asks billing, and leaves the plan alone', async () => {
+    await startSyncing()
+    const asked = jest.spyOn(billing, 'getEntitlement')
+    api.setFault(403)
+    api.calls.length = 0
+    const id = await saveReport('kept')
+    await settle(120_000)
+    expect(screen.getByText('Sync is paused')).toBeTruthy()
+    expect([stateOf(id), isPro(), asked.mock.calls.length, callsTo('/reports').length]).toEqual(['pending', true, 1, 1])
+    asked.mockRestore()
+  })
+
+  test('after a lapse nothing is sent, and a renewal resumes', async () => {
+    await startSyncing()
+    const paid = entitlement.getState()
+    await act(() => entitlement.save({ ...paid, source: 'monthly', expiresAt: NOW }))
+    api.calls.length = 0
+    const id = await saveReport('lapsed')
+    expect(callsTo('/reports')).toEqual([])
+    await act(() => entitlement.save(paid))
+    await settle()
+    expect(stateOf(id)).toBe('synced')
+  })
+
+  test('a wrong code is refused beside the field with the text kept, and a sloppy right one joins', async () => {
+    const key = newKey()
+    const other = otherDevice(key)
+    const id = other.save({ note: 'from afar' })
+    await other.sync()
+    await start({ pro: true }, '/settings')
+    await press('sync-join')
+    const enter = async (text: string) => {
+      fireEvent.changeText(screen.getByTestId('sync-join-code'), text)
+      await press('sync-join-confirm')
+    }
+    await enter('abcd')
+    expect(screen.getByText(/has 24 letters and digits/)).toBeTruthy()
+    expect(screen.getByTestId('sync-join-code').props.value).toBe('abcd')
+    await enter(newKey())
+    expect(screen.getByText(/No cloud copy has that code/)).toBeTruthy()
+    expect(SecureStore.kept.has('sync-key')).toBe(false)
+    await enter(` ${toRecoveryCode(key).toLowerCase().replaceAll('-', 'ー')}　`)
+    expect(labelOf(await files.read(reports.getState()[id].renderUri))).toBe('from afar')
+
+    other.save({ id, note: 'changed' })
+    await other.sync()
+    await settle(61_000)
+    expect(reports.getState()[id].note).toBe('changed')
+  })
+
+  test('deleting the cloud copy empties the server and keeps the reports here', async () => {
+    await startSyncing()
+    const id = await saveReport('mine')
+    const other = otherDevice()
+    await press('sync-delete')
+    await press('confirm-yes')
+    await settle(120_000)
+    await expect(other.cloud.join(false)).rejects.toMatchObject({ code: 'not_found' })
+    expect(reports.getState()[id]).toMatchObject({ note: 'mine', deleted: false, syncState: 'local' })
+    expect(screen.getByTestId('sync-toggle')).not.toBeChecked()
+  })
+})
