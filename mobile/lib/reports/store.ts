@@ -1,5 +1,5 @@
 // The report records. Strokes and pictures are files that never change: an edit writes new ones, then swaps the record.
-import { reportContentSchema } from '@chart-viewer/core'
+import { reportContentSchema, toIso, toMillis } from '@chart-viewer/core'
 import * as z from 'zod/mini'
 
 import { storedCollection } from '@/lib/storage/storedCollection'
@@ -23,3 +23,9 @@ export type Report = z.output<typeof reportSchema>
 export const reports = storedCollection('report', { version: 1, schema: reportSchema })
 
 export const countReports = (): number => Object.values(reports.getState()).filter(({ deleted }) => !deleted).length
+
+/** Marks a user's change. Its time is always later than the last one's, whatever the clock does. */
+export const changedNow = (previous?: Report): Pick<Report, 'updatedAt' | 'syncState'> => ({
+  updatedAt: toIso(Math.max(Date.now(), previous ? toMillis(previous.updatedAt) + 1 : 0)),
+  syncState: 'local',
+})

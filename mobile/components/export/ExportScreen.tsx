@@ -1,0 +1,120 @@
+// Export. Offline it takes the cached pictures, and names any chart that it lacks.
+import { findChart, isoTime } from '@chart-viewer/core'
+import { router, useLocalSearchParams } from 'expo-router'
+import { useState, type ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { CaptureStage } from '@/components/ink/CaptureStage'
+import { Gate } from '@/components/plan/Gate'
+import { NotFound } from '@/components/shell/NotFound'
+import { Button } from '@/components/ui/Button'
+import { Card } from '@/components/ui/Card'
+import { Chip } from '@/components/ui/Chip'
+import { Heading } from '@/components/ui/Heading'
+import { Notice } from '@/components/ui/Notice'
+import { Screen } from '@/components/ui/Screen'
+import { READING_WIDTH, space } from '@/constants/theme'
+import type { Choice } from '@/lib/export/gather'
+import { useExport } from '@/lib/export/useExport'
+import { useWords } from '@/lib/i18n/language'
+import { useReadablePins } from '@/lib/pins/readable'
+import type { ExportFormat } from '@/lib/platform/shareTypes'
+
+import { ChoiceRow } from './ChoiceRow'
+import { ExportStatus } from './ExportStatus'
+
+export function ExportScreen(): ReactNode {
+  const { chart: id, time } = useLocalSearchParams<{ chart?: string; time?: string }>()
+  if (!id) return <ExportForm />
+  const chart = findChart(String(id))
+  const exactTime = isoTime.safeParse(time).data
+  if (!chart) return <NotFound chartId={String(id)} />
+  if (chart.isExternalPage || (time && !exactTime)) return <NotFound />
+  return (
+    <Gate intent={{ action: 'export', chartId: chart.id }}>
+      <ExportForm key={chart.id} current={{ chart, time: exactTime }} />
+    </Gate>
+  )
+}
+
+function ExportForm({ current }: { current?: Choice }): ReactNode {
+  const { t } = useWords()
+  const pinned = useReadablePins().map((chart): Choice => (chart === current?.chart ? current : { chart }))
+  const choices = current && !pinned.includes(current) ? [current, ...pinned] : pinned
+  const idsOf = (some: Choice[]): string[] => some.map(({ chart }) => chart.id)
+  const [chosenIds, setChosenIds] = useState(idsOf(current ? [current] : choices))
+  const [format, setFormat] = useState<ExportFormat>('pdf')
+  const exporter = useExport()
+  const chosen = choices.filter(({ chart }) => chosenIds.includes(chart.id))
+  const isAllChosen = chosen.length === choices.length
+  const toggle = (id: string): void =>
+    setChosenIds((ids) => (ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id]))
+
+  if (choices.length === 0) {
+    return (
+      <Screen title={t('exporting.title')}>
+        <Notice icon="share-outline" title={t('exporting.empty')} message={t('exporting.emptyHint')}>
+          <Button label={t('pins.browse')} onPress={() => router.dismissTo('/catalogue')} />
+        </Notice>
+      </Screen>
+    )
+  }
+
+  const footer = (
+    <View style={styles.footer}>
+      <CaptureStage />
+      <ExportStatus exporter={exporter} />
+      <Button
+        kind="primary"
+        icon="share-outline"
+        label={t('exporting.run', { number: chosen.length })}
+        testID="export-run"
+        disabled={chosen.length === 0 || exporter.isBusy}
+        onPress={() => exporter.exportCharts(chosen, format)}
+        style={styles.run}
+      />
+    </View>
+  )
+  return (
+    <Screen scrolls title={t('exporting.title')} footer={footer}>
+      <Heading>{t('exporting.format')}</Heading>
+      <View role="radiogroup" aria-label={t('exporting.format')} style={styles.formats}>
+        {(['pdf', 'png'] as const).map((one) => (
+          <Chip
+            key={one}
+            label={t(`exporting.formats.${one}`)}
+            testID={`export-format-${one}`}
+            chosen={one === format}
+            onPress={() => setFormat(one)}
+          />
+        ))}
+      </View>
+      <View style={styles.listHead}>
+        <Heading>{t('exporting.charts')}</Heading>
+        <Button
+          kind="plain"
+          label={t(isAllChosen ? 'exporting.chooseNone' : 'exporting.chooseAll')}
+          testID="export-all"
+          onPress={() => setChosenIds(isAllChosen ? [] : idsOf(choices))}
+        />
+      </View>
+      <Card flush>
+        {choices.map((choice) => (
+          <ChoiceRow
+            key={choice.chart.id}
+            choice={choice}
+            isChosen={chosen.includes(choice)}
+            onToggle={() => toggle(choice.chart.id)}
+          />
+        ))}
+      </Card>
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({
+  formats: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  listHead: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', marginBottom: -space.sm },
+  footer: { width: '100%', maxWidth: READING_WIDTH, alignSelf: 'center' },
+  run: { margin: space.lg, marginTop: space.sm },
+})

@@ -1,0 +1,97 @@
+// Annotate. It draws on the draft's own copy of the chart, so it works whole offline.
+import { findChart } from '@chart-viewer/core'
+import { router, Stack, useLocalSearchParams } from 'expo-router'
+import { useMemo, useState, type ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { SceneCaption } from '@/components/reports/SceneCaption'
+import { Button } from '@/components/ui/Button'
+import { Notice } from '@/components/ui/Notice'
+import { Screen } from '@/components/ui/Screen'
+import { Skeleton } from '@/components/ui/Skeleton'
+import { Credit } from '@/components/viewer/Credit'
+import { space } from '@/constants/theme'
+import { useWords } from '@/lib/i18n/language'
+import { discardDraft, drafts, type Draft } from '@/lib/ink/drafts'
+import type { Editor } from '@/lib/ink/editor'
+import { confirmDiscard, useLeaveGuard } from '@/lib/ink/leaving'
+import { useEditor } from '@/lib/ink/useEditor'
+import { verdictOn, withAccess } from '@/lib/plan/access'
+import { sceneOf } from '@/lib/reports/scene'
+import { goBack } from '@/lib/shell/navigation'
+import { noteFailedWrite } from '@/lib/storage/disk'
+
+import { CaptureStage } from './CaptureStage'
+import { InkCanvas } from './InkCanvas'
+import { InkTools } from './InkTools'
+import { SaveSheet } from './SaveSheet'
+
+export function AnnotateScreen(): ReactNode {
+  const { t } = useWords()
+  const { draft: id } = useLocalSearchParams<{ draft?: string }>()
+  // Read once: from here on the editor is ahead of the record.
+  const draft = useMemo(() => Object.values(drafts.getState()).find((one) => one.id === id), [id])
+  if (draft) return <OpenDraft key={draft.id} draft={draft} />
+  return (
+    <Screen title={t('ink.annotate')}>
+      <Notice icon="brush-outline" title={t('ink.gone')}>
+        <Button label={t('pins.browse')} onPress={() => router.dismissTo('/catalogue')} />
+      </Notice>
+    </Screen>
+  )
+}
+
+function OpenDraft({ draft }: { draft: Draft }): ReactNode {
+  const { t } = useWords()
+  const editor = useEditor(draft)
+  if (typeof editor === 'object') return <Workspace editor={editor} />
+  const discard = async (): Promise<void> => {
+    if (await confirmDiscard()) await discardDraft(draft.id).then(goBack, noteFailedWrite)
+  }
+  return (
+    <Screen title={t('ink.annotate')}>
+      {editor === 'loading' ? (
+        <Skeleton style={styles.skeleton} />
+      ) : (
+        <Notice icon="alert-circle-outline" title={t('ink.unreadable')}>
+          <Button kind="danger" label={t('ink.discard')} onPress={discard} />
+        </Notice>
+      )}
+    </Screen>
+  )
+}
+
+function Workspace({ editor }: { editor: Editor }): ReactNode {
+  const { t } = useWords()
+  const scene = useMemo(() => sceneOf(editor.draft), [editor])
+  const chart = findChart(scene.base.chartDefId)
+  const [isNaming, setIsNaming] = useState(false)
+  useLeaveGuard(editor)
+
+  /** Shows the form if the plan has room, and otherwise the Paywall. A report that exists needs no room. */
+  function askToSave(): boolean {
+    const isAllowed = editor.draft.basedOn !== null || verdictOn({ action: 'saveReport' }).allowed
+    setIsNaming(isAllowed)
+    if (!isAllowed) withAccess({ action: 'saveReport' }, () => setIsNaming(true))
+    return isAllowed
+  }
+
+  return (
+    <Screen title={t('ink.annotate')} footer={<InkTools editor={editor} onSave={askToSave} />}>
+      {/* A stroke from the screen's edge must not be taken for the swipe that goes back. */}
+      <Stack.Screen options={{ gestureEnabled: false }} />
+      <CaptureStage />
+      <View style={styles.caption}>
+        <SceneCaption scene={scene} />
+      </View>
+      <InkCanvas editor={editor} scene={scene} />
+      {chart && <Credit chart={chart} edited />}
+      {isNaming && <SaveSheet editor={editor} checkAccess={askToSave} onClose={() => setIsNaming(false)} />}
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({
+  skeleton: { flex: 1 },
+  caption: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+})

@@ -1,0 +1,2 @@
+// A browser flattens on a canvas, and needs no stage.
+export const CaptureStage = (): null => null

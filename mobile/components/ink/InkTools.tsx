@@ -1,0 +1,131 @@
+// Annotate's tools: colours, widths, the eraser, undo, redo and Save.
+import { INK_COLORS, INK_WIDTHS } from '@chart-viewer/core'
+import type { ReactNode } from 'react'
+import { Pressable, StyleSheet, View } from 'react-native'
+import { useStore } from 'zustand'
+
+import { Button } from '@/components/ui/Button'
+import { IconButton } from '@/components/ui/IconButton'
+import { Text } from '@/components/ui/Text'
+import { inkColors } from '@/constants/ink'
+import { colors, radius, space, TOUCH_TARGET } from '@/constants/theme'
+import { useWords } from '@/lib/i18n/language'
+import type { Editor } from '@/lib/ink/editor'
+import { pen } from '@/lib/ink/pen'
+
+export function InkTools({ editor, onSave }: { editor: Editor; onSave: () => void }): ReactNode {
+  const { t } = useWords()
+  const held = useStore(pen)
+  const canUndo = useStore(editor, ({ strokes }) => strokes.length > 0)
+  const canRedo = useStore(editor, ({ undone }) => undone.length > 0)
+  const isErasing = held.tool === 'eraser'
+  return (
+    <View style={styles.bar}>
+      <View role="radiogroup" aria-label={t('ink.colour')} style={styles.group}>
+        {INK_COLORS.map((color) => (
+          <Option
+            key={color}
+            label={t(`ink.colours.${color}`)}
+            testID={`ink-color-${color}`}
+            chosen={!isErasing && held.color === color}
+            onPress={() => pen.setState({ color, tool: 'pen' })}
+          >
+            <View style={[styles.swatch, { backgroundColor: inkColors[color] }]} />
+          </Option>
+        ))}
+      </View>
+      <View role="radiogroup" aria-label={t('ink.width')} style={styles.group}>
+        {INK_WIDTHS.map((width) => (
+          <Option
+            key={width}
+            label={t('ink.points', { width })}
+            testID={`ink-width-${width}`}
+            chosen={!isErasing && held.width === width}
+            onPress={() => pen.setState({ width, tool: 'pen' })}
+          >
+            <View style={[styles.sample, { height: width }]} />
+            <Text size="micro" maxFontSizeMultiplier={1.3}>
+              {t('ink.points', { width })}
+            </Text>
+          </Option>
+        ))}
+      </View>
+      <View style={styles.group}>
+        <IconButton
+          icon="backspace-outline"
+          label={t('ink.eraser')}
+          caption={t('ink.eraser')}
+          testID="ink-eraser"
+          checked={isErasing}
+          style={[styles.option, styles.captioned, isErasing && styles.chosen]}
+          onPress={() => pen.setState({ tool: isErasing ? 'pen' : 'eraser' })}
+        />
+        <IconButton
+          icon="arrow-undo"
+          label={t('common.undo')}
+          testID="ink-undo"
+          disabled={!canUndo}
+          onPress={editor.undo}
+        />
+        <IconButton
+          icon="arrow-redo"
+          label={t('ink.redo')}
+          testID="ink-redo"
+          disabled={!canRedo}
+          onPress={editor.redo}
+        />
+      </View>
+      <Button kind="primary" label={t('ink.save')} testID="ink-save" onPress={onSave} style={styles.save} />
+    </View>
+  )
+}
+
+interface OptionProps {
+  label: string
+  chosen: boolean
+  onPress: () => void
+  testID: string
+  children: ReactNode
+}
+
+function Option({ label, chosen, ...props }: OptionProps): ReactNode {
+  return (
+    <Pressable
+      role="radio"
+      aria-label={label}
+      aria-checked={chosen}
+      {...props}
+      style={({ pressed }) => [styles.option, pressed && styles.pressed, chosen && styles.chosen]}
+    />
+  )
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    backgroundColor: colors.bar,
+  },
+  group: { flexDirection: 'row', alignItems: 'center' },
+  option: {
+    minWidth: TOUCH_TARGET,
+    minHeight: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    borderRadius: radius.control,
+    borderWidth: 2,
+    borderColor: colors.bar,
+  },
+  captioned: { paddingHorizontal: space.xs },
+  pressed: { backgroundColor: colors.pressed },
+  chosen: { borderColor: colors.accent, backgroundColor: colors.raised },
+  swatch: { width: 26, height: 26, borderRadius: 13, borderWidth: 2, borderColor: colors.paper },
+  sample: { width: 22, marginVertical: space.xs, borderRadius: 2, backgroundColor: colors.text },
+  save: { minWidth: 110 },
+})

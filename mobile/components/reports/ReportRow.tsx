@@ -1,0 +1,78 @@
+// One report in the list. A swipe to the left asks to delete it.
+import { formatTimeWithYear } from '@chart-viewer/core'
+import { memo, useRef, type ReactNode } from 'react'
+import { Pressable, StyleSheet, View } from 'react-native'
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable'
+
+import { Icon } from '@/components/ui/Icon'
+import { Pill } from '@/components/ui/Pill'
+import { Text } from '@/components/ui/Text'
+import { StoredImage } from '@/components/viewer/StoredImage'
+import { colors, radius, space } from '@/constants/theme'
+import { useWords } from '@/lib/i18n/language'
+import { labelOf } from '@/lib/pins/actions'
+import { askToDelete, openReport } from '@/lib/reports/actions'
+import type { Report } from '@/lib/reports/store'
+
+import { SyncPill } from './SyncPill'
+
+export const ReportRow = memo(function ReportRow({ report }: { report: Report }): ReactNode {
+  const { t, language } = useWords()
+  const swipeable = useRef<SwipeableMethods>(null)
+  // A mouse that lets go of a swipe also clicks the row.
+  const isSwiped = useRef(false)
+  const charts = [report.chartDefId, report.overlayChartDefId].flatMap((id) => (id ? labelOf(id) : []))
+  return (
+    <Swipeable
+      ref={swipeable}
+      containerStyle={styles.frame}
+      overshootRight={false}
+      onSwipeableOpenStartDrag={() => (isSwiped.current = true)}
+      onSwipeableWillOpen={() => void askToDelete(report).then(() => swipeable.current?.close())}
+      onSwipeableClose={() => (isSwiped.current = false)}
+      renderRightActions={() => (
+        <View aria-hidden style={styles.behind}>
+          <Icon name="trash" size={22} tone="onAccent" />
+        </View>
+      )}
+    >
+      <Pressable
+        role="button"
+        testID={`report-row-${report.id}`}
+        accessibilityActions={[{ name: 'delete', label: t('reports.delete') }]}
+        onAccessibilityAction={() => void askToDelete(report)}
+        onPress={() => isSwiped.current || openReport(report.id)}
+        style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+      >
+        <View style={styles.thumb}>
+          <StoredImage path={report.thumbUri} contentFit="contain" />
+        </View>
+        <View style={styles.words}>
+          <Text face="strong" numberOfLines={2}>
+            {report.title}
+          </Text>
+          <Text size="caption" tone="quiet">
+            {charts.join(' + ')}
+          </Text>
+          <Text size="caption" tone="quiet">
+            {t('reports.created', { time: formatTimeWithYear(report.createdAt, language) })}
+          </Text>
+          <View style={styles.pills}>
+            <SyncPill state={report.syncState} />
+            {report.demo && <Pill label={t('charts.demo')} icon="flask" tone="accent" />}
+          </View>
+        </View>
+      </Pressable>
+    </Swipeable>
+  )
+})
+
+const styles = StyleSheet.create({
+  frame: { marginBottom: space.md, borderRadius: radius.card, borderCurve: 'continuous' },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.md, backgroundColor: colors.card },
+  pressed: { backgroundColor: colors.pressed },
+  behind: { width: 96, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.danger },
+  thumb: { width: 88, height: 66, borderRadius: radius.badge, overflow: 'hidden', backgroundColor: colors.paper },
+  words: { flex: 1, gap: 2 },
+  pills: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs, marginTop: 2 },
+})

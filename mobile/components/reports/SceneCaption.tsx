@@ -1,0 +1,26 @@
+// The names and times of the charts in a drawing.
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+
+import { Pill } from '@/components/ui/Pill'
+import { Text } from '@/components/ui/Text'
+import { useWords } from '@/lib/i18n/language'
+import { sceneWords } from '@/lib/reports/wording'
+import type { Scene } from '@/lib/viewer/scene'
+
+export function SceneCaption({ scene }: { scene: Scene }): ReactNode {
+  const words = useWords()
+  return (
+    <View testID="scene-caption">
+      {sceneWords(scene, words).map(({ name, time }) => (
+        <Text key={name} size="caption" tone="quiet" maxFontSizeMultiplier={1.3}>
+          <Text size="caption" face="strong" maxFontSizeMultiplier={1.3}>
+            {name}
+          </Text>
+          {`  ${time}`}
+        </Text>
+      ))}
+      {scene.demo && <Pill label={words.t('charts.demo')} icon="flask" tone="accent" />}
+    </View>
+  )
+}

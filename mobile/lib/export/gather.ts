@@ -1,0 +1,68 @@
+// Brings the chosen charts' pictures together, from the server or else the cache, and says which it could not get.
+import { timesReplySchema, type ChartDef } from '@chart-viewer/core'
+import pLimit from 'p-limit'
+
+import { requestJson } from '@/lib/api/client'
+import { Failure, isDisconnected, toFailure, type FailureKind } from '@/lib/api/failure'
+import { imagesOf, type ChartImage } from '@/lib/charts/cacheIndex'
+import { ensureSheet } from '@/lib/charts/download'
+import { noteServerState } from '@/lib/charts/serverState'
+import { ensureLatestSheet } from '@/lib/charts/useIssues'
+import { verdictOn } from '@/lib/plan/access'
+import { files } from '@/lib/platform/files'
+
+export interface Choice {
+  chart: ChartDef
+  /** Left out, the latest issue. */
+  time?: string
+}
+
+export interface Found extends Choice {
+  image: ChartImage
+  /** It is the newest in the cache, and a later one may exist. */
+  isUnchecked: boolean
+}
+
+export interface Missing extends Choice {
+  reason: FailureKind | 'locked'
+}
+
+// Few enough that each download fits the time limit on a weak link.
+const AT_ONCE = 3
+
+async function cachedSheet({ chart, time }: Choice): Promise<ChartImage | undefined> {
+  const image = imagesOf(chart.id).find(({ size, issue }) => size === 'full' && (!time || issue.issueTimeUtc === time))
+  return image && (await files.exists(image.localUri)) ? image : undefined
+}
+
+async function fetchSheet({ chart, time }: Choice): Promise<ChartImage> {
+  if (!time) return ensureLatestSheet(chart)
+  const reply = await requestJson({ url: `/charts/${chart.id}/times` }, timesReplySchema)
+  noteServerState(reply)
+  const issue = reply.issues.find(({ issueTimeUtc }) => issueTimeUtc === time)
+  if (!issue) throw new Failure('unknownTime')
+  return ensureSheet(chart.id, issue)
+}
+
+/** In the order chosen. */
+export function gather(choices: Choice[], onEach: () => void, signal: AbortSignal): Promise<(Found | Missing)[]> {
+  const inTurn = pLimit(AT_ONCE)
+  // Once the server has failed to answer, a chart that is cached does not wait for it again.
+  let isServerSilent = false
+
+  async function find(choice: Choice): Promise<Found | Missing> {
+    if (signal.aborted) throw new Error('The export was cancelled')
+    if (!verdictOn({ action: 'export', chartId: choice.chart.id }).allowed) return { ...choice, reason: 'locked' }
+    const cached = await cachedSheet(choice)
+    if (cached && (choice.time || isServerSilent)) return { ...choice, image: cached, isUnchecked: !choice.time }
+    try {
+      return { ...choice, image: await fetchSheet(choice), isUnchecked: false }
+    } catch (error) {
+      const { kind, reply } = toFailure(error)
+      isServerSilent ||= isDisconnected(kind) || (kind === 'server' && !reply)
+      return cached ? { ...choice, image: cached, isUnchecked: true } : { ...choice, reason: kind }
+    }
+  }
+
+  return Promise.all(choices.map((choice) => inTurn(find, choice).finally(onEach)))
+}

@@ -1,0 +1,35 @@
+// One file goes to the share sheet. It takes no more, so several go to a folder that the user picks.
+import { Directory, File, Paths } from 'expo-file-system'
+import { shareAsync } from 'expo-sharing'
+
+import { MEDIA_TYPES, type Delivery, type OutgoingFile } from './shareTypes'
+
+const TYPE_IDENTIFIERS = { pdf: 'com.adobe.pdf', png: 'public.png' }
+
+async function offer({ stem, format, bytes }: OutgoingFile): Promise<Delivery> {
+  // The last export stays until the next: the app that took it may still be reading.
+  const folder = new Directory(Paths.cache, 'export')
+  if (folder.exists) folder.delete()
+  const file = new File(folder, `${stem}.${format}`)
+  file.create({ intermediates: true })
+  file.write(bytes)
+  await shareAsync(file.uri, { mimeType: MEDIA_TYPES[format], UTI: TYPE_IDENTIFIERS[format] })
+  return 'offered'
+}
+
+async function saveToFolder(outgoing: OutgoingFile[]): Promise<Delivery> {
+  const folder = await Directory.pickDirectoryAsync().catch((error: { code?: string }) =>
+    error.code?.endsWith('_CANCELLED') ? null : Promise.reject(error),
+  )
+  if (!folder) return 'cancelled'
+  const taken = new Set(folder.list().map(({ name }) => name))
+  for (const { stem, format, bytes } of outgoing) {
+    let name = `${stem}.${format}`
+    for (let copy = 2; taken.has(name); copy++) name = `${stem}-${copy}.${format}`
+    folder.createFile(name, MEDIA_TYPES[format]).write(bytes)
+  }
+  return 'saved'
+}
+
+export const share = (outgoing: OutgoingFile[]): Promise<Delivery> =>
+  outgoing.length === 1 ? offer(outgoing[0]!) : saveToFolder(outgoing)

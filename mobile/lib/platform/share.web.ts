@@ -1,0 +1,18 @@
+// Files go to the browser's downloads.
+import { MEDIA_TYPES, type Delivery, type OutgoingFile } from './shareTypes'
+
+/** Chromium drops downloads past the tenth in a second. */
+const PAUSE = 150
+const LINK_LIFE = 60_000
+
+export async function share(outgoing: OutgoingFile[]): Promise<Delivery> {
+  for (const [index, { stem, format, bytes }] of outgoing.entries()) {
+    if (index > 0) await new Promise((resolve) => setTimeout(resolve, PAUSE))
+    const link = document.createElement('a')
+    link.href = URL.createObjectURL(new Blob([bytes as Uint8Array<ArrayBuffer>], { type: MEDIA_TYPES[format] }))
+    link.download = `${stem}.${format}`
+    link.click()
+    setTimeout(() => URL.revokeObjectURL(link.href), LINK_LIFE)
+  }
+  return 'downloaded'
+}

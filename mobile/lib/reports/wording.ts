@@ -1,0 +1,27 @@
+// What a scene shows, in words that still hold years later.
+import { findChart, formatTimeWithYear } from '@chart-viewer/core'
+
+import { issueWords, validWords } from '@/lib/charts/wording'
+import type { Words } from '@/lib/i18n/language'
+import type { Scene, ScenePicture } from '@/lib/viewer/scene'
+
+export interface PictureWords {
+  name: string
+  time: string
+}
+
+function pictureWords({ chartDefId, issue }: ScenePicture, words: Words): PictureWords {
+  const chart = findChart(chartDefId)
+  if (!chart) return { name: chartDefId.toUpperCase(), time: formatTimeWithYear(issue.issueTimeUtc, words.language) }
+  const times = [issueWords(chart, issue, words), validWords(issue, words)]
+  return {
+    name: [chart.code, chart.names[words.language]].filter(Boolean).join(' · '),
+    time: times.filter(Boolean).join(' · '),
+  }
+}
+
+/** The base, then any layer. */
+export function sceneWords({ base, layer }: Scene, words: Words): PictureWords[] {
+  const top = layer && pictureWords(layer, words)
+  return [pictureWords(base, words), ...(top ? [{ ...top, name: words.t('reports.layer', { chart: top.name }) }] : [])]
+}
