@@ -61,7 +61,7 @@ function RightOfDivider({ position, zoom, stage, children }: ClipProps): ReactNo
   const clip = useAnimatedStyle(() => ({ transform: [{ translateX: edge(zoom.get(), position.get()) }] }))
   const content = useAnimatedStyle(() => ({ transform: [{ translateX: -edge(zoom.get(), position.get()) }] }))
   return (
-    <Animated.View style={[styles.paper, clip]}>
+    <Animated.View testID="right-of-divider" style={[styles.paper, clip]}>
       <Animated.View style={[StyleSheet.absoluteFill, content]}>{children}</Animated.View>
     </Animated.View>
   )

@@ -19,7 +19,7 @@ export function StoredImage({ path, style, contentFit = 'fill', ...props }: Prop
     <Image
       key={path}
       source={{ uri }}
-      alt=""
+      accessibilityLabel=""
       // A picture decoded at its view's size blurs under zoom. `fill` keeps every pixel on Android; iOS must be told too.
       contentFit={contentFit}
       allowDownscaling={Platform.OS !== 'ios' || contentFit !== 'fill'}

@@ -4,7 +4,7 @@ import { makeMutable, withTiming } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
 
 import type { Zoom } from './useZoom'
-import { dragged, gripOf, isWhole, moved, WHOLE_VIEW, type Grip, type Stage } from './zoomMath'
+import { dragged, gripOf, isWhole, moved, WHOLE_VIEW, type Grip, type Stage, type ZoomView } from './zoomMath'
 
 const DOUBLE_TAP_SCALE = 3
 const SWIPE_DISTANCE = 60
@@ -18,7 +18,7 @@ export interface ZoomOptions {
 
 export function zoomGestures(zoom: Zoom, stage: Stage, { twoFingers = false, onSwipe }: ZoomOptions): ComposedGesture {
   const fewestFingers = twoFingers ? 2 : 1
-  const lastGrip = makeMutable<Grip | null>(null)
+  const hold = makeMutable<{ grip: Grip; view: ZoomView } | null>(null)
   const wasPinched = makeMutable(false)
 
   // The fingers are read directly. The library's pinch waits for them to part, so two cannot simply drag;
@@ -27,16 +27,20 @@ export function zoomGestures(zoom: Zoom, stage: Stage, { twoFingers = false, onS
     .withTestId('zoom-pan')
     .minPointers(fewestFingers)
     .onTouchesDown(({ allTouches }) => {
-      lastGrip.set(gripOf(allTouches))
+      hold.set({ grip: gripOf(allTouches), view: zoom.get() })
       if (allTouches.length > 1) wasPinched.set(true)
     })
     .onTouchesMove(({ allTouches }) => {
-      const from = lastGrip.get()
-      const to = gripOf(allTouches)
-      if (from && to.fingers >= fewestFingers) zoom.set(dragged(zoom.get(), stage, from, to))
-      lastGrip.set(to)
+      const from = hold.get()
+      const grip = gripOf(allTouches)
+      if (grip.fingers < fewestFingers) return
+      const isSameGrip = from?.grip.fingers === grip.fingers
+      const view = from && isSameGrip ? dragged(from.view, stage, from.grip, grip) : zoom.get()
+      zoom.set(view)
+      // A pinch is measured from its start, so that its spot is still under the fingers once the chart fills the pane.
+      if (grip.fingers === 1 || !isSameGrip) hold.set({ grip, view })
     })
-    .onTouchesUp(() => lastGrip.set(null))
+    .onTouchesUp(() => hold.set(null))
     .onEnd(({ translationX, translationY }, completed) => {
       const isSideways = Math.abs(translationX) > Math.max(SWIPE_DISTANCE, 2 * Math.abs(translationY))
       const isSwipe = completed && isSideways && !wasPinched.get() && isWhole(zoom.get())

@@ -72,9 +72,8 @@ export function gripOf(touches: Point[]): Grip {
   return { fingers, x, y, spread }
 }
 
-/** The picture follows the fingers. As one lands or lifts their middle leaps, and the picture holds still. */
+/** The view once the same fingers have gone from one grip to another. */
 export function dragged(view: ZoomView, stage: Stage, from: Grip, to: Grip): ZoomView {
   'worklet'
-  if (from.fingers !== to.fingers) return view
   return moved(view, stage, from, to, from.spread > 0 && to.spread > 0 ? to.spread / from.spread : 1)
 }
