@@ -1,0 +1,91 @@
+// A source that is wrong, slow or absent gets a clear error, and never costs the last good issue.
+import { afterAll, describe, expect, test } from 'vitest'
+
+import { DATA, expectPicture, FBJP, INDEX, march, openStack, ownStack, refusal, SLOWLY, WWW } from './support/charts'
+import { pdfOf } from './support/pdf'
+
+const lowLevel = (id: string) => `${DATA}/airinfo/data/pict/low-level_sigwx/${id}.png`
+
+describe('with nothing stored', async () => {
+  const { stack, agency, client } = await openStack()
+  afterAll(stack.stop)
+  const imageOf = (id: string) => refusal(client.get(`/charts/${id}/image`))
+  const saying = (text: string) => expect.stringContaining(text)
+
+  test.concurrent.each([
+    ['fbsp03', 'notFound', 404, 'not_published', 'not published'],
+    ['fbsp06', 'html', 502, 'source_invalid', 'error page'],
+    ['fbsp09', 'cutOff', 502, 'source_invalid', 'part of the file'],
+    ['fbsp39', 'half', 502, 'source_invalid', 'cut short'],
+    ['aupq78', 'half', 502, 'source_invalid', 'cut short'],
+    ['fbsn03', 'hang', 504, 'source_timeout', 'too long'],
+  ] as const)('%s: %s', async (id, fault, status, code, words) => {
+    agency.setFault(id, fault)
+    expect(await imageOf(id)).toEqual({ status, code, message: saying(words) })
+  })
+
+  test.concurrent.each([
+    ['fbtk03', { body: Buffer.alloc(30_000_001) }, 'more than 30 MB'],
+    ['fbtk06', { body: pdfOf({ width: 14_000, height: 14_000, content: '' }) }, '50 megapixels'],
+    ['fbtk09', { body: '<html>Maintenance</html>' }, 'not a PDF, PNG or GIF'],
+    ['fbtk39', { body: '', status: 503 }, 'answered 503'],
+    ['fbos03', { body: '', headers: { 'last-modified': '' } }, 'cannot be dated'],
+    ['fbos06', { body: '', status: 302, headers: { location: lowLevel('fbos06') } }, 'too many redirects'],
+  ])('%s: an unusable reply', async (id, reply, words) => {
+    agency.override(lowLevel(id), reply)
+    expect(await imageOf(id)).toMatchObject({ status: 502, message: saying(words) })
+  })
+
+  test('a redirect is followed within the listed hosts only', async () => {
+    agency.override(lowLevel('fbkg03'), { body: '', status: 301, headers: { location: '../fbjp/fbjp.png' } })
+    expect((await client.image('fbkg03')).bytes.equals((await client.image('fbjp')).bytes)).toBe(true)
+    agency.override(lowLevel('fbkg06'), { body: '', status: 301, headers: { location: `${agency.url}/unlisted/a.png` } })
+    expect(await imageOf('fbkg06')).toMatchObject({ status: 502, message: saying('outside the listed hosts') })
+    expect(agency.requests.filter(({ url }) => url.includes('unlisted'))).toEqual([])
+  })
+
+  test('a missing rain layer is an error, never an empty map', async () => {
+    agency.setFault('_f04_', 'notFound')
+    expect(await imageOf('rain-next-6h')).toMatchObject({ code: 'not_published' })
+  })
+
+  test('a quiet volcano has no ashfall forecast', async () => {
+    agency.override(`${WWW}/bosai/volcano/data/ashfall/japan.json`, { body: '{}' })
+    expect(await imageOf('ashfall-sakurajima')).toMatchObject({ status: 404, code: 'not_published' })
+  })
+
+  test('a hanging chart is pending while the others are answered', async () => {
+    agency.setFault('fbok03', 'hang')
+    await client.times('fbok06')
+    expect(await client.latest('fbok03', 'fbok06')).toMatchObject({ fbok03: { pending: true }, fbok06: { revision: saying('') } })
+  })
+
+  test('a source that keeps failing is not asked again for every reader', async () => {
+    agency.setFault('fbok09', 'notFound')
+    for (let reader = 0; reader < 40; reader++) await imageOf('fbok09')
+    expect(agency.requests.filter(({ url }) => url.includes('fbok09')).length).toBeLessThan(10)
+  })
+})
+
+test('the last good issue stays through every kind of failure, and the new one follows by itself', async () => {
+  const { stack, agency, client } = await ownStack()
+  const good = await client.image('fbjp')
+  for (const fault of ['notFound', 'html', 'cutOff', 'hang', 'half'] as const) {
+    agency.setFault(FBJP, fault)
+    await stack.restart({ clockStart: march('10T13:00') })
+    expect((await client.image('fbjp')).bytes.equals(good.bytes), fault).toBe(true)
+    expect(await client.times('fbjp'), fault).toEqual([good.issue])
+    expect(await client.latest('fbjp'), fault).toEqual({ fbjp: good.issue })
+  }
+  agency.setFault(FBJP, null)
+  await expect.poll(async () => (await client.image('fbjp')).issue, SLOWLY).not.toEqual(good.issue)
+})
+
+test('a broken index is named, and a PDF that hangs leaves time for the index picture', async () => {
+  const { agency, client } = await ownStack()
+  agency.override(INDEX, { body: '{"asia": 3}' })
+  expect(await refusal(client.get('/charts/asas/times'))).toMatchObject({ status: 502, code: 'source_invalid' })
+  agency.override(INDEX, null)
+  agency.setFault('ASAS_COLOR', 'hang')
+  await expectPicture(await client.image('asas'), 'asas', march('10T00:00'))
+})

@@ -1,0 +1,102 @@
+// The rules that read times out of names, headers and scripts, on seeded input.
+import { DAY, findChart, HOUR, MINUTE, toDigits, toMillis } from '@chart-viewer/core'
+import { startAgency } from '@chart-viewer/stand-ins/agency'
+import fc from 'fast-check'
+import { expect, onTestFinished, test } from 'vitest'
+
+import { needsRenewal } from '@/lib/charts/background'
+import { latestRun } from '@/lib/sources/files'
+import { issueOf, newestFirst, type Listed } from '@/lib/sources/source'
+import { parseStamp } from '@/lib/sources/stamps'
+import { parseIndexName } from '@/lib/sources/surface'
+import { noonFrames } from '@/lib/sources/yellow-sand'
+import { Errand } from '@/lib/upstream/errand'
+import { isListed, redirectTarget } from '@/lib/upstream/hosts'
+import { Upstream } from '@/lib/upstream/upstream'
+
+import { FBJP, INDEX, march } from './support/charts'
+
+const seeded = { seed: 5, numRuns: 1000 }
+const second = fc.integer({ min: 1e9, max: 4e9 }).map((seconds) => seconds * 1000)
+const madeOf = (...pieces: string[]) => fc.array(fc.oneof(fc.constantFrom(...pieces), fc.string()), { maxLength: 8 }).map((parts) => parts.join(''))
+
+test('a stamp reads back in either zone, and other digits are a real time or nothing', () => {
+  const zone = fc.constantFrom('UTC', 'JST' as const)
+  fc.assert(fc.property(second, zone, (time, where) => parseStamp(toDigits(time, where), where) === time), seeded)
+  const digits = fc.stringMatching(/^20\d\d[01]\d[0-3]\d[0-2]\d[0-6]\d00$/)
+  fc.assert(fc.property(digits, (stamp) => parseStamp(stamp) === null || toDigits(parseStamp(stamp)!) === stamp), seeded)
+  expect(parseStamp('202602300000')).toBeNull()
+})
+
+test("an index name's second stamp is the chart's time", () => {
+  const named = fc.property(second, second, (published, time) => {
+    const name = `${toDigits(published)}_0_Z__C_010000_${toDigits(time)}_MET_CHT_JCIasas_image.png`
+    expect(parseIndexName(name)).toEqual({ name, published, time })
+  })
+  fc.assert(named, seeded)
+})
+
+test('no index entry can lead out of the pictures folder', () => {
+  const names = fc.oneof(madeOf('20260310000000_', '../', '/', '?', '%2e'), fc.jsonValue())
+  fc.assert(fc.property(names, (name) => !/[/\\?#%]/.test(parseIndexName(name)?.name ?? '')), seeded)
+})
+
+test('any script gives only noon frames, in order, and few', () => {
+  const line = second.map((time) => `imgFcst[0] = "${toDigits(time - (time % (6 * HOUR)), 'UTC').slice(0, 12)}";`)
+  const frames = fc.property(fc.array(fc.oneof(line, madeOf('imgFcst[', '] = "', '999999991200"')), { maxLength: 60, size: 'max' }), (lines) => {
+    const valid = noonFrames(lines.join('\n')).map((frame) => frame.valid)
+    return valid.length <= 6 && valid.every((time, index) => time % DAY === 3 * HOUR && time > (valid[index - 1] ?? -Infinity))
+  })
+  fc.assert(frames, seeded)
+})
+
+test("a slot's run is at its hour, within the day before it was modified", () => {
+  const dated = fc.property(fc.nat(23), second, (hour, modified) => {
+    const run = latestRun(hour, modified)
+    return run % DAY === hour * HOUR && run <= modified && modified - run < DAY
+  })
+  fc.assert(dated, seeded)
+})
+
+test('issues come newest first, each time once, under its last publication', () => {
+  const sorted = fc.property(fc.array(fc.tuple(fc.nat(5), fc.nat(9))), (pairs) => {
+    const listed = pairs.map(([time, published]) => ({ issue: issueOf(time, published, '') }) as Listed)
+    const times = [...new Set(pairs.map(([time]) => time))].sort().reverse()
+    const lastOf = (time: number) => Math.max(...pairs.filter((pair) => pair[0] === time).map((pair) => pair[1]))
+    expect(newestFirst(listed).map(({ issue }) => issue)).toEqual(times.map((time) => issueOf(time, lastOf(time), '')))
+  })
+  fc.assert(sorted, seeded)
+})
+
+test('a redirect counts as listed only when its host is', () => {
+  const location = madeOf('https://', '//', 'www.jma.go.jp', '@', '.example', '/', '\\', '..', ':1')
+  const held = fc.property(location, fc.constantFrom(undefined, 'http://mirror.example/copy'), (to, mirror) => {
+    const target = redirectTarget(FBJP, to, mirror)
+    return !isListed(target) || ['www.jma.go.jp', 'www.data.jma.go.jp'].includes(new URL(target).host)
+  })
+  fc.assert(held, seeded)
+})
+
+test.each([
+  ['current and lately listed', '10T05:00', 30, 0, false],
+  ['current, but unlisted for an hour', '10T05:00', 61, 0, true],
+  ['just fallen due', '10T08:31', 1.5, 0, true],
+  ['due and just listed', '10T09:00', 1, 0, false],
+  ['due', '10T09:00', 3, 0, true],
+  ['late and lately listed', '10T12:00', 10, 0, false],
+  ['due, but not asked for in days', '10T09:00', 60, 3, false],
+])('background renewal of a chart that is %s', (_, time, listedMinutesAgo, askedDaysAgo, expected) => {
+  const now = toMillis(march(time))
+  const issues = [issueOf(toMillis(march('10T00:00')), 0, '')]
+  const feed = { chart: findChart('asas')!, issues, listAge: listedMinutesAgo * MINUTE, askedAt: now - askedDaysAgo * DAY }
+  expect(needsRenewal(feed, now)).toBe(expected)
+})
+
+test('background requests leave a second apart', async () => {
+  const agency = await startAgency()
+  onTestFinished(agency.close)
+  const upstream = new Upstream(agency.url)
+  const began = performance.now()
+  await Promise.all([FBJP, INDEX, FBJP].map((address) => upstream.head(address, new Errand('background'))))
+  expect(performance.now() - began).toBeGreaterThan(1990)
+})
