@@ -1,11 +1,9 @@
 // Builds the parts named on the command line, or all of them, skipping what is up to date.
-import { existsSync } from 'node:fs'
-
 import { buildIfChanged, type Step } from './build/step'
 import { serverSteps } from './build/server'
 import { webStep } from './build/web'
 
-const PARTS: Record<string, Step[]> = { server: serverSteps, web: existsSync('mobile/app') ? [webStep] : [] }
+const PARTS: Record<string, Step[]> = { server: serverSteps, web: [webStep] }
 
 const asked = process.argv.slice(2)
 const unknown = asked.find((name) => !Object.hasOwn(PARTS, name))

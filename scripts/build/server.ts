@@ -18,7 +18,11 @@ async function bundleLauncher(): Promise<void> {
   rmSync(BUNDLES, { recursive: true, force: true })
   await build({
     absWorkingDir: SERVER_ROOT,
-    entryPoints: { cli: 'src/launcher/cli.ts', 'render-worker': 'src/lib/render/render-worker.ts' },
+    entryPoints: {
+      cli: 'src/launcher/cli.ts',
+      'render-worker': 'src/lib/render/render-worker.ts',
+      'pglite-worker': 'src/lib/db/pglite-worker.ts',
+    },
     outdir: BUNDLES,
     bundle: true,
     splitting: true,

@@ -1,6 +1,6 @@
 // What the chart routes do with bad, odd and simultaneous requests.
 import { ERROR_STATUS, errorReplySchema } from '@chart-viewer/core'
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 import { afterAll, expect, test } from 'vitest'
 
 import { register } from '../../e2e/support/chart-client'
@@ -9,7 +9,8 @@ import { march, openStack, refusal, SLOWLY } from './support/charts'
 const { stack, agency, client } = await openStack({ env: { TRUSTED_PROXIES: '1' } })
 afterAll(stack.stop)
 
-const downloadsOf = (name: string) => agency.requests.filter(({ method, url }) => method === 'GET' && url.includes(name))
+const downloadsOf = (name: string) =>
+  agency.requests.filter(({ method, url }) => method === 'GET' && url.includes(name))
 
 test.each([
   ['/charts/nope/times', 'unknown_chart', 'nope'],
@@ -26,7 +27,11 @@ test.each([
   ['/charts/%zz/times', 'bad_request', 'percent'],
   ['/nothing', 'not_found', 'route'],
 ] as const)('%.50s is refused as %s', async (path, code, words) => {
-  expect(await refusal(client.get(path))).toEqual({ status: ERROR_STATUS[code], code, message: expect.stringContaining(words) })
+  expect(await refusal(client.get(path))).toEqual({
+    status: ERROR_STATUS[code],
+    code,
+    message: expect.stringContaining(words),
+  })
 })
 
 test.each([
@@ -37,10 +42,13 @@ test.each([
   expect(reply).toMatchObject({ status: 401, message: expect.stringContaining(words) })
 })
 
-test.each(['2026-03-10T09:00+09:00', '2026-03-10t00:00:00z', '２０２６－０３－１０Ｔ００：００Ｚ'])('%s is a time', async (time) => {
-  const response = await client.get(`/charts/ＡＳＡＳ/image?size=Thumb&time=${time}`)
-  expect(response.headers.get('x-chart-issue')).toContain(march('10T00:00'))
-})
+test.each(['2026-03-10T09:00+09:00', '2026-03-10t00:00:00z', '２０２６－０３－１０Ｔ００：００Ｚ'])(
+  '%s is a time',
+  async (time) => {
+    const response = await client.get(`/charts/ＡＳＡＳ/image?size=Thumb&time=${time}`)
+    expect(response.headers.get('x-chart-issue')).toContain(march('10T00:00'))
+  },
+)
 
 test('however many ask at once, an issue is downloaded once', async () => {
   const sizes = Array.from({ length: 200 }, (_, reader) => (reader % 20 ? 'thumb' : 'full'))
@@ -63,9 +71,19 @@ test("another origin may call the API and read a picture's headers", async () =>
 
 test('arbitrary ids and parameters get a picture or a named refusal, never a failure', async () => {
   const text = fc.oneof(fc.string({ unit: 'grapheme' }), fc.string(), fc.constantFrom('__proto__', 'constructor', '\0'))
-  const time = fc.oneof(text, fc.date({ noInvalidDate: true }).map((date) => date.toISOString()), fc.constantFrom('0000-01-01T00:00+23:59', '9999-12-31T23:59-23:59'))
-  const query = fc.record({ time, size: fc.oneof(text, fc.constant('thumb')), revision: text, ids: text }, { requiredKeys: [] })
-  const path = fc.oneof(fc.constantFrom('asas/image', 'asas/times', 'latest'), text.map((id) => `${encodeURIComponent(`x${id}`)}/image`))
+  const time = fc.oneof(
+    text,
+    fc.date({ noInvalidDate: true }).map((date) => date.toISOString()),
+    fc.constantFrom('0000-01-01T00:00+23:59', '9999-12-31T23:59-23:59'),
+  )
+  const query = fc.record(
+    { time, size: fc.oneof(text, fc.constant('thumb')), revision: text, ids: text },
+    { requiredKeys: [] },
+  )
+  const path = fc.oneof(
+    fc.constantFrom('asas/image', 'asas/times', 'latest'),
+    text.map((id) => `${encodeURIComponent(`x${id}`)}/image`),
+  )
   const answered = fc.asyncProperty(path, query, async (route, parameters) => {
     const response = await client.get(`/charts/${route}`, parameters)
     const body = await response.text()
@@ -87,7 +105,10 @@ async function statusesOf(count: number, call: () => Promise<Response>) {
 test('installs are limited for each address behind the proxy', async () => {
   let claim = 0
   const install = (address: string) =>
-    fetch(`${stack.url}/api/installs`, { method: 'POST', headers: { 'x-forwarded-for': `claim-${claim++}, ${address}` } })
+    fetch(`${stack.url}/api/installs`, {
+      method: 'POST',
+      headers: { 'x-forwarded-for': `claim-${claim++}, ${address}` },
+    })
   expect(await statusesOf(1240, () => install('first'))).toEqual([200, 429])
   expect((await install('second')).status).toBe(200)
 })

@@ -1,7 +1,9 @@
 // The store of pictures: its bounds, its two worlds, and its migrations.
+import { execFileSync } from 'node:child_process'
 import { mkdtempSync, rmSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
+import { setTimeout as sleep } from 'node:timers/promises'
 
 import { findChart, HOUR } from '@chart-viewer/core'
 import { sql } from 'drizzle-orm'
@@ -10,8 +12,12 @@ import { afterAll, expect, test } from 'vitest'
 import { Shelf } from '@/lib/charts/shelf'
 import { ChartImages } from '@/lib/db/chart-images'
 import { openEmbedded } from '@/lib/db/embedded'
+import { isStoreFailure } from '@/lib/db/failure'
 import { migrate } from '@/lib/db/migrate'
+import { loadSecret } from '@/lib/db/secrets'
 import { issueOf } from '@/lib/sources/source'
+
+import { SLOWLY } from './support/charts'
 
 const folder = mkdtempSync(join(tmpdir(), 'chart-store-'))
 const { db, close } = await openEmbedded(folder)
@@ -41,6 +47,25 @@ test('a demo picture is never read as a real one', async () => {
   expect(await demo.read('spas', issue, 'full')).toEqual(pictures.full)
   expect([await real.issues('spas'), await real.read('spas', issue, 'full')]).toEqual([[], undefined])
 })
+
+test.skipIf(process.platform !== 'linux')(
+  'after a commit that cannot be written, the store recovers by itself',
+  async () => {
+    const limitFiles = (size: string) => execFileSync('prlimit', [`--pid=${process.pid}`, `--fsize=${size}:`])
+    const kept = await loadSecret(db, 'kept')
+    limitFiles('0')
+    try {
+      const failure = await db.transaction((transaction) => loadSecret(transaction, 'lost')).catch((error) => error)
+      expect(isStoreFailure(failure)).toBe(true)
+      await sleep(1100)
+      expect(isStoreFailure(await loadSecret(db, 'also lost').catch((error) => error))).toBe(true)
+    } finally {
+      limitFiles('unlimited')
+    }
+    await expect.poll(() => loadSecret(db, 'kept'), SLOWLY).toEqual(kept)
+    expect(await db.execute(sql`SELECT name FROM secrets`)).toMatchObject({ rows: [{ name: 'kept' }] })
+  },
+)
 
 test('a database from a later version is refused', async () => {
   await db.execute(sql`INSERT INTO migrations VALUES ('9999_later.sql')`)

@@ -7,14 +7,19 @@ import { join } from 'node:path'
 
 import { toIso } from '@chart-viewer/core'
 import { canRunPostgres, startPostgres } from '@chart-viewer/stand-ins/postgres'
+import { sql } from 'drizzle-orm'
 import { describe, expect, onTestFinished, test } from 'vitest'
+
+import { openPostgres } from '@/lib/db/postgres'
+import { SERVER_ROOT } from '@/lib/paths'
 
 import { register } from '../../e2e/support/chart-client'
 import { LAUNCHER, startServer, type Stack } from '../../e2e/support/stack'
 import { expectPicture, march, ownStack, SLOWLY } from './support/charts'
 
 const onLinux = process.platform === 'linux'
-const downloads = ({ agency }: Stack) => agency.requests.filter(({ method, url }) => method === 'GET' && !url.endsWith('.json')).length
+const downloads = ({ agency }: Stack) =>
+  agency.requests.filter(({ method, url }) => method === 'GET' && !url.endsWith('.json')).length
 
 function renderersOf({ server }: Stack) {
   const { pid } = server.process
@@ -51,7 +56,9 @@ test('on a signal it finishes the requests in hand, frees its folder and exits w
   const { stack, agency, client } = await ownStack()
   agency.setFault('fbjp', { delayMs: 500 })
   const inHand = client.times('fbjp')
-  await expect.poll(() => agency.requests.some(({ url }) => url.includes('fbjp')), { ...SLOWLY, interval: 5 }).toBe(true)
+  await expect
+    .poll(() => agency.requests.some(({ url }) => url.includes('fbjp')), { ...SLOWLY, interval: 5 })
+    .toBe(true)
   await stack.server.stop('SIGINT')
   expect(await inHand).toHaveLength(1)
   expect([stack.server.process.exitCode, existsSync(join(stack.dataDir, 'lock'))]).toEqual([0, false])
@@ -67,7 +74,8 @@ test.skipIf(!onLinux)('a renderer that dies is replaced', async () => {
 
 test.skipIf(!onLinux)('while nothing can be written charts are still served, and afterwards stored again', async () => {
   const { stack, client } = await ownStack()
-  const limitFiles = (size: string) => execFileSync('prlimit', [`--pid=${stack.server.process.pid}`, `--fsize=${size}:`])
+  const limitFiles = (size: string) =>
+    execFileSync('prlimit', [`--pid=${stack.server.process.pid}`, `--fsize=${size}:`])
   const before = await client.image('fbjp')
   limitFiles('0')
   for (const id of ['aupq35', 'aupq78']) await expectPicture(await client.image(id), id, march('10T00:00'))
@@ -81,22 +89,51 @@ test.skipIf(!onLinux)('while nothing can be written charts are still served, and
 })
 
 describe.skipIf(!canRunPostgres)('on PostgreSQL', () => {
-  test('two processes share tokens and pictures, and outlast the database being down', { timeout: 400_000 }, async () => {
+  test('connections that die as a transaction begins do not empty the pool', { timeout: 400_000 }, async () => {
     const postgres = await startPostgres()
     onTestFinished(postgres.close)
-    const { stack, agency, client } = await ownStack({ env: { DATABASE_URL: postgres.url } })
-    const other = await startServer({ DATABASE_URL: postgres.url, SOURCE_MIRROR: agency.url, CLOCK_START: toIso(agency.now()) })
-    onTestFinished(() => other.stop())
-    const shared = await client.image('aupq35')
-    const fromOther = await fetch(`${other.url}/api/charts/aupq35/image`, { headers: { authorization: `Bearer ${client.token}` } })
-    expect(shared.bytes.equals(Buffer.from(await fromOther.arrayBuffer()))).toBe(true)
-    expect(downloads(stack)).toBe(1)
-
-    await postgres.stop()
-    await expectPicture(await (await register(stack.url)).image('aupq78'), 'aupq78', march('10T00:00'))
-    await postgres.start()
-    await client.image('fxfe502')
-    await (await register(other.url)).image('fxfe502')
-    expect(downloads(stack)).toBe(3)
+    const { db, close } = openPostgres(postgres.url)
+    onTestFinished(close)
+    const dropOthers = `import pg from 'pg'
+      const client = new pg.Client('${postgres.url}')
+      await client.connect()
+      await client.query("SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE backend_type = 'client backend' AND pid <> pg_backend_pid()")
+      await client.end()`
+    for (let round = 0; round < 11; round++) {
+      await db.execute(sql`SELECT 1`)
+      // Blocking, so that the pool has not noticed by the time the transaction begins.
+      execFileSync(process.execPath, ['--input-type=module', '-e', dropOthers], { cwd: SERVER_ROOT })
+      await db.transaction(async () => {}).catch(() => {})
+    }
+    expect(await db.transaction(async () => 'working')).toBe('working')
   })
+
+  test(
+    'two processes share tokens and pictures, and outlast the database being down',
+    { timeout: 400_000 },
+    async () => {
+      const postgres = await startPostgres()
+      onTestFinished(postgres.close)
+      const { stack, agency, client } = await ownStack({ env: { DATABASE_URL: postgres.url } })
+      const other = await startServer({
+        DATABASE_URL: postgres.url,
+        SOURCE_MIRROR: agency.url,
+        CLOCK_START: toIso(agency.now()),
+      })
+      onTestFinished(() => other.stop())
+      const shared = await client.image('aupq35')
+      const fromOther = await fetch(`${other.url}/api/charts/aupq35/image`, {
+        headers: { authorization: `Bearer ${client.token}` },
+      })
+      expect(shared.bytes.equals(Buffer.from(await fromOther.arrayBuffer()))).toBe(true)
+      expect(downloads(stack)).toBe(1)
+
+      await postgres.stop()
+      await expectPicture(await (await register(stack.url)).image('aupq78'), 'aupq78', march('10T00:00'))
+      await postgres.start()
+      await client.image('fxfe502')
+      await (await register(other.url)).image('fxfe502')
+      expect(downloads(stack)).toBe(3)
+    },
+  )
 })

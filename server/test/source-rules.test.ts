@@ -1,7 +1,7 @@
 // The rules that read times out of names, headers and scripts, on seeded input.
 import { DAY, findChart, HOUR, MINUTE, toDigits, toMillis } from '@chart-viewer/core'
 import { startAgency } from '@chart-viewer/stand-ins/agency'
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 import { expect, onTestFinished, test } from 'vitest'
 
 import { needsRenewal } from '@/lib/charts/background'
@@ -18,13 +18,20 @@ import { FBJP, INDEX, march } from './support/charts'
 
 const seeded = { seed: 5, numRuns: 1000 }
 const second = fc.integer({ min: 1e9, max: 4e9 }).map((seconds) => seconds * 1000)
-const madeOf = (...pieces: string[]) => fc.array(fc.oneof(fc.constantFrom(...pieces), fc.string()), { maxLength: 8 }).map((parts) => parts.join(''))
+const madeOf = (...pieces: string[]) =>
+  fc.array(fc.oneof(fc.constantFrom(...pieces), fc.string()), { maxLength: 8 }).map((parts) => parts.join(''))
 
 test('a stamp reads back in either zone, and other digits are a real time or nothing', () => {
   const zone = fc.constantFrom('UTC', 'JST' as const)
-  fc.assert(fc.property(second, zone, (time, where) => parseStamp(toDigits(time, where), where) === time), seeded)
+  fc.assert(
+    fc.property(second, zone, (time, where) => parseStamp(toDigits(time, where), where) === time),
+    seeded,
+  )
   const digits = fc.stringMatching(/^20\d\d[01]\d[0-3]\d[0-2]\d[0-6]\d00$/)
-  fc.assert(fc.property(digits, (stamp) => parseStamp(stamp) === null || toDigits(parseStamp(stamp)!) === stamp), seeded)
+  fc.assert(
+    fc.property(digits, (stamp) => parseStamp(stamp) === null || toDigits(parseStamp(stamp)!) === stamp),
+    seeded,
+  )
   expect(parseStamp('202602300000')).toBeNull()
 })
 
@@ -38,15 +45,24 @@ test("an index name's second stamp is the chart's time", () => {
 
 test('no index entry can lead out of the pictures folder', () => {
   const names = fc.oneof(madeOf('20260310000000_', '../', '/', '?', '%2e'), fc.jsonValue())
-  fc.assert(fc.property(names, (name) => !/[/\\?#%]/.test(parseIndexName(name)?.name ?? '')), seeded)
+  fc.assert(
+    fc.property(names, (name) => !/[/\\?#%]/.test(parseIndexName(name)?.name ?? '')),
+    seeded,
+  )
 })
 
 test('any script gives only noon frames, in order, and few', () => {
   const line = second.map((time) => `imgFcst[0] = "${toDigits(time - (time % (6 * HOUR)), 'UTC').slice(0, 12)}";`)
-  const frames = fc.property(fc.array(fc.oneof(line, madeOf('imgFcst[', '] = "', '999999991200"')), { maxLength: 60, size: 'max' }), (lines) => {
-    const valid = noonFrames(lines.join('\n')).map((frame) => frame.valid)
-    return valid.length <= 6 && valid.every((time, index) => time % DAY === 3 * HOUR && time > (valid[index - 1] ?? -Infinity))
-  })
+  const frames = fc.property(
+    fc.array(fc.oneof(line, madeOf('imgFcst[', '] = "', '999999991200"')), { maxLength: 60, size: 'max' }),
+    (lines) => {
+      const valid = noonFrames(lines.join('\n')).map((frame) => frame.valid)
+      return (
+        valid.length <= 6 &&
+        valid.every((time, index) => time % DAY === 3 * HOUR && time > (valid[index - 1] ?? -Infinity))
+      )
+    },
+  )
   fc.assert(frames, seeded)
 })
 
@@ -88,7 +104,12 @@ test.each([
 ])('background renewal of a chart that is %s', (_, time, listedMinutesAgo, askedDaysAgo, expected) => {
   const now = toMillis(march(time))
   const issues = [issueOf(toMillis(march('10T00:00')), 0, '')]
-  const feed = { chart: findChart('asas')!, issues, listAge: listedMinutesAgo * MINUTE, askedAt: now - askedDaysAgo * DAY }
+  const feed = {
+    chart: findChart('asas')!,
+    issues,
+    listAge: listedMinutesAgo * MINUTE,
+    askedAt: now - askedDaysAgo * DAY,
+  }
   expect(needsRenewal(feed, now)).toBe(expected)
 })
 

@@ -11,3 +11,11 @@ export function waitAtMost(milliseconds: number, work: Promise<unknown>): Promis
     work.then(finish, finish)
   })
 }
+
+let lastTurn = Promise.resolve()
+
+/** Callers go on one for each turn of the event loop, so that a crowd woken together lets other requests in between. */
+export function ownTurn(): Promise<void> {
+  lastTurn = lastTurn.then(() => new Promise((resolve) => setImmediate(resolve)))
+  return lastTurn
+}

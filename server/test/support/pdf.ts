@@ -4,6 +4,7 @@ interface Page {
   height: number
   content: string
   rotate?: number
+  filter?: string
 }
 
 const FONT = `<< /Type /Font /Subtype /Type0 /BaseFont /MS-Gothic /Encoding /90ms-RKSJ-H /DescendantFonts [<<
@@ -16,10 +17,10 @@ export function pdfOf(...pages: Page[]): Buffer {
   const objects = [
     '<< /Type /Catalog /Pages 2 0 R >>',
     `<< /Type /Pages /Count ${pages.length} /Kids [${pages.map((_, index) => `${3 + 2 * index} 0 R`).join(' ')}] >>`,
-    ...pages.flatMap(({ width, height, content, rotate = 0 }, index) => [
+    ...pages.flatMap(({ width, height, content, rotate = 0, filter }, index) => [
       `<< /Type /Page /Parent 2 0 R /MediaBox [0 0 ${width} ${height}] /Rotate ${rotate}
         /Resources << /Font << /J ${FONT} >> >> /Contents ${4 + 2 * index} 0 R >>`,
-      `<< /Length ${content.length} >>\nstream\n${content}\nendstream`,
+      `<< /Length ${content.length} ${filter ? `/Filter /${filter}` : ''} >>\nstream\n${content}\nendstream`,
     ]),
   ]
   let file = '%PDF-1.4\n'

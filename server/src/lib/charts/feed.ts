@@ -1,5 +1,5 @@
 // One chart as readers meet it: its issues, kept up to date with the source, and their pictures.
-import { freshness, MINUTE, toIso, type ChartDef, type ImageSize, type Issue } from '@chart-viewer/core'
+import { freshness, MINUTE, type ChartDef, type ImageSize, type Issue } from '@chart-viewer/core'
 
 import { ApiError } from '../errors'
 import { logFailure } from '../log'
@@ -8,7 +8,7 @@ import { addressOf } from '../sources/addresses'
 import type { Listed, Source, Visit } from '../sources/source'
 import { Errand } from '../upstream/errand'
 import type { Upstream } from '../upstream/upstream'
-import { waitAtMost } from '../wait'
+import { ownTurn, waitAtMost } from '../wait'
 import { Attempts } from './attempts'
 import { asListed, Ledger } from './ledger'
 import { PictureMaker } from './pictures'
@@ -113,7 +113,7 @@ export class Feed {
     else await this.awaitList(errand)
     if (!time) return this.newestImage(size, errand)
 
-    const mayBeNew = time > (this.ledger.newestListed?.issue.issueTimeUtc ?? '') && time <= toIso(this.parts.now())
+    const mayBeNew = time > (this.ledger.newestListed?.issue.issueTimeUtc ?? '') && Date.parse(time) <= this.parts.now()
     if (mayBeNew && !this.ledger.heldAt(time) && this.listAge > RELIST_AFTER) await this.list(errand)
     return this.imageAt(time, size, errand)
   }
@@ -121,6 +121,7 @@ export class Feed {
   private async newestImage(size: ImageSize, errand: Errand): Promise<Picture> {
     const newest = (): string => this.issues[0]!.issueTimeUtc
     const time = newest()
+    if (time !== this.ledger.newestListed?.issue.issueTimeUtc) this.prepareNewest()
     try {
       return await this.imageAt(time, size, errand)
     } catch (error) {
@@ -142,6 +143,7 @@ export class Feed {
 
     try {
       const { issue, pictures } = await this.maker.make(entry, size, this.visit(errand))
+      await ownTurn()
       if (issue.issueTimeUtc !== time) throw this.unknownTime(time)
       return { issue: this.named(issue, size), bytes: pictures[size]! }
     } catch (error) {

@@ -1,5 +1,5 @@
 // Decides which issues of a chart to offer, from what its source lists and which pictures are in hand.
-import { toIso, validTimes, type ChartDef, type Issue } from '@chart-viewer/core'
+import { validTimes, type ChartDef, type Issue } from '@chart-viewer/core'
 
 import { newestFirst, type Listed } from '../sources/source'
 import { issuesKept } from './shelf'
@@ -14,6 +14,7 @@ export class Ledger {
   private listed: Listed[] = []
   /** Newest first. */
   private held: Issue[] = []
+  private readonly descriptions = new WeakMap<Issue, Issue>()
 
   constructor(private readonly chart: ChartDef) {}
 
@@ -51,18 +52,20 @@ export class Ledger {
 
   /** Newest first. An issue that cannot be had, or has dropped off the list, never displaces the last good one. */
   offered(now: number, isFailing: (entry: Listed) => boolean): Issue[] {
-    const held = this.held.filter(({ issueTimeUtc }) => issueTimeUtc <= toIso(now))
+    const held = this.held.filter(({ issueTimeUtc }) => Date.parse(issueTimeUtc) <= now)
     const [lastGood] = held
     const listed = this.listed.flatMap((entry) => {
       const inHand = this.heldAt(entry.issue.issueTimeUtc)
       if (inHand && (this.holding(entry) !== 'nothing' || isFailing(entry))) return [inHand]
-      return lastGood && isFailing(entry) && entry.issue.issueTimeUtc > lastGood.issueTimeUtc ? [] : [entry.issue]
+      return lastGood && entry.issue.issueTimeUtc > lastGood.issueTimeUtc && isFailing(entry) ? [] : [entry.issue]
     })
     const newer = held.filter(({ issueTimeUtc }) => issueTimeUtc > (listed[0]?.issueTimeUtc ?? ''))
     return [...newer, ...listed].slice(0, this.chart.supportsPast ? undefined : 1).map((issue) => this.described(issue))
   }
 
   described(issue: Issue): Issue {
-    return { ...issue, ...validTimes(this.chart, issue.issueTimeUtc) }
+    const described = this.descriptions.get(issue) ?? { ...issue, ...validTimes(this.chart, issue.issueTimeUtc) }
+    this.descriptions.set(issue, described)
+    return described
   }
 }

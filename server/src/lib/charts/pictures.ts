@@ -11,7 +11,8 @@ import { Attempts } from './attempts'
 import { asFallback, type Ledger } from './ledger'
 import type { Shelf } from './shelf'
 
-const RETRY_UNASKED_AFTER = MINUTE
+/** How soon a picture that failed is tried again unasked, by what readers get meanwhile. */
+const RETRY_AFTER = { nothing: 5000, fallback: MINUTE, whole: Infinity }
 
 export interface Made {
   issue: Issue
@@ -35,7 +36,7 @@ export class PictureMaker {
   /** Whether this issue's own picture is missing, and was not tried for a moment ago. */
   isWorthTrying(entry: Listed): boolean {
     const age = this.attempts.peek(entry.issue.revision)?.age ?? Infinity
-    return this.ledger.holding(entry) !== 'whole' && age > RETRY_UNASKED_AFTER
+    return age > RETRY_AFTER[this.ledger.holding(entry)]
   }
 
   make(entry: Listed, size: ImageSize, visit: Visit): Promise<Made> {

@@ -5,7 +5,7 @@ import { LRUCache } from 'lru-cache'
 import type { ChartImages, Pictures } from '../db/chart-images'
 import { logFailure } from '../log'
 
-const MEMORY_BYTES = 96_000_000
+const MEMORY_BYTES = 64_000_000
 
 /** The source lists 72 hours, which is 22 issues of the most frequent chart with past times. */
 export const issuesKept = (chart: ChartDef): number => (chart.supportsPast ? 32 : 3)

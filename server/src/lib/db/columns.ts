@@ -1,4 +1,7 @@
 // Column types that drizzle lacks.
 import { customType } from 'drizzle-orm/pg-core'
 
-export const bytea = customType<{ data: Buffer }>({ dataType: () => 'bytea' })
+export const bytea = customType<{ data: Buffer; driverData: Uint8Array }>({
+  dataType: () => 'bytea',
+  fromDriver: (bytes) => Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length),
+})

@@ -10,6 +10,8 @@ import { blankPaper, checkPixels, finish, gridFor, MAX_PIXELS, type Sheet } from
 
 const PIXELS_PER_POINT = 200 / 72
 const MAX_PAGES = 16
+const CONTENT_LOST =
+  /Image exceeded maximum|Unable to decode image|Invalid stream|ignoring (errors during|XObject|sub-stream|the rest of the image)/
 const PDFJS = dirname(createRequire(import.meta.url).resolve('pdfjs-dist/package.json'))
 
 function sizeOf(page: PDFPageProxy, scale = 1): Size {
@@ -47,18 +49,14 @@ async function drawPages(pages: PDFPageProxy[]): Promise<SKRSContext2D> {
   return paper
 }
 
-export async function drawPdf(file: Buffer): Promise<Sheet> {
-  // pdf.js would mend a truncated file and draw what is left of it.
-  if (!file.subarray(-1024).includes('%%EOF')) throw new Error('the PDF is cut short')
+async function drawDocument(file: Buffer): Promise<Sheet> {
   const loading = getDocument({
     data: new Uint8Array(file),
     cMapUrl: `${PDFJS}/cmaps/`,
     standardFontDataUrl: `${PDFJS}/standard_fonts/`,
     wasmUrl: `${PDFJS}/wasm/`,
     maxImageSize: MAX_PIXELS,
-    stopAtErrors: true,
     isEvalSupported: false,
-    verbosity: 0,
   })
   try {
     const pdf = await loading.promise
@@ -68,4 +66,16 @@ export async function drawPdf(file: Buffer): Promise<Sheet> {
   } finally {
     await loading.destroy()
   }
+}
+
+/** pdf.js draws what it can of a damaged file, and tells of the rest only in warnings. Part of a chart misleads. */
+export async function drawPdf(file: Buffer): Promise<Sheet> {
+  if (!file.subarray(-1024).includes('%%EOF')) throw new Error('the PDF is cut short')
+  const warnings: string[] = []
+  const { warn } = console
+  console.warn = (message: unknown): number => warnings.push(String(message))
+  const sheet = await drawDocument(file).finally(() => (console.warn = warn))
+  const loss = warnings.find((warning) => CONTENT_LOST.test(warning))
+  if (loss) throw new Error(`part of the PDF cannot be drawn (${loss.slice(0, 200)})`)
+  return sheet
 }
