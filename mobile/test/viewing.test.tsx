@@ -1,0 +1,318 @@
+import { labelledPng } from '@chart-viewer/stand-ins/fake-api'
+import { act, fireEvent, screen, within } from '@testing-library/react-native'
+import { Image } from 'expo-image'
+import { router } from 'expo-router'
+import * as fc from 'fast-check'
+import { PixelRatio, Platform, StyleSheet } from 'react-native'
+
+import { http } from '@/lib/api/client'
+import { usedTrials } from '@/lib/plan/trials'
+import { dragged, gripOf, pictureAt, stageFor, WHOLE_VIEW } from '@/lib/viewer/zoomMath'
+
+import {
+  api,
+  launch,
+  layOutPanes,
+  PHONE,
+  picturesIn,
+  press,
+  setNetworkHint,
+  settle,
+  setWindow,
+  start,
+  TABLET,
+} from './support/app'
+
+const LATEST = '2026-01-21T00:00:00.000Z'
+const SIX_BEFORE = '2026-01-20T18:00:00.000Z'
+const TWELVE_BEFORE = '2026-01-20T12:00:00.000Z'
+
+const inside = (testID: string) => within(screen.getByTestId(testID))
+const idsOf = (pattern: RegExp) =>
+  screen.queryAllByTestId(pattern).map(({ props }) => props.testID.replace(pattern, ''))
+const listedTimes = () => idsOf(/^time-(?=\d)/)
+const opacityOf = (testID: string) => StyleSheet.flatten(screen.getByTestId(testID).props.style).opacity
+
+/** `id time` of each picture that is really drawn in an element, thumbnails aside. */
+async function drawn(testID = 'chart-image') {
+  await layOutPanes()
+  return picturesIn(screen.getByTestId(testID))
+    .filter((label) => !label.endsWith('thumb'))
+    .map((label) => label.split(' ').slice(0, 2).join(' '))
+}
+
+async function pick(time: string) {
+  await press('action-times')
+  await press(`time-${time}`)
+}
+
+async function go(step: () => void) {
+  act(step)
+  await settle()
+}
+
+async function launchOffline(url: string) {
+  api.setFault('unreachable')
+  await launch(url)
+  await setNetworkHint(false)
+}
+
+/** As the server does when the agency's large PDF is missing. */
+function serveSmallFallback(chartId: string, time: string) {
+  http.defaults.adapter = async (config) => {
+    const reply = await api.adapter(config)
+    const isSheet = config.url === `/charts/${chartId}/image` && config.params.time === time && !config.params.size
+    return isSheet ? { ...reply, data: labelledPng({ width: 600, height: 512 }, `${chartId} ${time} small`) } : reply
+  }
+}
+
+describe('the viewer', () => {
+  test.each([
+    ['asas', 'times overlay compare annotate pin export'],
+    ['awjp', 'times compare annotate pin export'],
+    ['aupq35', 'overlay annotate pin export'],
+    ['aupq78', 'annotate pin export'],
+    ['fxfe502', 'annotate pin export'],
+  ])('%s has the actions %s', async (id, actions) => {
+    await start({ pro: true }, `/chart/${id}`)
+    expect(idsOf(/^action-/).join(' ')).toBe(actions)
+  })
+
+  test('a time picked six hours back loads that chart, labelled and marked as not the latest', async () => {
+    await start({}, '/chart/asas')
+    await press('action-times')
+    expect(listedTimes()).toEqual(api.issuesOf('asas').map(({ issueTimeUtc }) => issueTimeUtc))
+    await press(`time-${SIX_BEFORE}`)
+    expect(await drawn()).toEqual([`asas ${SIX_BEFORE}`])
+    expect(screen.getByTestId('chart-time')).toHaveTextContent('20 Jan 18:00 UTC (21 Jan 03:00 JST)')
+    expect(screen.getByTestId('not-latest')).toBeTruthy()
+    await press('action-export')
+    expect(screen).toHaveSearchParams({ chart: 'asas', time: SIX_BEFORE })
+
+    await go(router.back)
+    await pick(LATEST)
+    expect(await drawn()).toEqual([`asas ${LATEST}`])
+    expect(screen.queryByTestId('not-latest')).toBeNull()
+  })
+
+  test('offline, the picker lists only the cached times', async () => {
+    await start({}, '/chart/asas')
+    await pick(TWELVE_BEFORE)
+    await launchOffline('/chart/asas')
+    await press('action-times')
+    expect(listedTimes()).toEqual([LATEST, TWELVE_BEFORE])
+    expect(screen.getByTestId('times-failure')).toHaveTextContent(/Only the times saved on this device/)
+    await press(`time-${TWELVE_BEFORE}`)
+    expect(await drawn()).toEqual([`asas ${TWELVE_BEFORE}`])
+  })
+
+  test('a sheet is decoded whole, and in an overlay no view is larger than its picture', async () => {
+    await start({}, '/overlay')
+    await layOutPanes()
+    for (const { props } of inside('chart-image').UNSAFE_getAllByType(Image)) {
+      expect(props).toMatchObject({ contentFit: 'fill', allowDownscaling: Platform.OS === 'android' })
+    }
+    const widths = screen
+      .getByTestId('scene-layer')
+      .findAll(({ props }) => props.style?.width)
+      .map(({ props }) => props.style.width)
+    expect(Math.max(...widths) * PixelRatio.get()).toBeCloseTo(2016)
+  })
+
+  test('what is between the fingers stays between them, wherever the chart covers the pane', () => {
+    const stage = stageFor({ width: 390, height: 500 }, { width: 3309, height: 2339 })
+    const finger = fc.record({ x: fc.integer({ min: 150, max: 240 }), y: fc.integer({ min: 220, max: 280 }) })
+    fc.assert(
+      fc.property(finger, finger, fc.integer({ min: 30, max: 60 }), (start, end, reach) => {
+        const gripAt = ({ x, y }, by) =>
+          gripOf([
+            { x: x - by, y },
+            { x: x + by, y },
+          ])
+        const view = dragged(WHOLE_VIEW, stage, gripAt(start, 10), gripAt(end, reach))
+        const { x, y } = pictureAt(WHOLE_VIEW, stage, start)
+        expect(view.scale).toBeCloseTo(reach / 10)
+        expect(pictureAt(view, stage, end)).toEqual({ x: expect.closeTo(x, 6), y: expect.closeTo(y, 6) })
+      }),
+      { seed: 5 },
+    )
+  })
+})
+
+describe('Overlay', () => {
+  test('a free user has one visit, with every layer, and the next attempt opens the Paywall', async () => {
+    await start({}, '/chart/asas')
+    await press('action-overlay')
+    expect(await drawn()).toEqual([`asas ${LATEST}`, `aupq35 ${LATEST}`])
+    expect(usedTrials()).toEqual(['overlay'])
+    await press('layer-aupa20')
+    setWindow({ width: PHONE.height, height: PHONE.width })
+    await press('action-annotate')
+    expect(await drawn('ink-canvas')).toEqual([`asas ${LATEST}`, `aupa20 ${LATEST}`])
+    await go(router.back)
+    expect(await drawn()).toEqual([`asas ${LATEST}`, `aupa20 ${LATEST}`])
+
+    await go(router.back)
+    await press('action-overlay')
+    expect(screen.getByTestId('paywall')).toHaveTextContent(/You have used your free trial of Overlay/)
+    for (const link of ['/overlay', '/chart/aupa20']) {
+      await launch(link)
+      expect(screen.getByTestId('paywall')).toBeTruthy()
+    }
+  })
+
+  test('opacity starts at 50% and belongs to whichever chart is on top; Pro spends no trial', async () => {
+    await start({ pro: true }, '/overlay')
+    await layOutPanes()
+    expect([opacityOf('scene-base'), opacityOf('scene-layer')]).toEqual([undefined, 0.5])
+    fireEvent(screen.getByTestId('overlay-opacity'), 'valueChange', 80)
+    await press('overlay-swap')
+    expect([opacityOf('scene-base'), opacityOf('scene-layer')]).toEqual([0.8, undefined])
+    expect(screen.getByTestId('overlay-base')).toHaveTextContent(/on top/)
+    expect(usedTrials()).toEqual([])
+  })
+
+  test('the base starts at an upper-air layer’s time, is the latest under a forecast, and keeps a chosen time', async () => {
+    api.publish('asas', '2026-01-21T06:00:00.000Z')
+    await start({ pro: true }, '/chart/aupq35')
+    await press('action-overlay')
+    expect(await drawn()).toEqual([`asas ${LATEST}`, `aupq35 ${LATEST}`])
+    await press('layer-fsas24')
+    expect(await drawn()).toEqual(['asas 2026-01-21T06:00:00.000Z', `fsas24 ${LATEST}`])
+    expect(inside('overlay-base').getByTestId('chart-time')).toHaveTextContent('21 Jan 06:00 UTC (15:00 JST)')
+    expect(screen.getByTestId('overlay-layer')).toHaveTextContent(/Run 21 Jan 00:00 UTC.*Valid 22 Jan 00:00 UTC/)
+    await pick(SIX_BEFORE)
+    await press('layer-aupq35')
+    expect(await drawn()).toEqual([`asas ${SIX_BEFORE}`, `aupq35 ${LATEST}`])
+  })
+
+  test('SPAS takes only the forecasts near Japan, on the index pictures', async () => {
+    await start({}, '/overlay?chart=SPAS')
+    await layOutPanes()
+    expect(idsOf(/^layer-/)).toEqual(['fsas24-japan', 'fsas48-japan'])
+    expect(picturesIn(screen.getByTestId('chart-image'))).toEqual([
+      expect.stringMatching(/^spas .* small$/),
+      expect.stringMatching(/^fsas24-japan .* small$/),
+    ])
+  })
+
+  test('offline it opens on the pictures that the viewer cached', async () => {
+    await start({}, '/chart/asas')
+    await launch('/chart/fsas24')
+    await launchOffline('/chart/asas')
+    await press('action-overlay')
+    expect(await drawn()).toEqual([`asas ${LATEST}`, `fsas24 ${LATEST}`])
+    expect(screen.getAllByTestId('chart-cached')).toHaveLength(2)
+  })
+
+  test('a layer that fails leaves the base readable and spends no trial, until Retry brings it', async () => {
+    api.setFault({ error: 'not_published' }, '/charts/aupq35/image')
+    await start({}, '/overlay')
+    expect(await drawn()).toEqual([`asas ${LATEST}`])
+    expect(screen.getByTestId('layer-failure')).toHaveTextContent(/The agency has not published it/)
+    expect(usedTrials()).toEqual([])
+    api.setFault(null)
+    await press('layer-retry')
+    expect(await drawn()).toEqual([`asas ${LATEST}`, `aupq35 ${LATEST}`])
+    expect(usedTrials()).toEqual(['overlay'])
+  })
+
+  test.each(['asas', 'fsas24'])('on a small fallback of %s no layer is drawn, and no trial spent', async (id) => {
+    serveSmallFallback(id, LATEST)
+    await start({}, '/overlay?chart=fsas24')
+    expect(await drawn()).toEqual([`asas ${LATEST}`])
+    expect(screen.getByTestId('layer-failure')).toHaveTextContent(new RegExp(`this ${id} is not the usual sheet`, 'i'))
+    expect(screen.getByTestId('action-annotate')).toBeDisabled()
+    expect(usedTrials()).toEqual([])
+  })
+})
+
+describe('Compare', () => {
+  const bothPanes = async () => [...(await drawn('latest-pane')), ...(await drawn('earlier-pane'))]
+
+  test('a free user has one visit, in which the time, the mode and the window can change', async () => {
+    await start({}, '/chart/asas')
+    await press('action-compare')
+    expect(await bothPanes()).toEqual([`asas ${LATEST}`, `asas ${SIX_BEFORE}`])
+    expect(screen.getByTestId('panes-stacked')).toBeTruthy()
+    expect(usedTrials()).toEqual(['compare'])
+    setWindow(TABLET)
+    expect(screen.getByTestId('panes-across')).toBeTruthy()
+
+    await press('action-times')
+    expect(listedTimes().slice(0, 2)).toEqual([SIX_BEFORE, TWELVE_BEFORE])
+    await press(`time-${TWELVE_BEFORE}`)
+    await press('compare-mode')
+    expect(await drawn()).toEqual([`asas ${LATEST}`, `asas ${TWELVE_BEFORE}`])
+    expect(screen.getByTestId('earlier-caption')).toHaveTextContent(/^12 h earlier20 Jan 12:00 UTC/)
+
+    await go(router.back)
+    await press('action-compare')
+    expect(screen.getByTestId('paywall')).toHaveTextContent(/You have used your free trial of Compare/)
+    await press('buy-pro_lifetime')
+    expect(await bothPanes()).toEqual([`asas ${LATEST}`, `asas ${SIX_BEFORE}`])
+  })
+
+  test('an earlier chart that fails leaves the latest readable and spends no trial, until Retry brings it', async () => {
+    await start({}, '/chart/asas')
+    api.setFault('timeout', '/image')
+    await press('action-compare')
+    expect(await bothPanes()).toEqual([`asas ${LATEST}`])
+    expect(usedTrials()).toEqual([])
+    api.setFault(null)
+    await press('chart-retry')
+    expect(await bothPanes()).toEqual([`asas ${LATEST}`, `asas ${SIX_BEFORE}`])
+  })
+
+  test('offline it pairs the two newest cached charts', async () => {
+    await start({}, '/chart/asas')
+    await pick(TWELVE_BEFORE)
+    await launchOffline('/compare/asas')
+    expect(await bothPanes()).toEqual([`asas ${LATEST}`, `asas ${TWELVE_BEFORE}`])
+  })
+
+  test('pictures whose maps do not line up stay in their panes', async () => {
+    serveSmallFallback('asas', SIX_BEFORE)
+    await start({}, '/compare/asas')
+    await press('compare-mode')
+    expect(await bothPanes()).toHaveLength(2)
+    expect(screen.getByTestId('compare-misfit')).toBeTruthy()
+    expect(screen.queryByTestId('compare-divider')).toBeNull()
+  })
+})
+
+describe('Split View', () => {
+  test('it is offered on a tablet only, and is paid', async () => {
+    await start({}, '/chart/asas')
+    setWindow({ width: PHONE.height, height: PHONE.width })
+    expect(screen.queryByTestId('action-split')).toBeNull()
+    setWindow(TABLET)
+    await press('action-split')
+    expect(screen.getByTestId('paywall')).toHaveTextContent(/Split view is part of Pro/)
+  })
+
+  test('each side has its own chart and time', async () => {
+    setWindow(TABLET)
+    await start({ pro: true, pins: ['asas', 'aupq78'] }, '/chart/asas')
+    await press('action-split')
+    expect(await drawn('split-right')).toEqual([`aupq78 ${LATEST}`])
+    await pick(SIX_BEFORE)
+    await press('split-right-choose')
+    fireEvent.changeText(screen.getByTestId('chooser-search'), ' ＦＸＦＥ５０２ ')
+    await press('choose-fxfe502')
+    expect(await drawn('split')).toEqual([`asas ${SIX_BEFORE}`, `fxfe502 ${LATEST}`])
+  })
+})
+
+test.each([
+  ['/overlay?chart=fbjp', /cannot be overlaid/],
+  ['/overlay?chart=nope', /no chart called “nope”/],
+  ['/compare/fsas24', /has no past times/],
+  ['/compare/asas?time=yesterday', /does not list a chart for that time/],
+  ['/compare/awjp', /is a Pro chart/],
+  ['/split', /Split view is part of Pro/],
+])('the link %s says why it shows no pair, and spends no trial', async (link, reason) => {
+  await start({}, link)
+  expect(screen.getByText(reason)).toBeTruthy()
+  expect(usedTrials()).toEqual([])
+})
