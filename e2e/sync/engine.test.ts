@@ -1,8 +1,8 @@
 import { characterCount } from '@chart-viewer/core'
-import { createFakeApi } from '@chart-viewer/stand-ins/fake-api'
+import { createFakeApi, labelOf } from '@chart-viewer/stand-ins/fake-api'
 import { expect, test } from 'vitest'
 
-import { createDevice, newKey, type TestDevice } from '../support/syncDevice'
+import { createDevice, newKey, picture, type TestDevice } from '../support/syncDevice'
 
 async function twoDevices(title = 'Front') {
   const fake = createFakeApi()
@@ -103,4 +103,22 @@ test('a report that the server refuses stays pending, and the others still sync'
   expect((await a.sync()).failures.get(bad)).toMatchObject({ code: 'not_an_image' })
   await b.sync()
   expect([a.records[bad].syncState, shown(b)]).toEqual(['pending', ['Cold front: good', 'Front: first']])
+})
+
+test("an overlay's layer travels with its report, and with a conflict copy", async () => {
+  const { a, b, id, settle } = await twoDevices()
+  const placement = {
+    crop: { left: 0, top: 0, right: 8, bottom: 8 },
+    scale: 1.1,
+    radians: -0.02,
+    shift: { x: 1, y: 2 },
+  }
+  const layer = { ...a.records[id].base, placement }
+  a.disk.set('layer', picture('layer'))
+  a.records[id] = { ...a.records[id], overlayChartDefId: 'aupq35', layer, layerUri: 'layer', syncState: 'local' }
+  await settle()
+  for (const one of [a, b]) one.records[id] = { ...one.records[id], title: one === a ? 'A' : 'B', syncState: 'local' }
+  await settle()
+  const layers = [a, b].flatMap((one) => one.live().map((each) => [each.layer, labelOf(one.disk.get(each.layerUri!)!)]))
+  expect(layers).toEqual(Array(4).fill([layer, 'layer']))
 })
