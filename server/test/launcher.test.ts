@@ -76,15 +76,25 @@ describe('--check-sources', () => {
     agency.override(FBJP, { body, lastModified: march('07T00:20') })
     const { code, said } = await check('aupq78', 'spas', 'fbjp', 'aupq35')
     expect(said).toMatch(/^fbjp +LATE/m)
-    expect([code, said.trim().split('\n').at(-1)]).toEqual([1, '1 of 4 charts are sound. Broken or late: aupq78, spas, fbjp.'])
+    expect([code, said.trim().split('\n').at(-1)]).toEqual([
+      1,
+      '1 of 4 charts are sound. Broken or late: aupq78, spas, fbjp.',
+    ])
   })
 })
 
-test.skipIf(!existsSync(WEB_APP))('any screen address gets the web app, whose script is compressed and cacheable', async () => {
-  const page = await fetch(`${stack.url}/chart/asas?time=2026-03-10T00:00:00.000Z`)
-  expect(page.headers.get('cache-control')).toBe('no-cache')
-  const script = /src="(\/_expo[^"]+)"/.exec(await page.text())![1]
-  const { headers } = await fetch(stack.url + script, { headers: { 'accept-encoding': 'br' } })
-  expect([headers.get('content-encoding'), headers.get('cache-control')]).toEqual(['br', expect.stringContaining('immutable')])
-  expect((await fetch(`${stack.url}/_expo/gone.js`)).status).toBe(404)
-})
+test.skipIf(!existsSync(WEB_APP))(
+  'any screen address gets the web app, whose script is compressed and cacheable',
+  async () => {
+    const page = await fetch(`${stack.url}/chart/asas?time=2026-03-10T00:00:00.000Z`)
+    expect(page.headers.get('cache-control')).toBe('no-cache')
+    const script = /src="(\/_expo[^"]+)"/.exec(await page.text())![1]
+    const { headers } = await fetch(stack.url + script, { headers: { 'accept-encoding': 'br' } })
+    expect([headers.get('content-encoding'), headers.get('cache-control')]).toEqual([
+      'br',
+      expect.stringContaining('immutable'),
+    ])
+    expect((await fetch(`${stack.url}/_expo/gone.js`)).status).toBe(404)
+    expect((await fetch(stack.url, { headers: { range: 'bytes=5-2' } })).status).toBe(200)
+  },
+)

@@ -10,7 +10,7 @@ const HASHED = /^\/(_expo|assets)\//
 
 export function webApp(): RequestListener {
   if (!existsSync(WEB_APP)) return (_request, response) => response.writeHead(404).end('The web app is not built.')
-  return sirv(WEB_APP, {
+  const serveFile = sirv(WEB_APP, {
     single: true,
     ignores: [HASHED],
     brotli: true,
@@ -22,4 +22,9 @@ export function webApp(): RequestListener {
       response.setHeader('cache-control', HASHED.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache')
     },
   })
+  return (request, response) => {
+    // No file here is worth resuming, and sirv throws on a range that runs backwards.
+    delete request.headers.range
+    serveFile(request, response)
+  }
 }
