@@ -1,15 +1,13 @@
 // Annotate. It draws on the draft's own copy of the chart, so it works whole offline.
-import { findChart } from '@chart-viewer/core'
 import { router, Stack, useLocalSearchParams } from 'expo-router'
 import { useMemo, useState, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { SceneCaption } from '@/components/reports/SceneCaption'
+import { SceneCaption, SceneCredit } from '@/components/reports/SceneCaption'
 import { Button } from '@/components/ui/Button'
 import { Notice } from '@/components/ui/Notice'
 import { Screen } from '@/components/ui/Screen'
 import { Skeleton } from '@/components/ui/Skeleton'
-import { Credit } from '@/components/viewer/Credit'
 import { space } from '@/constants/theme'
 import { useWords } from '@/lib/i18n/language'
 import { discardDraft, drafts, type Draft } from '@/lib/ink/drafts'
@@ -64,7 +62,6 @@ function OpenDraft({ draft }: { draft: Draft }): ReactNode {
 function Workspace({ editor }: { editor: Editor }): ReactNode {
   const { t } = useWords()
   const scene = useMemo(() => sceneOf(editor.draft), [editor])
-  const chart = findChart(scene.base.chartDefId)
   const [isNaming, setIsNaming] = useState(false)
   useLeaveGuard(editor)
 
@@ -85,7 +82,7 @@ function Workspace({ editor }: { editor: Editor }): ReactNode {
         <SceneCaption scene={scene} />
       </View>
       <InkCanvas editor={editor} scene={scene} />
-      {chart && <Credit chart={chart} edited />}
+      <SceneCredit scene={scene} />
       {isNaming && <SaveSheet editor={editor} checkAccess={askToSave} onClose={() => setIsNaming(false)} />}
     </Screen>
   )

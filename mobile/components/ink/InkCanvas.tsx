@@ -11,7 +11,7 @@ import { showToast } from '@/lib/feedback/toast'
 import { useWords } from '@/lib/i18n/language'
 import type { Editor } from '@/lib/ink/editor'
 import { inkTracer, lineOf } from '@/lib/ink/geometry'
-import { inkGesture } from '@/lib/ink/pen'
+import { drawingHand, inkGesture } from '@/lib/ink/pen'
 import { labelOf } from '@/lib/pins/actions'
 import type { Scene } from '@/lib/viewer/scene'
 import { useZoom } from '@/lib/viewer/useZoom'
@@ -25,7 +25,14 @@ export function InkCanvas({ editor, scene }: { editor: Editor; scene: Scene }): 
   const [live] = useState(() => createStore<Stroke | null>(() => null))
   const gestureFor = useCallback(
     (stage: Stage) =>
-      inkGesture(zoom, stage, live, (stroke) => editor.add(stroke) || showToast(t('ink.full', { limit: POINT_LIMIT }))),
+      inkGesture(
+        drawingHand(
+          zoom,
+          stage,
+          live,
+          (stroke) => editor.add(stroke) || showToast(t('ink.full', { limit: POINT_LIMIT })),
+        ),
+      ),
     [zoom, live, editor, t],
   )
   return (

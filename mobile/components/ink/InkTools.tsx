@@ -57,7 +57,6 @@ export function InkTools({ editor, onSave }: { editor: Editor; onSave: () => voi
           caption={t('ink.eraser')}
           testID="ink-eraser"
           checked={isErasing}
-          style={[styles.option, styles.captioned, isErasing && styles.chosen]}
           onPress={() => pen.setState({ tool: isErasing ? 'pen' : 'eraser' })}
         />
         <IconButton
@@ -105,9 +104,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: space.sm,
-    paddingHorizontal: space.lg,
+    rowGap: space.xs,
+    columnGap: space.md,
+    paddingHorizontal: space.md,
     paddingVertical: space.sm,
     backgroundColor: colors.bar,
   },
@@ -122,10 +121,9 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderColor: colors.bar,
   },
-  captioned: { paddingHorizontal: space.xs },
   pressed: { backgroundColor: colors.pressed },
   chosen: { borderColor: colors.accent, backgroundColor: colors.raised },
   swatch: { width: 26, height: 26, borderRadius: 13, borderWidth: 2, borderColor: colors.paper },
   sample: { width: 22, marginVertical: space.xs, borderRadius: 2, backgroundColor: colors.text },
-  save: { minWidth: 110 },
+  save: { minWidth: 96, marginLeft: 'auto' },
 })

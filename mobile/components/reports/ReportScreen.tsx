@@ -1,5 +1,5 @@
 // Report Detail. It shows the report's own files, so it works whole offline and on any plan.
-import { findChart, formatTimeWithYear } from '@chart-viewer/core'
+import { formatTimeWithYear } from '@chart-viewer/core'
 import { router, useLocalSearchParams } from 'expo-router'
 import { useState, type ReactNode } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
@@ -12,7 +12,6 @@ import { IconButton } from '@/components/ui/IconButton'
 import { Notice } from '@/components/ui/Notice'
 import { Screen } from '@/components/ui/Screen'
 import { Text } from '@/components/ui/Text'
-import { Credit } from '@/components/viewer/Credit'
 import { StoredImage } from '@/components/viewer/StoredImage'
 import { ZoomSurface } from '@/components/viewer/ZoomSurface'
 import { colors, space } from '@/constants/theme'
@@ -26,7 +25,7 @@ import { goBack } from '@/lib/shell/navigation'
 import { useZoom } from '@/lib/viewer/useZoom'
 
 import { RenameSheet } from './RenameSheet'
-import { SceneCaption } from './SceneCaption'
+import { SceneCaption, SceneCredit } from './SceneCaption'
 import { SyncPill } from './SyncPill'
 
 export function ReportScreen(): ReactNode {
@@ -48,7 +47,7 @@ function ReportDetail({ report }: { report: Report }): ReactNode {
   const zoom = useZoom()
   const exporter = useExport()
   const [isRenaming, setIsRenaming] = useState(false)
-  const chart = findChart(report.chartDefId)
+  const scene = sceneOf(report)
   const captioned = (label: string): { label: string; caption: string } => ({ label, caption: label })
 
   const actions = (
@@ -93,7 +92,7 @@ function ReportDetail({ report }: { report: Report }): ReactNode {
         <Text role="heading" size="title" face="strong" testID="report-heading">
           {report.title}
         </Text>
-        <SceneCaption scene={sceneOf(report)} />
+        <SceneCaption scene={scene} />
         <View style={styles.facts}>
           <SyncPill state={report.syncState} />
           <Text size="caption" tone="quiet">
@@ -109,7 +108,7 @@ function ReportDetail({ report }: { report: Report }): ReactNode {
       <ZoomSurface zoom={zoom} picture={report.base} label={report.title} testID="report-image">
         {() => <StoredImage path={report.renderUri} />}
       </ZoomSurface>
-      {chart && <Credit chart={chart} edited />}
+      <SceneCredit scene={scene} />
       <ExportStatus exporter={exporter} />
       <RenameSheet report={report} isOpen={isRenaming} onClose={() => setIsRenaming(false)} />
     </Screen>

@@ -1,4 +1,5 @@
 // The Reports tab: unsaved drawings, then reports, newest first. It works whole offline.
+import { useFocusEffect } from 'expo-router'
 import { useMemo, type ReactNode } from 'react'
 import { FlatList, StyleSheet } from 'react-native'
 import { useStore } from 'zustand'
@@ -8,12 +9,14 @@ import { Screen } from '@/components/ui/Screen'
 import { READING_WIDTH, space } from '@/constants/theme'
 import { useWords } from '@/lib/i18n/language'
 import { reports } from '@/lib/reports/store'
+import { requestSync } from '@/lib/sync/runner'
 
 import { ReportRow } from './ReportRow'
 import { UnsavedDrawings } from './UnsavedDrawings'
 
 export function ReportsScreen(): ReactNode {
   const { t } = useWords()
+  useFocusEffect(requestSync)
   const records = useStore(reports)
   const listed = useMemo(
     () =>

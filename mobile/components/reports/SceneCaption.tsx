@@ -1,10 +1,12 @@
-// The names and times of the charts in a drawing.
+// The names, times and credit of the charts in a drawing.
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 
 import { Pill } from '@/components/ui/Pill'
 import { Text } from '@/components/ui/Text'
+import { Credit } from '@/components/viewer/Credit'
 import { useWords } from '@/lib/i18n/language'
+import { chartsIn } from '@/lib/reports/scene'
 import { sceneWords } from '@/lib/reports/wording'
 import type { Scene } from '@/lib/viewer/scene'
 
@@ -23,4 +25,9 @@ export function SceneCaption({ scene }: { scene: Scene }): ReactNode {
       {scene.demo && <Pill label={words.t('charts.demo')} icon="flask" tone="accent" />}
     </View>
   )
+}
+
+export function SceneCredit({ scene }: { scene: Scene }): ReactNode {
+  const [chart, second] = chartsIn(scene)
+  return chart && <Credit chart={chart} second={second} edited />
 }

@@ -4,17 +4,17 @@ import { formatClock, formatDay, formatTime, type ChartDef, type Issue } from '@
 import type { Words } from '@/lib/i18n/language'
 
 /** Says which kind of time it is: an analysis, a forecast's run, or only a publication. */
-export function issueWords(chart: ChartDef, issue: Issue, { t, language }: Words): string {
-  const time = formatTime(issue.issueTimeUtc, language)
+export function issueWords(chart: ChartDef, issue: Issue, { t, language }: Words, format = formatTime): string {
+  const time = format(issue.issueTimeUtc, language)
   if (chart.timeBasis === 'published') return t('charts.published', { time })
   return issue.validFrom ? t('charts.run', { time }) : time
 }
 
-export function validWords({ validFrom, validTo }: Issue, { t, language }: Words): string | null {
+export function validWords({ validFrom, validTo }: Issue, { t, language }: Words, format = formatTime): string | null {
   if (!validFrom) return null
-  const from = formatTime(validFrom, language)
+  const from = format(validFrom, language)
   return validTo && validTo !== validFrom
-    ? t('charts.validSpan', { from, to: formatTime(validTo, language) })
+    ? t('charts.validSpan', { from, to: format(validTo, language) })
     : t('charts.valid', { time: from })
 }
 

@@ -1,9 +1,9 @@
 // One page of an export: a stored picture, and the caption that must travel with it.
-import { creditLine, findChart } from '@chart-viewer/core'
+import { creditLine } from '@chart-viewer/core'
 
 import type { Words } from '@/lib/i18n/language'
 import type { Paragraph } from '@/lib/platform/captureJob'
-import { sceneOf } from '@/lib/reports/scene'
+import { chartsIn, sceneOf } from '@/lib/reports/scene'
 import type { Report } from '@/lib/reports/store'
 import { sceneWords } from '@/lib/reports/wording'
 import { plainScene, type Scene, type ScenePicture } from '@/lib/viewer/scene'
@@ -20,12 +20,11 @@ const paragraphs = (texts: string[]): Paragraph[] => texts.map((text) => ({ text
 
 function sceneCaption(scene: Scene, words: Words, isEdited: boolean, remarks: string[] = []): Paragraph[] {
   const { t, language } = words
-  const charts = [scene.base, scene.layer].flatMap((picture) => (picture && findChart(picture.chartDefId)) ?? [])
   return [
     ...sceneWords(scene, words).flatMap(({ name, time }) => [{ text: name, isStrong: true }, { text: time }]),
     ...(scene.demo ? [{ text: t('charts.demo'), isStrong: true }] : []),
     ...paragraphs(remarks),
-    ...paragraphs([...new Set(charts.map((chart) => creditLine(chart, language, isEdited)))]),
+    ...paragraphs([...new Set(chartsIn(scene).map((chart) => creditLine(chart, language, isEdited)))]),
     { text: t('common.disclaimer.banner') },
   ]
 }

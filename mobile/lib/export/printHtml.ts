@@ -1,8 +1,9 @@
 // The document that a phone prints to a PDF: A4, with each picture whole at the top of a page of its own.
+// Its imports are relative, so that the browser tests can print it too.
 import type { Size } from '@chart-viewer/core'
 
-import { CAPTION_COLOR } from '@/constants/ink'
-import { A4 } from '@/constants/paper'
+import { CAPTION_COLOR } from '../../constants/ink'
+import { A4 } from '../../constants/paper'
 
 import type { ExportPage } from './page'
 

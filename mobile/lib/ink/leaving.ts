@@ -8,6 +8,7 @@ import { confirm } from '@/lib/feedback/confirm'
 import { words } from '@/lib/i18n/language'
 
 import type { Editor } from './editor'
+import { offerDraft } from './recovery'
 
 export function confirmDiscard(): Promise<boolean> {
   const { t } = words()
@@ -29,7 +30,9 @@ export function useLeaveGuard(editor: Editor): void {
   })
   useEffect(
     () => () => {
-      if (!editor.getState().isUnsaved) void editor.close()
+      // A browser's own Back button leaves without asking.
+      if (editor.getState().isUnsaved) offerDraft(editor.draft.id)
+      else void editor.close()
     },
     [editor],
   )

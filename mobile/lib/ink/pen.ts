@@ -18,13 +18,22 @@ const PINCH_POINTS = 10
 
 const toFraction = (value: number): number => Math.round(Math.min(Math.max(value, 0), 1) * 1e4) / 1e4
 
+type Touch = Point & { numberOfPointers: number }
+
+interface Hand {
+  begin: (touch: Touch) => void
+  land: (touches: { numberOfTouches: number }) => void
+  move: (touch: Touch) => void
+  lift: () => void
+}
+
 /** `live` holds the stroke under the finger. */
-export function inkGesture(
+export function drawingHand(
   zoom: Zoom,
   stage: Stage,
   live: StoreApi<Stroke | null>,
   onStroke: (stroke: Stroke) => void,
-): GestureType {
+): Hand {
   let isDrawing = false
 
   function newStroke(): Stroke {
@@ -57,15 +66,24 @@ export function inkGesture(
     lift()
   }
 
-  return Gesture.Pan()
+  return {
+    begin(touch) {
+      isDrawing = touch.numberOfPointers <= 1
+      reach(touch)
+    },
+    land: ({ numberOfTouches }) => numberOfTouches > 1 && yieldToPinch(),
+    move: (touch) => (touch.numberOfPointers > 1 ? yieldToPinch() : reach(touch)),
+    lift,
+  }
+}
+
+// Callbacks written in place here would be compiled to worklets, each with its own copy of the hand's state.
+export const inkGesture = (hand: Hand): GestureType =>
+  Gesture.Pan()
     .withTestId('ink-pan')
     .runOnJS(true)
     .minDistance(0)
-    .onBegin((touch) => {
-      isDrawing = touch.numberOfPointers <= 1
-      reach(touch)
-    })
-    .onTouchesDown(({ numberOfTouches }) => numberOfTouches > 1 && yieldToPinch())
-    .onUpdate((touch) => (touch.numberOfPointers > 1 ? yieldToPinch() : reach(touch)))
-    .onFinalize(lift)
-}
+    .onBegin(hand.begin)
+    .onTouchesDown(hand.land)
+    .onUpdate(hand.move)
+    .onFinalize(hand.lift)

@@ -1,5 +1,5 @@
 // Between a scene and the fields that a report keeps of it.
-import type { ReportContent } from '@chart-viewer/core'
+import { findChart, type ChartDef, type ReportContent } from '@chart-viewer/core'
 
 import type { Scene } from '@/lib/viewer/scene'
 
@@ -28,3 +28,7 @@ export const fieldsOf = ({ base, layer, opacity, swapped, demo }: Scene): SceneF
   layer: layer && { issue: layer.issue, width: layer.width, height: layer.height, placement: layer.placement },
   demo,
 })
+
+/** A report may outlive its chart's place in the catalogue. */
+export const chartsIn = ({ base, layer }: Scene): ChartDef[] =>
+  [base, layer].flatMap((picture) => (picture && findChart(picture.chartDefId)) ?? [])

@@ -1,5 +1,5 @@
 // What a scene shows, in words that still hold years later.
-import { findChart, formatTimeWithYear } from '@chart-viewer/core'
+import { chartLabel, findChart, formatTimeWithYear } from '@chart-viewer/core'
 
 import { issueWords, validWords } from '@/lib/charts/wording'
 import type { Words } from '@/lib/i18n/language'
@@ -13,9 +13,9 @@ export interface PictureWords {
 function pictureWords({ chartDefId, issue }: ScenePicture, words: Words): PictureWords {
   const chart = findChart(chartDefId)
   if (!chart) return { name: chartDefId.toUpperCase(), time: formatTimeWithYear(issue.issueTimeUtc, words.language) }
-  const times = [issueWords(chart, issue, words), validWords(issue, words)]
+  const times = [issueWords(chart, issue, words, formatTimeWithYear), validWords(issue, words, formatTimeWithYear)]
   return {
-    name: [chart.code, chart.names[words.language]].filter(Boolean).join(' · '),
+    name: chartLabel(chart, words.language),
     time: times.filter(Boolean).join(' · '),
   }
 }

@@ -7,6 +7,7 @@ import { repairCache } from '@/lib/charts/imageCache'
 import { startClock, tick } from '@/lib/clock'
 import { showToast } from '@/lib/feedback/toast'
 import { words } from '@/lib/i18n/language'
+import { recoverDrafts } from '@/lib/ink/recovery'
 import { checkEntitlement, watchExpiry } from '@/lib/plan/entitlement'
 import { noteFailedWrite, storageTrouble } from '@/lib/storage/disk'
 import { startSync } from '@/lib/sync/runner'
@@ -35,6 +36,7 @@ export function startServices(): () => void {
   restored.catch(() => undefined)
   repairCache().catch(noteFailedWrite)
   void checkEntitlement()
+  recoverDrafts()
   const stops = [
     stopPersisting,
     startClock(),

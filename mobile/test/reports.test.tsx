@@ -1,0 +1,526 @@
+import { randomUUID } from 'node:crypto'
+
+import { POINT_LIMIT } from '@chart-viewer/core'
+import { labelOf } from '@chart-viewer/stand-ins/fake-api'
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import { act, fireEvent, screen, within } from '@testing-library/react-native'
+import { Directory, File, Paths } from 'expo-file-system'
+import { Image } from 'expo-image'
+import { printToFileAsync } from 'expo-print'
+import { router } from 'expo-router'
+import { shareAsync } from 'expo-sharing'
+import { PixelRatio } from 'react-native'
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils'
+import { Path } from 'react-native-svg'
+import { captureRef } from 'react-native-view-shot'
+
+import { clearCache } from '@/lib/charts/imageCache'
+import { drafts } from '@/lib/ink/drafts'
+import { pen } from '@/lib/ink/pen'
+import { files } from '@/lib/platform/files'
+import { isBeingEdited } from '@/lib/reports/editing'
+import { pathsOf, readStrokes, writeStrokes } from '@/lib/reports/files'
+import { countReports, reports } from '@/lib/reports/store'
+
+import { api, launch, layOutPanes, NOW, picturesIn, press, quit, seed, settle, start } from './support/app'
+
+jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn(), releaseCapture: jest.fn() }))
+jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }))
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }))
+
+const MIDNIGHT = '2026-01-21T00:00:00.000Z'
+
+function temporaryFile(content) {
+  const file = new File(Paths.cache, randomUUID())
+  file.create({ intermediates: true })
+  file.write(content)
+  return file.uri
+}
+
+/** What the stage held at each capture. */
+let captured = []
+
+beforeEach(() => {
+  captured = []
+  pen.setState(pen.getInitialState())
+  shareAsync.mockReset()
+  printToFileAsync.mockReset().mockImplementation(async ({ html }) => ({ uri: temporaryFile(html) }))
+  captureRef.mockImplementation(async () => {
+    const stage = screen.getByTestId('capture-stage', { includeHiddenElements: true })
+    const { uri } = within(stage).UNSAFE_getAllByType(Image)[0].props.source
+    captured.push({
+      paths: within(stage)
+        .UNSAFE_queryAllByType(Path)
+        .map(({ props }) => props.d),
+      text: within(stage)
+        .queryAllByText(/./, { includeHiddenElements: true })
+        .map(({ props }) => props.children)
+        .join('\n'),
+      width: stage.parent.parent.props.style.at(-1).width * PixelRatio.get(),
+    })
+    return temporaryFile(new File(uri).bytesSync())
+  })
+})
+
+const spies = []
+const spyOn = (...target) => spies[spies.push(jest.spyOn(...target)) - 1]
+afterEach(() => spies.splice(0).forEach((spy) => spy.mockRestore()))
+
+/** Nothing loads under jest, so the pictures on the capture stage are told that they show. */
+async function letStageLoad() {
+  for (let stage; (stage = screen.queryByTestId('capture-stage', { includeHiddenElements: true })); await settle()) {
+    act(() =>
+      within(stage)
+        .UNSAFE_getAllByType(Image)
+        .forEach(({ props }) => props.onDisplay()),
+    )
+  }
+}
+
+async function annotate(device, chartId = 'asas') {
+  await start(device, `/chart/${chartId}`)
+  await press('action-annotate')
+  await layOutPanes()
+}
+
+/** Through points of the 390 by 500 pane. */
+async function draw(...points) {
+  const events = points.map(([x, y]) => ({ x, y, numberOfPointers: 1 }))
+  act(() =>
+    fireGestureHandler(getByGestureTestId('ink-pan'), [events[0], events[0], ...events.slice(1), events.at(-1)]),
+  )
+  await settle()
+}
+const drawLine = (y = 250) => draw([39, y], [195, y], [351, y])
+const lineCount = () => within(screen.getByTestId('ink-lines')).UNSAFE_queryAllByType(Path).length
+
+const type = (testID, text) => fireEvent.changeText(screen.getByTestId(testID), text)
+
+async function save(title) {
+  await press('ink-save')
+  if (title) type('report-title', title)
+  await press('report-save')
+  await letStageLoad()
+}
+
+const living = () => Object.values(reports.getState()).filter(({ deleted }) => !deleted)
+
+async function makeReport(device, chartId) {
+  await annotate(device, chartId)
+  await drawLine()
+  await save('Front')
+  return living()[0]
+}
+
+async function edit({ id }) {
+  await launch(`/report/${id}`)
+  await press('report-edit')
+  await layOutPanes()
+}
+
+function records(count) {
+  const issue = { issueTimeUtc: MIDNIGHT, publishedAt: MIDNIGHT, revision: 'a1' }
+  const entries = Array.from({ length: count }, (_, index) => {
+    const id = randomUUID()
+    const time = new Date(Date.parse(MIDNIGHT) + index * 60_000).toISOString()
+    const paths = ['strokes', 'render', 'thumb', 'base'].map((part) => [`${part}Uri`, `reports/${id}-${part}`])
+    const scene = {
+      chartDefId: 'asas',
+      issueTimeUtc: MIDNIGHT,
+      base: { issue, width: 3309, height: 2339 },
+      demo: false,
+    }
+    const overlay = { overlayChartDefId: null, overlayOpacity: 50, overlaySwapped: false, layer: null, layerUri: null }
+    const state = { createdAt: time, updatedAt: time, syncState: 'local', deleted: false }
+    return [
+      `report/${id}`,
+      { id, title: `Report ${index}`, note: '', ...scene, ...overlay, ...state, ...Object.fromEntries(paths) },
+    ]
+  })
+  return Object.fromEntries(entries)
+}
+
+describe('annotating', () => {
+  test('Save flattens the chart at full size, keeps strokes as fractions, and returns with a toast', async () => {
+    await annotate()
+    await press('ink-color-green')
+    await press('ink-width-4')
+    await drawLine()
+    await save('  Cold front ')
+    const [report] = living()
+    expect(report).toMatchObject({
+      title: 'Cold front',
+      chartDefId: 'asas',
+      issueTimeUtc: MIDNIGHT,
+      syncState: 'local',
+    })
+    const points = [
+      [0.1, 0.5],
+      [0.5, 0.5],
+      [0.9, 0.5],
+    ]
+    expect(await readStrokes(report.strokesUri)).toEqual([{ color: 'green', width: 4, tool: 'pen', points }])
+    expect(captured[0]).toMatchObject({ width: report.base.width, paths: [expect.stringMatching(/^M330.9 1169.5/)] })
+    expect(screen).toHavePathname('/chart/asas')
+    expect(screen.getByText('Report saved.')).toBeTruthy()
+    expect((await files.list('reports')).sort()).toEqual(pathsOf(report).sort())
+    expect(await files.list('drafts')).toEqual([])
+  })
+
+  test('undo and redo step through pen and eraser alike, and a new stroke ends the redo', async () => {
+    await annotate()
+    await drawLine()
+    await press('ink-eraser')
+    await draw([120, 200], [120, 300])
+    expect(lineCount()).toBe(2)
+    await press('ink-undo')
+    expect(lineCount()).toBe(1)
+    await press('ink-redo')
+    expect(lineCount()).toBe(2)
+    await press('ink-undo')
+    await press('ink-undo')
+    expect(lineCount()).toBe(0)
+    await press('ink-color-blue')
+    await drawLine()
+    expect(screen.getByTestId('ink-redo')).toBeDisabled()
+  })
+
+  test('a title or note past its limit is refused beside the field, with the text kept', async () => {
+    await annotate()
+    await save()
+    expect(screen.getByText('Enter a title.')).toBeTruthy()
+    type('report-title', '🌀'.repeat(61))
+    type('report-note', 'あ'.repeat(2001))
+    await press('report-save')
+    expect(screen.getByText('At most 60 characters. This has 61.')).toBeTruthy()
+    expect(screen.getByText('At most 2000 characters. This has 2001.')).toBeTruthy()
+    expect(screen.getByTestId('report-title')).toHaveDisplayValue('🌀'.repeat(61))
+    expect(countReports()).toBe(0)
+    type('report-title', '🌀'.repeat(60))
+    type('report-note', 'あ'.repeat(2000))
+    await press('report-save')
+    await letStageLoad()
+    expect(countReports()).toBe(1)
+  })
+
+  test('at five reports Save opens the Paywall; the strokes outlast a cancel, and a purchase saves them', async () => {
+    await annotate({ values: records(5) })
+    await drawLine()
+    await press('ink-save')
+    expect(screen.getByTestId('paywall')).toBeTruthy()
+    await press('paywall-close')
+    expect(screen).toHavePathname('/annotate')
+    expect([lineCount(), countReports()]).toEqual([1, 5])
+
+    await press('ink-save')
+    await press('buy-pro_lifetime')
+    type('report-title', 'Sixth')
+    await press('report-save')
+    await letStageLoad()
+    expect(countReports()).toBe(6)
+  })
+
+  test('leaving asks only when there is unsaved ink', async () => {
+    await annotate()
+    act(() => router.back())
+    await settle()
+    expect(screen).toHavePathname('/chart/asas')
+    expect(await files.list('drafts')).toEqual([])
+
+    await press('action-annotate')
+    await layOutPanes()
+    await drawLine()
+    act(() => router.back())
+    await press('confirm-no')
+    expect(lineCount()).toBe(1)
+    act(() => router.back())
+    await press('confirm-yes')
+    expect(screen).toHavePathname('/chart/asas')
+    expect([drafts.getState(), await files.list('drafts')]).toEqual([{}, []])
+  })
+
+  test('after a kill the drawing and its title come back: at launch, in Reports, and on its chart', async () => {
+    await annotate()
+    await drawLine()
+    await press('ink-save')
+    type('report-title', 'Half typed')
+    for (const [url, way] of [
+      ['/', 'toast-action'],
+      ['/chart/asas', 'action-annotate'],
+      ['/reports', 'unsaved-drawing'],
+    ]) {
+      if (url === '/reports') await act(clearCache)
+      await launch(url)
+      await press(way)
+      await layOutPanes()
+      expect(lineCount()).toBe(1)
+    }
+    await save()
+    expect(living()).toMatchObject([{ title: 'Half typed' }])
+  })
+
+  test('a chart that never loads, a full disk and a refused record each keep the ink for another try', async () => {
+    await annotate()
+    await drawLine()
+    await press('ink-save')
+    type('report-title', 'Front')
+    await press('report-save')
+    await settle(16_000)
+    expect(screen.getByTestId('report-save-failure')).toHaveTextContent(/could not be drawn/)
+    expect(captured).toEqual([])
+
+    const { write } = files
+    const fillDisk = () =>
+      spyOn(files, 'write').mockImplementationOnce(write).mockRejectedValueOnce(new Error('No space'))
+    const refuseRecord = () => AsyncStorage.setItem.mockRejectedValueOnce(new Error('No space'))
+    for (const fail of [fillDisk, refuseRecord]) {
+      fail()
+      await press('report-save')
+      await letStageLoad()
+      expect(screen.getByTestId('report-save-failure')).toHaveTextContent(/could not be stored. Your drawing is kept/)
+      expect([countReports(), await files.list('reports')]).toEqual([0, []])
+    }
+    await press('report-save')
+    await letStageLoad()
+    expect(await readStrokes(living()[0].strokesUri)).toHaveLength(1)
+  })
+
+  test('a stroke past the limit of points is refused, and the rest stays', async () => {
+    const report = await makeReport()
+    await writeStrokes(report.strokesUri, [
+      { color: 'red', width: 1, tool: 'pen', points: Array(POINT_LIMIT - 1).fill([0, 0]) },
+    ])
+    await edit(report)
+    await drawLine()
+    expect(screen.getByTestId('toast')).toHaveTextContent(/limit of 200000 points/)
+    expect(lineCount()).toBe(1)
+  })
+})
+
+describe('reports', () => {
+  test('the list is newest first; deleting asks, frees a slot, and leaves a marker without files', async () => {
+    await start({}, '/reports')
+    expect(screen.getByText('No reports yet — annotate a chart to create one.')).toBeTruthy()
+    await makeReport({ values: records(4) })
+    const report = living().find(({ title }) => title === 'Front')
+    await launch('/reports')
+    const rows = screen.getAllByTestId(/^report-row-/)
+    expect(rows[0]).toHaveTextContent(/Front.*ASAS.*Created 21 Jan 2026 07:00 UTC.*On this device/)
+    expect(rows[1]).toHaveTextContent(/Report 3/)
+    await press(`report-row-${report.id}`)
+    await press('report-delete')
+    await press('confirm-no')
+    expect(countReports()).toBe(5)
+    await press('report-delete')
+    await press('confirm-yes')
+    expect(screen.getAllByTestId(/^report-row-/)).toHaveLength(4)
+    expect(reports.getState()[report.id]).toMatchObject({ deleted: true, syncState: 'local' })
+    expect(await files.list('reports')).toEqual([])
+
+    await makeReport()
+    expect(countReports()).toBe(5)
+  })
+
+  test('a rename is a later change even when the clock has gone back', async () => {
+    const report = await makeReport()
+    await act(() => reports.put(report.id, { ...report, syncState: 'synced' }))
+    jest.setSystemTime(Date.parse(NOW) - 60_000)
+    await launch(`/report/${report.id}`)
+    expect(screen.getByTestId('report-sync')).toHaveTextContent(/Synced/)
+    await press('report-rename')
+    type('report-title', '前線')
+    await press('report-save')
+    expect(screen.getByTestId('report-heading')).toHaveTextContent('前線')
+    const updatedAt = new Date(Date.parse(report.updatedAt) + 1).toISOString()
+    expect(living()).toEqual([{ ...report, title: '前線', updatedAt, syncState: 'local' }])
+  })
+
+  test('a report of a paid chart is edited and exported with the cache cleared, the plan lapsed and no server', async () => {
+    const report = await makeReport({ pro: '2026-01-22T00:00:00.000Z' }, 'aupq35')
+    await quit()
+    await act(clearCache)
+    await seed({ pro: '2026-01-22T00:00:00.000Z', values: records(6) })
+    jest.setSystemTime(new Date('2026-03-01'))
+    api.setFault('unreachable')
+    await edit(report)
+    expect(await files.list('charts')).toEqual([])
+    expect(picturesIn(screen.getByTestId('ink-canvas'))).toEqual([
+      expect.stringContaining(`aupq35 ${report.issueTimeUtc}`),
+    ])
+    expect(isBeingEdited(report.id)).toBe(true)
+    await drawLine(300)
+    await save()
+    const edited = reports.getState()[report.id]
+    expect(await readStrokes(edited.strokesUri)).toHaveLength(2)
+    expect(edited).toMatchObject({ baseUri: report.baseUri, createdAt: report.createdAt })
+    expect(edited.renderUri).not.toBe(report.renderUri)
+    expect((await files.list('reports')).sort()).toEqual(pathsOf(edited).sort())
+    expect(isBeingEdited(report.id)).toBe(false)
+
+    await press('report-export-png')
+    await letStageLoad()
+    expect(captured.at(-1).text).toMatch(/^Front\nAUPQ35.*, edited\nUnofficial app/s)
+    expect(shareAsync.mock.calls[0][0]).toMatch(/\/AUPQ35_\d{8}T\d{4}Z_Front\.png$/)
+  })
+
+  test('a report that changed under the editor is kept beside a conflict copy', async () => {
+    const report = await makeReport()
+    await edit(report)
+    await drawLine(300)
+    const theirs = { ...report, note: 'From another device', updatedAt: '2026-01-21T08:00:00.000Z' }
+    await act(() => reports.put(report.id, theirs))
+    await save()
+    const copy = living().find(({ id }) => id !== report.id)
+    expect(reports.getState()[report.id]).toEqual(theirs)
+    expect(copy).toMatchObject({ title: 'Front (conflict copy)', syncState: 'conflict' })
+    expect([(await readStrokes(theirs.strokesUri)).length, (await readStrokes(copy.strokesUri)).length]).toEqual([1, 2])
+    expect((await files.list('reports')).sort()).toEqual([...pathsOf(theirs), ...pathsOf(copy)].sort())
+  })
+
+  test('an edit outlives a deletion that arrived meanwhile', async () => {
+    const report = await makeReport()
+    await edit(report)
+    await drawLine(300)
+    await act(() => reports.put(report.id, { ...report, deleted: true }))
+    await Promise.all(pathsOf(report).map(files.remove))
+    await save()
+    expect(living()).toMatchObject([{ id: report.id }])
+    expect(labelOf(await files.read(living()[0].baseUri))).toContain(`asas ${MIDNIGHT}`)
+  })
+
+  test("a report opens after the app's folder has been renamed", async () => {
+    const report = await makeReport()
+    await quit()
+    const moved = new Directory(Paths.cache, 'moved')
+    for (const path of pathsOf(report)) {
+      const file = new File(moved, path)
+      file.create({ intermediates: true, overwrite: true })
+      file.write(await files.read(path))
+      await files.remove(path)
+    }
+    spyOn(Paths, 'document', 'get').mockReturnValue(moved)
+    await edit(report)
+    expect(picturesIn(screen.getByTestId('ink-canvas'))).toEqual([expect.stringContaining(`asas ${MIDNIGHT}`)])
+    expect(lineCount()).toBe(1)
+  })
+
+  test('one corrupt record is set aside with its files, and the others load', async () => {
+    const report = await makeReport()
+    await quit()
+    await seed({ values: records(2) })
+    await AsyncStorage.setItem(`wcv/report/${report.id}`, '{"v":1,"da')
+    await launch('/reports')
+    expect(screen.getAllByTestId(/^report-row-/)).toHaveLength(2)
+    expect(screen.getByTestId('toast')).toHaveTextContent(/set aside/)
+    expect((await files.list('reports')).sort()).toEqual(pathsOf(report).sort())
+  })
+
+  test("200 reports of 5,000 points stay far inside Android's 6 MB store, and pins still save", async () => {
+    const points = Array.from({ length: 5000 }, (_, index) => [index / 5000, 0.5])
+    const report = await makeReport({ pro: true })
+    await writeStrokes(report.strokesUri, [{ color: 'red', width: 1, tool: 'pen', points }])
+    await edit(report)
+    await press('ink-save')
+    type('report-note', '🌀'.repeat(2000))
+    await press('report-save')
+    await letStageLoad()
+    const [large] = living()
+    for (let copy = 1; copy < 200; copy++) {
+      const id = randomUUID()
+      await act(() => reports.put(id, { ...large, id }))
+    }
+    await launch('/chart/asas')
+    await press('action-pin')
+    const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys())
+    expect(Buffer.byteLength(stored.flat().join(''))).toBeLessThan(2e6)
+    expect(await AsyncStorage.getItem('wcv/pins')).toContain('asas')
+    expect(countReports()).toBe(200)
+    expect((await readStrokes(large.strokesUri))[0].points).toHaveLength(5000)
+  })
+})
+
+describe('export', () => {
+  const PINS = ['fsas24', 'asas', 'spas']
+  const sharedText = () => new File(shareAsync.mock.calls.at(-1)[0]).textSync()
+  const sharedCharts = () =>
+    [...sharedText().matchAll(/base64,([^"]+)/g)].map(([, data]) => labelOf(Buffer.from(data, 'base64')))
+  const sharedIds = () => sharedCharts().map((label) => label.split(' ')[0])
+
+  test('three pins go to the share sheet as one PDF, in their order, with credit and notice', async () => {
+    await start({ pins: PINS }, '/export')
+    await press('export-run')
+    expect(shareAsync.mock.calls).toEqual([
+      [expect.stringMatching(/\/FSAS24_\w+_3-charts\.pdf$/), expect.objectContaining({ mimeType: 'application/pdf' })],
+    ])
+    expect(sharedIds()).toEqual(PINS)
+    expect(sharedText().match(/Source: Japan Meteorological Agency/g)).toHaveLength(3)
+    expect(sharedText().match(/Unofficial app/g)).toHaveLength(3)
+    expect(sharedText()).not.toMatch(/Demo data|Cached copy/)
+  })
+
+  test('the current chart is exported at its own time', async () => {
+    const time = '2026-01-20T18:00:00.000Z'
+    await start({ pins: PINS }, `/export?chart=asas&time=${time}`)
+    await press('export-run')
+    expect(sharedCharts()).toEqual([expect.stringContaining(`asas ${time}`)])
+    expect(shareAsync.mock.calls[0][0]).toMatch(/\/ASAS_20260120T1800Z\.pdf$/)
+  })
+
+  test('three PNGs are three files that overwrite nothing, and a cancel is no success', async () => {
+    const folder = new Directory(Paths.document, 'picked')
+    folder.create()
+    const picker = spyOn(Directory, 'pickDirectoryAsync').mockResolvedValue(folder)
+    await start({ pins: PINS }, '/export')
+    await press('export-format-png')
+    async function run() {
+      await press('export-run')
+      await letStageLoad()
+      return screen.getByTestId('export-result')
+    }
+    expect(await run()).toHaveTextContent('Files saved: 3')
+    expect(folder.list().map((file) => labelOf(file.bytesSync()).split(' ')[0])).toEqual(PINS)
+    await run()
+    expect(folder.list()).toHaveLength(6)
+    for (const code of ['ERR_FILE_PICKING_CANCELLED', 'ERR_PICKER_CANCELLED']) {
+      picker.mockRejectedValue({ code })
+      expect(await run()).toHaveTextContent('Export cancelled.')
+    }
+    expect(folder.list()).toHaveLength(6)
+  })
+
+  test('a chart that cannot be had is named, and the rest go only when asked', async () => {
+    await start({ pins: PINS }, '/chart/asas')
+    api.setFault('unreachable')
+    await launch('/export')
+    await press('export-run')
+    expect(screen.getByTestId('export-missing')).toHaveTextContent(/FSAS24.*does not answer.*SPAS/)
+    expect(shareAsync).not.toHaveBeenCalled()
+    await press('export-rest')
+    expect(sharedIds()).toEqual(['asas'])
+    expect(sharedText()).toContain('Cached copy')
+  })
+
+  test('progress shows, a cancel sends nothing, and a failure says so', async () => {
+    await start({ pins: PINS }, '/export')
+    api.setFault({ delayMs: 2000 }, 'spas')
+    await press('export-run')
+    expect(screen.getByText('Getting charts: 2 of 3')).toBeTruthy()
+    await press('export-cancel')
+    await settle(10_000)
+    expect(screen.getByText('Export cancelled.')).toBeTruthy()
+    api.setFault(null)
+    printToFileAsync.mockRejectedValue(new Error('No printer'))
+    await press('export-run')
+    expect(screen.getByTestId('export-result')).toHaveTextContent(/could not be made/)
+    expect(shareAsync).not.toHaveBeenCalled()
+  })
+
+  test('no locked chart is offered or fetched, by a pin or by a link', async () => {
+    await start({ pins: ['aupq35', 'radar', 'asas'] }, '/export')
+    expect(screen.getAllByTestId(/^export-chart-/)).toHaveLength(1)
+    await press('export-run')
+    await launch('/export?chart=aupq35')
+    expect(screen.getByTestId('paywall')).toBeTruthy()
+    expect(JSON.stringify(api.calls)).not.toContain('aupq35')
+  })
+})
