@@ -28,6 +28,7 @@ test.each([
   ['相当おんい', 'fxjp854'],
   ['theta-e', 'fxjp854'],
   ['θe', 'fxjp854'],
+  ['うず', 'axfe578'],
   ['羽田', 'qmcd98-rjtt'],
   ['はねだ', 'qmcd98-rjtt'],
   ['羽田空港', 'qmcd98-rjtt'],

@@ -16,7 +16,7 @@ interface Entry {
   purpose: string
 }
 
-const SCORE = { exactCode: 1000, codeStart: 100, code: 20, name: 10, keyword: 4, purpose: 1 }
+const SCORE = { exactCode: 1000, codeStart: 100, code: 20, name: 10, keyword: 6, purpose: 2 }
 
 const field = (texts: string[]): string => ` ${texts.flatMap(termsOf).join(' ')} `
 const compact = (text: string): string => fold(text).replace(/[^a-z\d]/g, '')
@@ -43,19 +43,21 @@ function toEntry(chart: ChartDef): Entry {
   }
 }
 
-/** Japanese has no spaces, so it matches anywhere; other words match from their start. */
-const needleFor = (term: string): string => (isJapanese(term) ? term : ` ${term}`)
+/** The start of a word counts in full. Japanese has no spaces, so it also matches inside one, for half. */
+const strength = (text: string, term: string): number =>
+  text.includes(` ${term}`) ? 1 : isJapanese(term) && text.includes(term) ? 0.5 : 0
 
 function scoreOf(entry: Entry, terms: string[], readPurpose: boolean): number {
   let total = 0
   for (const term of terms) {
-    const needle = needleFor(term)
     // Letters inside a code mean nothing (`as` in FEAS), but its digits do (`5782`).
     const inCode = entry.codes.some((code) => (/\d/.test(term) ? code.includes(term) : code.startsWith(term)))
-    const score =
-      Math.max(inCode ? SCORE.code : 0, entry.names.includes(needle) ? SCORE.name : 0) ||
-      (entry.keywords.includes(needle) ? SCORE.keyword : 0) ||
-      (readPurpose && entry.purpose.includes(needle) ? SCORE.purpose : 0)
+    const score = Math.max(
+      inCode ? SCORE.code : 0,
+      SCORE.name * strength(entry.names, term),
+      SCORE.keyword * strength(entry.keywords, term),
+      readPurpose ? SCORE.purpose * strength(entry.purpose, term) : 0,
+    )
     if (score === 0) return 0
     total += score
   }
