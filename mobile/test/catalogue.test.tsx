@@ -1,6 +1,7 @@
 import { DAY, toIso } from '@chart-viewer/core'
 import { fireEvent, screen } from '@testing-library/react-native'
 
+import licences from '@/constants/licences.generated.json'
 import { colors } from '@/constants/theme'
 import { pinnedIds } from '@/lib/pins/store'
 import { localLedger } from '@/lib/plan/localBilling'
@@ -154,6 +155,14 @@ describe('gating', () => {
     await start({}, '/chart/nothing')
     expect(screen.getByText('There is no chart called “nothing”.')).toBeTruthy()
   })
+})
+
+test('Settings leads to the licences of the real dependencies', async () => {
+  expect(licences.packages.map(({ name }) => name)).toEqual(expect.arrayContaining(['axios', 'react-native', 'zod']))
+  await start({}, '/settings')
+  await press('settings-licences')
+  fireEvent.press(screen.getByText('@expo-google-fonts/inter'))
+  expect(screen.getByText(/SIL Open Font License/)).toBeTruthy()
 })
 
 describe('words and colours', () => {
