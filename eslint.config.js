@@ -13,7 +13,10 @@ export default defineConfig([
   globalIgnores(['**/dist/', '**/.next/', '**/.expo/', '**/*-env.d.ts', 'server/public/', '.results/']),
   expo,
   { settings: { react: { version: '19.2' } } },
-  { files: ['mobile/test/**'], languageOptions: { globals: { jest: 'readonly', __dirname: 'readonly' } } },
+  {
+    files: ['mobile/test/**', 'mobile/*.config.js'],
+    languageOptions: { globals: { jest: 'readonly', __dirname: 'readonly' } },
+  },
   // tsc and the test runners resolve every import already, and understand the platform twins.
   { rules: { 'import/no-unresolved': 'off', 'import/namespace': 'off', 'import/no-named-as-default': 'off' } },
   forbidImports(['mobile/components/**'], floors('app'), downOnly),

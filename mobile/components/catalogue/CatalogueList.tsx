@@ -15,6 +15,8 @@ interface Props {
   /** When this changes, the list starts again from the top. */
   question: string
   showsRecent: boolean
+  /** While the user types, only the lines in view are kept, so that a keystroke has little to redraw. */
+  isTyping: boolean
   onInfo: (chart: ChartDef) => void
   onToggleSeries: (seriesId: string) => void
 }
@@ -27,7 +29,15 @@ const datedMembers = (lines: Line[]): string[] =>
     .flatMap((line) => (line.kind === 'charts' && line.inSeries ? line.charts : []))
     .flatMap(({ id, timeBasis }) => (timeBasis === 'base' ? id : []))
 
-export function CatalogueList({ lines, columns, question, showsRecent, onInfo, onToggleSeries }: Props): ReactNode {
+export function CatalogueList({
+  lines,
+  columns,
+  question,
+  showsRecent,
+  isTyping,
+  onInfo,
+  onToggleSeries,
+}: Props): ReactNode {
   const list = useRef<FlatList<Line>>(null)
   const { data: latest } = useLatest(datedMembers(lines))
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [question])
@@ -36,6 +46,11 @@ export function CatalogueList({ lines, columns, question, showsRecent, onInfo, o
       ref={list}
       testID="catalogue-list"
       data={lines}
+      // A line is reused for whatever takes its place, which is far quicker than making a new one.
+      keyExtractor={(_, index) => String(index)}
+      initialNumToRender={isTyping ? 6 : 10}
+      maxToRenderPerBatch={isTyping ? 3 : 10}
+      windowSize={isTyping ? 1.5 : 21}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       removeClippedSubviews={false}

@@ -27,6 +27,7 @@ export function CatalogueScreen(): ReactNode {
   const [filter, setFilter] = useState<Filter>('all')
   const [openSeries, setOpenSeries] = useState<string[]>([])
   const [explained, setExplained] = useState<ChartDef | null>(null)
+  const [isTyping, setTyping] = useState(false)
   const pinnedIds = usePinnedIds()
 
   const isSearching = query.trim() !== ''
@@ -55,7 +56,7 @@ export function CatalogueScreen(): ReactNode {
 
   return (
     <Screen title={t('catalogue.title')}>
-      <SearchField ref={field} hasText={query !== ''} onChange={setQuery} onClear={clearSearch} />
+      <SearchField ref={field} hasText={query !== ''} onChange={setQuery} onClear={clearSearch} onTyping={setTyping} />
       <FilterChips found={counted} pinnedIds={pinnedIds} chosen={filter} onChoose={setFilter} />
       {lines.length > 0 ? (
         <CatalogueList
@@ -63,6 +64,7 @@ export function CatalogueScreen(): ReactNode {
           columns={columns}
           question={`${filter} ${query}`}
           showsRecent={!isSearching && filter === 'all'}
+          isTyping={isTyping}
           onInfo={setExplained}
           onToggleSeries={toggleSeries}
         />

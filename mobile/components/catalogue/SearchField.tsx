@@ -15,9 +15,10 @@ interface Props {
   hasText: boolean
   onChange: (query: string) => void
   onClear: () => void
+  onTyping: (isTyping: boolean) => void
 }
 
-export function SearchField({ ref, hasText, onChange, onClear }: Props): ReactNode {
+export function SearchField({ ref, hasText, onChange, onClear, onTyping }: Props): ReactNode {
   const { t } = useWords()
   return (
     <View style={styles.field}>
@@ -34,8 +35,12 @@ export function SearchField({ ref, hasText, onChange, onClear }: Props): ReactNo
         enterKeyHint="search"
         keyboardAppearance="dark"
         maxLength={QUERY_LIMIT}
-        // Builds the index while the keyboard is coming up.
-        onFocus={() => searchCatalogue('')}
+        onFocus={() => {
+          onTyping(true)
+          // Builds the index while the keyboard is coming up.
+          searchCatalogue('')
+        }}
+        onBlur={() => onTyping(false)}
         onChangeText={onChange}
         style={[inputStyle, styles.input]}
       />

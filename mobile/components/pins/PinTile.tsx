@@ -11,7 +11,6 @@ import { useWords } from '@/lib/i18n/language'
 import { labelOf, MOVES, stepPin, unpin } from '@/lib/pins/actions'
 import { editing, selectPin, useEditing } from '@/lib/pins/editing'
 import { useTile } from '@/lib/pins/useTile'
-import { nextWords, timeLines } from '@/lib/pins/wording'
 import { keyboardProps } from '@/lib/platform/keyboard'
 import { openChart } from '@/lib/shell/navigation'
 
@@ -25,10 +24,9 @@ interface Props {
 }
 
 export const PinTile = memo(function PinTile({ chartId, latest, failure, detailLines }: Props): ReactNode {
-  const words = useWords()
-  const { t } = words
+  const { t } = useWords()
   const tile = useTile(chartId, latest, failure)
-  const { chart, preview } = tile
+  const { chart } = tile
   const isEditing = useEditing((state) => state.isEditing)
   const isSelected = useEditing((state) => state.selectedId === chartId)
   const [isPressed, setPressed] = useState(false)
@@ -49,22 +47,15 @@ export const PinTile = memo(function PinTile({ chartId, latest, failure, detailL
     End: actions.last,
     Delete: actions.remove,
   }
-  const spoken = [
-    labelOf(chartId),
-    tile.isNew && t('pins.new'),
-    ...(chart && preview ? timeLines(chart, preview.issue, words) : []),
-    t(`charts.state.${tile.state}`),
-    nextWords(tile, words),
-    tile.isSaved && t('pins.saved'),
-    isSelected && t('pins.selected'),
-  ]
 
   return (
     <View>
       <Sortable.Touchable
         accessible
         role="button"
-        aria-label={spoken.filter(Boolean).join(', ')}
+        // Its name is its own words. The first state is the phone's, the second the web's.
+        accessibilityState={{ selected: isSelected }}
+        aria-pressed={isEditing ? isSelected : undefined}
         accessibilityActions={[
           { name: 'activate' },
           ...MOVES.map((move) => ({ name: move, label: t(`pins.move.${move}`) })),

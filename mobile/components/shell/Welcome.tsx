@@ -17,7 +17,7 @@ export function Welcome(): ReactNode {
   return (
     <SafeAreaView style={styles.screen}>
       <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
-        <Image source={require('@/assets/mark.png')} alt="" style={styles.mark} />
+        <Image source={require('@/assets/mark.png')} accessibilityLabel="" style={styles.mark} />
         <Text role="heading" size="display" face="strong" style={styles.centred}>
           {t('common.appName')}
         </Text>

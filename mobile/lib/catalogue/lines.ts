@@ -1,12 +1,11 @@
 // Lays charts out as the lines of the list: family headings, rows of one or more columns, and series.
 import { FAMILIES, type Bilingual, type ChartDef, type Family, type Series } from '@chart-viewer/core'
 
-export type Line = { key: string } & (
+export type Line =
   | { kind: 'heading'; family: Family; count: number }
   | { kind: 'series'; series: Series; members: ChartDef[]; isOpen: boolean }
   | { kind: 'group'; name: Bilingual }
   | { kind: 'charts'; charts: ChartDef[]; inSeries: boolean }
-)
 
 /** Consecutive charts that share a key. */
 function runsOf(charts: ChartDef[], keyOf: (chart: ChartDef) => unknown): ChartDef[][] {
@@ -20,18 +19,18 @@ function runsOf(charts: ChartDef[], keyOf: (chart: ChartDef) => unknown): ChartD
 }
 
 export const chartLines = (charts: ChartDef[], columns: number, inSeries = false): Line[] =>
-  charts.flatMap(({ id }, index) =>
-    index % columns === 0 ? { key: id, kind: 'charts', charts: charts.slice(index, index + columns), inSeries } : [],
+  charts.flatMap((_, index) =>
+    index % columns === 0 ? { kind: 'charts', charts: charts.slice(index, index + columns), inSeries } : [],
   )
 
 function seriesLines(series: Series, members: ChartDef[], columns: number, isOpen: boolean): Line[] {
   const groups = isOpen ? runsOf(members, ({ member }) => member?.group) : []
   return [
-    { key: `series ${series.id}`, kind: 'series', series, members, isOpen },
+    { kind: 'series', series, members, isOpen },
     ...groups.flatMap((group): Line[] => {
       const name = group[0]?.member?.group
       const rows = chartLines(group, columns, true)
-      return name ? [{ key: `group ${name.en}`, kind: 'group', name }, ...rows] : rows
+      return name ? [{ kind: 'group', name }, ...rows] : rows
     }),
   ]
 }
@@ -47,5 +46,5 @@ export const familyLines = (charts: ChartDef[], columns: number, openSeries: rea
         ? seriesLines(series, run, columns, openSeries.includes(series.id))
         : chartLines(run, columns)
     })
-    return [{ key: `heading ${family}`, kind: 'heading', family, count: own.length }, ...body]
+    return [{ kind: 'heading', family, count: own.length }, ...body]
   })

@@ -11,7 +11,6 @@ export const pins = {
   export: 'Export pinned charts',
   edit: 'Edit',
   editHint: 'Hold and drag a tile, or tap one and use the buttons.',
-  selected: 'selected',
   pin: 'Pin',
   pinned: 'Pinned',
   unpin: 'Unpin',

@@ -13,7 +13,6 @@ export const pins: typeof english = {
   export: 'ピン留めした図を書き出す',
   edit: '編集',
   editHint: '長押しでドラッグするか、タップしてボタンで動かします。',
-  selected: '選択中',
   pin: 'ピン留め',
   pinned: 'ピン済み',
   unpin: 'ピンを外す',
