@@ -19,21 +19,22 @@ const descending = (a: string, b: string): number => (a < b ? 1 : a > b ? -1 : 0
 export const newestFirst = (a: Evictable, b: Evictable): number =>
   descending(a.issue.issueTimeUtc, b.issue.issueTimeUtc) || descending(a.fetchedAt, b.fetchedAt)
 
-/** Oldest out first. A pin's newest picture of each size stays, and so does the issue that has just arrived. */
+/** Oldest out first. A pin's newest picture of each size stays, and so does every issue in use. */
 export function chooseEvictions<T extends Evictable>(
   pictures: readonly T[],
   pinnedIds: readonly string[],
-  arrived: Evictable,
+  inUse: readonly Evictable[],
   limits = CACHE_LIMITS,
 ): T[] {
   const sorted = [...pictures].sort(newestFirst)
+  const issuesInUse = new Set(inUse.map(issueKey))
   const sizesSeen = new Set<string>()
   const safe = new Set(
     sorted.filter((picture) => {
       const key = `${chartKey(picture)} ${picture.size}`
       const isNewest = !sizesSeen.has(key)
       sizesSeen.add(key)
-      return (isNewest && pinnedIds.includes(picture.chartDefId)) || issueKey(picture) === issueKey(arrived)
+      return (isNewest && pinnedIds.includes(picture.chartDefId)) || issuesInUse.has(issueKey(picture))
     }),
   )
 

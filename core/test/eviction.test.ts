@@ -16,22 +16,22 @@ const issues = (count) => Array.from({ length: count }, (_, index) => picture('a
 
 test('an eleventh issue pushes out the oldest, with its thumbnail', () => {
   const pictures = [picture('asas', 1, { size: 'thumb' }), ...issues(11)]
-  expect(chooseEvictions(pictures, [], pictures.at(-1))).toEqual(pictures.slice(0, 2))
+  expect(chooseEvictions(pictures, [], [pictures.at(-1)])).toEqual(pictures.slice(0, 2))
 })
 
 test('an old issue that has just been opened stays, and the next oldest goes', () => {
   const pictures = issues(11)
-  expect(chooseEvictions(pictures, [], pictures[0])).toEqual([pictures[1]])
+  expect(chooseEvictions(pictures, [], [pictures[0]])).toEqual([pictures[1]])
 })
 
 test("past the size limit the oldest goes first, but not a pin's newest", () => {
   const pictures = [picture('fcvx11', 1), picture('spas', 2), picture('awjp', 3), picture('asas', 4)]
-  expect(chooseEvictions(pictures, ['fcvx11'], pictures[3], { issuesPerChart: 10, bytes: 30 })).toEqual([pictures[1]])
+  expect(chooseEvictions(pictures, ['fcvx11'], [pictures[3]], { issuesPerChart: 10, bytes: 30 })).toEqual([pictures[1]])
 })
 
 test("demo pictures do not use up the real ones' ten places", () => {
   const pictures = [...issues(10), picture('asas', 99, { demo: true })]
-  expect(chooseEvictions(pictures, [], pictures[10])).toEqual([])
+  expect(chooseEvictions(pictures, [], [pictures[10]])).toEqual([])
 })
 
 test("what is left keeps both limits, the new arrival and every pin's newest", () => {
@@ -44,7 +44,7 @@ test("what is left keeps both limits, the new arrival and every pin's newest", (
   fc.assert(
     fc.property(cache, fc.subarray(['a', 'b', 'c']), (keys, pinned) => {
       const pictures = keys.map(([id, hour]) => picture(id, hour))
-      const evicted = chooseEvictions(pictures, pinned, pictures[0], limits)
+      const evicted = chooseEvictions(pictures, pinned, [pictures[0]], limits)
       const left = pictures.filter((one) => !evicted.includes(one))
       const hoursOf = (list, id) =>
         list

@@ -10,6 +10,14 @@ import { allImages, cacheIndex, type ChartImage } from './cacheIndex'
 const FOLDER = 'charts'
 const exclusively = pLimit(1)
 
+const onScreen: ChartImage[] = []
+
+/** Spares a picture from eviction until released. Two screens on old issues would otherwise evict each other's for ever. */
+export function holdImage(image: ChartImage): () => void {
+  onScreen.push(image)
+  return () => void onScreen.splice(onScreen.indexOf(image), 1)
+}
+
 async function drop(images: ChartImage[]): Promise<void> {
   for (const chartId of new Set(images.map(({ chartDefId }) => chartDefId))) {
     const rest = cacheIndex.getState()[chartId]?.filter((image) => !images.includes(image)) ?? []
@@ -29,7 +37,7 @@ export async function storeImage(described: Omit<ChartImage, 'localUri'>, bytes:
     const superseded = (old: ChartImage): boolean =>
       old.demo === demo && old.size === size && old.issue.issueTimeUtc === issue.issueTimeUtc
     await drop(others.filter(superseded))
-    await drop(chooseEvictions(allImages(), pinnedIds(), image))
+    await drop(chooseEvictions(allImages(), pinnedIds(), [image, ...onScreen]))
     return image
   })
 }

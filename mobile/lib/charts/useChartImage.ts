@@ -1,11 +1,13 @@
 // The picture to show for a chart and time: from the cache at once, then from the server.
 import { isoTime, type ChartDef } from '@chart-viewer/core'
 import { skipToken, useQuery } from '@tanstack/react-query'
+import { useEffect } from 'react'
 
 import type { FailureKind } from '@/lib/api/failure'
 
 import { findImage, issueKey, useImagesOf, type ChartImage } from './cacheIndex'
 import { ensureImage, ensureSheet } from './download'
+import { holdImage } from './imageCache'
 import { useIssues } from './useIssues'
 
 export interface ChartImageState {
@@ -41,6 +43,7 @@ export function useChartImage(chart: ChartDef, time?: string, size: 'full' | 'sm
   })
 
   const image = cached.find((candidate) => candidate.size === size && matches(candidate.issue))
+  useEffect(() => image && holdImage(image), [image])
   const thumbnails = size === 'full' ? cached.filter((candidate) => matches(candidate.issue)) : []
   const previewed = image?.issue ?? wanted ?? thumbnails[0]?.issue
   const unlisted = isListed && !wanted && !image ? (exactTime ? 'unknownTime' : 'notPublished') : null
