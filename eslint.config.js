@@ -10,7 +10,7 @@ const floors = (...names) => names.flatMap((name) => [`@/${name}/*`, `**/../${na
 const downOnly = 'Imports go down only: app, components, lib, constants.'
 
 export default defineConfig([
-  globalIgnores(['**/dist/', '**/.next/', '**/.expo/', '**/*-env.d.ts', 'server/public/', '.results/']),
+  globalIgnores(['**/dist/', '**/.next/', '**/.expo/', '**/*-env.d.ts', '.results/']),
   expo,
   { settings: { react: { version: '19.2' } } },
   {
