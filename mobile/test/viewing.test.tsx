@@ -279,6 +279,18 @@ describe('Compare', () => {
     expect(screen.getByTestId('compare-misfit')).toBeTruthy()
     expect(screen.queryByTestId('compare-divider')).toBeNull()
   })
+
+  test('two charts older than the cache’s ten times can be open at once', async () => {
+    const times = api.issuesOf('asas').map(({ issueTimeUtc }) => issueTimeUtc)
+    await start({ pro: true }, '/chart/asas')
+    for (const time of times.slice(1, 11)) await go(() => router.setParams({ time }))
+    await press('action-compare')
+    await pick(times[11])
+    api.calls.length = 0
+    await settle()
+    expect(api.calls).toEqual([])
+    expect(await bothPanes()).toEqual([`asas ${LATEST}`, `asas ${times[11]}`])
+  })
 })
 
 describe('Split View', () => {
