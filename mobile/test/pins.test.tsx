@@ -1,7 +1,7 @@
 import { DAY, findChart, HOUR, toIso } from '@chart-viewer/core'
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { act, fireEvent, screen } from '@testing-library/react-native'
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 import { AccessibilityInfo, AppState } from 'react-native'
 
 import { http } from '@/lib/api/client'
