@@ -1,6 +1,7 @@
 import type { Page } from 'playwright-core'
 import { expect, test } from 'vitest'
 
+import { countLines, saveAs } from '../reports/steps'
 import { seriousFaults } from '../support/axe'
 import { pictureIn, setOffline, TABLET } from '../support/browser'
 import { browserSuite } from '../support/suite'
@@ -10,8 +11,6 @@ const suite = browserSuite()
 
 const rowsOf = (page: Page) => page.getByTestId(/^report-row-/)
 
-const countLines = (page: Page) => page.getByTestId('ink-lines').locator('path').count()
-
 /** `drop` is how far below the middle of the chart the line goes. */
 async function drawAndSave(page: Page, drop: number, note: string) {
   const { x, y } = await centreOf(page.getByTestId('ink-canvas'))
@@ -19,12 +18,7 @@ async function drawAndSave(page: Page, drop: number, note: string) {
   await fingers.down({ x: x - 80, y: y + drop })
   await fingers.moveTo([{ x: x + 80, y: y + drop }])
   await fingers.up()
-  await page.getByTestId('ink-save').click()
-  for (const [field, text] of Object.entries({ title: 'Cold front', note })) {
-    await page.getByTestId(`report-${field}`).fill(text)
-  }
-  await page.getByTestId('report-save').click()
-  await page.getByText('Report saved.').last().waitFor()
+  await saveAs(page, 'Cold front', note)
 }
 
 async function syncNow(page: Page) {
