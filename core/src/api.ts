@@ -43,9 +43,7 @@ export const ERROR_STATUS = {
 export type ErrorCode = keyof typeof ERROR_STATUS
 
 // The code stays a string, so that an installed app can read a later server's errors.
-const errorDetailSchema = z.object({ code: z.string(), message: z.string() })
-export type ErrorDetail = z.output<typeof errorDetailSchema>
-export const errorReplySchema = z.object({ error: errorDetailSchema })
+export const errorReplySchema = z.object({ error: z.object({ code: z.string(), message: z.string() }) })
 
 export const installReplySchema = z.object({ token: z.string().check(z.minLength(1)) })
 

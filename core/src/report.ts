@@ -32,8 +32,11 @@ const strokeSchema = z.object({
 })
 export type Stroke = z.output<typeof strokeSchema>
 
+export const pointCount = (strokes: readonly Stroke[]): number =>
+  strokes.reduce((sum, { points }) => sum + points.length, 0)
+
 export const strokesSchema = z.array(strokeSchema).check(
-  z.refine((strokes) => strokes.reduce((sum, { points }) => sum + points.length, 0) <= POINT_LIMIT, {
+  z.refine((strokes) => pointCount(strokes) <= POINT_LIMIT, {
     error: `must hold at most ${POINT_LIMIT} points`,
   }),
 )

@@ -1,5 +1,5 @@
 // One open drawing: its strokes, history and words, written through to its draft as they change.
-import { POINT_LIMIT, toIso, type Stroke } from '@chart-viewer/core'
+import { POINT_LIMIT, pointCount, toIso, type Stroke } from '@chart-viewer/core'
 import pLimit from 'p-limit'
 import { createStore } from 'zustand'
 
@@ -29,8 +29,6 @@ export interface Editor extends ReadableStore<EditorState> {
   /** Drops the draft, once it is saved or given up. */
   close: () => Promise<void>
 }
-
-const pointsIn = (strokes: Stroke[]): number => strokes.reduce((sum, { points }) => sum + points.length, 0)
 
 export async function openEditor(draft: Draft): Promise<Editor> {
   const opened: Drawing = { title: draft.title, note: draft.note, strokes: await readStrokes(draft.strokesUri) }
@@ -67,7 +65,7 @@ export async function openEditor(draft: Draft): Promise<Editor> {
     draft,
     add(stroke) {
       const strokes = [...store.getState().strokes, stroke]
-      const hasRoom = pointsIn(strokes) <= POINT_LIMIT
+      const hasRoom = pointCount(strokes) <= POINT_LIMIT
       if (hasRoom) change({ strokes, undone: [] })
       return hasRoom
     },
