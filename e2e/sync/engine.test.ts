@@ -89,6 +89,20 @@ test('a report is not replaced while it is being drawn on', async () => {
   expect(shown(a)).toEqual(['Front (conflict copy): a', 'Front: b'])
 })
 
+test('a download that fails part way, or whose record is refused, leaves no file behind', async () => {
+  const { fake, a, b, id } = await twoDevices()
+  a.save({ id, note: 'second' })
+  await a.sync()
+  const before = new Map(b.disk)
+  fake.setFault('unreachable', '/render')
+  await expect(b.sync()).rejects.toMatchObject({ code: 'unreachable' })
+  expect(b.disk).toEqual(before)
+  fake.setFault(null)
+  b.reports.swap = () => Promise.reject(new Error('The disk is full'))
+  await b.sync().catch(() => undefined)
+  expect([b.disk, shown(b)]).toEqual([before, ['Front: first']])
+})
+
 test('a record lost from the device comes back, and is not taken for a deletion', async () => {
   const { a, id } = await twoDevices()
   delete a.records[id]

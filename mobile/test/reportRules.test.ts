@@ -1,7 +1,8 @@
 import * as fc from 'fast-check'
 
 import { fileStem } from '@/lib/export/fileName'
-import { inkTracer, lineOf } from '@/lib/ink/geometry'
+import { lineOf } from '@/lib/ink/geometry'
+import { inkTracer } from '@/lib/ink/tracer'
 
 const SEEDED = { seed: 20260121, numRuns: 200 }
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
 
-import { POINT_LIMIT } from '@chart-viewer/core'
+import { DAY, POINT_LIMIT } from '@chart-viewer/core'
 import { labelOf } from '@chart-viewer/stand-ins/fake-api'
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { act, fireEvent, screen, within } from '@testing-library/react-native'
@@ -19,8 +19,8 @@ import { drafts } from '@/lib/ink/drafts'
 import { pen } from '@/lib/ink/pen'
 import { files } from '@/lib/platform/files'
 import { isBeingEdited } from '@/lib/reports/editing'
-import { pathsOf, readStrokes, writeStrokes } from '@/lib/reports/files'
-import { countReports, reports } from '@/lib/reports/store'
+import { newPath, pathsOf, readStrokes, writeStrokes } from '@/lib/reports/files'
+import { countReports, livingReports as living, reports } from '@/lib/reports/store'
 
 import { api, launch, layOutPanes, NOW, picturesIn, press, quit, seed, settle, start } from './support/app'
 
@@ -66,6 +66,36 @@ const spies = []
 const spyOn = (...target) => spies[spies.push(jest.spyOn(...target)) - 1]
 afterEach(() => spies.splice(0).forEach((spy) => spy.mockRestore()))
 
+const { getItem, multiGet, getAllKeys } = AsyncStorage
+const storeItem = AsyncStorage.setItem.getMockImplementation()
+afterEach(() => AsyncStorage.setItem.mockImplementation(storeItem))
+
+const storedBytes = async () => Buffer.byteLength((await multiGet(await getAllKeys())).flat().join(''))
+
+/** As Android's store does, refuses a value over 2 MB and any write that would take it past its capacity. */
+const limitStore = (capacity) =>
+  AsyncStorage.setItem.mockImplementation(async (key, value) => {
+    const size = Buffer.byteLength(value)
+    const growth = size - Buffer.byteLength((await getItem(key)) ?? '')
+    if (size > 2e6 || (await storedBytes()) + growth > capacity) throw new Error('database or disk is full')
+    return storeItem(key, value)
+  })
+
+/** Refuses every write: to the store, to a file, and the capture's own. Gives back a way to free the space. */
+function fillDisk() {
+  const write = spyOn(File.prototype, 'write').mockImplementation(() => {
+    throw new Error('No space left on device')
+  })
+  limitStore(0)
+  return () => {
+    write.mockRestore()
+    limitStore(Infinity)
+  }
+}
+
+const everyFileIn = async (folder) =>
+  Object.fromEntries(await Promise.all((await files.list(folder)).map(async (path) => [path, await files.read(path)])))
+
 /** Nothing loads under jest, so the pictures on the capture stage are told that they show. */
 async function letStageLoad() {
   for (let stage; (stage = screen.queryByTestId('capture-stage', { includeHiddenElements: true })); await settle()) {
@@ -102,8 +132,6 @@ async function save(title) {
   await press('report-save')
   await letStageLoad()
 }
-
-const living = () => Object.values(reports.getState()).filter(({ deleted }) => !deleted)
 
 async function makeReport(device, chartId) {
   await annotate(device, chartId)
@@ -259,7 +287,7 @@ describe('annotating', () => {
     expect(living()).toMatchObject([{ title: 'Half typed' }])
   })
 
-  test('a chart that never loads, a full disk and a refused record each keep the ink for another try', async () => {
+  test('a chart that never loads, a refused file and a refused record each keep the ink for another try', async () => {
     await annotate()
     await drawLine()
     await press('ink-save')
@@ -270,10 +298,10 @@ describe('annotating', () => {
     expect(captured).toEqual([])
 
     const { write } = files
-    const fillDisk = () =>
+    const refuseFile = () =>
       spyOn(files, 'write').mockImplementationOnce(write).mockRejectedValueOnce(new Error('No space'))
     const refuseRecord = () => AsyncStorage.setItem.mockRejectedValueOnce(new Error('No space'))
-    for (const fail of [fillDisk, refuseRecord]) {
+    for (const fail of [refuseFile, refuseRecord]) {
       fail()
       await press('report-save')
       await letStageLoad()
@@ -283,6 +311,58 @@ describe('annotating', () => {
     await press('report-save')
     await letStageLoad()
     expect(await readStrokes(living()[0].strokesUri)).toHaveLength(1)
+  })
+
+  test('on a full disk Save says so and harms no report, and the ink is stored again once there is room', async () => {
+    const report = await makeReport()
+    const before = await everyFileIn('reports')
+    await edit(report)
+    await drawLine(300)
+    const freeSpace = fillDisk()
+    await drawLine(350)
+    expect(screen.getByTestId('toast')).toHaveTextContent(/could not be saved. Free some space/)
+    await save()
+    expect(screen.getByTestId('report-save-failure')).toHaveTextContent(/Your drawing is kept.*free.*space/)
+    expect(lineCount()).toBe(3)
+
+    freeSpace()
+    await settle(6000)
+    await launch('/')
+    expect([living(), await everyFileIn('reports')]).toEqual([[report], before])
+    await press('toast-action')
+    await layOutPanes()
+    await save()
+    expect(await readStrokes(living()[0].strokesUri)).toHaveLength(3)
+  })
+
+  test('a drawing that cannot be opened for want of room says so, and leaves nothing behind', async () => {
+    await start({}, '/chart/asas')
+    const { write } = files
+    spyOn(files, 'write').mockImplementationOnce(write).mockRejectedValueOnce(new Error('No space'))
+    await press('action-annotate')
+    expect(screen.getByTestId('toast')).toHaveTextContent(/this device is full/)
+    expect([drafts.getState(), await files.list('drafts')]).toEqual([{}, []])
+  })
+
+  test('a blank drawing is cleared after a day, unless the app opens on it', async () => {
+    await annotate()
+    const [[key, blank]] = await multiGet([`wcv/draft/${Object.keys(drafts.getState())}`])
+    const copies = await everyFileIn('drafts')
+    async function launchAfterKill(url) {
+      await quit()
+      await AsyncStorage.setItem(key, blank)
+      for (const [path, bytes] of Object.entries(copies)) await files.write(path, bytes)
+      await launch(url)
+    }
+    jest.setSystemTime(Date.parse(NOW) + 2 * DAY)
+    await launchAfterKill('/reports')
+    expect([drafts.getState(), await files.list('drafts')]).toEqual([{}, []])
+
+    await launchAfterKill(`/annotate?draft=${key.split('/').at(-1)}`)
+    await layOutPanes()
+    await drawLine()
+    await save('Next morning')
+    expect(labelOf(await files.read(living()[0].baseUri))).toContain(`asas ${MIDNIGHT}`)
   })
 
   test('a stroke past the limit of points is refused, and the rest stays', async () => {
@@ -404,18 +484,49 @@ describe('reports', () => {
     expect(lineCount()).toBe(1)
   })
 
-  test('one corrupt record is set aside with its files, and the others load', async () => {
+  test.each([
+    ['corrupt', '{"v":1,"da'],
+    ['from a later version', '{"v":2,"data":{}}'],
+  ])('a record that is %s is set aside with its files for good, and the others load', async (_, text) => {
     const report = await makeReport()
     await quit()
     await seed({ values: records(2) })
-    await AsyncStorage.setItem(`wcv/report/${report.id}`, '{"v":1,"da')
+    await AsyncStorage.setItem(`wcv/report/${report.id}`, text)
+    jest.setSystemTime(Date.parse(NOW) + 2 * DAY)
     await launch('/reports')
     expect(screen.getAllByTestId(/^report-row-/)).toHaveLength(2)
     expect(screen.getByTestId('toast')).toHaveTextContent(/set aside/)
+    await launch('/reports')
     expect((await files.list('reports')).sort()).toEqual(pathsOf(report).sort())
   })
 
-  test("200 reports of 5,000 points stay far inside Android's 6 MB store, and pins still save", async () => {
+  test('files that a kill left with no record are swept after a day, and no others', async () => {
+    const report = await makeReport()
+    await edit(report)
+    await drawLine(300)
+    await quit()
+    const draft = drafts.getState()[report.id]
+    const leave = async (path) => (await files.write(path, new Uint8Array(1)), path)
+    const stored = async () => [...(await files.list('reports')), ...(await files.list('drafts'))].sort()
+    const deleted = { ...report, id: randomUUID(), deleted: true, renderUri: newPath('reports', 'render.png') }
+    await seed({ values: { [`report/${deleted.id}`]: deleted } })
+    const orphans = [
+      await leave(deleted.renderUri),
+      await leave(newPath('reports', `${report.id}-strokes.json`)),
+      await leave(newPath('reports', `${randomUUID()}-base.png.part`)),
+      await leave(newPath('drafts', `${randomUUID()}-base.png`)),
+    ]
+    const needed = [...pathsOf(report), ...pathsOf(draft), await leave(`${draft.strokesUri}.part`)]
+    await launch('/reports')
+    expect(await stored()).toEqual([...needed, ...orphans].sort())
+
+    jest.setSystemTime(Date.parse(NOW) + 2 * DAY)
+    const beingSaved = await leave(newPath('reports', `${randomUUID()}-render.png`))
+    await launch('/reports')
+    expect(await stored()).toEqual([...needed, beingSaved].sort())
+  })
+
+  test("200 reports of 5,000 points fit Android's store with pins; once it is full, a save loses nothing", async () => {
     const points = Array.from({ length: 5000 }, (_, index) => [index / 5000, 0.5])
     const report = await makeReport({ pro: true })
     await writeStrokes(report.strokesUri, [{ color: 'red', width: 1, tool: 'pen', points }])
@@ -429,13 +540,29 @@ describe('reports', () => {
       const id = randomUUID()
       await act(() => reports.put(id, { ...large, id }))
     }
+    limitStore(6e6)
     await launch('/chart/asas')
     await press('action-pin')
-    const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys())
-    expect(Buffer.byteLength(stored.flat().join(''))).toBeLessThan(2e6)
-    expect(await AsyncStorage.getItem('wcv/pins')).toContain('asas')
+    expect(await storedBytes()).toBeLessThan(2e6)
+    expect(await getItem('wcv/pins')).toContain('asas')
+
+    const before = [living(), await everyFileIn('reports')]
+    await press('action-annotate')
+    await layOutPanes()
+    await drawLine()
+    limitStore((await storedBytes()) + 100)
+    await save('One too many')
+    expect(screen.getByTestId('report-save-failure')).toHaveTextContent(/could not be stored. Your drawing is kept/)
+    await launch('/')
+    expect([living(), await everyFileIn('reports')]).toEqual(before)
     expect(countReports()).toBe(200)
     expect((await readStrokes(large.strokesUri))[0].points).toHaveLength(5000)
+    await press('toast-action')
+    await layOutPanes()
+    expect(lineCount()).toBe(1)
+    limitStore(6e6)
+    await save()
+    expect(living().map(({ title }) => title)).toContain('One too many')
   })
 })
 

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react'
 
 import { useWords } from '@/lib/i18n/language'
 import { renameReport } from '@/lib/reports/actions'
-import type { Report } from '@/lib/reports/store'
+import type { Report } from '@/lib/reports/record'
 import { cleanText, type ReportText } from '@/lib/reports/text'
 
 import { TextSheet } from './TextSheet'

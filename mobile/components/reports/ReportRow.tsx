@@ -12,7 +12,7 @@ import { colors, radius, space } from '@/constants/theme'
 import { useWords } from '@/lib/i18n/language'
 import { labelOf } from '@/lib/pins/actions'
 import { askToDelete, openReport } from '@/lib/reports/actions'
-import type { Report } from '@/lib/reports/store'
+import type { Report } from '@/lib/reports/record'
 
 import { SyncPill } from './SyncPill'
 

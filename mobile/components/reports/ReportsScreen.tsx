@@ -8,7 +8,7 @@ import { Notice } from '@/components/ui/Notice'
 import { Screen } from '@/components/ui/Screen'
 import { READING_WIDTH, space } from '@/constants/theme'
 import { useWords } from '@/lib/i18n/language'
-import { reports } from '@/lib/reports/store'
+import { livingReports, reports } from '@/lib/reports/store'
 import { requestSync } from '@/lib/sync/runner'
 
 import { ReportRow } from './ReportRow'
@@ -19,10 +19,7 @@ export function ReportsScreen(): ReactNode {
   useFocusEffect(requestSync)
   const records = useStore(reports)
   const listed = useMemo(
-    () =>
-      Object.values(records)
-        .filter(({ deleted }) => !deleted)
-        .sort((a, b) => (a.createdAt + a.id < b.createdAt + b.id ? 1 : -1)),
+    () => livingReports(records).sort((a, b) => (a.createdAt + a.id < b.createdAt + b.id ? 1 : -1)),
     [records],
   )
   return (

@@ -5,7 +5,7 @@ import type { IconName } from '@/components/ui/Icon'
 import { Pill } from '@/components/ui/Pill'
 import type { Tone } from '@/constants/theme'
 import { useWords } from '@/lib/i18n/language'
-import type { Report } from '@/lib/reports/store'
+import type { Report } from '@/lib/reports/record'
 
 const LOOKS: Record<Report['syncState'], { icon: IconName; tone: Tone }> = {
   local: { icon: 'phone-portrait-outline', tone: 'quiet' },

@@ -42,7 +42,7 @@ export function WeatherSummary({ summary, station, isLoading, onReload }: Props)
           </View>
           <IconButton icon="refresh" label={t('weather.refresh')} disabled={isLoading} onPress={onReload} />
         </View>
-        {summary.demo && <Pill tone="warning" label={t('charts.demo')} />}
+        {summary.demo && <Pill label={t('charts.demo')} icon="flask" tone="accent" />}
         <View style={styles.line}>
           <Icon name={sky ? SKY_ICONS[sky] : 'partly-sunny'} size={36} />
           <View style={styles.words}>

@@ -4,7 +4,7 @@ import { creditLine } from '@chart-viewer/core'
 import type { Words } from '@/lib/i18n/language'
 import type { Paragraph } from '@/lib/platform/captureJob'
 import { chartsIn, sceneOf } from '@/lib/reports/scene'
-import type { Report } from '@/lib/reports/store'
+import type { Report } from '@/lib/reports/record'
 import { sceneWords } from '@/lib/reports/wording'
 import { plainScene, type Scene, type ScenePicture } from '@/lib/viewer/scene'
 

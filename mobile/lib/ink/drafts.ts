@@ -2,12 +2,10 @@
 import { isoTime, reportContentSchema, toIso, type Stroke } from '@chart-viewer/core'
 import * as z from 'zod/mini'
 
-import { copyFile, removeFiles, writeStrokes } from '@/lib/reports/files'
+import { copyCharts, newPath, pathsOf, removeFiles, writeStrokes } from '@/lib/reports/files'
 import { fieldsOf, sceneOf } from '@/lib/reports/scene'
 import { storedCollection } from '@/lib/storage/storedCollection'
 import type { Scene } from '@/lib/viewer/scene'
-
-const FOLDER = 'drafts'
 
 /** Its id is its report's. The words may be past their limits until Save. */
 const draftSchema = z.extend(reportContentSchema, {
@@ -44,14 +42,15 @@ export async function discardDraft(id: string): Promise<void> {
   const draft = drafts.getState()[id]
   if (!draft) return
   await drafts.remove(id)
-  await removeFiles([draft.strokesUri, draft.baseUri, draft.layerUri].filter((path) => path !== null))
+  await removeFiles(pathsOf(draft))
 }
 
 type Beginning = Pick<Draft, 'id' | 'title' | 'note' | 'basedOn'> & { createdAt?: string }
 
 export async function createDraft(beginning: Beginning, scene: Scene, strokes: Stroke[]): Promise<void> {
+  const { id } = beginning
+  const path = (name: string): string => newPath('drafts', `${id}-${name}`)
   const now = toIso(Date.now())
-  const path = (name: string): string => `${FOLDER}/${beginning.id}-${name}`
   const draft: Draft = {
     createdAt: now,
     ...beginning,
@@ -62,9 +61,13 @@ export async function createDraft(beginning: Beginning, scene: Scene, strokes: S
     layerUri: scene.layer && path('layer.png'),
     isUnsaved: false,
   }
-  // The record comes first, so that whatever a kill leaves half made is cleared at the next launch.
-  await drafts.put(draft.id, draft)
-  await copyFile(scene.base.localUri, draft.baseUri)
-  if (scene.layer && draft.layerUri) await copyFile(scene.layer.localUri, draft.layerUri)
-  await writeStrokes(draft.strokesUri, strokes)
+  await discardDraft(id)
+  try {
+    await copyCharts(scene, draft)
+    await writeStrokes(draft.strokesUri, strokes)
+    await drafts.put(id, draft)
+  } catch (error) {
+    await removeFiles(pathsOf(draft))
+    throw error
+  }
 }

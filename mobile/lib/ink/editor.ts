@@ -26,6 +26,8 @@ export interface Editor extends ReadableStore<EditorState> {
   undo: () => void
   redo: () => void
   write: (text: Partial<ReportText>) => void
+  /** Writes the draft again if the last write was refused. */
+  retry: () => void
   /** Drops the draft, once it is saved or given up. */
   close: () => Promise<void>
 }
@@ -51,13 +53,17 @@ export async function openEditor(draft: Draft): Promise<Editor> {
     }
   }
 
+  function keepSoon(): void {
+    // A write that is still waiting will take the latest state with it.
+    if (!isClosed && inTurn.pendingCount === 0) void inTurn(keep)
+  }
+
   function change(changes: Partial<EditorState>): void {
     if (isClosed) return
     const { strokes, title, note } = { ...store.getState(), ...changes }
     const isAsOpened = strokes.at(-1) === opened.strokes.at(-1) && title === opened.title && note === opened.note
     setState({ ...changes, isUnsaved: draft.isUnsaved || !isAsOpened })
-    // A write that is still waiting will take this change with it.
-    if (inTurn.pendingCount === 0) void inTurn(keep)
+    keepSoon()
   }
 
   return {
@@ -78,6 +84,7 @@ export async function openEditor(draft: Draft): Promise<Editor> {
       change({ strokes: [...strokes, ...undone.slice(-1)], undone: undone.slice(0, -1) })
     },
     write: change,
+    retry: () => isFailing && keepSoon(),
     close() {
       isClosed = true
       setState({ isUnsaved: false })

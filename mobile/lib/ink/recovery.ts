@@ -1,9 +1,11 @@
-// Offers a drawing that was left unsaved, and clears drafts that were never drawn on.
+// What a closed app left behind: a drawing that was not saved is offered, and the rest is cleared.
 import { DAY, toMillis } from '@chart-viewer/core'
 
 import { dismissToast, showToast, toastStore } from '@/lib/feedback/toast'
 import { words } from '@/lib/i18n/language'
 import { isBeingEdited } from '@/lib/reports/editing'
+import { reports } from '@/lib/reports/store'
+import { sweep } from '@/lib/reports/sweep'
 import { noteFailedWrite } from '@/lib/storage/disk'
 
 import { discardDraft, drafts, unsavedDrafts } from './drafts'
@@ -20,9 +22,12 @@ export function withdrawOffer(): void {
 
 /** For the launch. */
 export function recoverDrafts(): void {
+  // A sweep that fails loses nothing, and the next launch tries again.
+  void Promise.allSettled([sweep('reports', 'report', reports.getState()), sweep('drafts', 'draft', drafts.getState())])
   for (const { id, isUnsaved, updatedAt } of Object.values(drafts.getState())) {
-    // A recent one may be on screen again, after a reload.
-    if (!isUnsaved && Date.now() - toMillis(updatedAt) > DAY) discardDraft(id).catch(noteFailedWrite)
+    // A recent one may be open in another browser tab, and a reload puts one of any age back on screen.
+    const isInUse = Date.now() - toMillis(updatedAt) <= DAY || isBeingEdited(id)
+    if (!isUnsaved && !isInUse) discardDraft(id).catch(noteFailedWrite)
   }
   const [latest] = unsavedDrafts()
   if (latest && !isBeingEdited(latest.id)) offerDraft(latest.id)

@@ -6,15 +6,15 @@ import { words } from '@/lib/i18n/language'
 import { capture } from '@/lib/platform/capture'
 import type { Captured } from '@/lib/platform/captureJob'
 import { files } from '@/lib/platform/files'
-import { copyFile, pathsOf, removeFiles, reportPath, writeStrokes } from '@/lib/reports/files'
+import { copyCharts, newPath, pathsOf, removeFiles, writeStrokes } from '@/lib/reports/files'
+import { conflictTitle, type Report } from '@/lib/reports/record'
 import { fieldsOf, sceneOf } from '@/lib/reports/scene'
-import { changedNow, reports, type Report } from '@/lib/reports/store'
+import { changedNow, reports, swapReport } from '@/lib/reports/store'
 import { cleanText } from '@/lib/reports/text'
-import { conflictTitle } from '@/lib/sync/engine/receive'
 
 import type { Draft } from './drafts'
 import type { Drawing } from './editor'
-import { inkTracer } from './geometry'
+import { inkTracer } from './tracer'
 
 const THUMB_WIDTH = 200
 
@@ -22,27 +22,27 @@ export type SaveOutcome = { report: Report } | { failure: 'notDrawn' | 'notStore
 
 async function store(draft: Draft, drawing: Drawing, { picture, thumb }: Required<Captured>): Promise<Report> {
   const current = reports.getState()[draft.id]
-  const living = current?.deleted === false ? current : undefined
   // The report changed under the editor, so both versions are kept.
-  const isCopy = living !== undefined && living.updatedAt !== draft.basedOn
-  const replaced = isCopy ? undefined : living
+  const isCopy = current?.deleted === false && current.updatedAt !== draft.basedOn
   const previous = isCopy ? undefined : current
+  const replaced = previous?.deleted ? undefined : previous
   const id = isCopy ? randomUUID() : draft.id
-  const stem = reportPath(`${id}-${randomUUID().slice(0, 8)}`)
+  const path = (name: string): string => newPath('reports', `${id}-${name}`)
+  const scene = sceneOf(draft)
   const { title, note } = cleanText(drawing)
   const report: Report = {
-    ...fieldsOf(sceneOf(draft)),
+    ...fieldsOf(scene),
     ...changedNow(previous),
     ...(isCopy && { syncState: 'conflict' }),
     id,
     title: isCopy ? conflictTitle(title, words().t('reports.conflictSuffix')) : title,
     note,
     createdAt: draft.basedOn ? draft.createdAt : toIso(Date.now()),
-    strokesUri: `${stem}-strokes.json`,
-    renderUri: `${stem}-render.png`,
-    thumbUri: `${stem}-thumb.png`,
-    baseUri: replaced?.baseUri ?? `${stem}-base.png`,
-    layerUri: replaced ? replaced.layerUri : draft.layerUri && `${stem}-layer.png`,
+    strokesUri: path('strokes.json'),
+    renderUri: path('render.png'),
+    thumbUri: path('thumb.png'),
+    baseUri: replaced?.baseUri ?? path('base.png'),
+    layerUri: replaced ? replaced.layerUri : scene.layer && path('layer.png'),
     deleted: false,
   }
   let isStored = false
@@ -50,12 +50,12 @@ async function store(draft: Draft, drawing: Drawing, { picture, thumb }: Require
     await writeStrokes(report.strokesUri, drawing.strokes)
     await files.write(report.renderUri, picture)
     await files.write(report.thumbUri, thumb)
-    if (!replaced) await copyFile(draft.baseUri, report.baseUri)
-    if (!replaced && draft.layerUri && report.layerUri) await copyFile(draft.layerUri, report.layerUri)
-    isStored = await reports.update(id, (latest) => (latest === previous ? report : undefined))
+    if (!replaced) await copyCharts(scene, report)
+    isStored = await swapReport(previous, report)
   } finally {
-    const superseded = replaced ? [replaced.strokesUri, replaced.renderUri, replaced.thumbUri] : []
-    await removeFiles(isStored ? superseded : pathsOf(report).filter((path) => path.startsWith(stem)))
+    const [before, after] = [pathsOf(replaced ?? {}), pathsOf(report)]
+    const [dropped, kept] = isStored ? [before, after] : [after, before]
+    await removeFiles(dropped.filter((path) => !kept.includes(path)))
   }
   return isStored ? report : store(draft, drawing, { picture, thumb })
 }

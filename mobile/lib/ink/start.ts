@@ -6,7 +6,7 @@ import { showToast } from '@/lib/feedback/toast'
 import { words } from '@/lib/i18n/language'
 import { readStrokes } from '@/lib/reports/files'
 import { sceneOf } from '@/lib/reports/scene'
-import type { Report } from '@/lib/reports/store'
+import type { Report } from '@/lib/reports/record'
 import type { Scene } from '@/lib/viewer/scene'
 
 import { createDraft, draftOn, drafts } from './drafts'

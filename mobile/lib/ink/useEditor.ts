@@ -7,6 +7,8 @@ import type { Draft } from './drafts'
 import { openEditor, type Editor } from './editor'
 import { withdrawOffer } from './recovery'
 
+const RETRY_EVERY = 5000
+
 export function useEditor(draft: Draft): Editor | 'loading' | 'unreadable' {
   const [editor, setEditor] = useState<Editor | 'loading' | 'unreadable'>('loading')
   useEffect(() => {
@@ -16,5 +18,10 @@ export function useEditor(draft: Draft): Editor | 'loading' | 'unreadable' {
       .finally(withdrawOffer)
     return release
   }, [draft])
+  useEffect(() => {
+    if (typeof editor !== 'object') return
+    const timer = setInterval(editor.retry, RETRY_EVERY)
+    return () => clearInterval(timer)
+  }, [editor])
   return editor
 }

@@ -8,7 +8,8 @@ import { discardDraft } from '@/lib/ink/drafts'
 import { noteFailedWrite } from '@/lib/storage/disk'
 
 import { pathsOf, removeFiles } from './files'
-import { changedNow, reports, type Report } from './store'
+import { asDeleted, type Report } from './record'
+import { changedNow, reports } from './store'
 
 export const openReport = (id: string): void => router.navigate({ pathname: '/report/[id]', params: { id } })
 
@@ -24,7 +25,7 @@ async function deleteReport(id: string): Promise<void> {
   await reports.update(id, (report) => {
     if (!report || report.deleted) return undefined
     paths = pathsOf(report)
-    return { ...report, ...changedNow(report), note: '', deleted: true }
+    return { ...asDeleted(report), ...changedNow(report) }
   })
   await removeFiles(paths)
   await discardDraft(id)

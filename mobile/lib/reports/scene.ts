@@ -3,7 +3,7 @@ import { findChart, type ChartDef, type ReportContent } from '@chart-viewer/core
 
 import type { Scene } from '@/lib/viewer/scene'
 
-import type { Report } from './store'
+import type { Report } from './record'
 
 type SceneFields = Omit<ReportContent, 'id' | 'title' | 'note' | 'createdAt' | 'updatedAt'>
 

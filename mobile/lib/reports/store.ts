@@ -1,28 +1,20 @@
 // The report records. Strokes and pictures are files that never change: an edit writes new ones, then swaps the record.
-import { reportContentSchema, toIso, toMillis } from '@chart-viewer/core'
-import * as z from 'zod/mini'
+import { toIso, toMillis } from '@chart-viewer/core'
 
 import { storedCollection } from '@/lib/storage/storedCollection'
 
-/** Apart from the chart cache, so that eviction and clearing never reach it. */
-export const REPORT_FOLDER = 'reports'
-
-const reportSchema = z.extend(reportContentSchema, {
-  strokesUri: z.string(),
-  renderUri: z.string(),
-  thumbUri: z.string(),
-  baseUri: z.string(),
-  layerUri: z.nullable(z.string()),
-  /** Every local change sets `local`; only sync sets the others. */
-  syncState: z.enum(['local', 'pending', 'synced', 'conflict']),
-  /** The record of a deleted report stays, so that sync can pass the deletion on. */
-  deleted: z.boolean(),
-})
-export type Report = z.output<typeof reportSchema>
+import { reportSchema, type Report } from './record'
 
 export const reports = storedCollection('report', { version: 1, schema: reportSchema })
 
-export const countReports = (): number => Object.values(reports.getState()).filter(({ deleted }) => !deleted).length
+export const livingReports = (all = reports.getState()): Report[] =>
+  Object.values(all).filter(({ deleted }) => !deleted)
+
+export const countReports = (): number => livingReports().length
+
+/** Writes `next` only if its record is still `expected`, and says whether it did. */
+export const swapReport = (expected: Report | undefined, next: Report): Promise<boolean> =>
+  reports.update(next.id, (current) => (current === expected ? next : undefined))
 
 /** Marks a user's change. Its time is always later than the last one's, whatever the clock does. */
 export const changedNow = (previous?: Report): Pick<Report, 'updatedAt' | 'syncState'> => ({

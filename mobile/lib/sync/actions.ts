@@ -3,7 +3,8 @@ import { readRecoveryCode, SYNC_KEY_LENGTH, syncKeyFrom, toRecoveryCode } from '
 import { getRandomBytes } from 'expo-crypto'
 
 import { secrets } from '@/lib/platform/secrets'
-import { reports, type Report } from '@/lib/reports/store'
+import type { Report } from '@/lib/reports/record'
+import { reports } from '@/lib/reports/store'
 
 import { cloudFor, cursor } from './appDevice'
 import { codeOf } from './engine/cloud'

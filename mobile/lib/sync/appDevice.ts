@@ -7,8 +7,8 @@ import { words } from '@/lib/i18n/language'
 import { entitlement } from '@/lib/plan/entitlement'
 import { files } from '@/lib/platform/files'
 import { isBeingEdited } from '@/lib/reports/editing'
-import { reportPath } from '@/lib/reports/files'
-import { reports } from '@/lib/reports/store'
+import { newPath } from '@/lib/reports/files'
+import { reports, swapReport } from '@/lib/reports/store'
 
 import { CloudError, cloudOver, type Cloud } from './engine/cloud'
 import type { Device } from './engine/device'
@@ -34,13 +34,9 @@ export const cursor: Device['cursor'] = {
 
 export const appDevice = (cloud: Cloud): Device => ({
   cloud,
-  reports: {
-    getState: reports.getState,
-    swap: (expected, next) => reports.update(next.id, (current) => (current === expected ? next : undefined)),
-    isBeingEdited,
-  },
+  reports: { getState: reports.getState, swap: swapReport, isBeingEdited },
   files,
-  pathFor: reportPath,
+  pathFor: (name) => newPath('reports', name),
   ledger: syncLedger,
   cursor,
   newRevision: () => Array.from(getRandomBytes(8), (byte) => byte.toString(16).padStart(2, '0')).join(''),

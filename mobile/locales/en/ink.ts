@@ -14,7 +14,8 @@ export const ink = {
   savedAsCopy: 'This report changed while you drew, so your version was saved as “{{title}}”.',
   view: 'View',
   notOpened: 'The drawing could not be opened. Its chart could not be read, or this device is full.',
-  notDrawn: 'The chart could not be drawn into the report. Your drawing is kept; try again.',
+  notDrawn:
+    'The chart could not be drawn into the report. Your drawing is kept; check that this device has free space, and try again.',
   notStored: 'The report could not be stored. Your drawing is kept; free some space on this device and try again.',
   full: 'This drawing has reached its limit of {{limit}} points. Save it, or undo some strokes.',
   gone: 'There is no drawing here. Open a chart and choose Annotate.',

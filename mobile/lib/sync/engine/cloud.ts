@@ -40,8 +40,7 @@ export class CloudError extends Error {
 }
 
 /** Undefined for a failure on the device itself. */
-export const codeOf = (error: unknown): string | undefined =>
-  error instanceof Error && error.name === 'CloudError' ? (error as CloudError).code : undefined
+export const codeOf = (error: unknown): string | undefined => (error instanceof CloudError ? error.code : undefined)
 
 export const hasCode = (error: unknown, ...codes: string[]): boolean => codes.includes(codeOf(error) ?? '')
 

@@ -1,19 +1,11 @@
 // What the sync engine needs of a device. The app supplies its real stores, and tests supply maps.
-import type { ReportContent } from '@chart-viewer/core'
 import { REPORT_PARTS, type ReportPart } from '@chart-viewer/core/sync'
 
+import type { Report } from '../../reports/record'
 import type { Cloud } from './cloud'
 import type { Entry } from './ledger'
 
-export interface DeviceReport extends ReportContent {
-  strokesUri: string
-  renderUri: string
-  thumbUri: string
-  baseUri: string
-  layerUri: string | null
-  syncState: 'local' | 'pending' | 'synced' | 'conflict'
-  deleted: boolean
-}
+export type DeviceReport = Report
 
 export interface Device {
   cloud: Cloud
@@ -29,7 +21,7 @@ export interface Device {
     write(path: string, bytes: Uint8Array): Promise<void>
     remove(path: string): Promise<void>
   }
-  /** Where a received file goes. `name` is unique to the report and the content. */
+  /** Where a received file goes. `name` is unique to the report and the revision. */
   pathFor(name: string): string
   ledger: {
     getState(): Readonly<Record<string, Entry>>

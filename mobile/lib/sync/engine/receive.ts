@@ -1,7 +1,8 @@
 // Takes in the server's revision of one report. Where both sides edited it, the newer wins and the other is kept.
-import { characterCount, reportContentSchema, TITLE_LIMIT, type ReportContent } from '@chart-viewer/core'
+import { reportContentSchema, type ReportContent } from '@chart-viewer/core'
 import { replaces, REPORT_PARTS, type Change, type ReportPart, type SyncedReport } from '@chart-viewer/core/sync'
 
+import { asDeleted, conflictTitle } from '../../reports/record'
 import { filesOf, type Device, type DeviceReport } from './device'
 import { entryOf, note, successorOf, type Entry } from './ledger'
 
@@ -29,52 +30,56 @@ const remoteVersion = (device: Device, { revision, content, files }: SyncedRepor
 
 type Paths = Partial<Record<ReportPart, string>>
 
-/** Writes the version's files under this id, but for those already `held`. */
-async function writeFiles(device: Device, id: string, version: Version, held: Paths = {}): Promise<Paths> {
-  const paths = { ...held }
-  for (const part of version.parts.filter((wanted) => !held[wanted])) {
-    const path = device.pathFor(`${id}-${version.revision}-${part}.${part === 'strokes' ? 'json' : 'png'}`)
-    await device.files.write(path, await version.read(part))
-    paths[part] = path
-  }
-  return paths
-}
-
 function recordOf(content: ReportContent, paths: Paths, syncState: DeviceReport['syncState']): DeviceReport {
   const { strokes = '', render = '', thumb = '', base = '', layer = null } = paths
   const files = { strokesUri: strokes, renderUri: render, thumbUri: thumb, baseUri: base, layerUri: layer }
   return { ...content, ...files, syncState, deleted: false }
 }
 
-/** Swaps the record unless the user got there first, then removes the files of whichever version is not kept. */
-async function replaceRecord(device: Device, old: DeviceReport | undefined, next: DeviceReport): Promise<boolean> {
-  const isSwapped = !device.reports.isBeingEdited(next.id) && (await device.reports.swap(old, next))
-  const kept = filesOf(device.reports.getState()[next.id]).map(([, path]) => path)
-  for (const [, path] of filesOf(isSwapped ? old : next)) if (!kept.includes(path)) await device.files.remove(path)
-  return isSwapped
+const pathsFor = (device: Device, id: string, { parts, revision }: Version): Paths =>
+  Object.fromEntries(
+    parts.map((part) => [part, device.pathFor(`${id}-${revision}-${part}.${part === 'strokes' ? 'json' : 'png'}`)]),
+  )
+
+const pathsIn = (report: DeviceReport | undefined): string[] => filesOf(report).map(([, path]) => path)
+
+/**
+ * Writes the files that `next` adds, from `source`, then swaps the record unless the user got there first.
+ * However that ends, the files of whichever version is not kept are removed.
+ */
+async function replaceRecord(
+  device: Device,
+  old: DeviceReport | undefined,
+  next: DeviceReport,
+  source?: Version,
+): Promise<boolean> {
+  let isSwapped = false
+  try {
+    for (const [part, path] of filesOf(next)) {
+      if (source && !pathsIn(old).includes(path)) await device.files.write(path, await source.read(part))
+    }
+    isSwapped = !device.reports.isBeingEdited(next.id) && (await device.reports.swap(old, next))
+    return isSwapped
+  } finally {
+    const kept = pathsIn(device.reports.getState()[next.id])
+    for (const path of pathsIn(isSwapped ? old : next)) if (!kept.includes(path)) await device.files.remove(path)
+  }
 }
 
 async function adopt(device: Device, id: string, report: DeviceReport | undefined, change: Change): Promise<void> {
   const lineage = { revision: change.revision, ancestors: change.ancestors, isShared: true }
   if (!('content' in change)) {
-    const marker = report && ({ ...report, note: '', deleted: true, syncState: 'synced' } as const)
-    if (marker && !(await replaceRecord(device, report, marker))) return
+    if (report && !(await replaceRecord(device, report, { ...asDeleted(report), syncState: 'synced' }))) return
     return note(device, id, { local: { ...lineage, updatedAt: null }, digests: {} })
   }
+  const theirs = remoteVersion(device, change)
   const known = entryOf(device, id).digests
   const held = filesOf(report).filter(([part, path]) => known[path] && known[path] === change.files[part])
-  const paths = await writeFiles(device, id, remoteVersion(device, change), Object.fromEntries(held))
-  const next = recordOf(change.content, paths, 'synced')
-  if (!(await replaceRecord(device, report, next))) return
+  const next = recordOf(change.content, { ...pathsFor(device, id, theirs), ...Object.fromEntries(held) }, 'synced')
+  if (!(await replaceRecord(device, report, next, theirs))) return
   const digests = Object.fromEntries(filesOf(next).map(([part, path]) => [path, change.files[part]]))
   await note(device, id, { local: { ...lineage, updatedAt: next.updatedAt }, digests: digests as Entry['digests'] })
 }
-
-export const conflictTitle = (title: string, suffix: string): string =>
-  [...title]
-    .slice(0, TITLE_LIMIT - characterCount(suffix))
-    .join('')
-    .trimEnd() + suffix
 
 async function keepAsCopy(device: Device, loser: Version): Promise<void> {
   const { content, revision } = loser
@@ -82,7 +87,7 @@ async function keepAsCopy(device: Device, loser: Version): Promise<void> {
   const id = `${content.id.slice(0, 19)}8${revision.slice(1, 4)}-${revision.slice(4)}`
   if (device.reports.getState()[id]) return
   const copy = { ...content, id, title: conflictTitle(content.title, device.conflictSuffix()) }
-  await device.reports.swap(undefined, recordOf(copy, await writeFiles(device, id, loser), 'conflict'))
+  await replaceRecord(device, undefined, recordOf(copy, pathsFor(device, id, loser), 'conflict'), loser)
 }
 
 async function areAlike(ours: Version, theirs: Version): Promise<boolean> {
