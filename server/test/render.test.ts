@@ -110,6 +110,12 @@ describe('a composition', () => {
     expect([sheet.at(300, 140), sheet.at(60, 250)]).toEqual([BLUE, [0xb4, 0, 0x68]])
   })
 
+  test('shrinks frames that would not fit, and keeps them in order', async () => {
+    const frame = async (colour: string) => (await sheetOf(plain(3000, 3000, colour))).frames[0]!
+    const sheet = await rendered({ ...(await sheetOf()), frames: [await frame('red'), await frame('blue')] })
+    expect([sheet.size[0], sheet.at(1000, 1000), sheet.at(3000, 1000)]).toEqual([MAX_SIDE, RED, BLUE])
+  })
+
   test('is refused when a layer would lie in the wrong place', async () => {
     await expect(render(await sheetOf(plain(600, 100, 'red'), plain(300, 100, 'blue')))).rejects.toThrow(
       'differ in size',
@@ -154,8 +160,8 @@ test('a small red mark keeps its colour among thousands of others', () => {
 test('a grid holds every cell within the size limit', () => {
   const side = fc.integer({ min: 1, max: 7000 })
   const fits = fc.property(fc.integer({ min: 1, max: 16 }), side, side, (count, width, height) => {
-    const { columns, rows, scale } = gridFor(count, { width, height })
-    const longest = Math.max(columns * Math.floor(width * scale), rows * Math.floor(height * scale))
+    const { columns, rows, scale, cell } = gridFor(count, { width, height })
+    const longest = Math.max(columns * cell.width, rows * cell.height)
     return columns * rows >= count && scale <= 1 && longest <= MAX_SIDE
   })
   fc.assert(fits, { seed: 3 })

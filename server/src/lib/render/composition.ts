@@ -1,27 +1,22 @@
 // Stacks layers into frames, and lays the frames on one sheet with their captions, legend and credit.
-import { createCanvas, ImageData, type Canvas, type SKRSContext2D } from '@napi-rs/canvas'
+import type { Point, Size } from '@chart-viewer/core'
+import type { SKRSContext2D } from '@napi-rs/canvas'
 
 import type { Composition, Frame, Legend } from './job'
-import { openRaster, toRgba } from './raster'
-import { blankPaper, finish, gridFor, type Sheet } from './sheet'
+import { drawLayers, rasterSize } from './raster'
+import { blankPaper, finish, gridFor, paste, type Sheet } from './sheet'
 
 const LINE = 44
+const BORDER = 1
 const INSET = 12
 const SWATCH_WIDTH = 112
 const MIN_WIDTH = 600
 
-async function decodeLayer(file: Uint8Array): Promise<Canvas> {
-  const { width, height, pixels } = await toRgba(await openRaster(file))
-  const canvas = createCanvas(width, height)
-  canvas.getContext('2d').putImageData(new ImageData(new Uint8ClampedArray(pixels), width, height), 0, 0)
-  return canvas
-}
-
-/** The base map and borders are the same files in every frame, so each file is decoded once. */
-async function decodeLayers(frames: Frame[]): Promise<Canvas[][]> {
-  const files = new Set(frames.flatMap(({ layers }) => layers))
-  const decoded = new Map([...files].map((file) => [file, decodeLayer(file)]))
-  return Promise.all(frames.map(({ layers }) => Promise.all(layers.map((file) => decoded.get(file)!))))
+/** The size that all the layers share. */
+async function layerSize(frames: Frame[]): Promise<Size> {
+  const [size, ...others] = await Promise.all([...new Set(frames.flatMap(({ layers }) => layers))].map(rasterSize))
+  if (others.every(({ width, height }) => width === size!.width && height === size!.height)) return size!
+  throw new Error('its layers differ in size')
 }
 
 function write(paper: SKRSContext2D, text: string, size: number, left: number, top: number, width: number): void {
@@ -34,6 +29,7 @@ function write(paper: SKRSContext2D, text: string, size: number, left: number, t
 function drawLegend(paper: SKRSContext2D, { title, swatches }: Legend, top: number): void {
   const { width } = paper.canvas
   write(paper, title, 22, 0, top, width)
+  paper.strokeStyle = 'gray'
   const step = Math.min(SWATCH_WIDTH, Math.floor((width - 2 * INSET) / swatches.length))
   for (const [index, { colour, label }] of swatches.entries()) {
     const box = [INSET + index * step, top + LINE, step, LINE] as const
@@ -45,29 +41,33 @@ function drawLegend(paper: SKRSContext2D, { title, swatches }: Legend, top: numb
 }
 
 export async function drawComposition({ title, frames, legend, credit }: Composition): Promise<Sheet> {
-  const stacks = await decodeLayers(frames)
-  const { width, height } = stacks[0]![0]!
-  if (stacks.flat().some((layer) => layer.width !== width || layer.height !== height)) {
-    throw new Error('its layers differ in size')
-  }
   const legendHeight = !legend ? 0 : legend.swatches.length > 0 ? 3 * LINE : LINE
   const wordsHeight = 2 * LINE + legendHeight
-  const { columns, rows, scale } = gridFor(frames.length, { width, height }, wordsHeight + frames.length * LINE)
-  const map = { width: Math.floor(width * scale), height: Math.floor(height * scale) }
-  const gridHeight = rows * (map.height + LINE)
-  const paper = blankPaper({ width: Math.max(MIN_WIDTH, columns * map.width), height: gridHeight + wordsHeight })
-  paper.strokeStyle = 'gray'
+  const { width, height } = await layerSize(frames)
+  const framed = { width: width + 2 * BORDER, height: height + 2 * BORDER }
+  const { columns, rows, cell } = gridFor(frames.length, framed, wordsHeight + frames.length * LINE)
+  const gridHeight = rows * (cell.height + LINE)
+  const paper = blankPaper({ width: Math.max(MIN_WIDTH, columns * cell.width), height: gridHeight + wordsHeight })
+  const cornerOf = (index: number): Point => ({
+    x: (index % columns) * cell.width,
+    y: 2 * LINE + Math.floor(index / columns) * (cell.height + LINE),
+  })
 
   write(paper, title, 30, 0, 0, paper.canvas.width)
   for (const [index, { caption }] of frames.entries()) {
-    const left = (index % columns) * map.width
-    const top = LINE + Math.floor(index / columns) * (map.height + LINE)
-    const box = [left, top + LINE, map.width, map.height] as const
-    write(paper, caption, 28, left, top, map.width)
-    for (const layer of stacks[index]!) paper.drawImage(layer, ...box)
-    paper.strokeRect(...box)
+    const { x, y } = cornerOf(index)
+    write(paper, caption, 28, x, y - LINE, cell.width)
+    paper.fillStyle = 'gray'
+    paper.fillRect(x, y, cell.width, cell.height)
   }
   if (legend) drawLegend(paper, legend, LINE + gridHeight)
   write(paper, credit, 18, 0, LINE + gridHeight + legendHeight, paper.canvas.width)
-  return finish(paper)
+
+  const sheet = finish(paper)
+  const map = { width: cell.width - 2 * BORDER, height: cell.height - 2 * BORDER }
+  for (const [index, { layers }] of frames.entries()) {
+    const { x, y } = cornerOf(index)
+    paste(sheet, await drawLayers(layers, map), { x: x + BORDER, y: y + BORDER })
+  }
+  return sheet
 }

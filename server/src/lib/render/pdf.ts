@@ -7,7 +7,7 @@ import type { SKRSContext2D } from '@napi-rs/canvas'
 import { getDocument, type PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs'
 
 import './fast-inflate'
-import { blankPaper, checkPixels, finish, gridFor, MAX_PIXELS, type Sheet } from './sheet'
+import { blankPaper, checkPixels, finish, gridFor, MAX_PIXELS, paste, releasePixels, shrunk, type Sheet } from './sheet'
 
 const PIXELS_PER_POINT = 200 / 72
 const MAX_PAGES = 16
@@ -15,14 +15,13 @@ const CONTENT_LOST =
   /Image exceeded maximum|Unable to decode image|Invalid stream|ignoring (errors during|XObject|sub-stream|the rest of the image)/
 const PDFJS = dirname(createRequire(import.meta.url).resolve('pdfjs-dist/package.json'))
 
-function sizeOf(page: PDFPageProxy, scale = 1): Size {
+function sizeOf(page: PDFPageProxy): Size {
   const { width, height } = page.getViewport({ scale: PIXELS_PER_POINT })
-  const fit = (length: number): number => Math.max(1, Math.floor(Math.round(length) * scale))
-  return { width: fit(width), height: fit(height) }
+  return { width: Math.round(width), height: Math.round(height) }
 }
 
 async function drawPage(page: PDFPageProxy, scale: number): Promise<SKRSContext2D> {
-  const size = sizeOf(page, scale)
+  const size = shrunk(sizeOf(page), scale)
   const paper = blankPaper(size)
   const viewport = page.getViewport({ scale: 1 })
   // Filling whole pixels exactly keeps a scanned page from being resampled.
@@ -31,23 +30,22 @@ async function drawPage(page: PDFPageProxy, scale: number): Promise<SKRSContext2
   return paper
 }
 
-async function drawPages(pages: PDFPageProxy[]): Promise<SKRSContext2D> {
-  const sizes = pages.map((page) => sizeOf(page))
+async function drawPages(pages: PDFPageProxy[]): Promise<Sheet> {
+  const sizes = pages.map(sizeOf)
   sizes.forEach(checkPixels)
   const largest = (side: keyof Size): number => Math.max(...sizes.map((size) => size[side]))
-  const { columns, rows, scale } = gridFor(pages.length, { width: largest('width'), height: largest('height') })
-  if (pages.length === 1) return drawPage(pages[0]!, scale)
+  const { columns, rows, scale, cell } = gridFor(pages.length, { width: largest('width'), height: largest('height') })
+  if (pages.length === 1) return finish(await drawPage(pages[0]!, scale))
 
-  const cell = { width: Math.floor(largest('width') * scale), height: Math.floor(largest('height') * scale) }
-  const paper = blankPaper({ width: columns * cell.width, height: rows * cell.height })
-  paper.strokeStyle = 'silver'
+  const sheet = finish(blankPaper({ width: columns * cell.width, height: rows * cell.height }))
   for (const [index, page] of pages.entries()) {
-    const left = (index % columns) * cell.width
-    const top = Math.floor(index / columns) * cell.height
-    paper.drawImage((await drawPage(page, scale)).canvas, left, top)
-    paper.strokeRect(left, top, cell.width, cell.height)
+    const paper = await drawPage(page, scale)
+    paper.strokeStyle = 'silver'
+    paper.strokeRect(0, 0, paper.canvas.width, paper.canvas.height)
+    paste(sheet, finish(paper), { x: (index % columns) * cell.width, y: Math.floor(index / columns) * cell.height })
+    releasePixels()
   }
-  return paper
+  return sheet
 }
 
 async function drawDocument(file: Buffer): Promise<Sheet> {
@@ -63,7 +61,7 @@ async function drawDocument(file: Buffer): Promise<Sheet> {
     const pdf = await loading.promise
     if (pdf.numPages > MAX_PAGES) throw new Error(`the PDF has more than ${MAX_PAGES} pages`)
     const pages = await Promise.all(Array.from({ length: pdf.numPages }, (_, index) => pdf.getPage(index + 1)))
-    return finish(await drawPages(pages))
+    return await drawPages(pages)
   } finally {
     await loading.destroy()
   }

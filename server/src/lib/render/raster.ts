@@ -1,7 +1,10 @@
-// Decodes a PNG or GIF, and refuses one that is incomplete.
+// Decodes PNGs and GIFs, and refuses one that is incomplete.
+import type { Size } from '@chart-viewer/core'
 import sharp, { type Sharp } from 'sharp'
 
 import { checkPixels, MAX_SIDE, type Sheet } from './sheet'
+
+const open = (file: Uint8Array): Sharp => sharp(file, { limitInputPixels: false })
 
 function checkWhole(file: Buffer): void {
   const isPng = file.toString('latin1', 0, 4) === '\x89PNG'
@@ -10,18 +13,29 @@ function checkWhole(file: Buffer): void {
   if (!hasEnd) throw new Error('the picture is cut short')
 }
 
-export async function openRaster(bytes: Uint8Array): Promise<Sharp> {
-  const file = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length)
-  checkWhole(file)
-  const picture = sharp(file, { limitInputPixels: false })
-  checkPixels(await picture.metadata())
-  return picture.resize(MAX_SIDE, MAX_SIDE, { fit: 'inside', withoutEnlargement: true })
+/** Every file passes here before it is drawn. */
+export async function rasterSize(file: Uint8Array): Promise<Size> {
+  checkWhole(Buffer.from(file.buffer, file.byteOffset, file.length))
+  const { width, height } = await open(file).metadata()
+  checkPixels({ width, height })
+  return { width, height }
 }
 
-export async function toRgba(picture: Sharp): Promise<Sheet> {
+async function toRgba(picture: Sharp): Promise<Sheet> {
   const { data, info } = await picture.toColourspace('srgb').ensureAlpha().raw().toBuffer({ resolveWithObject: true })
   return { width: info.width, height: info.height, pixels: data }
 }
 
-export const drawRaster = async (file: Uint8Array): Promise<Sheet> =>
-  toRgba((await openRaster(file)).flatten({ background: 'white' }))
+const onWhite = (file: Uint8Array): Sharp => open(file).flatten({ background: 'white' })
+
+export async function drawRaster(file: Uint8Array): Promise<Sheet> {
+  await rasterSize(file)
+  return toRgba(onWhite(file).resize(MAX_SIDE, MAX_SIDE, { fit: 'inside', withoutEnlargement: true }))
+}
+
+/** Stacks pictures of one size from the bottom up, and fits the result to `size`. */
+export async function drawLayers([bottom, ...upper]: Uint8Array[], size: Size): Promise<Sheet> {
+  const stack = await toRgba(onWhite(bottom!).composite(upper.map((layer) => ({ input: Buffer.from(layer) }))))
+  if (stack.width === size.width && stack.height === size.height) return stack
+  return toRgba(sharp(stack.pixels, { raw: { ...stack, channels: 4 } }).resize({ ...size, fit: 'fill' }))
+}

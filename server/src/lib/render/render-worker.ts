@@ -4,13 +4,13 @@ import sharp from 'sharp'
 import { rootCause } from '../errors'
 import type { RenderJob, WorkerReply } from './job'
 import { render } from './render'
+import { releasePixels } from './sheet'
 
 sharp.cache(false)
 
 process.on('message', async (job: RenderJob) => {
   const reply: WorkerReply = await render(job).catch((error: unknown) => ({ refusal: rootCause(error) }))
   process.send?.(reply)
-  // A sheet's pixels lie outside the JavaScript heap, which feels no pressure to free them.
-  globalThis.gc?.()
+  releasePixels()
 })
 process.on('disconnect', () => process.exit())

@@ -39,7 +39,8 @@ export class Renderer {
       return ask(worker, job).finally(() => this.rest(worker))
     })
     if ('refusal' in reply) throw new ApiError('source_invalid', `The source's file cannot be shown: ${reply.refusal}.`)
-    return reply
+    // Both are views of one message, which a thumbnail would keep whole after its sheet has left memory.
+    return { full: reply.full, thumb: Buffer.from(reply.thumb) }
   }
 
   /** Lets a process load its libraries while a file is still downloading. */
@@ -55,9 +56,9 @@ export class Renderer {
   private start(): ChildProcess {
     const worker = fork(RENDER_WORKER, {
       serialization: 'advanced',
-      execArgv: ['--expose-gc', '--max-old-space-size=1024'],
-      // Makes glibc hand large buffers back to the system.
-      env: { ...process.env, MALLOC_MMAP_THRESHOLD_: '131072' },
+      execArgv: ['--expose-gc', '--max-old-space-size=1024', '--max-semi-space-size=2'],
+      // Makes glibc hand freed memory back to the system.
+      env: { ...process.env, MALLOC_MMAP_THRESHOLD_: '131072', MALLOC_ARENA_MAX: '1' },
       stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
     })
     worker.on('exit', () => this.stop(worker)).on('error', () => this.stop(worker))

@@ -1,6 +1,6 @@
 // A picture in memory, its limits, and how several are laid out on one sheet.
-import type { Size } from '@chart-viewer/core'
-import { createCanvas, GlobalFonts, type SKRSContext2D } from '@napi-rs/canvas'
+import type { Point, Size } from '@chart-viewer/core'
+import { createCanvas, GlobalFonts, type Canvas, type SKRSContext2D } from '@napi-rs/canvas'
 
 import { JAPANESE_FONT } from '../paths'
 
@@ -26,16 +26,36 @@ export function blankPaper({ width, height }: Size): SKRSContext2D {
   return paper
 }
 
+const owners = new WeakMap<Uint8Array, Canvas>()
+
+/** The pixels are not a copy: they are freed with the canvas, so they keep it alive. */
 export function finish({ canvas }: SKRSContext2D): Sheet {
-  // data() is a view of memory that is freed with the canvas, so it must be copied.
-  return { width: canvas.width, height: canvas.height, pixels: Buffer.from(canvas.data()) }
+  const pixels = canvas.data()
+  owners.set(pixels, canvas)
+  return { width: canvas.width, height: canvas.height, pixels }
 }
+
+/** A canvas would keep several copies of every part that is drawn on it. */
+export function paste(sheet: Sheet, { width, height, pixels }: Sheet, { x, y }: Point): void {
+  for (let row = 0; row < height; row++) {
+    sheet.pixels.set(pixels.subarray(4 * width * row, 4 * width * (row + 1)), 4 * (sheet.width * (y + row) + x))
+  }
+}
+
+/** Pixels lie outside the JavaScript heap, which feels no pressure to free them. */
+export const releasePixels = (): void => void globalThis.gc?.()
+
+export const shrunk = ({ width, height }: Size, scale: number): Size => ({
+  width: Math.max(1, Math.floor(width * scale)),
+  height: Math.max(1, Math.floor(height * scale)),
+})
 
 export interface Grid {
   columns: number
   rows: number
   /** At most 1: how far the cells must shrink for the sheet to keep within its limit. */
   scale: number
+  cell: Size
 }
 
 /** The squarest grid of `count` cells, with `margin` pixels of height kept for other things. */
@@ -50,5 +70,6 @@ export function gridFor(count: number, cell: Size, margin = 0): Grid {
     }
   })
   const best = grids.reduce((squarest, grid) => (grid.scale > squarest.scale ? grid : squarest))
-  return { ...best, scale: Math.min(1, best.scale) }
+  const scale = Math.min(1, best.scale)
+  return { ...best, scale, cell: shrunk(cell, scale) }
 }
