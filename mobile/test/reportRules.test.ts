@@ -3,6 +3,7 @@ import * as fc from 'fast-check'
 import { fileStem } from '@/lib/export/fileName'
 import { lineOf } from '@/lib/ink/geometry'
 import { inkTracer } from '@/lib/ink/tracer'
+import { share } from '@/lib/platform/share.web'
 
 const SEEDED = { seed: 20260121, numRuns: 200 }
 
@@ -14,6 +15,17 @@ test('any title gives a short file name of safe characters', () => {
     }),
     SEEDED,
   )
+})
+
+test("a cancel stops a browser's downloads", async () => {
+  jest.useFakeTimers()
+  const run = new AbortController()
+  const click = jest.fn(() => run.abort())
+  globalThis.document = { createElement: () => ({ click }) }
+  jest.spyOn(URL, 'createObjectURL').mockReturnValue('blob:chart')
+  const delivery = share(Array(3).fill({ stem: 'ASAS', format: 'png', bytes: new Uint8Array(1) }), run.signal)
+  await jest.advanceTimersByTimeAsync(1000)
+  expect([await delivery, click.mock.calls.length]).toEqual(['cancelled', 1])
 })
 
 describe('the eraser', () => {

@@ -43,7 +43,8 @@ async function makeFiles(
 }
 
 async function deliver(outgoing: OutgoingFile[], { show, signal }: Run, unchecked?: Found[]): Promise<void> {
-  if (!signal.aborted) show({ step: 'ended', outcome: await share(outgoing), fileCount: outgoing.length, unchecked })
+  if (!signal.aborted)
+    show({ step: 'ended', outcome: await share(outgoing, signal), fileCount: outgoing.length, unchecked })
 }
 
 export async function sendCharts(found: Found[], format: ExportFormat, run: Run): Promise<void> {

@@ -2,7 +2,7 @@
 import { Directory, File, Paths } from 'expo-file-system'
 import { shareAsync } from 'expo-sharing'
 
-import { MEDIA_TYPES, type Delivery, type OutgoingFile } from './shareTypes'
+import { MEDIA_TYPES, type Delivery, type OutgoingFile, type Share } from './shareTypes'
 
 const TYPE_IDENTIFIERS = { pdf: 'com.adobe.pdf', png: 'public.png' }
 
@@ -31,5 +31,4 @@ async function saveToFolder(outgoing: OutgoingFile[]): Promise<Delivery> {
   return 'saved'
 }
 
-export const share = (outgoing: OutgoingFile[]): Promise<Delivery> =>
-  outgoing.length === 1 ? offer(outgoing[0]!) : saveToFolder(outgoing)
+export const share: Share = (outgoing) => (outgoing.length === 1 ? offer(outgoing[0]!) : saveToFolder(outgoing))

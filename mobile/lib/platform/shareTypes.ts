@@ -10,3 +10,6 @@ export interface OutgoingFile {
 
 /** A share sheet closes without saying whether the file was taken, so `offered` is no success. */
 export type Delivery = 'offered' | 'saved' | 'downloaded' | 'cancelled'
+
+/** `signal` stops files that go one after another. A phone's sheet and picker have a Cancel of their own. */
+export type Share = (outgoing: OutgoingFile[], signal: AbortSignal) => Promise<Delivery>
