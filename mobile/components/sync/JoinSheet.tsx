@@ -24,6 +24,7 @@ export function JoinSheet({ replacesCode, onJoined, onClose }: Props): ReactNode
   const [isJoining, setIsJoining] = useState(false)
 
   async function join(): Promise<void> {
+    if (isJoining) return
     setIsJoining(true)
     const refusal = await joinWithCode(typed)
     setIsJoining(false)

@@ -81,13 +81,14 @@ async function adopt(device: Device, id: string, report: DeviceReport | undefine
   await note(device, id, { local: { ...lineage, updatedAt: next.updatedAt }, digests: digests as Entry['digests'] })
 }
 
-async function keepAsCopy(device: Device, loser: Version): Promise<void> {
+/** Resolves to whether the copy exists. */
+async function keepAsCopy(device: Device, loser: Version): Promise<boolean> {
   const { content, revision } = loser
   // The id follows from the losing revision, so two devices that see one conflict make one copy.
   const id = `${content.id.slice(0, 19)}8${revision.slice(1, 4)}-${revision.slice(4)}`
-  if (device.reports.getState()[id]) return
+  if (device.reports.getState()[id]) return true
   const copy = { ...content, id, title: conflictTitle(content.title, device.conflictSuffix()) }
-  await replaceRecord(device, undefined, recordOf(copy, pathsFor(device, id, loser), 'conflict'), loser)
+  return replaceRecord(device, undefined, recordOf(copy, pathsFor(device, id, loser), 'conflict'), loser)
 }
 
 async function areAlike(ours: Version, theirs: Version): Promise<boolean> {
@@ -111,7 +112,7 @@ export async function receive(device: Device, id: string, listed: Change | undef
     const [ours, theirs] = [localVersion(device, report, local.revision), remoteVersion(device, change)]
     if (await areAlike(ours, theirs)) return adopt(device, id, report, change)
     const isOursNewer = rankOf(ours) > rankOf(theirs)
-    await keepAsCopy(device, isOursNewer ? theirs : ours)
+    if (!(await keepAsCopy(device, isOursNewer ? theirs : ours))) return
     if (!isOursNewer) return adopt(device, id, report, change)
   }
   await note(device, id, { local: successorOf(device, report, local, change) })

@@ -15,7 +15,7 @@ const RACES = ['conflict', 'not_found']
 const ONE_REPORTS_FAULTS = ['bad_request', 'too_large', 'quota_exceeded', 'not_an_image']
 
 /** Gives each changed report a revision, and shows on each record whether the server has it. Needs no network. */
-export async function markChanges(device: Device): Promise<void> {
+async function markChanges(device: Device): Promise<void> {
   for (const id of Object.keys(device.reports.getState())) {
     const report = device.reports.getState()[id]
     if (!report) continue
