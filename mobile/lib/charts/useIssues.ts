@@ -25,9 +25,10 @@ const issuesQuery = (chart: ChartDef): ReturnType<typeof queryOptions<Issue[]>> 
 
 export const useIssues = (chart: ChartDef): UseQueryResult<Issue[]> => useQuery(issuesQuery(chart))
 
-/** Asks which issue is the latest, and brings its sheet into the cache. Rejects only with a `Failure`. */
-export async function ensureLatestSheet(chart: ChartDef): Promise<ChartImage> {
-  const [latest] = await queryClient.fetchQuery(issuesQuery(chart))
-  if (!latest) throw new Failure('notPublished')
-  return ensureSheet(chart.id, latest)
+/** Brings the sheet that the source lists for a time, or its latest, into the cache. Rejects only with a `Failure`. */
+export async function ensureListedSheet(chart: ChartDef, time?: string): Promise<ChartImage> {
+  const issues = await queryClient.fetchQuery(issuesQuery(chart))
+  const issue = issues.find(({ issueTimeUtc }) => !time || issueTimeUtc === time)
+  if (!issue) throw new Failure(time ? 'unknownTime' : 'notPublished')
+  return ensureSheet(chart.id, issue)
 }

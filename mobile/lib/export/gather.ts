@@ -1,13 +1,10 @@
 // Brings the chosen charts' pictures together, from the server or else the cache, and says which it could not get.
-import { timesReplySchema, type ChartDef } from '@chart-viewer/core'
+import type { ChartDef } from '@chart-viewer/core'
 import pLimit from 'p-limit'
 
-import { requestJson } from '@/lib/api/client'
-import { Failure, isDisconnected, toFailure, type FailureKind } from '@/lib/api/failure'
+import { isDisconnected, toFailure, type FailureKind } from '@/lib/api/failure'
 import { imagesOf, type ChartImage } from '@/lib/charts/cacheIndex'
-import { ensureSheet } from '@/lib/charts/download'
-import { noteServerState } from '@/lib/charts/serverState'
-import { ensureLatestSheet } from '@/lib/charts/useIssues'
+import { ensureListedSheet } from '@/lib/charts/useIssues'
 import { verdictOn } from '@/lib/plan/access'
 import { files } from '@/lib/platform/files'
 
@@ -35,15 +32,6 @@ async function cachedSheet({ chart, time }: Choice): Promise<ChartImage | undefi
   return image && (await files.exists(image.localUri)) ? image : undefined
 }
 
-async function fetchSheet({ chart, time }: Choice): Promise<ChartImage> {
-  if (!time) return ensureLatestSheet(chart)
-  const reply = await requestJson({ url: `/charts/${chart.id}/times` }, timesReplySchema)
-  noteServerState(reply)
-  const issue = reply.issues.find(({ issueTimeUtc }) => issueTimeUtc === time)
-  if (!issue) throw new Failure('unknownTime')
-  return ensureSheet(chart.id, issue)
-}
-
 /** In the order chosen. */
 export function gather(choices: Choice[], onEach: () => void, signal: AbortSignal): Promise<(Found | Missing)[]> {
   const inTurn = pLimit(AT_ONCE)
@@ -56,7 +44,7 @@ export function gather(choices: Choice[], onEach: () => void, signal: AbortSigna
     const cached = await cachedSheet(choice)
     if (cached && (choice.time || isServerSilent)) return { ...choice, image: cached, isUnchecked: !choice.time }
     try {
-      return { ...choice, image: await fetchSheet(choice), isUnchecked: false }
+      return { ...choice, image: await ensureListedSheet(choice.chart, choice.time), isUnchecked: false }
     } catch (error) {
       const { kind, reply } = toFailure(error)
       isServerSilent ||= isDisconnected(kind) || (kind === 'server' && !reply)

@@ -3,7 +3,7 @@ import type { ChartDef } from '@chart-viewer/core'
 import pLimit from 'p-limit'
 import { createStore } from 'zustand'
 
-import { ensureLatestSheet } from '@/lib/charts/useIssues'
+import { ensureListedSheet } from '@/lib/charts/useIssues'
 
 export interface SaveProgress {
   total: number
@@ -25,7 +25,7 @@ export async function saveAll(charts: ChartDef[]): Promise<void> {
   saveProgress.setState(progress, true)
   await Promise.all(
     charts.map(async (chart) => {
-      const saved = await inTurn(ensureLatestSheet, chart).catch(() => null)
+      const saved = await inTurn(ensureListedSheet, chart).catch(() => null)
       progress = saved
         ? { ...progress, saved: progress.saved + 1 }
         : { ...progress, failedIds: [...progress.failedIds, chart.id] }

@@ -2,7 +2,7 @@
 import { router } from 'expo-router'
 import { useCallback, useEffect } from 'react'
 
-import { ensureLatestSheet } from '@/lib/charts/useIssues'
+import { ensureListedSheet } from '@/lib/charts/useIssues'
 import { lightHaptic } from '@/lib/platform/haptics'
 
 import { useReadablePins } from './readable'
@@ -23,7 +23,7 @@ export function usePinRound(chartId: string, enabled: boolean, isShown: boolean)
   useEffect(() => {
     // A neighbour that fails now reports it when it is opened.
     for (const neighbour of isShown ? [next, previous] : [])
-      if (neighbour) ensureLatestSheet(neighbour).catch(() => undefined)
+      if (neighbour) ensureListedSheet(neighbour).catch(() => undefined)
   }, [isShown, next, previous])
 
   const step = useCallback(
