@@ -94,6 +94,18 @@ test.each([
   expect(await seriousFaults(page)).toEqual([])
 })
 
+test('two tabs share their pins, so that neither writes over the other', async () => {
+  const first = await openHome([A])
+  const second = await first.context().newPage()
+  await second.goto('/catalogue')
+  await second.getByTestId(`pin-toggle-${B}`).click()
+  await first.bringToFront()
+  await expectOrder(first, [A, B])
+  await first.getByTestId('tab-catalogue').click()
+  await first.getByTestId(`pin-toggle-${C}`).click()
+  await expect.poll(() => storedOrder(second)).toEqual([A, B, C])
+})
+
 // Last, because it moves the clock on.
 test('a drag through a refresh, a removal, a new pin, a rotation and a restart leave no gap or overlap', async () => {
   const page = await openHome([A, B, C, D])

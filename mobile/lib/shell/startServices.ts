@@ -9,7 +9,7 @@ import { showToast } from '@/lib/feedback/toast'
 import { words } from '@/lib/i18n/language'
 import { recoverDrafts } from '@/lib/ink/recovery'
 import { checkEntitlement, watchExpiry } from '@/lib/plan/entitlement'
-import { noteFailedWrite, storageTrouble } from '@/lib/storage/disk'
+import { followOtherTabs, noteFailedWrite, storageTrouble } from '@/lib/storage/disk'
 import { startSync } from '@/lib/sync/runner'
 
 const refreshScreens = (): void => void queryClient.invalidateQueries(undefined, { cancelRefetch: false })
@@ -40,6 +40,7 @@ export function startServices(): () => void {
   const stops = [
     stopPersisting,
     startClock(),
+    followOtherTabs(),
     watchExpiry(),
     watchNetwork(),
     watchForeground(),

@@ -3,6 +3,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage'
 import * as z from 'zod/mini'
 import { createStore } from 'zustand'
 
+import { watchOtherTabs } from '@/lib/platform/otherTabs'
+
 const PREFIX = 'wcv/'
 const DAMAGED_PREFIX = 'wcv-damaged/'
 const envelopeSchema = z.object({ v: z.int(), data: z.unknown() })
@@ -33,6 +35,20 @@ export function whenLoaded(read: () => void): void {
   if (snapshot) read()
 }
 
+const followers: ((key: string) => void)[] = []
+
+/** Runs `follow` for each entry that another tab changes. `readEntry` then gives its new value. */
+export const whenChangedElsewhere = (follow: (key: string) => void): void => void followers.push(follow)
+
+export const followOtherTabs = (): (() => void) =>
+  watchOtherTabs((fullKey, text) => {
+    if (!fullKey.startsWith(PREFIX)) return
+    const key = fullKey.slice(PREFIX.length)
+    if (text === null) snapshot?.delete(key)
+    else snapshot?.set(key, text)
+    for (const follow of followers) follow(key)
+  })
+
 export const storedKeys = (): string[] => [...(snapshot?.keys() ?? [])]
 
 function openEnvelope(text: string): z.output<typeof envelopeSchema> | undefined {
@@ -56,7 +72,8 @@ export function readEntry<T>(key: string, format: Format<T>): T | undefined {
   storageTrouble.setState(({ damaged }) => ({ damaged: damaged + 1 }))
   AsyncStorage.setItem(DAMAGED_PREFIX + key, text)
     .then(() => {
-      if (snapshot?.get(key) !== text) return
+      // What a later release wrote stays in place for it.
+      if (snapshot?.get(key) !== text || (envelope && envelope.v > format.version)) return
       return rescued === undefined ? removeEntry(key) : writeEntry(key, format, rescued)
     })
     .catch(noteFailedWrite)

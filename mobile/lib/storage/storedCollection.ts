@@ -2,7 +2,7 @@
 import pLimit from 'p-limit'
 import { createStore } from 'zustand'
 
-import { readEntry, removeEntry, storedKeys, whenLoaded, writeEntry, type Format } from './disk'
+import { readEntry, removeEntry, storedKeys, whenChangedElsewhere, whenLoaded, writeEntry, type Format } from './disk'
 import type { ReadableStore } from './storedValue'
 
 export type Records<T> = Readonly<Record<string, T>>
@@ -26,6 +26,14 @@ export function storedCollection<T>(name: string, format: Format<T>): StoredColl
     }
     setState(records, true)
   })
+  const drop = (id: string): void => setState(({ [id]: _removed, ...rest }) => rest, true)
+  whenChangedElsewhere((key) => {
+    if (!key.startsWith(prefix)) return
+    const id = key.slice(prefix.length)
+    const record = readEntry(key, format)
+    if (record === undefined) drop(id)
+    else setState({ [id]: record })
+  })
   const inTurn = pLimit(1)
   const update: StoredCollection<T>['update'] = (id, change) =>
     inTurn(async () => {
@@ -42,7 +50,7 @@ export function storedCollection<T>(name: string, format: Format<T>): StoredColl
     remove: (id) =>
       inTurn(async () => {
         await removeEntry(prefix + id)
-        setState(({ [id]: _removed, ...rest }) => rest, true)
+        drop(id)
       }),
   }
 }

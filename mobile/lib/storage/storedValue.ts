@@ -1,7 +1,7 @@
 // One typed value that outlives the app. Read it with zustand's `useStore`.
 import { createStore, type StoreApi } from 'zustand'
 
-import { noteFailedWrite, readEntry, whenLoaded, writeEntry, type Format } from './disk'
+import { noteFailedWrite, readEntry, whenChangedElsewhere, whenLoaded, writeEntry, type Format } from './disk'
 
 export type ReadableStore<T> = Pick<StoreApi<T>, 'getState' | 'getInitialState' | 'subscribe'>
 
@@ -12,7 +12,9 @@ export interface StoredValue<T> extends ReadableStore<T> {
 
 export function storedValue<T>(key: string, initial: NoInfer<T>, format: Format<T>): StoredValue<T> {
   const { setState, ...readable } = createStore<T>(() => initial)
-  whenLoaded(() => setState(readEntry(key, format) ?? initial, true))
+  const read = (): void => setState(readEntry(key, format) ?? initial, true)
+  whenLoaded(read)
+  whenChangedElsewhere((changed) => changed === key && read())
   return {
     ...readable,
     async save(value) {
