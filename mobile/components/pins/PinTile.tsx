@@ -11,6 +11,7 @@ import { useWords } from '@/lib/i18n/language'
 import { labelOf, MOVES, stepPin, unpin } from '@/lib/pins/actions'
 import { editing, selectPin, useEditing } from '@/lib/pins/editing'
 import { useTile } from '@/lib/pins/useTile'
+import { warmSheet } from '@/lib/pins/warmPictures'
 import { keyboardProps } from '@/lib/platform/keyboard'
 import { openChart } from '@/lib/shell/navigation'
 
@@ -65,7 +66,10 @@ export const PinTile = memo(function PinTile({ chartId, latest, failure, detailL
         {...keyboardProps({ Enter: activate, ...(isEditing && editKeys) })}
         testID={`pin-tile-${chartId}`}
         onTap={activate}
-        onTouchesDown={() => setPressed(true)}
+        onTouchesDown={() => {
+          setPressed(true)
+          warmSheet(chartId)
+        }}
         onTouchesUp={() => setPressed(false)}
         style={[styles.tile, isPressed && styles.pressed]}
       >

@@ -44,7 +44,7 @@ export const TileFace = memo(function TileFace({ chartId, detailLines, ...tile }
     <>
       <View style={[styles.picture, preview && styles.paper]}>
         {preview ? (
-          <StoredImage path={preview.localUri} contentFit="cover" contentPosition="top" />
+          <StoredImage path={preview.localUri} contentFit="cover" />
         ) : state === 'checking' ? (
           <Skeleton style={StyleSheet.absoluteFill} />
         ) : (

@@ -16,6 +16,7 @@ import { navigationTheme, stackOptions } from '@/constants/navigation'
 import { colors } from '@/constants/theme'
 import { queryClient } from '@/lib/api/queryClient'
 import { useWords } from '@/lib/i18n/language'
+import { warmFirstTiles } from '@/lib/pins/warmPictures'
 import { disclaimerAccepted } from '@/lib/shell/disclaimer'
 import { startServices } from '@/lib/shell/startServices'
 import { loadStorage } from '@/lib/storage/disk'
@@ -34,7 +35,10 @@ export function AppRoot(): ReactNode {
   useEffect(() => {
     if (storage !== 'loading') return
     loadStorage().then(
-      () => setStorage('loaded'),
+      () => {
+        warmFirstTiles()
+        setStorage('loaded')
+      },
       () => setStorage('failed'),
     )
   }, [storage])

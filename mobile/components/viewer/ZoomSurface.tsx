@@ -1,10 +1,11 @@
 // The one zoomable surface. Its children are drawn at the fitted size, and moved as a whole.
 import type { Size } from '@chart-viewer/core'
-import { useMemo, useState, type ReactNode } from 'react'
+import { useMemo, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Gesture, GestureDetector, type GestureType } from 'react-native-gesture-handler'
 import Animated, { useAnimatedStyle } from 'react-native-reanimated'
 
+import { useMeasuredSize } from '@/lib/viewer/useMeasuredSize'
 import type { Zoom } from '@/lib/viewer/useZoom'
 import { zoomGestures, type ZoomOptions } from '@/lib/viewer/zoomGestures'
 import { held, stageFor, type Stage } from '@/lib/viewer/zoomMath'
@@ -24,17 +25,10 @@ interface Props extends ZoomOptions {
 }
 
 export function ZoomSurface({ picture: { width, height }, ...props }: Props): ReactNode {
-  const [pane, setPane] = useState<Size | null>(null)
+  const { size: pane, ref, onLayout } = useMeasuredSize()
   const stage = useMemo(() => pane && stageFor(pane, { width, height }), [pane, width, height])
   return (
-    <View
-      testID="zoom-pane"
-      style={styles.pane}
-      // A screen that is covered measures zero on the web.
-      onLayout={({ nativeEvent: { layout } }) =>
-        layout.width > 0 && layout.height > 0 && setPane({ width: layout.width, height: layout.height })
-      }
-    >
+    <View ref={ref} testID="zoom-pane" style={styles.pane} onLayout={onLayout}>
       {stage && <Staged {...props} stage={stage} />}
     </View>
   )
