@@ -1,4 +1,4 @@
-import { DAY, findChart, HOUR, toIso } from '@chart-viewer/core'
+import { CHARTS, DAY, findChart, HOUR, toIso } from '@chart-viewer/core'
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { act, fireEvent, screen } from '@testing-library/react-native'
 import * as fc from 'fast-check'
@@ -304,6 +304,23 @@ describe('stored pins', () => {
     expect(await AsyncStorage.getItem('wcv-damaged/pins')).toBe(damaged)
     await launch()
     expect(screen.queryByTestId('toast')).toBeNull()
+  })
+
+  test('pins that a later release wrote stay in place for it', async () => {
+    await seed()
+    const later = JSON.stringify({ v: 2, data: { groups: [] } })
+    await AsyncStorage.setItem('wcv/pins', later)
+    await launch()
+    expect(screen.getByTestId('toast')).toHaveTextContent(/could not be read/)
+    expect(await AsyncStorage.getItem('wcv/pins')).toBe(later)
+  })
+
+  test('many pins are drawn a screenful at a time, and in order', async () => {
+    const many = CHARTS.slice(0, 20).map(({ id }) => id)
+    await start({ pins: many, pro: true })
+    expect(order()).toEqual(many.slice(0, 6))
+    for (let step = 0; step < 3; step++) await settle(300)
+    expect(order()).toEqual(many)
   })
 
   test('a stored false or 0 is a value, not damage', async () => {

@@ -1,6 +1,6 @@
 // The tiles, in the user's order. A long press lifts one to drag it.
 import { findChart } from '@chart-viewer/core'
-import { useCallback, type ReactNode } from 'react'
+import { useCallback, useMemo, useState, type ReactNode } from 'react'
 import { useWindowDimensions } from 'react-native'
 import type Animated from 'react-native-reanimated'
 import type { AnimatedRef } from 'react-native-reanimated'
@@ -13,10 +13,12 @@ import { placePin } from '@/lib/pins/actions'
 import { selectPin } from '@/lib/pins/editing'
 import { detailLineCount } from '@/lib/pins/wording'
 import { lightHaptic } from '@/lib/platform/haptics'
+import { useGradualCount } from '@/lib/shell/useGradualCount'
 
 import { PinTile } from './PinTile'
 
 const NARROWEST_TILE = 200
+const HEIGHT_PER_ROW = 300
 
 interface Props {
   chartIds: string[]
@@ -25,8 +27,13 @@ interface Props {
 }
 
 export function PinGrid({ chartIds, thumbnails: { latest, failureOf }, scroller }: Props): ReactNode {
-  const { width, fontScale } = useWindowDimensions()
+  const { width, height, fontScale } = useWindowDimensions()
   const columns = Math.max(fontScale > 1.5 ? 1 : 2, Math.floor(width / (NARROWEST_TILE * Math.max(1, fontScale))))
+  const [isDragging, setDragging] = useState(false)
+  const screenful = columns * Math.ceil(height / HEIGHT_PER_ROW)
+  // New tiles would put the others back where the drag found them.
+  const count = useGradualCount({ total: chartIds.length, screenful, isPaused: isDragging })
+  const drawnIds = useMemo(() => chartIds.slice(0, count), [chartIds, count])
   const detailLines = Math.max(...chartIds.map((id) => detailLineCount(findChart(id))))
   const renderItem = useCallback<SortableGridRenderItem<string>>(
     ({ item }) => (
@@ -36,7 +43,7 @@ export function PinGrid({ chartIds, thumbnails: { latest, failureOf }, scroller 
   )
   return (
     <Sortable.Grid
-      data={chartIds}
+      data={drawnIds}
       renderItem={renderItem}
       columns={columns}
       rowGap={space.md}
@@ -51,9 +58,13 @@ export function PinGrid({ chartIds, thumbnails: { latest, failureOf }, scroller 
       onDragStart={({ key }) => {
         lightHaptic()
         selectPin(key)
+        setDragging(true)
       }}
       onOrderChange={lightHaptic}
-      onDragEnd={({ key, fromIndex, toIndex }) => fromIndex !== toIndex && placePin(key, toIndex)}
+      onDragEnd={({ key, fromIndex, toIndex }) => {
+        setDragging(false)
+        if (fromIndex !== toIndex) placePin(key, toIndex)
+      }}
     />
   )
 }
