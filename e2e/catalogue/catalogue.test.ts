@@ -1,3 +1,4 @@
+import { CATALOGUE, createSearch } from '@chart-viewer/core'
 import { expect, test } from 'vitest'
 
 import { seriousFaults } from '../support/axe'
@@ -54,6 +55,17 @@ test("a family's heading stays in view while its rows scroll", async () => {
   const heading = await page.getByRole('heading', { name: /Upper-air/ }).boundingBox()
   expect(heading.y - list.y).toBeGreaterThanOrEqual(0)
   expect(heading.y - list.y).toBeLessThan(20)
+})
+
+test('results can be scrolled to their end, and typing on returns to the top with the focus kept', async () => {
+  const page = await open('/catalogue')
+  const list = page.getByTestId('catalogue-list')
+  await page.getByTestId('catalogue-search').pressSequentially('f')
+  await list.evaluate((element) => element.scrollTo(0, element.scrollHeight))
+  await expect.poll(() => page.getByTestId(/^chart-row-/).count()).toBe(createSearch(CATALOGUE)('f').length)
+  await page.keyboard.type('xfe50', { delay: 200 })
+  expect(await page.getByTestId('catalogue-search').inputValue()).toBe('fxfe50')
+  await expect.poll(() => list.evaluate(({ scrollTop }) => scrollTop)).toBe(0)
 })
 
 test('results follow a Japanese composition without disturbing it', async () => {

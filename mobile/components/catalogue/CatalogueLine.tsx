@@ -1,6 +1,6 @@
 // Draws one line of the list, so that the lines under a heading read as one card.
 import { FAMILY_NAMES, type ChartDef } from '@chart-viewer/core'
-import type { ReactNode } from 'react'
+import { memo, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { Heading } from '@/components/ui/Heading'
@@ -23,7 +23,7 @@ interface Props {
   onToggleSeries: (seriesId: string) => void
 }
 
-export function CatalogueLine({
+export const CatalogueLine = memo(function CatalogueLine({
   line,
   columns,
   opensCard,
@@ -75,7 +75,7 @@ export function CatalogueLine({
         })}
     </View>
   )
-}
+})
 
 const styles = StyleSheet.create({
   heading: {

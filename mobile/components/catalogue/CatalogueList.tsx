@@ -1,25 +1,34 @@
 // The catalogue's scrolling list, with sticky family headings.
 import type { ChartDef } from '@chart-viewer/core'
-import { useEffect, useRef, type ReactNode } from 'react'
-import { FlatList, View } from 'react-native'
+import { memo, useEffect, useMemo, useRef, useState, type ReactNode } from 'react'
+import { Platform, ScrollView, useWindowDimensions, View } from 'react-native'
 
 import type { Line } from '@/lib/catalogue/lines'
 import { useLatest } from '@/lib/charts/useLatest'
+import { useGradualCount } from '@/lib/shell/useGradualCount'
 
 import { CatalogueLine } from './CatalogueLine'
 import { RecentCharts } from './RecentCharts'
+import { ROW_HEIGHT } from './rowStyles'
 
 interface Props {
   lines: Line[]
   columns: number
   /** When this changes, the list starts again from the top. */
-  question: string
+  question: object
   showsRecent: boolean
   /** While the user types, only the lines in view are kept, so that a keystroke has little to redraw. */
   isTyping: boolean
   onInfo: (chart: ChartDef) => void
   onToggleSeries: (seriesId: string) => void
 }
+
+/** The header, the search field, the filters and the tab bar. */
+const HEIGHT_AROUND = 200
+
+/** Headings are lower than rows, so more of their lines fit. */
+const linesToFill = (lines: Line[], windowHeight: number): number =>
+  Math.max(4, Math.ceil((windowHeight - HEIGHT_AROUND) / ROW_HEIGHT)) + (lines[0]?.kind === 'heading' ? 3 : 0)
 
 const isInCard = (line: Line | undefined): boolean => line !== undefined && line.kind !== 'heading'
 
@@ -29,7 +38,7 @@ const datedMembers = (lines: Line[]): string[] =>
     .flatMap((line) => (line.kind === 'charts' && line.inSeries ? line.charts : []))
     .flatMap(({ id, timeBasis }) => (timeBasis === 'base' ? id : []))
 
-export function CatalogueList({
+export const CatalogueList = memo(function CatalogueList({
   lines,
   columns,
   question,
@@ -38,28 +47,34 @@ export function CatalogueList({
   onInfo,
   onToggleSeries,
 }: Props): ReactNode {
-  const list = useRef<FlatList<Line>>(null)
+  const list = useRef<ScrollView>(null)
+  const { height } = useWindowDimensions()
   const { data: latest } = useLatest(datedMembers(lines))
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [question])
+  const [scrolledFor, setScrolledFor] = useState<object>()
+  const isPaused = isTyping && scrolledFor !== question
+  const subject = useMemo(() => ({ question, isPaused }), [question, isPaused])
+  const count = useGradualCount({ total: lines.length, screenful: linesToFill(lines, height), isPaused, subject })
+  const drawn = lines.slice(0, count)
+  useEffect(() => {
+    if (scrolledFor && scrolledFor !== question) list.current?.scrollTo({ y: 0, animated: false })
+  }, [question, scrolledFor])
   return (
-    <FlatList
+    <ScrollView
       ref={list}
       testID="catalogue-list"
-      data={lines}
-      // A line is reused for whatever takes its place, which is far quicker than making a new one.
-      keyExtractor={(_, index) => String(index)}
-      initialNumToRender={isTyping ? 6 : 10}
-      maxToRenderPerBatch={isTyping ? 3 : 10}
-      windowSize={isTyping ? 1.5 : 21}
+      scrollEventThrottle={50}
+      onScroll={({ nativeEvent }) => setScrolledFor(nativeEvent.contentOffset.y > 0 ? question : undefined)}
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      removeClippedSubviews={false}
-      ListHeaderComponent={<View>{showsRecent && <RecentCharts />}</View>}
-      // The list's header takes index 0.
-      stickyHeaderIndices={lines.flatMap((line, index) => (line.kind === 'heading' ? index + 1 : []))}
-      renderItem={({ item, index }) => (
+      // A browser would take the jump back to the top for a drag, and drop the focus in mid-word.
+      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+      stickyHeaderIndices={drawn.flatMap((line, index) => (line.kind === 'heading' ? index + 1 : []))}
+    >
+      <View>{showsRecent && <RecentCharts />}</View>
+      {drawn.map((line, index) => (
         <CatalogueLine
-          line={item}
+          // A line is reused for whatever takes its place, which is far quicker than making a new one.
+          key={index}
+          line={line}
           columns={columns}
           opensCard={!isInCard(lines[index - 1])}
           closesCard={!isInCard(lines[index + 1])}
@@ -67,7 +82,8 @@ export function CatalogueList({
           onInfo={onInfo}
           onToggleSeries={onToggleSeries}
         />
-      )}
-    />
+      ))}
+      <View style={{ height: (lines.length - drawn.length) * ROW_HEIGHT }} />
+    </ScrollView>
   )
-}
+})

@@ -1,6 +1,6 @@
 // The search field. It is uncontrolled: writing its text back would break a Japanese keyboard's conversion.
 import { QUERY_LIMIT } from '@chart-viewer/core'
-import type { ReactNode, Ref } from 'react'
+import { memo, type ReactNode, type Ref } from 'react'
 import { StyleSheet, TextInput, View } from 'react-native'
 
 import { inputStyle } from '@/components/ui/Field'
@@ -18,7 +18,7 @@ interface Props {
   onTyping: (isTyping: boolean) => void
 }
 
-export function SearchField({ ref, hasText, onChange, onClear, onTyping }: Props): ReactNode {
+export const SearchField = memo(function SearchField({ ref, hasText, onChange, onClear, onTyping }: Props): ReactNode {
   const { t } = useWords()
   return (
     <View style={styles.field}>
@@ -58,7 +58,7 @@ export function SearchField({ ref, hasText, onChange, onClear, onTyping }: Props
       )}
     </View>
   )
-}
+})
 
 const styles = StyleSheet.create({
   field: { justifyContent: 'center', marginHorizontal: space.lg, marginTop: space.sm },

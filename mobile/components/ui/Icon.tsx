@@ -1,7 +1,7 @@
 // A glyph of the one icon set. It is decoration: the control around it carries the name.
 import type Ionicons from '@expo/vector-icons/Ionicons'
 import glyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json'
-import type { ReactNode } from 'react'
+import { memo, type ReactNode } from 'react'
 import { StyleSheet, Text } from 'react-native'
 
 import { fonts } from '@/constants/fonts'
@@ -16,7 +16,7 @@ interface Props {
 }
 
 // The set's own component waits for the font in every instance, which a list of rows feels.
-export function Icon({ name, size = 20, tone = 'accent' }: Props): ReactNode {
+export const Icon = memo(function Icon({ name, size = 20, tone = 'accent' }: Props): ReactNode {
   return (
     <Text
       aria-hidden
@@ -27,6 +27,6 @@ export function Icon({ name, size = 20, tone = 'accent' }: Props): ReactNode {
       {String.fromCodePoint(glyphs[name])}
     </Text>
   )
-}
+})
 
 const styles = StyleSheet.create({ glyph: { fontFamily: fonts.icons, includeFontPadding: false } })

@@ -27,9 +27,13 @@ export function IconButton({ icon, label, caption, tone = 'accent', checked, sty
       style={({ pressed }) => [styles.button, style, pressed && styles.pressed, props.disabled && styles.disabled]}
     >
       {/* A switch that is on is filled, so that its state does not rest on a hue. */}
-      <View style={checked && styles.checked}>
-        <Icon name={icon} size={22} tone={checked ? 'onAccent' : tone} />
-      </View>
+      {checked ? (
+        <View style={styles.checked}>
+          <Icon name={icon} size={22} tone="onAccent" />
+        </View>
+      ) : (
+        <Icon name={icon} size={22} tone={tone} />
+      )}
       {caption && (
         <Text size="micro" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.3}>
           {caption}

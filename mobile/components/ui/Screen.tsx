@@ -1,6 +1,6 @@
 // The frame of every screen: its title, safe edges, an optional footer, and the toast and question of the moment.
 import { Stack, useIsFocused } from 'expo-router'
-import type { ReactNode } from 'react'
+import { useMemo, type ReactNode } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { SafeAreaView } from 'react-native-safe-area-context'
 
@@ -20,9 +20,11 @@ interface Props {
 
 export function Screen({ title, children, scrolls, footer, testID }: Props): ReactNode {
   const isFocused = useIsFocused()
+  // New options would redraw the whole stack.
+  const options = useMemo(() => ({ title }), [title])
   return (
     <SafeAreaView edges={['left', 'right', 'bottom']} testID={testID} style={styles.screen}>
-      <Stack.Screen options={{ title }} />
+      <Stack.Screen options={options} />
       <View style={styles.body}>
         {scrolls ? (
           <ScrollView
