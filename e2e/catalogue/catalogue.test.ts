@@ -61,7 +61,7 @@ test('results can be scrolled to their end, and typing on returns to the top wit
   const page = await open('/catalogue')
   const list = page.getByTestId('catalogue-list')
   await page.getByTestId('catalogue-search').pressSequentially('f')
-  await list.evaluate((element) => element.scrollTo(0, element.scrollHeight))
+  await list.evaluate((element) => (element.scrollTop = element.scrollHeight))
   await expect.poll(() => page.getByTestId(/^chart-row-/).count()).toBe(createSearch(CATALOGUE)('f').length)
   await page.keyboard.type('xfe50', { delay: 200 })
   expect(await page.getByTestId('catalogue-search').inputValue()).toBe('fxfe50')
