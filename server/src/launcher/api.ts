@@ -1,8 +1,12 @@
-// Hands /api to Next.js, open to any origin: callers prove themselves by a header, never by a cookie.
-import type { RequestListener } from 'node:http'
+// Routes /api, open to any origin: callers prove themselves by a header, never by a cookie.
+import type { IncomingMessage, RequestListener, ServerResponse } from 'node:http'
 
+import { ApiError } from '../lib/errors'
 import { stampClientAddress } from '../lib/http/client-address'
-import { SERVER_ROOT } from '../lib/paths'
+import { PICTURE_PATH, sendPicture } from '../lib/http/picture-route'
+import { errorBody, statusOf } from '../lib/http/refusal'
+import type { Services } from '../lib/services'
+import type { NextRoutes } from './next-routes'
 
 const PREFLIGHT = {
   'access-control-allow-methods': 'GET, POST, PUT, DELETE',
@@ -10,31 +14,36 @@ const PREFLIGHT = {
   'access-control-max-age': '86400',
 }
 
-function isDecodable(url: string): boolean {
+/** Next.js would answer a malformed path with a page of its own. */
+function decoded(path: string): string {
   try {
-    return typeof decodeURIComponent(url.split('?', 1)[0]!) === 'string'
+    return decodeURIComponent(path)
   } catch {
-    return false
+    throw new ApiError('bad_request', 'The path has a malformed percent escape.')
   }
 }
 
-export async function api(trustedProxies: number): Promise<RequestListener> {
-  Object.assign(process.env, { NODE_ENV: 'production', NEXT_TELEMETRY_DISABLED: '1' })
-  const { default: next } = await import('next')
-  const app = next({ dir: SERVER_ROOT, dev: false, quiet: true })
-  // Even when quiet, Next.js reports how long its config took to load.
-  const { log } = console
-  console.log = (): void => {}
-  await app.prepare().finally(() => (console.log = log))
-  const handle = app.getRequestHandler()
+export function api(services: Services, nextRoutes: NextRoutes, trustedProxies: number): RequestListener {
+  async function answer(request: IncomingMessage, response: ServerResponse, path: string): Promise<void> {
+    const id = PICTURE_PATH.exec(decoded(path))?.[1]
+    if (id && (request.method === 'GET' || request.method === 'HEAD')) {
+      const query = new URLSearchParams(request.url!.slice(path.length))
+      return sendPicture({ request, id, query, services }, response)
+    }
+    stampClientAddress(request, trustedProxies)
+    return nextRoutes(request, response)
+  }
+
   return (request, response) => {
     response.setHeader('access-control-allow-origin', '*')
     response.setHeader('access-control-expose-headers', '*')
     if (request.method === 'OPTIONS') return void response.writeHead(204, PREFLIGHT).end()
-    stampClientAddress(request, trustedProxies)
-    if (isDecodable(request.url ?? '')) return void handle(request, response)
-    // Next.js would answer with a page of its own.
-    const error = { code: 'bad_request', message: 'The path has a malformed percent escape.' }
-    response.writeHead(400, { 'content-type': 'application/json' }).end(JSON.stringify({ error }))
+    const path = request.url!.split('?', 1)[0]!
+    answer(request, response, path).catch((error: unknown) => {
+      const body = errorBody(error, `${request.method} ${path}`)
+      if (response.headersSent) return void response.destroy()
+      response.writeHead(statusOf(body), { 'content-type': 'application/json', 'cache-control': 'no-store' })
+      response.end(JSON.stringify(body))
+    })
   }
 }

@@ -7,6 +7,7 @@ import { rootCause } from '../lib/errors'
 import { provideServices, type Services } from '../lib/services'
 import { waitAtMost } from '../lib/wait'
 import { api } from './api'
+import { startNextRoutes } from './next-routes'
 import { openServices } from './open-services'
 import type { Settings } from './settings'
 import { webApp } from './web-app'
@@ -34,7 +35,7 @@ async function listen({ port, host }: Settings): Promise<Server> {
 
 export async function serve(settings: Settings): Promise<Running> {
   const server = await listen(settings)
-  const opening = Promise.all([openServices(settings), api(settings.trustedProxies)])
+  const opening = Promise.all([openServices(settings), startNextRoutes()])
   const holdUntilOpen: RequestListener = (request, response) =>
     void opening.then(
       () => setImmediate(() => server.emit('request', request, response)),
@@ -42,7 +43,8 @@ export async function serve(settings: Settings): Promise<Running> {
     )
   server.on('request', holdUntilOpen)
 
-  const [{ services, close }, serveApi] = await opening
+  const [{ services, close }, nextRoutes] = await opening
+  const serveApi = api(services, nextRoutes, settings.trustedProxies)
   const serveWebApp = webApp()
   provideServices(services)
   server.off('request', holdUntilOpen).on('request', (request, response) => {

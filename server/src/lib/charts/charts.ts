@@ -2,8 +2,8 @@
 import type { ChartDef, LatestEntry } from '@chart-viewer/core'
 import pLimit from 'p-limit'
 
-import { isApiError } from '../errors'
 import { readChart } from '../http/chart-params'
+import { errorBody } from '../http/refusal'
 import { waitAtMost } from '../wait'
 import { Feed, type FeedParts } from './feed'
 
@@ -11,15 +11,9 @@ import { Feed, type FeedParts } from './feed'
 const LATEST_WAIT = 700
 const PREPARED_AT_ONCE = 3
 
-const errorEntry = (error: unknown): LatestEntry => ({
-  error: isApiError(error)
-    ? { code: error.code, message: error.message }
-    : { code: 'internal', message: 'The server failed.' },
-})
-
 function latestOf(feed: Feed): LatestEntry {
   feed.prepareNewest()
-  return feed.issues[0] ?? (feed.failure ? errorEntry(feed.failure) : { pending: true })
+  return feed.issues[0] ?? (feed.failure ? errorBody(feed.failure, feed.chart.id) : { pending: true })
 }
 
 export class Charts {
@@ -52,7 +46,7 @@ export class Charts {
         if (renewal) renewals.push(renewal.then(() => feed.prepareNewest()))
         return () => latestOf(feed)
       } catch (error) {
-        return () => errorEntry(error)
+        return () => errorBody(error, 'The latest issues')
       }
     })
     if (renewals.length > 0) await waitAtMost(LATEST_WAIT, Promise.all(renewals))
