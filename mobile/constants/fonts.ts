@@ -1,9 +1,10 @@
 // The bundled typefaces. Japanese glyphs come from the system.
+import type { Language } from '@chart-viewer/core'
 import { GeistMono_600SemiBold } from '@expo-google-fonts/geist-mono/600SemiBold'
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular'
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold'
 import Ionicons from '@expo/vector-icons/Ionicons'
-import { Platform } from 'react-native'
+import { Platform, type TextStyle } from 'react-native'
 
 export const fontFiles = { Inter_400Regular, Inter_600SemiBold, GeistMono_600SemiBold, ...Ionicons.font }
 
@@ -16,3 +17,9 @@ export const fonts = {
   figures: family('GeistMono_600SemiBold', 'monospace'),
   icons: Ionicons.getFontFamily(),
 } as const
+
+// Inter has no Japanese, and a fallback from it would lose the weight.
+export const strongFaces = {
+  en: { fontFamily: fonts.strong },
+  ja: { fontWeight: '600' },
+} as const satisfies Record<Language, TextStyle>

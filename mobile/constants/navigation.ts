@@ -1,7 +1,8 @@
 // The one definition of how headers and stacks look.
+import type { Language } from '@chart-viewer/core'
 import { DarkTheme, type NativeStackNavigationOptions, type Theme } from 'expo-router'
 
-import { fonts } from './fonts'
+import { strongFaces } from './fonts'
 import { colors, typeScale } from './theme'
 
 export const navigationTheme: Theme = {
@@ -16,9 +17,9 @@ export const navigationTheme: Theme = {
   },
 }
 
-export const stackOptions: NativeStackNavigationOptions = {
+export const stackOptions = (language: Language): NativeStackNavigationOptions => ({
   headerShadowVisible: false,
   headerBackButtonDisplayMode: 'minimal',
   headerTintColor: colors.accent,
-  headerTitleStyle: { color: colors.text, fontSize: typeScale.title.fontSize, fontFamily: fonts.strong },
-}
+  headerTitleStyle: { color: colors.text, fontSize: typeScale.title.fontSize, ...strongFaces[language] },
+})

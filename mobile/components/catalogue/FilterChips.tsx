@@ -8,6 +8,8 @@ import { space } from '@/constants/theme'
 import { FILTERS, passes, type Filter } from '@/lib/catalogue/filters'
 import { useWords } from '@/lib/i18n/language'
 
+import { FAMILY_ICONS } from './familyIcons'
+
 interface Props {
   found: readonly ChartDef[]
   pinnedIds: string[]
@@ -30,11 +32,9 @@ export const FilterChips = memo(function FilterChips({ found, pinnedIds, chosen,
       {FILTERS.map((filter) => (
         <Chip
           key={filter}
-          label={
-            filter === 'all' || filter === 'free' || filter === 'pinned'
-              ? t(`catalogue.filter.${filter}`)
-              : FAMILY_NAMES[filter][language]
-          }
+          {...(filter === 'all' || filter === 'free' || filter === 'pinned'
+            ? { label: t(`catalogue.filter.${filter}`) }
+            : { label: FAMILY_NAMES[filter][language], icon: FAMILY_ICONS[filter] })}
           count={found.filter((chart) => passes(filter, chart, pinnedIds)).length}
           chosen={filter === chosen}
           testID={`filter-${filter}`}

@@ -42,26 +42,28 @@ export function HomeHeader({ pinCount, hasCharts, isRefreshing, onRefresh }: Pro
           </View>
         )}
       </View>
-      {hasCharts && (
-        <IconButton
-          icon="refresh"
-          label={t('pins.refresh')}
-          testID="pins-refresh"
-          disabled={isRefreshing}
-          onPress={onRefresh}
-        />
-      )}
-      {hasCharts && (
-        <IconButton
-          icon="share-outline"
-          label={t('pins.export')}
-          testID="pins-export"
-          onPress={() => router.push('/export')}
-        />
-      )}
-      {pinCount > 0 && (
-        <Button kind="plain" label={t('pins.edit')} testID="pins-edit" onPress={() => selectPin(null)} />
-      )}
+      <View style={styles.buttons}>
+        {hasCharts && (
+          <IconButton
+            icon="refresh"
+            label={t('pins.refresh')}
+            testID="pins-refresh"
+            disabled={isRefreshing}
+            onPress={onRefresh}
+          />
+        )}
+        {hasCharts && (
+          <IconButton
+            icon="share-outline"
+            label={t('pins.export')}
+            testID="pins-export"
+            onPress={() => router.push('/export')}
+          />
+        )}
+        {pinCount > 0 && (
+          <Button kind="plain" label={t('pins.edit')} testID="pins-edit" onPress={() => selectPin(null)} />
+        )}
+      </View>
     </View>
   )
 }
@@ -69,5 +71,6 @@ export function HomeHeader({ pinCount, hasCharts, isRefreshing, onRefresh }: Pro
 const styles = StyleSheet.create({
   header: { minHeight: TOUCH_TARGET, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   titles: { flexGrow: 1, gap: 2 },
+  buttons: { flexDirection: 'row', alignItems: 'center', marginLeft: 'auto' },
   facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
 })

@@ -60,13 +60,14 @@ export function AppRoot(): ReactNode {
 }
 
 function LoadedApp(): ReactNode {
+  const { language } = useWords()
   const isAccepted = useStore(disclaimerAccepted)
   useEffect(() => startServices(), [])
   if (!isAccepted) return <Welcome />
   return (
     <QueryClientProvider client={queryClient}>
       <ThemeProvider value={navigationTheme}>
-        <Stack screenOptions={stackOptions}>
+        <Stack screenOptions={stackOptions(language)}>
           <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
           <Stack.Screen name="paywall" options={{ headerShown: false, animation: 'slide_from_bottom' }} />
         </Stack>

@@ -5,6 +5,7 @@ import { Pressable, StyleSheet } from 'react-native'
 import { colors, radius, space, TOUCH_TARGET } from '@/constants/theme'
 import { lightHaptic } from '@/lib/platform/haptics'
 
+import { Icon, type IconName } from './Icon'
 import { Text } from './Text'
 
 interface Props {
@@ -13,10 +14,11 @@ interface Props {
   /** Left out, the chip is a plain button. */
   chosen?: boolean
   count?: number
+  icon?: IconName
   testID?: string
 }
 
-export function Chip({ label, onPress, chosen, count, testID }: Props): ReactNode {
+export function Chip({ label, onPress, chosen, count, icon, testID }: Props): ReactNode {
   return (
     <Pressable
       role={chosen === undefined ? 'button' : 'radio'}
@@ -28,6 +30,7 @@ export function Chip({ label, onPress, chosen, count, testID }: Props): ReactNod
       }}
       style={({ pressed }) => [styles.chip, pressed && styles.pressed, chosen && styles.chosen]}
     >
+      {icon && <Icon name={icon} size={16} tone={chosen ? 'onAccent' : 'accent'} />}
       <Text size="small" face="strong" tone={chosen ? 'onAccent' : 'text'}>
         {label}
       </Text>

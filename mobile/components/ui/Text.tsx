@@ -2,7 +2,7 @@
 import type { ReactNode } from 'react'
 import { Text as NativeText, StyleSheet, type TextProps, type TextStyle } from 'react-native'
 
-import { fonts } from '@/constants/fonts'
+import { fonts, strongFaces } from '@/constants/fonts'
 import { colors, typeScale, type Tone } from '@/constants/theme'
 import { useWords } from '@/lib/i18n/language'
 
@@ -18,14 +18,12 @@ const tones = StyleSheet.create(
 )
 const faces = StyleSheet.create({
   regular: { fontFamily: fonts.regular },
-  strong: { fontFamily: fonts.strong },
   figures: { fontFamily: fonts.figures },
-  // Inter has no Japanese, and a fallback from it would lose the weight.
-  japaneseStrong: { fontWeight: '600' },
+  ...strongFaces,
 })
 
 export function Text({ size = 'body', tone = 'text', face = 'regular', style, ...props }: Props): ReactNode {
   const { language } = useWords()
-  const typeface = face === 'strong' && language === 'ja' ? faces.japaneseStrong : faces[face]
+  const typeface = faces[face === 'strong' ? language : face]
   return <NativeText maxFontSizeMultiplier={2} {...props} style={[sizes[size], tones[tone], typeface, style]} />
 }
