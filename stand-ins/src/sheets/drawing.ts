@@ -3,6 +3,7 @@ import type { Box, Size } from '@chart-viewer/core'
 import fonts from 'hersheytext/hersheytext.min.json' with { type: 'json' }
 
 export interface Shape {
+  /** Straight lines only: M, L and Z. */
   path: string
   fill?: string
   stroke?: string
@@ -18,8 +19,13 @@ export const PAPER = '#ffffff'
 export const rectangle = ({ left, top, right, bottom }: Box): string =>
   `M${left},${top}L${right},${top}L${right},${bottom}L${left},${bottom}Z`
 
-export const disc = (x: number, y: number, radius: number): string =>
-  `M${x - radius},${y}a${radius},${radius} 0 1 0 ${2 * radius},0a${radius},${radius} 0 1 0 ${-2 * radius},0Z`
+const DISC_SIDES = 24
+
+export function disc(x: number, y: number, radius: number): string {
+  const angles = Array.from({ length: DISC_SIDES }, (_, corner) => (2 * Math.PI * corner) / DISC_SIDES)
+  const corners = angles.map((angle) => [x + radius * Math.cos(angle), y + radius * Math.sin(angle)])
+  return `M${corners.map((corner) => corner.map((value) => value.toFixed(2)).join()).join('L')}Z`
+}
 
 // Hershey's stroke font starts at "!", has its baseline at 22, and gives each glyph's half width.
 const glyphOf = (character: string): { d: string; o: number } =>
