@@ -1,4 +1,5 @@
 // A source that is wrong, slow or absent gets a clear error, and never costs the last good issue.
+import { CHARTS } from '@chart-viewer/core'
 import { afterAll, describe, expect, test } from 'vitest'
 
 import { DATA, expectPicture, FBJP, INDEX, march, openStack, ownStack, refusal, SLOWLY, WWW } from './support/charts'
@@ -39,7 +40,11 @@ describe('with nothing stored', async () => {
   test('a redirect is followed within the listed hosts only', async () => {
     agency.override(lowLevel('fbkg03'), { body: '', status: 301, headers: { location: '../fbjp/fbjp.png' } })
     expect((await client.image('fbkg03')).bytes.equals((await client.image('fbjp')).bytes)).toBe(true)
-    agency.override(lowLevel('fbkg06'), { body: '', status: 301, headers: { location: `${agency.url}/unlisted/a.png` } })
+    agency.override(lowLevel('fbkg06'), {
+      body: '',
+      status: 301,
+      headers: { location: `${agency.url}/unlisted/a.png` },
+    })
     expect(await imageOf('fbkg06')).toMatchObject({ status: 502, message: saying('outside the listed hosts') })
     expect(agency.requests.filter(({ url }) => url.includes('unlisted'))).toEqual([])
   })
@@ -57,7 +62,10 @@ describe('with nothing stored', async () => {
   test('a hanging chart is pending while the others are answered', async () => {
     agency.setFault('fbok03', 'hang')
     await client.times('fbok06')
-    expect(await client.latest('fbok03', 'fbok06')).toMatchObject({ fbok03: { pending: true }, fbok06: { revision: saying('') } })
+    expect(await client.latest('fbok03', 'fbok06')).toMatchObject({
+      fbok03: { pending: true },
+      fbok06: { revision: saying('') },
+    })
   })
 
   test('a source that keeps failing is not asked again for every reader', async () => {
@@ -79,6 +87,18 @@ test('the last good issue stays through every kind of failure, and the new one f
   }
   agency.setFault(FBJP, null)
   await expect.poll(async () => (await client.image('fbjp')).issue, SLOWLY).not.toEqual(good.issue)
+})
+
+test('more charts than a thin link brings within the time limit all arrive', async () => {
+  const { agency, client } = await ownStack()
+  const ids = CHARTS.map(({ id }) => id).filter((id) => /^fb(sp|sn|tk|os|kg|ok)\d\d$/.test(id))
+  const body = pdfOf({ width: 72, height: 72, content: '' })
+  for (const id of ids) agency.override(lowLevel(id), { body })
+  agency.setFault('low-level', { oneEveryMs: 11_000 / ids.length })
+  await client.latest(...ids)
+  const replies = await Promise.all(ids.map((id) => client.get(`/charts/${id}/image`, { size: 'thumb' })))
+  expect(replies.map(({ status }) => status)).toEqual(Array(24).fill(200))
+  expect(agency.requests.filter(({ method }) => method === 'GET')).toHaveLength(24)
 })
 
 test('a broken index is named, and a PDF that hangs leaves time for the index picture', async () => {

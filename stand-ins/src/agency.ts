@@ -20,8 +20,12 @@ import { encode, type Format } from './sheets/encode'
 import { A4_LANDSCAPE } from './sheets/layouts'
 import { sampleSheet } from './sheets/sample'
 
-/** `cutOff` drops the connection in mid-body; `half` sends half the file as if it were whole. */
-export type AgencyFault = { delayMs: number } | 'hang' | 'notFound' | 'html' | 'cutOff' | 'half'
+/**
+ * `cutOff` drops the connection in mid-body; `half` sends half the file as if it were whole.
+ * `oneEveryMs` is a thin link: the downloads that it matches arrive one after another.
+ */
+export type AgencyFault =
+  { delayMs: number } | { oneEveryMs: number } | 'hang' | 'notFound' | 'html' | 'cutOff' | 'half'
 
 export interface AgencyReply {
   body: Uint8Array | string
@@ -66,6 +70,8 @@ const MAX_LOGGED_REQUESTS = 100_000
 export const sampleFile = (id: string, time: string, format: Format, note = ''): Promise<Buffer> =>
   encode(format, sampleSheet(id, toMillis(time), A4_LANDSCAPE, note))
 
+const pause = (milliseconds: number): Promise<void> => sleep(milliseconds, undefined, { ref: false })
+
 type Served = Published & Pick<AgencyReply, 'status' | 'headers'>
 
 export async function startAgency(options: AgencyOptions = {}): Promise<Agency> {
@@ -93,6 +99,12 @@ export async function startAgency(options: AgencyOptions = {}): Promise<Agency> 
     return { modified: file.modified, bytes }
   }
 
+  let link = Promise.resolve()
+  async function slowedBy(fault: Extract<AgencyFault, object>, method?: string): Promise<void> {
+    if ('delayMs' in fault) await pause(fault.delayMs)
+    else if (method === 'GET') await (link = link.then(() => pause(fault.oneEveryMs)))
+  }
+
   async function answer(request: IncomingMessage, response: ServerResponse): Promise<unknown> {
     const url = `https:/${request.url}`
     if (requests.length >= MAX_LOGGED_REQUESTS) requests.shift()
@@ -101,7 +113,7 @@ export async function startAgency(options: AgencyOptions = {}): Promise<Agency> 
       typeof match === 'string' ? url.includes(match) : url.search(match) >= 0,
     )?.fault
     if (fault === 'hang') return undefined
-    if (typeof fault === 'object') await sleep(fault.delayMs, undefined, { ref: false })
+    if (typeof fault === 'object') await slowedBy(fault, request.method)
 
     const file = fault === 'notFound' ? undefined : publishedAt(url)
     if (file) response.setHeader('last-modified', new Date(file.modified).toUTCString())

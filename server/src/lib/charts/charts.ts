@@ -6,6 +6,7 @@ import { readChart } from '../http/chart-params'
 import { errorBody } from '../http/refusal'
 import { waitAtMost } from '../wait'
 import { Feed, type FeedParts } from './feed'
+import { Turns } from './turns'
 
 /** Leaves room to answer within a second. */
 const LATEST_WAIT = 700
@@ -20,8 +21,8 @@ export class Charts {
   private readonly feeds = new Map<string, Feed>()
   private readonly parts: FeedParts
 
-  constructor(parts: Omit<FeedParts, 'ahead'>) {
-    this.parts = { ...parts, ahead: pLimit(PREPARED_AT_ONCE) }
+  constructor(parts: Omit<FeedParts, 'ahead' | 'turns'>) {
+    this.parts = { ...parts, ahead: pLimit(PREPARED_AT_ONCE), turns: new Turns() }
   }
 
   /** The feeds that readers have asked for since the server started. */

@@ -13,6 +13,7 @@ import { Attempts } from './attempts'
 import { asListed, Ledger } from './ledger'
 import { PictureMaker } from './pictures'
 import type { Shelf } from './shelf'
+import type { Turns } from './turns'
 
 const LIST_LIFE = MINUTE
 /** A list older than its life is still answered from, while it is renewed, if no newer issue is due. */
@@ -26,6 +27,7 @@ export interface FeedParts {
   upstream: Upstream
   shelf: Shelf
   renderer: Renderer
+  turns: Turns
   now: () => number
   /** Runs work that no reader is waiting for yet, a few pieces at a time. */
   ahead: (work: () => Promise<void>) => Promise<void>
@@ -57,7 +59,7 @@ export class Feed {
   ) {
     this.source = addressOf(chart).source
     this.ledger = new Ledger(chart)
-    this.maker = new PictureMaker(chart, this.ledger, parts.shelf, parts.renderer)
+    this.maker = new PictureMaker(chart, this.ledger, parts.shelf, parts.renderer, parts.turns.at(this.source.address))
   }
 
   /** What is known now, newest first. */

@@ -10,6 +10,7 @@ import type { Listed, Visit } from '../sources/source'
 import { Attempts } from './attempts'
 import { asFallback, type Ledger } from './ledger'
 import type { Shelf } from './shelf'
+import type { InTurn } from './turns'
 
 /** How soon a picture that failed is tried again unasked, by what readers get meanwhile. */
 const RETRY_AFTER = { nothing: 5000, fallback: MINUTE, whole: Infinity }
@@ -27,6 +28,7 @@ export class PictureMaker {
     private readonly ledger: Ledger,
     private readonly shelf: Shelf,
     private readonly renderer: Renderer,
+    private readonly inTurn: InTurn,
   ) {}
 
   isFailing({ issue }: Listed): boolean {
@@ -44,7 +46,9 @@ export class PictureMaker {
     return this.attempts.memo(key).run(visit.errand, async () => {
       this.renderer.prepare()
       try {
-        return await (size === 'small' ? this.makeSmall(entry, visit) : this.makeSheet(entry, visit))
+        return await this.inTurn(visit.errand, () =>
+          size === 'small' ? this.makeSmall(entry, visit) : this.makeSheet(entry, visit),
+        )
       } catch (error) {
         logFailure(this.chart.id, error)
         throw error
