@@ -293,6 +293,29 @@ describe('the daily round', () => {
   })
 })
 
+describe('many pins', () => {
+  const many = CHARTS.slice(0, 20)
+    .map(({ id }) => id)
+    .reverse()
+
+  test('are drawn a screenful at a time, and in order', async () => {
+    await start({ pins: many, pro: true })
+    expect(order()).toEqual(many.slice(0, 6))
+    for (let step = 0; step < 3; step++) await settle(300)
+    expect(order()).toEqual(many)
+  })
+
+  test('get their pictures eight at a time, from the top', async () => {
+    const asked = () => api.calls.flatMap(({ path }) => /(?<=charts\/).*(?=\/image)/.exec(path) ?? [])
+    api.setFault('hang', '/image')
+    await start({ pins: many, pro: true })
+    expect(asked()).toEqual(many.slice(0, 8))
+    api.setFault(null)
+    await settle(16_000)
+    expect(asked()).toEqual(many)
+  })
+})
+
 describe('stored pins', () => {
   test('one corrupt pin is set aside, the others load, and the user is told', async () => {
     await seed({ pins: FOUR })
@@ -313,14 +336,6 @@ describe('stored pins', () => {
     await launch()
     expect(screen.getByTestId('toast')).toHaveTextContent(/could not be read/)
     expect(await AsyncStorage.getItem('wcv/pins')).toBe(later)
-  })
-
-  test('many pins are drawn a screenful at a time, and in order', async () => {
-    const many = CHARTS.slice(0, 20).map(({ id }) => id)
-    await start({ pins: many, pro: true })
-    expect(order()).toEqual(many.slice(0, 6))
-    for (let step = 0; step < 3; step++) await settle(300)
-    expect(order()).toEqual(many)
   })
 
   test('a stored false or 0 is a value, not damage', async () => {

@@ -9,6 +9,7 @@ import {
   type ImageSize,
   type Issue,
 } from '@chart-viewer/core'
+import pLimit from 'p-limit'
 
 import { request } from '@/lib/api/client'
 import { Failure, toFailure } from '@/lib/api/failure'
@@ -35,6 +36,8 @@ async function download(chartDefId: string, wanted: Issue, size: ImageSize): Pro
   })
 }
 
+// A long Home's thumbnails would otherwise share a weak link until every one of them timed out.
+const thumbnailsInTurn = pLimit(8)
 const underWay = new Map<string, Promise<ChartImage>>()
 
 /** The cached picture, or else a download that concurrent callers share. Rejects only with a `Failure`. */
@@ -44,7 +47,7 @@ export async function ensureImage(chartId: string, issue: Issue, size: ImageSize
   const key = `${chartId} ${issueKey(issue)} ${size}`
   const started =
     underWay.get(key) ??
-    download(chartId, issue, size)
+    (size === 'thumb' ? thumbnailsInTurn(download, chartId, issue, size) : download(chartId, issue, size))
       .catch((error: unknown) => Promise.reject(toFailure(error)))
       .finally(() => underWay.delete(key))
   underWay.set(key, started)

@@ -1,6 +1,7 @@
-// Keeps the thumbnails of several charts at their latest issue, with one call to learn which that is.
+// Keeps the thumbnails of several charts at their latest issue, fetched in the order given. One call learns the issues.
 import type { ChartDef } from '@chart-viewer/core'
 import { useEffect, useMemo, useState } from 'react'
+import { useShallow } from 'zustand/react/shallow'
 
 import { kindOfCode, type Failure, type FailureKind } from '@/lib/api/failure'
 
@@ -19,20 +20,13 @@ export interface Thumbnails {
 const NOTHING_KNOWN: Latest = {}
 
 export function useThumbnails(charts: readonly ChartDef[], enabled = true): Thumbnails {
-  const {
-    data: latest = NOTHING_KNOWN,
-    error,
-    dataUpdatedAt,
-    refetch,
-  } = useLatest(
-    charts.map(({ id }) => id),
-    enabled,
-  )
+  const chartIds = useShallow((list: typeof charts) => list.map(({ id }) => id))(charts)
+  const { data: latest = NOTHING_KNOWN, error, dataUpdatedAt, refetch } = useLatest(chartIds, enabled)
   const [failed, setFailed] = useState<Record<string, FailureKind | null>>({})
 
   useEffect(() => {
-    for (const [chartId, entry] of Object.entries(latest)) {
-      const issue = issueOf(entry)
+    for (const chartId of chartIds) {
+      const issue = issueOf(latest[chartId])
       const note = (kind: FailureKind | null): void =>
         setFailed((known) => ((known[chartId] ?? null) === kind ? known : { ...known, [chartId]: kind }))
       if (issue)
@@ -42,7 +36,7 @@ export function useThumbnails(charts: readonly ChartDef[], enabled = true): Thum
         )
     }
     // An unchanged answer is still a reason to try a failed thumbnail again.
-  }, [latest, dataUpdatedAt])
+  }, [chartIds, latest, dataUpdatedAt])
 
   return useMemo(() => {
     const failure = error?.kind ?? null
