@@ -4,6 +4,7 @@ import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { Card } from '@/components/ui/Card'
+import { DemoPill } from '@/components/ui/DemoPill'
 import { Pill } from '@/components/ui/Pill'
 import { Skeleton } from '@/components/ui/Skeleton'
 import { Text } from '@/components/ui/Text'
@@ -34,7 +35,7 @@ export function LatestPreview({ chart }: { chart: ChartDef }): ReactNode {
       <Text size="small" face="strong">
         {issueWords(chart, preview.issue, words)}
       </Text>
-      {preview.demo && <Pill label={t('charts.demo')} icon="flask" tone="accent" />}
+      {preview.demo && <DemoPill />}
       {failure && <Pill label={cachedWords(preview.issue, words)} icon="cloud-offline" tone="warning" />}
     </Card>
   )

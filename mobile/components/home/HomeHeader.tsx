@@ -5,8 +5,8 @@ import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { Button } from '@/components/ui/Button'
+import { DemoPill } from '@/components/ui/DemoPill'
 import { IconButton } from '@/components/ui/IconButton'
-import { Pill } from '@/components/ui/Pill'
 import { Text } from '@/components/ui/Text'
 import { space, TOUCH_TARGET } from '@/constants/theme'
 import { useIsDemo } from '@/lib/charts/serverState'
@@ -38,7 +38,7 @@ export function HomeHeader({ pinCount, hasCharts, isRefreshing, onRefresh }: Pro
                 ? t('pins.count', { pinned: pinCount })
                 : t('pins.countOfLimit', { pinned: pinCount, limit: FREE_PIN_LIMIT })}
             </Text>
-            {isDemo && <Pill label={t('charts.demo')} icon="flask" tone="accent" />}
+            {isDemo && <DemoPill />}
           </View>
         )}
       </View>

@@ -4,8 +4,8 @@ import { memo, useRef, type ReactNode } from 'react'
 import { Pressable, StyleSheet, View } from 'react-native'
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable'
 
+import { DemoPill } from '@/components/ui/DemoPill'
 import { Icon } from '@/components/ui/Icon'
-import { Pill } from '@/components/ui/Pill'
 import { Text } from '@/components/ui/Text'
 import { StoredImage } from '@/components/viewer/StoredImage'
 import { colors, radius, space } from '@/constants/theme'
@@ -59,7 +59,7 @@ export const ReportRow = memo(function ReportRow({ report }: { report: Report })
           </Text>
           <View style={styles.pills}>
             <SyncPill state={report.syncState} />
-            {report.demo && <Pill label={t('charts.demo')} icon="flask" tone="accent" />}
+            {report.demo && <DemoPill />}
           </View>
         </View>
       </Pressable>

@@ -2,7 +2,7 @@
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 
-import { Pill } from '@/components/ui/Pill'
+import { DemoPill } from '@/components/ui/DemoPill'
 import { Text } from '@/components/ui/Text'
 import { Credit } from '@/components/viewer/Credit'
 import { useWords } from '@/lib/i18n/language'
@@ -22,7 +22,7 @@ export function SceneCaption({ scene }: { scene: Scene }): ReactNode {
           {`  ${time}`}
         </Text>
       ))}
-      {scene.demo && <Pill label={words.t('charts.demo')} icon="flask" tone="accent" />}
+      {scene.demo && <DemoPill />}
     </View>
   )
 }

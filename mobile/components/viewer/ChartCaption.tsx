@@ -4,6 +4,7 @@ import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { Button } from '@/components/ui/Button'
+import { DemoPill } from '@/components/ui/DemoPill'
 import { IconButton } from '@/components/ui/IconButton'
 import { Pill } from '@/components/ui/Pill'
 import { Text } from '@/components/ui/Text'
@@ -49,7 +50,7 @@ function Times({ chart, shown, state }: Props & { shown: ChartImage }): ReactNod
         <Text testID="chart-time" face="strong" style={styles.time}>
           {issueWords(chart, shown.issue, words)}
         </Text>
-        {shown.demo && <Pill label={t('charts.demo')} icon="flask" tone="accent" />}
+        {shown.demo && <DemoPill />}
         {hasNewer && <Pill label={t('charts.notLatest')} icon="time" tone="warning" testID="not-latest" />}
         {!hasNewer && !failure && age !== 'current' && (
           <Pill

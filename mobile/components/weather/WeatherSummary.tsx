@@ -5,9 +5,9 @@ import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { Card } from '@/components/ui/Card'
+import { DemoPill } from '@/components/ui/DemoPill'
 import { Icon, type IconName } from '@/components/ui/Icon'
 import { IconButton } from '@/components/ui/IconButton'
-import { Pill } from '@/components/ui/Pill'
 import { Text } from '@/components/ui/Text'
 import { space } from '@/constants/theme'
 import { useWords } from '@/lib/i18n/language'
@@ -42,7 +42,7 @@ export function WeatherSummary({ summary, station, isLoading, onReload }: Props)
           </View>
           <IconButton icon="refresh" label={t('weather.refresh')} disabled={isLoading} onPress={onReload} />
         </View>
-        {summary.demo && <Pill label={t('charts.demo')} icon="flask" tone="accent" />}
+        {summary.demo && <DemoPill />}
         <View style={styles.line}>
           <Icon name={sky ? SKY_ICONS[sky] : 'partly-sunny'} size={36} />
           <View style={styles.words}>
