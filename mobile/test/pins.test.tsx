@@ -305,14 +305,17 @@ describe('many pins', () => {
     expect(order()).toEqual(many)
   })
 
-  test('get their pictures eight at a time, from the top', async () => {
+  test('get their pictures five at a time, from the top, and those that timed out again', async () => {
     const asked = () => api.calls.flatMap(({ path }) => /(?<=charts\/).*(?=\/image)/.exec(path) ?? [])
     api.setFault('hang', '/image')
     await start({ pins: many, pro: true })
-    expect(asked()).toEqual(many.slice(0, 8))
+    expect(asked()).toEqual(many.slice(0, 5))
     api.setFault(null)
     await settle(16_000)
-    expect(asked()).toEqual(many)
+    expect(asked().slice(0, 20)).toEqual(many)
+    await settle(3000)
+    expect(asked().slice(20)).toEqual(many.slice(0, 5))
+    expect(picturesIn(tile(many[0]))).toEqual([expect.stringContaining(many[0])])
   })
 })
 

@@ -18,8 +18,12 @@ import { files } from '@/lib/platform/files'
 import { findImage, imagesOf, issueKey, type ChartImage } from './cacheIndex'
 import { storeImage } from './imageCache'
 
+// Sent all at once, a long Home's thumbnails would time out together. A browser's sixth connection is left for a tap.
+const thumbnailsInTurn = pLimit(5)
+const requestThumbnail: typeof request = (config) => thumbnailsInTurn(() => request(config))
+
 async function download(chartDefId: string, wanted: Issue, size: ImageSize): Promise<ChartImage> {
-  const { data, headers } = await request<ArrayBuffer>({
+  const { data, headers } = await (size === 'thumb' ? requestThumbnail : request)<ArrayBuffer>({
     url: `/charts/${chartDefId}/image`,
     params: { time: wanted.issueTimeUtc, revision: wanted.revision, size: size === 'full' ? undefined : size },
     responseType: 'arraybuffer',
@@ -36,8 +40,6 @@ async function download(chartDefId: string, wanted: Issue, size: ImageSize): Pro
   })
 }
 
-// A long Home's thumbnails would otherwise share a weak link until every one of them timed out.
-const thumbnailsInTurn = pLimit(8)
 const underWay = new Map<string, Promise<ChartImage>>()
 
 /** The cached picture, or else a download that concurrent callers share. Rejects only with a `Failure`. */
@@ -47,7 +49,7 @@ export async function ensureImage(chartId: string, issue: Issue, size: ImageSize
   const key = `${chartId} ${issueKey(issue)} ${size}`
   const started =
     underWay.get(key) ??
-    (size === 'thumb' ? thumbnailsInTurn(download, chartId, issue, size) : download(chartId, issue, size))
+    download(chartId, issue, size)
       .catch((error: unknown) => Promise.reject(toFailure(error)))
       .finally(() => underWay.delete(key))
   underWay.set(key, started)

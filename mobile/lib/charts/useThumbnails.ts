@@ -6,6 +6,7 @@ import { useShallow } from 'zustand/react/shallow'
 import { kindOfCode, type Failure, type FailureKind } from '@/lib/api/failure'
 
 import { ensureImage } from './download'
+import { RETRY_WAIT } from './polling'
 import { issueOf, useLatest, type Latest } from './useLatest'
 
 export interface Thumbnails {
@@ -19,10 +20,25 @@ export interface Thumbnails {
 
 const NOTHING_KNOWN: Latest = {}
 
+const FIRST_RETRY_WAIT = 2000
+
+/** Counts up, ever more slowly, for as long as there is something to try again. */
+function useRetries(isFailing: boolean): number {
+  const [retries, setRetries] = useState(0)
+  if (!isFailing && retries > 0) setRetries(0)
+  useEffect(() => {
+    if (!isFailing) return
+    const timer = setTimeout(() => setRetries(retries + 1), Math.min(FIRST_RETRY_WAIT * 2 ** retries, RETRY_WAIT))
+    return () => clearTimeout(timer)
+  }, [isFailing, retries])
+  return retries
+}
+
 export function useThumbnails(charts: readonly ChartDef[], enabled = true): Thumbnails {
   const chartIds = useShallow((list: typeof charts) => list.map(({ id }) => id))(charts)
   const { data: latest = NOTHING_KNOWN, error, dataUpdatedAt, refetch } = useLatest(chartIds, enabled)
   const [failed, setFailed] = useState<Record<string, FailureKind | null>>({})
+  const retries = useRetries(enabled && !error && chartIds.some((id) => failed[id] && issueOf(latest[id])))
 
   useEffect(() => {
     for (const chartId of chartIds) {
@@ -36,7 +52,7 @@ export function useThumbnails(charts: readonly ChartDef[], enabled = true): Thum
         )
     }
     // An unchanged answer is still a reason to try a failed thumbnail again.
-  }, [chartIds, latest, dataUpdatedAt])
+  }, [chartIds, latest, dataUpdatedAt, retries])
 
   return useMemo(() => {
     const failure = error?.kind ?? null
