@@ -18,7 +18,10 @@ export interface Settings {
 export type Environment = Record<string, string | undefined>
 
 const wholeNumber = (most: number): z.ZodMiniType<number> =>
-  z.pipe(z.coerce.number(), z.int().check(z.minimum(0), z.maximum(most)))
+  z.pipe(
+    z.transform((text: unknown) => Number(String(text).normalize('NFKC'))),
+    z.int().check(z.minimum(0), z.maximum(most)),
+  )
 
 export function readSettings(environment: Environment): Settings {
   function read<Value>(name: string, schema: z.ZodMiniType<Value>, expected: string): Value | undefined {

@@ -4,6 +4,7 @@ import { setTimeout as sleep } from 'node:timers/promises'
 import type * as z from 'zod/mini'
 
 import { ApiError, isApiError, rootCause } from '../errors'
+import { readAtMost } from '../limited-body'
 import { Errand } from './errand'
 import { isListed, redirectTarget, throughMirror } from './hosts'
 
@@ -33,21 +34,11 @@ export const invalidSource = (address: string, fault: string): ApiError =>
   new ApiError('source_invalid', `The source sent ${fault} (${address}).`)
 
 async function readBody(address: string, response: Response): Promise<Buffer> {
-  const tooLarge = (): ApiError => invalidSource(address, 'more than 30 MB')
-  if (Number(response.headers.get('content-length')) > MAX_BYTES) throw tooLarge()
-  const chunks: Uint8Array[] = []
-  let length = 0
-  try {
-    for await (const chunk of response.body ?? []) {
-      length += chunk.length
-      if (length > MAX_BYTES) break
-      chunks.push(chunk)
-    }
-  } catch {
+  const bytes = await readAtMost(MAX_BYTES, response).catch(() => {
     throw invalidSource(address, 'only part of the file')
-  }
-  if (length > MAX_BYTES) throw tooLarge()
-  return Buffer.concat(chunks)
+  })
+  if (bytes) return bytes
+  throw invalidSource(address, 'more than 30 MB')
 }
 
 function checkStatus(address: string, { status, headers }: Response): void {
