@@ -38,7 +38,6 @@ export async function openServices(settings: Settings): Promise<{ services: Serv
   const upstream = new Upstream(mirror)
   const renderer = new Renderer()
   const services: Services = {
-    db,
     upstream,
     now,
     isDemo,

@@ -1,6 +1,5 @@
 // What the routes work with. The launcher builds it once; Next.js bundles the routes apart, so it travels on globalThis.
 import type { Charts } from './charts/charts'
-import type { Db } from './db/database'
 import type { RateLimit } from './http/rate-limit'
 import type { InstallTokens } from './install-tokens'
 import type { SyncAccess } from './sync/access'
@@ -9,7 +8,6 @@ import type { Upstream } from './upstream/upstream'
 import type { Weather } from './weather/weather'
 
 export interface Services {
-  db: Db
   upstream: Upstream
   /** The server's clock, in epoch milliseconds. */
   now: () => number

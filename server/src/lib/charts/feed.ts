@@ -1,27 +1,21 @@
 // One chart as readers meet it: its issues, kept up to date with the source, and their pictures.
-import { freshness, MINUTE, type ChartDef, type ImageSize, type Issue } from '@chart-viewer/core'
+import type { ChartDef, ImageSize, Issue } from '@chart-viewer/core'
 
 import { ApiError } from '../errors'
-import { logFailure } from '../log'
 import type { Renderer } from '../render/renderer'
 import { addressOf } from '../sources/addresses'
-import type { Listed, Source, Visit } from '../sources/source'
+import type { Listed, Visit } from '../sources/source'
 import { Errand } from '../upstream/errand'
 import type { Upstream } from '../upstream/upstream'
 import { ownTurn, waitAtMost } from '../wait'
-import { Attempts } from './attempts'
 import { asListed, Ledger } from './ledger'
+import { Listing, RELIST_AFTER } from './listing'
 import { PictureMaker } from './pictures'
 import type { Shelf } from './shelf'
 import type { Turns } from './turns'
 
-const LIST_LIFE = MINUTE
-/** A list older than its life is still answered from, while it is renewed, if no newer issue is due. */
-const LIST_GRACE = 10 * MINUTE
 /** How long a reader waits for a slow source when there is something good to answer with. */
 const PATIENCE = 3000
-/** How soon a list is read again after a failure, or for a time that another process may have seen first. */
-const RELIST_AFTER = 5000
 
 export interface FeedParts {
   upstream: Upstream
@@ -47,19 +41,19 @@ export interface Picture {
 export class Feed {
   /** By the server's clock. */
   askedAt = -Infinity
-  private readonly source: Source
   private readonly ledger: Ledger
   private readonly maker: PictureMaker
-  private readonly listing = new Attempts<void>()
+  private readonly listing: Listing
   private isPreparing = false
 
   constructor(
     readonly chart: ChartDef,
     private readonly parts: FeedParts,
   ) {
-    this.source = addressOf(chart).source
+    const { source } = addressOf(chart)
     this.ledger = new Ledger(chart)
-    this.maker = new PictureMaker(chart, this.ledger, parts.shelf, parts.renderer, parts.turns.at(this.source.address))
+    this.listing = new Listing(chart, source, this.ledger, parts.shelf)
+    this.maker = new PictureMaker(chart, this.ledger, parts.shelf, parts.renderer, parts.turns.at(source.address))
   }
 
   /** What is known now, newest first. */
@@ -67,7 +61,6 @@ export class Feed {
     return this.ledger.offered(this.parts.now(), (entry) => Boolean(this.failure) || this.maker.isFailing(entry))
   }
 
-  /** Why the source's list could not be read, the last time that it was tried. */
   get failure(): unknown {
     return this.listing.failure
   }
@@ -84,13 +77,7 @@ export class Feed {
 
   /** Renews an old list. Gives the renewal where an answer should wait for it, and null where it need not. */
   renewList(errand?: Errand): Promise<void> | null {
-    const { age } = this.listing
-    if (age < (this.failure ? 0 : LIST_LIFE)) return null
-    const [newest] = this.issues
-    if (newest && this.failure && age < RELIST_AFTER) return null
-    const renewal = this.list(errand ?? new Errand())
-    const isCurrent = newest && freshness(this.chart.schedule, newest.issueTimeUtc, this.parts.now()) === 'current'
-    return isCurrent && age < LIST_GRACE ? null : renewal
+    return this.listing.isTrusted ? null : this.listing.renew(this.visit(errand ?? new Errand()), this.issues[0])
   }
 
   /** Starts on the newest picture, which is about to be asked for. */
@@ -102,7 +89,7 @@ export class Feed {
   }
 
   async refreshInBackground(): Promise<void> {
-    await this.list(new Errand('background'))
+    await this.listing.read(this.visit(new Errand('background')))
     await this.makeNewest(new Errand('background'))
   }
 
@@ -116,7 +103,8 @@ export class Feed {
     if (!time) return this.newestImage(size, errand)
 
     const mayBeNew = time > (this.ledger.newestListed?.issue.issueTimeUtc ?? '') && Date.parse(time) <= this.parts.now()
-    if (mayBeNew && !this.ledger.heldAt(time) && this.listAge > RELIST_AFTER) await this.list(errand)
+    if (mayBeNew && !this.ledger.heldAt(time) && this.listAge > RELIST_AFTER)
+      await this.listing.read(this.visit(errand))
     return this.imageAt(time, size, errand)
   }
 
@@ -179,31 +167,6 @@ export class Feed {
     if (renewal) await waitAtMost(PATIENCE, renewal)
     if (this.issues.length === 0) await renewal
     if (this.issues.length === 0) throw this.failure
-  }
-
-  /** Never rejects: the outcome is in `issues` and `failure`. */
-  private list(errand: Errand): Promise<void> {
-    const listed = this.listing.run(errand, async () => {
-      // Another process may have stored what this one has not seen.
-      const [stored, found] = [this.loadStored(), this.source.list(this.visit(errand))]
-      try {
-        const [entries] = await Promise.all([found, stored])
-        if (entries.length === 0) throw new ApiError('not_published', `The source lists no issue of ${this.chart.id}.`)
-        this.ledger.setListed(entries)
-      } catch (error) {
-        logFailure(this.chart.id, error)
-        await stored
-        throw error
-      }
-    })
-    return listed.catch(() => {})
-  }
-
-  private async loadStored(): Promise<void> {
-    for (const issue of await this.parts.shelf.issues(this.chart)) {
-      const entry = this.ledger.listedAt(issue.issueTimeUtc)
-      if (!this.ledger.heldAt(issue.issueTimeUtc) || entry?.issue.revision === issue.revision) this.ledger.hold(issue)
-    }
   }
 
   private async makeNewest(errand: Errand): Promise<void> {
