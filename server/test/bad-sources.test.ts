@@ -75,22 +75,27 @@ describe('with nothing stored', async () => {
   })
 })
 
-test('the last good issue stays through every kind of failure, and the new one follows by itself', async () => {
-  const { stack, agency, client } = await ownStack()
-  const good = await client.image('fbjp')
-  for (const fault of ['notFound', 'html', 'cutOff', 'hang', 'half'] as const) {
-    agency.setFault(FBJP, fault)
-    await stack.restart({ clockStart: march('10T13:00') })
-    expect((await client.image('fbjp')).bytes.equals(good.bytes), fault).toBe(true)
-    expect(await client.times('fbjp'), fault).toEqual([good.issue])
-    expect(await client.latest('fbjp'), fault).toEqual({ fbjp: good.issue })
-  }
-  agency.setFault(FBJP, null)
-  await expect.poll(async () => (await client.image('fbjp')).issue, SLOWLY).not.toEqual(good.issue)
-})
+test.concurrent(
+  'the last good issue outlasts every kind of failure, and the new one follows by itself',
+  async ({ expect, onTestFinished }) => {
+    const { stack, agency, client } = await openStack()
+    onTestFinished(stack.stop)
+    const good = await client.image('fbjp')
+    for (const fault of ['notFound', 'html', 'cutOff', 'hang', 'half'] as const) {
+      agency.setFault(FBJP, fault)
+      await stack.restart({ clockStart: march('10T13:00') })
+      expect((await client.image('fbjp')).bytes.equals(good.bytes), fault).toBe(true)
+      expect(await client.times('fbjp'), fault).toEqual([good.issue])
+      expect(await client.latest('fbjp'), fault).toEqual({ fbjp: good.issue })
+    }
+    agency.setFault(FBJP, null)
+    await expect.poll(async () => (await client.image('fbjp')).issue, SLOWLY).not.toEqual(good.issue)
+  },
+)
 
-test('more charts than a thin link brings within the time limit all arrive', async () => {
-  const { agency, client } = await ownStack()
+test.concurrent('more charts than a thin link brings within the time limit all arrive', async ({ onTestFinished }) => {
+  const { stack, agency, client } = await openStack()
+  onTestFinished(stack.stop)
   const ids = CHARTS.map(({ id }) => id).filter((id) => /^fb(sp|sn|tk|os|kg|ok)\d\d$/.test(id))
   const body = pdfOf({ width: 72, height: 72, content: '' })
   for (const id of ids) agency.override(lowLevel(id), { body })

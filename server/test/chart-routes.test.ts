@@ -57,6 +57,13 @@ test('however many ask at once, an issue is downloaded once', async () => {
   expect(downloadsOf('fxfe502')).toHaveLength(1)
 })
 
+test("a picture's headers can be asked for alone, and its route needs a token too", async () => {
+  const address = `${stack.url}/api/charts/asas/image`
+  const { headers } = await fetch(address, { method: 'HEAD', headers: { authorization: `Bearer ${client.token}` } })
+  expect(Number(headers.get('content-length'))).toBe((await client.image('asas')).bytes.length)
+  expect(await refusal(fetch(address))).toMatchObject({ status: 401, code: 'unauthorized' })
+})
+
 test('asking for the latest starts on its picture', async () => {
   await client.latest('fbjp')
   await expect.poll(() => downloadsOf('fbjp.png'), SLOWLY).toHaveLength(1)

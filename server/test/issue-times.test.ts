@@ -2,14 +2,34 @@
 import { findChart, freshness, wholePngSize } from '@chart-viewer/core'
 import { sampleFile } from '@chart-viewer/stand-ins/agency'
 import { readStamps } from '@chart-viewer/stand-ins/stamp'
-import { describe, expect, test } from 'vitest'
+import { afterAll, describe, expect, test } from 'vitest'
 
 import { RECORDING } from '../../e2e/support/stack'
-import { DATA, expectPicture, FBJP, INDEX, indexName, march, ownStack, refusal, SLOWLY } from './support/charts'
+import {
+  DATA,
+  expectPicture,
+  FBJP,
+  INDEX,
+  indexName,
+  march,
+  openStack,
+  ownStack,
+  refusal,
+  SLOWLY,
+} from './support/charts'
 
 const QUICK = `${DATA}/yoho/data/wxchart/quick`
 const asasIndex = (...names: string[]) => ({ body: JSON.stringify({ asia: { now: names } }) })
 const widthOf = ({ bytes }: { bytes: Buffer }) => wholePngSize(bytes)!.width
+
+// Set up first, so that its half minute passes while the other tests run.
+const fallingDue = await openStack({ clockStart: '2026-03-10T06:19:30Z' })
+afterAll(fallingDue.stack.stop)
+const beforeDue = await fallingDue.client.image('fbjp')
+fallingDue.agency.override(FBJP, {
+  body: await sampleFile('fbjp', march('10T06:19'), 'png'),
+  lastModified: march('10T06:19'),
+})
 
 test('a stalled index stays dated, its last chart outlives a 404, and other charts are unharmed', async () => {
   const { stack, agency, client } = await ownStack()
@@ -125,11 +145,9 @@ test('the yellow sand sheet never mixes two runs', async () => {
 })
 
 test('a chart that falls due is renewed with nobody asking', async () => {
-  const { agency, client } = await ownStack({ clockStart: '2026-03-10T06:19:30Z' })
-  const before = await client.image('fbjp')
-  agency.override(FBJP, { body: await sampleFile('fbjp', march('10T06:19'), 'png'), lastModified: march('10T06:19') })
+  const { agency, client } = fallingDue
   await expect.poll(() => agency.requests.filter(({ method }) => method === 'GET').length, SLOWLY).toBe(2)
-  expect(before.issue.issueTimeUtc < march('10T06:19')).toBe(true)
+  expect(beforeDue.issue.issueTimeUtc < march('10T06:19')).toBe(true)
   await expect.poll(() => client.latest('fbjp'), SLOWLY).toMatchObject({ fbjp: { issueTimeUtc: march('10T06:19') } })
 })
 

@@ -110,6 +110,11 @@ describe('a composition', () => {
     expect([sheet.at(300, 140), sheet.at(60, 250)]).toEqual([BLUE, [0xb4, 0, 0x68]])
   })
 
+  test('keeps the colours of a layer that lies on a grey base map', async () => {
+    const base = plain(600, 100, 'gray').removeAlpha().toColourspace('b-w')
+    expect((await rendered(await sheetOf(base, plain(600, 100, 'red')))).at(300, 140)).toEqual(RED)
+  })
+
   test('shrinks frames that would not fit, and keeps them in order', async () => {
     const frame = async (colour: string) => (await sheetOf(plain(3000, 3000, colour))).frames[0]!
     const sheet = await rendered({ ...(await sheetOf()), frames: [await frame('red'), await frame('blue')] })
