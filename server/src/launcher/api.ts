@@ -2,8 +2,9 @@
 import type { IncomingMessage, RequestListener, ServerResponse } from 'node:http'
 
 import { ApiError } from '../lib/errors'
+import { asInstall } from '../lib/http/bearer'
+import { findBusyRoute, jsonReply, type Reply } from '../lib/http/busy-routes'
 import { stampClientAddress } from '../lib/http/client-address'
-import { PICTURE_PATH, sendPicture } from '../lib/http/picture-route'
 import { errorBody, statusOf } from '../lib/http/refusal'
 import type { Services } from '../lib/services'
 import type { NextRoutes } from './next-routes'
@@ -23,12 +24,16 @@ function decoded(path: string): string {
   }
 }
 
+function send(response: ServerResponse, status: number, { headers, body }: Reply): void {
+  response.writeHead(status, { ...headers, 'content-length': Buffer.byteLength(body) }).end(body)
+}
+
 export function api(services: Services, nextRoutes: NextRoutes, trustedProxies: number): RequestListener {
   async function answer(request: IncomingMessage, response: ServerResponse, path: string): Promise<void> {
-    const id = PICTURE_PATH.exec(decoded(path))?.[1]
-    if (id && (request.method === 'GET' || request.method === 'HEAD')) {
+    const route = findBusyRoute(request.method, decoded(path))
+    if (route) {
       const query = new URLSearchParams(request.url!.slice(path.length))
-      return sendPicture({ request, id, query, services }, response)
+      return send(response, 200, await asInstall(services, request.headers.authorization, () => route(services, query)))
     }
     stampClientAddress(request, trustedProxies)
     return nextRoutes(request, response)
@@ -42,8 +47,7 @@ export function api(services: Services, nextRoutes: NextRoutes, trustedProxies: 
     answer(request, response, path).catch((error: unknown) => {
       const body = errorBody(error, `${request.method} ${path}`)
       if (response.headersSent) return void response.destroy()
-      response.writeHead(statusOf(body), { 'content-type': 'application/json', 'cache-control': 'no-store' })
-      response.end(JSON.stringify(body))
+      send(response, statusOf(body), jsonReply(body))
     })
   }
 }
