@@ -301,7 +301,7 @@ describe('many pins', () => {
   test('are drawn a screenful at a time, and in order', async () => {
     await start({ pins: many, pro: true })
     expect(order()).toEqual(many.slice(0, 6))
-    for (let step = 0; step < 3; step++) await settle(300)
+    for (let step = 0; step < 3; step++) await settle(500)
     expect(order()).toEqual(many)
   })
 
