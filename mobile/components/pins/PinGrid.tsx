@@ -33,7 +33,12 @@ export function PinGrid({ chartIds, thumbnails: { latest, failureOf }, scroller 
   const [isDragging, setDragging] = useState(false)
   const screenful = columns * Math.ceil(height / HEIGHT_PER_ROW)
   // New tiles would put the others back where the drag found them.
-  const count = useGradualCount({ total: chartIds.length, screenful, isPaused: isDragging, headStart: TIME_FOR_PICTURES })
+  const count = useGradualCount({
+    total: chartIds.length,
+    screenful,
+    isPaused: isDragging,
+    headStart: TIME_FOR_PICTURES,
+  })
   const drawnIds = useMemo(() => chartIds.slice(0, count), [chartIds, count])
   const detailLines = Math.max(...chartIds.map((id) => detailLineCount(findChart(id))))
   const renderItem = useCallback<SortableGridRenderItem<string>>(

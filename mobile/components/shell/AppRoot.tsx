@@ -34,13 +34,12 @@ export function AppRoot(): ReactNode {
 
   useEffect(() => {
     if (storage !== 'loading') return
-    loadStorage().then(
-      () => {
-        warmFirstTiles()
-        setStorage('loaded')
-      },
-      () => setStorage('failed'),
-    )
+    loadStorage()
+      .then(warmFirstTiles)
+      .then(
+        () => setStorage('loaded'),
+        () => setStorage('failed'),
+      )
   }, [storage])
   useEffect(() => {
     if (isReady) SplashScreen.hide()

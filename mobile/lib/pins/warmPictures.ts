@@ -7,11 +7,12 @@ import { pinnedIds } from './store'
 const FIRST_TILES = 16
 
 // A file that has gone is dealt with by the view that wants it.
-const warm = (path: string | undefined): void => void (path && files.uri(path).catch(() => undefined))
+const warm = async (path: string | undefined): Promise<unknown> => path && files.uri(path).catch(() => undefined)
 
-export function warmFirstTiles(): void {
-  for (const chartId of pinnedIds().slice(0, FIRST_TILES)) warm(newestPreview(imagesOf(chartId))?.localUri)
+export async function warmFirstTiles(): Promise<void> {
+  const firstIds = pinnedIds().slice(0, FIRST_TILES)
+  await Promise.all(firstIds.map((chartId) => warm(newestPreview(imagesOf(chartId))?.localUri)))
 }
 
 export const warmSheet = (chartId: string): void =>
-  warm(imagesOf(chartId).find(({ size }) => size === 'full')?.localUri)
+  void warm(imagesOf(chartId).find(({ size }) => size === 'full')?.localUri)
