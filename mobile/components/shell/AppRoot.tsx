@@ -4,7 +4,7 @@ import { useFonts } from 'expo-font'
 import { Stack, ThemeProvider } from 'expo-router'
 import * as SplashScreen from 'expo-splash-screen'
 import { StatusBar } from 'expo-status-bar'
-import { useEffect, useState, type ReactNode } from 'react'
+import { memo, useEffect, useState, type ReactNode } from 'react'
 import { Platform, StyleSheet } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { useStore } from 'zustand'
@@ -58,7 +58,8 @@ export function AppRoot(): ReactNode {
   )
 }
 
-function LoadedApp(): ReactNode {
+// A browser's fonts arrive later, which must not redraw every screen.
+const LoadedApp = memo(function LoadedApp(): ReactNode {
   const { language } = useWords()
   const isAccepted = useStore(disclaimerAccepted)
   useEffect(() => startServices(), [])
@@ -73,6 +74,6 @@ function LoadedApp(): ReactNode {
       </ThemeProvider>
     </QueryClientProvider>
   )
-}
+})
 
 const styles = StyleSheet.create({ root: { flex: 1, backgroundColor: colors.screen } })
