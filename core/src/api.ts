@@ -5,7 +5,10 @@ import { toIso } from './time'
 
 /** Accepts any ISO 8601 offset and precision, and yields the one form in which times are compared. */
 export const isoTime = z.pipe(
-  z.union([z.iso.datetime({ offset: true }), z.iso.datetime({ offset: true, precision: -1 })]),
+  z.union(
+    [z.iso.datetime({ offset: true }), z.iso.datetime({ offset: true, precision: -1 })],
+    'expected an ISO 8601 time with a zone',
+  ),
   z.transform((time: string) => toIso(time)),
 )
 
