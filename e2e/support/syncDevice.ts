@@ -7,8 +7,9 @@ import { SYNC_KEY_LENGTH, syncKeyFrom } from '@chart-viewer/core/syncKey'
 import { labelledPng } from '@chart-viewer/stand-ins/fake-api'
 import { create, type AxiosError, type CreateAxiosDefaults } from 'axios'
 
+import type { Report } from '../../mobile/lib/reports/record'
 import { CloudError, cloudOver, type Send } from '../../mobile/lib/sync/engine/cloud'
-import { filesOf, type Device, type DeviceReport } from '../../mobile/lib/sync/engine/device'
+import { filesOf, type Device } from '../../mobile/lib/sync/engine/device'
 import type { Entry } from '../../mobile/lib/sync/engine/ledger'
 import { syncRound, type RoundResult } from '../../mobile/lib/sync/engine/round'
 
@@ -63,7 +64,7 @@ function sender(connection: CreateAxiosDefaults, key: string): Send {
 }
 
 export interface TestDevice extends Device {
-  records: Record<string, DeviceReport>
+  records: Record<string, Report>
   disk: Map<string, Uint8Array>
   editing: Set<string>
   /** Runs before each step that touches storage or the network. One that throws is a kill. */
@@ -71,12 +72,12 @@ export interface TestDevice extends Device {
   /** As the user does: creates or changes a report, with a render labelled with its note. */
   save(changes: Partial<ReportContent>, drawn?: Partial<Record<'strokes' | 'render' | 'base', Uint8Array>>): string
   remove(id: string): void
-  live(): DeviceReport[]
+  live(): Report[]
   sync(): Promise<RoundResult>
 }
 
 export function createDevice(connection: CreateAxiosDefaults, key: string): TestDevice {
-  const records: Record<string, DeviceReport> = {}
+  const records: Record<string, Report> = {}
   const entries: Record<string, Entry> = {}
   const disk = new Map<string, Uint8Array>()
   let cursor: string | null = null
@@ -92,7 +93,7 @@ export function createDevice(connection: CreateAxiosDefaults, key: string): Test
     disk.set(path, bytes)
     return path
   }
-  const replace = (next: DeviceReport): void => {
+  const replace = (next: Report): void => {
     const kept = filesOf(next).map(([, path]) => path)
     for (const [, path] of filesOf(records[next.id])) if (!kept.includes(path)) disk.delete(path)
     records[next.id] = next

@@ -5,14 +5,12 @@ import type { Report } from '../../reports/record'
 import type { Cloud } from './cloud'
 import type { Entry } from './ledger'
 
-export type DeviceReport = Report
-
 export interface Device {
   cloud: Cloud
   reports: {
-    getState(): Readonly<Record<string, DeviceReport>>
+    getState(): Readonly<Record<string, Report>>
     /** Writes `next` only if the record is still `expected`, and says whether it did. */
-    swap(expected: DeviceReport | undefined, next: DeviceReport): Promise<boolean>
+    swap(expected: Report | undefined, next: Report): Promise<boolean>
     /** A report is not replaced under someone who is drawing on it. */
     isBeingEdited(id: string): boolean
   }
@@ -36,7 +34,7 @@ export interface Device {
   conflictSuffix(): string
 }
 
-export const filesOf = (report: DeviceReport | undefined): [ReportPart, string][] =>
+export const filesOf = (report: Report | undefined): [ReportPart, string][] =>
   REPORT_PARTS.flatMap((part) => {
     const path = report?.deleted === false ? report[`${part}Uri`] : null
     return path ? [[part, path]] : []

@@ -2,7 +2,8 @@
 import { digestSchema, lineageSchema, revisionSchema, SYNC_LIMITS, type Lineage } from '@chart-viewer/core/sync'
 import * as z from 'zod/mini'
 
-import type { Device, DeviceReport } from './device'
+import type { Report } from '../../reports/record'
+import type { Device } from './device'
 
 export const entrySchema = z.object({
   /** `updatedAt` ties the revision to the record, and is null for a deletion. `isShared`: the server may have it. */
@@ -21,12 +22,12 @@ export const entryOf = ({ ledger }: Device, id: string): Entry => ledger.getStat
 export const note = (device: Device, id: string, change: Partial<Entry>): Promise<void> =>
   device.ledger.put(id, { ...entryOf(device, id), ...change })
 
-const stampOf = (report: DeviceReport): string | null => (report.deleted ? null : report.updatedAt)
+const stampOf = (report: Report): string | null => (report.deleted ? null : report.updatedAt)
 
 type Local = NonNullable<Entry['local']>
 
 /** A new revision that replaces these. One that never left the device is left out, so offline edits take no room. */
-export function successorOf(device: Device, report: DeviceReport, ours: Local | null, theirs?: Lineage): Local {
+export function successorOf(device: Device, report: Report, ours: Local | null, theirs?: Lineage): Local {
   const parents = [theirs?.revision, ours?.isShared ? ours.revision : undefined].filter((one) => one !== undefined)
   const ancestors = new Set([...parents, ...(ours?.ancestors ?? []), ...(theirs?.ancestors ?? [])])
   return {

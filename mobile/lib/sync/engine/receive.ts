@@ -2,8 +2,9 @@
 import { reportContentSchema, type ReportContent } from '@chart-viewer/core'
 import { replaces, REPORT_PARTS, type Change, type ReportPart, type SyncedReport } from '@chart-viewer/core/sync'
 
+import type { Report } from '../../reports/record'
 import { asDeleted, conflictTitle } from '../../reports/record'
-import { filesOf, type Device, type DeviceReport } from './device'
+import { filesOf, type Device } from './device'
 import { entryOf, note, successorOf, type Entry } from './ledger'
 
 /** One side of a conflict. */
@@ -14,7 +15,7 @@ interface Version {
   read(part: ReportPart): Promise<Uint8Array>
 }
 
-const localVersion = (device: Device, report: DeviceReport, revision: string): Version => ({
+const localVersion = (device: Device, report: Report, revision: string): Version => ({
   revision,
   content: reportContentSchema.parse(report),
   parts: filesOf(report).map(([part]) => part),
@@ -30,7 +31,7 @@ const remoteVersion = (device: Device, { revision, content, files }: SyncedRepor
 
 type Paths = Partial<Record<ReportPart, string>>
 
-function recordOf(content: ReportContent, paths: Paths, syncState: DeviceReport['syncState']): DeviceReport {
+function recordOf(content: ReportContent, paths: Paths, syncState: Report['syncState']): Report {
   const { strokes = '', render = '', thumb = '', base = '', layer = null } = paths
   const files = { strokesUri: strokes, renderUri: render, thumbUri: thumb, baseUri: base, layerUri: layer }
   return { ...content, ...files, syncState, deleted: false }
@@ -41,7 +42,7 @@ const pathsFor = (device: Device, id: string, { parts, revision }: Version): Pat
     parts.map((part) => [part, device.pathFor(`${id}-${revision}-${part}.${part === 'strokes' ? 'json' : 'png'}`)]),
   )
 
-const pathsIn = (report: DeviceReport | undefined): string[] => filesOf(report).map(([, path]) => path)
+const pathsIn = (report: Report | undefined): string[] => filesOf(report).map(([, path]) => path)
 
 /**
  * Writes the files that `next` adds, from `source`, then swaps the record unless the user got there first.
@@ -49,8 +50,8 @@ const pathsIn = (report: DeviceReport | undefined): string[] => filesOf(report).
  */
 async function replaceRecord(
   device: Device,
-  old: DeviceReport | undefined,
-  next: DeviceReport,
+  old: Report | undefined,
+  next: Report,
   source?: Version,
 ): Promise<boolean> {
   let isSwapped = false
@@ -66,7 +67,7 @@ async function replaceRecord(
   }
 }
 
-async function adopt(device: Device, id: string, report: DeviceReport | undefined, change: Change): Promise<void> {
+async function adopt(device: Device, id: string, report: Report | undefined, change: Change): Promise<void> {
   const lineage = { revision: change.revision, ancestors: change.ancestors, isShared: true }
   if (!('content' in change)) {
     if (report && !(await replaceRecord(device, report, { ...asDeleted(report), syncState: 'synced' }))) return

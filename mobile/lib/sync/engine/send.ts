@@ -2,15 +2,12 @@
 import { reportContentSchema } from '@chart-viewer/core'
 import type { SyncedReport } from '@chart-viewer/core/sync'
 
+import type { Report } from '../../reports/record'
 import { hasCode } from './cloud'
-import { filesOf, type Device, type DeviceReport } from './device'
+import { filesOf, type Device } from './device'
 import { entryOf, note, type Entry } from './ledger'
 
-async function uploadFiles(
-  device: Device,
-  report: DeviceReport,
-  known: Entry['digests'],
-): Promise<SyncedReport['files']> {
+async function uploadFiles(device: Device, report: Report, known: Entry['digests']): Promise<SyncedReport['files']> {
   const digests: Entry['digests'] = {}
   try {
     for (const [part, path] of filesOf(report)) {
