@@ -3,6 +3,7 @@ import { DAY } from '@chart-viewer/core'
 import AsyncStorage from '@react-native-async-storage/async-storage'
 
 import { files } from '@/lib/platform/files'
+import { PREFIX } from '@/lib/storage/disk'
 
 import { pathsOf, removeFiles, timeOfPath, type FileOwner, type Folder } from './files'
 
@@ -10,7 +11,7 @@ type Owners = Readonly<Record<string, FileOwner & { deleted?: boolean }>>
 
 /** False while a record is damaged, of a later version or new in another browser tab: it may name any file. */
 async function areAllRead(kind: string, owners: Owners): Promise<boolean> {
-  const read = new Set(Object.keys(owners).map((id) => `wcv/${kind}/${id}`))
+  const read = new Set(Object.keys(owners).map((id) => `${PREFIX}${kind}/${id}`))
   return (await AsyncStorage.getAllKeys()).every((key) => read.has(key) || !key.includes(`/${kind}/`))
 }
 

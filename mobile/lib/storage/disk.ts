@@ -5,7 +5,7 @@ import { createStore } from 'zustand'
 
 import { watchOtherTabs } from '@/lib/platform/otherTabs'
 
-const PREFIX = 'wcv/'
+export const PREFIX = 'wcv/'
 const DAMAGED_PREFIX = 'wcv-damaged/'
 const envelopeSchema = z.object({ v: z.int(), data: z.unknown() })
 
