@@ -1,4 +1,6 @@
 // One lint set-up for every package, with the rules that keep imports going down and colours in tokens.
+import { readdirSync } from 'node:fs'
+
 import expo from 'eslint-config-expo/flat.js'
 import { defineConfig, globalIgnores } from 'eslint/config'
 
@@ -6,8 +8,37 @@ const forbidImports = (files, group, message) => ({
   files,
   rules: { 'no-restricted-imports': ['error', { patterns: [{ group, message }] }] },
 })
-const floors = (...names) => names.flatMap((name) => [`@/${name}/*`, `**/../${name}/*`])
+const inFolders = (...names) => names.flatMap((name) => [`@/${name}/*`, `**/../${name}/*`])
 const downOnly = 'Imports go down only: app, components, lib, constants.'
+
+// From the top. A folder imports only from the lines under its own, so folders cannot form a cycle.
+const LIB_FLOORS = [
+  ['shell'],
+  ['export', 'sync'],
+  ['ink'],
+  ['reports', 'overlay', 'compare', 'split'],
+  ['viewer', 'catalogue'],
+  ['offline'],
+  ['pins', 'weather'],
+  ['plan'],
+  ['charts'],
+  ['api'],
+  ['i18n', 'feedback'],
+  ['storage'],
+  ['platform'],
+]
+
+/** A folder that has no floor can be imported by none of its neighbours, and can import none. */
+function floorRules(parent, floors, above) {
+  const folders = readdirSync(new URL(`mobile/${parent}`, import.meta.url))
+  return folders.map((folder) => {
+    const floor = floors.findIndex((names) => names.includes(folder))
+    const allowed = [folder, ...(floor < 0 ? [] : floors.slice(floor + 1).flat())]
+    const refused = folders.filter((name) => !allowed.includes(name))
+    const group = [...inFolders(...above), ...refused.flatMap((name) => [`@/${parent}/${name}/*`, `../${name}/*`])]
+    return forbidImports([`mobile/${parent}/${folder}/**`], group, 'Imports go down only: see eslint.config.js.')
+  })
+}
 
 export default defineConfig([
   globalIgnores(['**/dist/', '**/.next/', '**/.expo/', '**/*-env.d.ts', '.results/']),
@@ -19,9 +50,9 @@ export default defineConfig([
   },
   // tsc and the test runners resolve every import already, and understand the platform twins.
   { rules: { 'import/no-unresolved': 'off', 'import/namespace': 'off', 'import/no-named-as-default': 'off' } },
-  forbidImports(['mobile/components/**'], floors('app'), downOnly),
-  forbidImports(['mobile/lib/**'], floors('app', 'components'), downOnly),
-  forbidImports(['mobile/constants/**'], floors('app', 'components', 'lib'), downOnly),
+  forbidImports(['mobile/components/**'], inFolders('app'), downOnly),
+  floorRules('lib', LIB_FLOORS, ['app', 'components']),
+  forbidImports(['mobile/constants/**'], inFolders('app', 'components', 'lib'), downOnly),
   forbidImports(['core/src/**'], ['node:*', 'react', 'react-*', 'expo*', '@chart-viewer/*'], 'core does no I/O.'),
   {
     files: ['mobile/{app,components,lib}/**'],

@@ -15,7 +15,7 @@ import { Path } from 'react-native-svg'
 import { captureRef } from 'react-native-view-shot'
 
 import { clearCache } from '@/lib/charts/imageCache'
-import { drafts } from '@/lib/ink/drafts'
+import { drafts } from '@/lib/reports/drafts'
 import { pen } from '@/lib/ink/pen'
 import { files } from '@/lib/platform/files'
 import { isBeingEdited } from '@/lib/reports/editing'

@@ -4,8 +4,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { Band } from '@/components/viewer/ChartLayout'
 import { space } from '@/constants/theme'
-import { useIsTablet } from '@/lib/shell/useIsTablet'
-import { useIsShort } from '@/lib/viewer/useIsShort'
+import { useIsShort, useIsTablet } from '@/lib/platform/window'
 
 type Two = readonly [ReactNode, ReactNode]
 

@@ -7,8 +7,8 @@ import { useStore } from 'zustand'
 import { SceneView } from '@/components/viewer/SceneView'
 import { CAPTION_COLOR } from '@/constants/ink'
 import { colors } from '@/constants/theme'
-import { staging, type Staging } from '@/lib/platform/capture'
-import { captionMetrics } from '@/lib/platform/captureJob'
+import { staging, type Staging } from '@/lib/ink/capture'
+import { captionMetrics } from '@/lib/ink/captureJob'
 
 import { InkLayer } from './InkLayer'
 

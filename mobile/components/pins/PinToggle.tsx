@@ -3,7 +3,8 @@ import type { ReactNode } from 'react'
 
 import { IconButton } from '@/components/ui/IconButton'
 import { useWords } from '@/lib/i18n/language'
-import { labelOf, togglePin } from '@/lib/pins/actions'
+import { labelOf } from '@/lib/charts/wording'
+import { togglePin } from '@/lib/pins/actions'
 import { useIsPinned } from '@/lib/pins/store'
 
 interface Props {

@@ -10,7 +10,7 @@ import type { IconName } from '@/components/ui/Icon'
 import { Row } from '@/components/ui/Row'
 import { Sheet } from '@/components/ui/Sheet'
 import { useWords } from '@/lib/i18n/language'
-import { labelOf } from '@/lib/pins/actions'
+import { labelOf } from '@/lib/charts/wording'
 import { openChartsOf, pinCharts, pinWholeSet, STARTER_SETS, type StarterSet } from '@/lib/pins/starterSets'
 import { useIsPro } from '@/lib/plan/entitlement'
 

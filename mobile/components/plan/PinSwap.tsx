@@ -6,7 +6,7 @@ import { Icon } from '@/components/ui/Icon'
 import { Row } from '@/components/ui/Row'
 import { showToast } from '@/lib/feedback/toast'
 import { useWords } from '@/lib/i18n/language'
-import { labelOf } from '@/lib/pins/actions'
+import { labelOf } from '@/lib/charts/wording'
 import { canSwapPin, swapPin } from '@/lib/pins/changes'
 import { usePinnedIds } from '@/lib/pins/store'
 

@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/Text'
 import { StoredImage } from '@/components/viewer/StoredImage'
 import { colors, radius, space } from '@/constants/theme'
 import { useWords } from '@/lib/i18n/language'
-import { labelOf } from '@/lib/pins/actions'
+import { labelOf } from '@/lib/charts/wording'
 import { askToDelete, openReport } from '@/lib/reports/actions'
 import type { Report } from '@/lib/reports/record'
 

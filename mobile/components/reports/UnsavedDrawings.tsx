@@ -8,9 +8,9 @@ import { Card } from '@/components/ui/Card'
 import { Row } from '@/components/ui/Row'
 import { space } from '@/constants/theme'
 import { useWords } from '@/lib/i18n/language'
-import { drafts, unsavedDrafts } from '@/lib/ink/drafts'
+import { drafts, unsavedDrafts } from '@/lib/reports/drafts'
 import { resumeDraft } from '@/lib/ink/start'
-import { labelOf } from '@/lib/pins/actions'
+import { labelOf } from '@/lib/charts/wording'
 
 export function UnsavedDrawings(): ReactNode {
   const { t, language } = useWords()

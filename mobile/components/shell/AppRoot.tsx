@@ -16,10 +16,8 @@ import { navigationTheme, stackOptions } from '@/constants/navigation'
 import { colors } from '@/constants/theme'
 import { queryClient } from '@/lib/api/queryClient'
 import { useWords } from '@/lib/i18n/language'
-import { warmFirstTiles } from '@/lib/pins/warmPictures'
 import { disclaimerAccepted } from '@/lib/shell/disclaimer'
-import { startServices } from '@/lib/shell/startServices'
-import { loadStorage } from '@/lib/storage/disk'
+import { prepareToDraw, startServices } from '@/lib/shell/startServices'
 
 import { Welcome } from './Welcome'
 
@@ -34,12 +32,10 @@ export function AppRoot(): ReactNode {
 
   useEffect(() => {
     if (storage !== 'loading') return
-    loadStorage()
-      .then(warmFirstTiles)
-      .then(
-        () => setStorage('loaded'),
-        () => setStorage('failed'),
-      )
+    prepareToDraw().then(
+      () => setStorage('loaded'),
+      () => setStorage('failed'),
+    )
   }, [storage])
   useEffect(() => {
     if (isReady) SplashScreen.hide()

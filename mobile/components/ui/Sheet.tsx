@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { colors, space } from '@/constants/theme'
 import { useWords } from '@/lib/i18n/language'
-import { useIsTablet } from '@/lib/shell/useIsTablet'
+import { useIsTablet } from '@/lib/platform/window'
 
 import { IconButton } from './IconButton'
 import { Text } from './Text'

@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { Screen } from '@/components/ui/Screen'
 import { colors } from '@/constants/theme'
-import { useIsShort } from '@/lib/viewer/useIsShort'
+import { useIsShort } from '@/lib/platform/window'
 
 import { ActionBar } from './ActionBar'
 

@@ -2,13 +2,17 @@
 import { chooseEvictions, toDigits } from '@chart-viewer/core'
 import pLimit from 'p-limit'
 
-import { pinnedIds } from '@/lib/pins/store'
 import { files } from '@/lib/platform/files'
 
 import { allImages, cacheIndex, type ChartImage } from './cacheIndex'
 
 const FOLDER = 'charts'
 const exclusively = pLimit(1)
+
+let keptCharts = (): string[] => []
+
+/** Names the charts whose newest picture is never evicted. */
+export const keepNewestOf = (chartIds: () => string[]): void => void (keptCharts = chartIds)
 
 const onScreen: ChartImage[] = []
 
@@ -37,7 +41,7 @@ export async function storeImage(described: Omit<ChartImage, 'localUri'>, bytes:
     const superseded = (old: ChartImage): boolean =>
       old.demo === demo && old.size === size && old.issue.issueTimeUtc === issue.issueTimeUtc
     await drop(others.filter(superseded))
-    await drop(chooseEvictions(allImages(), pinnedIds(), [image, ...onScreen]))
+    await drop(chooseEvictions(allImages(), keptCharts(), [image, ...onScreen]))
     return image
   })
 }

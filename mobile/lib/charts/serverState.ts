@@ -3,7 +3,7 @@ import { toMillis } from '@chart-viewer/core'
 import * as z from 'zod/mini'
 import { useStore } from 'zustand'
 
-import { clock } from '@/lib/clock'
+import { clock } from '@/lib/platform/clock'
 import { storedValue } from '@/lib/storage/storedValue'
 
 const CLOCK_TOLERANCE = 20_000

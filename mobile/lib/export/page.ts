@@ -2,7 +2,7 @@
 import { creditLine } from '@chart-viewer/core'
 
 import type { Words } from '@/lib/i18n/language'
-import type { Paragraph } from '@/lib/platform/captureJob'
+import type { Paragraph } from '@/lib/ink/captureJob'
 import { chartsIn, sceneOf } from '@/lib/reports/scene'
 import type { Report } from '@/lib/reports/record'
 import { sceneWords } from '@/lib/reports/wording'

@@ -1,7 +1,7 @@
 // An export, from the choice to the user's hands, with its progress and a true account of its end.
 import { words } from '@/lib/i18n/language'
-import { capture } from '@/lib/platform/capture'
-import { printPdf } from '@/lib/platform/print'
+import { capture } from '@/lib/ink/capture'
+import { printPdf } from '@/lib/export/print'
 import { share } from '@/lib/platform/share'
 import type { Delivery, ExportFormat, OutgoingFile } from '@/lib/platform/shareTypes'
 import type { Report } from '@/lib/reports/record'

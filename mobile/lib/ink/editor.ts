@@ -8,7 +8,7 @@ import type { ReportText } from '@/lib/reports/text'
 import { noteFailedWrite } from '@/lib/storage/disk'
 import type { ReadableStore } from '@/lib/storage/storedValue'
 
-import { discardDraft, drafts, type Draft } from './drafts'
+import { discardDraft, drafts, type Draft } from '@/lib/reports/drafts'
 
 export interface Drawing extends ReportText {
   strokes: Stroke[]

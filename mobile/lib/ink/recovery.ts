@@ -8,7 +8,7 @@ import { reports } from '@/lib/reports/store'
 import { sweep } from '@/lib/reports/sweep'
 import { noteFailedWrite } from '@/lib/storage/disk'
 
-import { discardDraft, drafts, unsavedDrafts } from './drafts'
+import { discardDraft, drafts, unsavedDrafts } from '@/lib/reports/drafts'
 import { resumeDraft } from './start'
 
 export function offerDraft(id: string): void {

@@ -9,7 +9,7 @@ import { sceneOf } from '@/lib/reports/scene'
 import type { Report } from '@/lib/reports/record'
 import type { Scene } from '@/lib/viewer/scene'
 
-import { createDraft, draftOn, drafts } from './drafts'
+import { createDraft, draftOn, drafts } from '@/lib/reports/drafts'
 
 export const resumeDraft = (id: string): void => router.navigate({ pathname: '/annotate', params: { draft: id } })
 

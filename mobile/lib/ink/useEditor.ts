@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react'
 
 import { holdForEditing } from '@/lib/reports/editing'
 
-import type { Draft } from './drafts'
+import type { Draft } from '@/lib/reports/drafts'
 import { openEditor, type Editor } from './editor'
 import { withdrawOffer } from './recovery'
 

@@ -1,6 +1,5 @@
 // Pinning as the user meets it: with the Paywall, Undo, haptics and announcements.
-import { chartLabel, findChart } from '@chart-viewer/core'
-
+import { labelOf } from '@/lib/charts/wording'
 import { showToast } from '@/lib/feedback/toast'
 import { words } from '@/lib/i18n/language'
 import { withAccess } from '@/lib/plan/access'
@@ -9,12 +8,6 @@ import { lightHaptic } from '@/lib/platform/haptics'
 
 import { addPin, movePin, removePin } from './changes'
 import { pinnedIds } from './store'
-
-/** Also names a pin whose chart has left the catalogue. */
-export function labelOf(chartId: string): string {
-  const chart = findChart(chartId)
-  return chart ? chartLabel(chart, words().language) : chartId.toUpperCase()
-}
 
 export function unpin(chartId: string): void {
   const { t } = words()

@@ -4,20 +4,28 @@ import { router } from 'expo-router'
 import { useSyncExternalStore } from 'react'
 import { createStore } from 'zustand'
 
-import { pinnedIds, pins } from '@/lib/pins/store'
-import { countReports, reports } from '@/lib/reports/store'
-
 import { isPro, onPlanChange } from './entitlement'
 import { trials, usedTrials } from './trials'
+
+/** What the free limits count. The folders that own it are above this one, so the shell hands it in. */
+export interface Holdings {
+  pinnedIds: () => string[]
+  reportCount: () => number
+  stores: { subscribe: (listener: () => void) => () => void }[]
+}
+
+let holdings: Holdings
+
+export const countAgainstLimits = (given: Holdings): void => void (holdings = given)
 
 export const standing = (): Standing => ({
   isPro: isPro(),
   // Computed on demand: every catalogue row asks, and most verdicts need none of these.
   get pinnedIds() {
-    return pinnedIds()
+    return holdings.pinnedIds()
   },
   get reportCount() {
-    return countReports()
+    return holdings.reportCount()
   },
   get usedTrials() {
     return usedTrials()
@@ -32,7 +40,7 @@ function refusalOf(intent: Intent): Refusal | null {
 }
 
 function onStandingChange(listener: () => void): () => void {
-  const stops = [onPlanChange(listener), ...[pins, reports, trials].map((store) => store.subscribe(listener))]
+  const stops = [onPlanChange(listener), ...[...holdings.stores, trials].map((store) => store.subscribe(listener))]
   return () => stops.forEach((stop) => stop())
 }
 

@@ -2,7 +2,7 @@
 import { DAY, entitlementSchema, hasPro, NO_ENTITLEMENT, toMillis, type ProductId } from '@chart-viewer/core'
 import { useSyncExternalStore } from 'react'
 
-import { clock, tick } from '@/lib/clock'
+import { clock, tick } from '@/lib/platform/clock'
 import { storedValue } from '@/lib/storage/storedValue'
 
 import type { Billing } from './billing'

@@ -2,7 +2,7 @@
 import { CHARTS, FREE_PIN_LIMIT, FREE_REPORT_LIMIT, type Intent } from '@chart-viewer/core'
 
 import type { Words } from '@/lib/i18n/language'
-import { labelOf } from '@/lib/pins/actions'
+import { labelOf } from '@/lib/charts/wording'
 
 import { verdictOn } from './access'
 

@@ -4,7 +4,7 @@ import { router } from 'expo-router'
 import { confirm } from '@/lib/feedback/confirm'
 import { showToast } from '@/lib/feedback/toast'
 import { words } from '@/lib/i18n/language'
-import { discardDraft } from '@/lib/ink/drafts'
+import { discardDraft } from './drafts'
 import { noteFailedWrite } from '@/lib/storage/disk'
 
 import { pathsOf, removeFiles } from './files'

@@ -1,15 +1,19 @@
-// Starts what runs for as long as the app is open. Storage has loaded by now.
+// The launch: what must be ready before the first frame, and what runs for as long as the app is open.
 import { AppState } from 'react-native'
 
 import { onReconnect, watchNetwork } from '@/lib/api/network'
 import { persistQueries, queryClient } from '@/lib/api/queryClient'
-import { repairCache } from '@/lib/charts/imageCache'
-import { startClock, tick } from '@/lib/clock'
+import { keepNewestOf, repairCache } from '@/lib/charts/imageCache'
+import { startClock, tick } from '@/lib/platform/clock'
 import { showToast } from '@/lib/feedback/toast'
 import { words } from '@/lib/i18n/language'
 import { recoverDrafts } from '@/lib/ink/recovery'
+import { pinnedIds, pins } from '@/lib/pins/store'
+import { warmFirstTiles } from '@/lib/pins/warmPictures'
+import { countAgainstLimits } from '@/lib/plan/access'
 import { checkEntitlement, watchExpiry } from '@/lib/plan/entitlement'
-import { followOtherTabs, noteFailedWrite, storageTrouble } from '@/lib/storage/disk'
+import { countReports, reports } from '@/lib/reports/store'
+import { followOtherTabs, loadStorage, noteFailedWrite, storageTrouble } from '@/lib/storage/disk'
 import { startSync } from '@/lib/sync/runner'
 
 const refreshScreens = (): void => void queryClient.invalidateQueries(undefined, { cancelRefetch: false })
@@ -28,6 +32,14 @@ function watchForeground(): () => void {
     void checkEntitlement()
   })
   return () => subscription.remove()
+}
+
+/** Hands the lower floors what they need from above, and reads storage. */
+export async function prepareToDraw(): Promise<void> {
+  keepNewestOf(pinnedIds)
+  countAgainstLimits({ pinnedIds, reportCount: countReports, stores: [pins, reports] })
+  await loadStorage()
+  await warmFirstTiles()
 }
 
 export function startServices(): () => void {

@@ -1,11 +1,11 @@
 // Makes a PDF in the page itself: a browser's printer gives no file.
-import type { ExportPage } from '@/lib/export/page'
-import { pdfFile, type PdfPage } from '@/lib/export/pdfFile'
-import { imageFromPng, RGB_FORMAT, type PdfImage } from '@/lib/export/pdfImage'
+import type { ExportPage } from './page'
+import { pdfFile, type PdfPage } from './pdfFile'
+import { imageFromPng, RGB_FORMAT, type PdfImage } from './pdfImage'
 
-import { blankPaper, decodePicture, drawCaption, layOutCaption, type Paper } from './canvas'
-import { captionMetrics } from './captureJob'
-import { files } from './files'
+import { blankPaper, decodePicture, drawCaption, layOutCaption, type Paper } from '@/lib/ink/canvas'
+import { captionMetrics } from '@/lib/ink/captureJob'
+import { files } from '@/lib/platform/files'
 
 async function imageFromPaper(paper: Paper): Promise<PdfImage> {
   const { data: rgba, width, height } = paper.getImageData(0, 0, paper.canvas.width, paper.canvas.height)

@@ -2,10 +2,10 @@
 import { File } from 'expo-file-system'
 import { printToFileAsync } from 'expo-print'
 
-import type { ExportPage } from '@/lib/export/page'
-import { PAGE_MARGIN, printDocument } from '@/lib/export/printHtml'
+import type { ExportPage } from './page'
+import { PAGE_MARGIN, printDocument } from './printHtml'
 
-import { files } from './files'
+import { files } from '@/lib/platform/files'
 
 export async function printPdf(pages: ExportPage[]): Promise<Uint8Array> {
   const { html, paper } = printDocument(

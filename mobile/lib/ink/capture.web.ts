@@ -1,6 +1,6 @@
 // Flattens a job on a canvas: a browser's view capture has only the screen's pixels.
 import { inkColors } from '@/constants/ink'
-import { pathOf, type Line } from '@/lib/ink/geometry'
+import { pathOf, type Line } from './geometry'
 import type { Scene, ScenePicture } from '@/lib/viewer/scene'
 
 import { blankPaper, decodePicture, drawCaption, layOutCaption, type Paper } from './canvas'

@@ -5,7 +5,7 @@ import { CAPTION_COLOR } from '@/constants/ink'
 import { colors } from '@/constants/theme'
 
 import { captionMetrics, type Paragraph } from './captureJob'
-import { files } from './files'
+import { files } from '@/lib/platform/files'
 
 export type Paper = OffscreenCanvasRenderingContext2D
 

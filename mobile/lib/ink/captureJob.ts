@@ -1,5 +1,5 @@
 // What the app asks to have flattened into a PNG: a whole scene at its base's pixel size, with ink or a caption.
-import type { Line } from '@/lib/ink/geometry'
+import type { Line } from './geometry'
 import type { Scene } from '@/lib/viewer/scene'
 
 export interface Paragraph {

@@ -2,8 +2,8 @@
 import { isoTime, reportContentSchema, toIso, type Stroke } from '@chart-viewer/core'
 import * as z from 'zod/mini'
 
-import { copyCharts, newPath, pathsOf, removeFiles, writeStrokes } from '@/lib/reports/files'
-import { fieldsOf, sceneOf } from '@/lib/reports/scene'
+import { copyCharts, newPath, pathsOf, removeFiles, writeStrokes } from './files'
+import { fieldsOf, sceneOf } from './scene'
 import { storedCollection } from '@/lib/storage/storedCollection'
 import type { Scene } from '@/lib/viewer/scene'
 
