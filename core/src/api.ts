@@ -1,26 +1,9 @@
 // The contract for installs and charts, shared by the server, the app and the in-memory fake.
 import * as z from 'zod/mini'
 
-import { toIso } from './time'
+import { isoTime, issueSchema } from './issue'
 
-/** Accepts any ISO 8601 offset and precision, and yields the one form in which times are compared. */
-export const isoTime = z.pipe(
-  z.union(
-    [z.iso.datetime({ offset: true }), z.iso.datetime({ offset: true, precision: -1 })],
-    'expected an ISO 8601 time with a zone',
-  ),
-  z.transform((time: string) => toIso(time)),
-)
-
-export const issueSchema = z.object({
-  issueTimeUtc: isoTime,
-  publishedAt: isoTime,
-  /** Safe in a file name. Changes whenever the picture does. */
-  revision: z.string().check(z.regex(/^[\w-]{1,64}$/)),
-  validFrom: z.optional(isoTime),
-  validTo: z.optional(isoTime),
-})
-export type Issue = z.output<typeof issueSchema>
+export * from './issue'
 
 /** Every error code, with the status that carries it. */
 export const ERROR_STATUS = {

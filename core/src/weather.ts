@@ -15,12 +15,12 @@ export type Sky = (typeof SKIES)[number]
 
 export const summarySchema = z.object({
   temperatureC: z.number(),
-  /** The day's forecast, in English. */
-  condition: z.string(),
+  /** The day's forecast, in English. While the forecast cannot be had, this and its other fields are left out. */
+  condition: z.optional(z.string()),
   windSpeedMs: z.number(),
   /** Where the wind comes from: 360 is north, and 0 is calm. */
   windDirDeg: z.int(),
-  precipChance: z.number().check(z.gte(0), z.lte(1)),
+  precipChance: z.optional(z.number().check(z.gte(0), z.lte(1))),
   /** When the temperature and wind were read. */
   asOf: isoTime,
   conditionJa: z.optional(z.string()),

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest'
 
-import { CATALOGUE, CHARTS, creditLine, FAMILIES, findChart, isAgencyPage, validTimes } from '../src'
+import { CATALOGUE, CHARTS, creditLine, FAMILIES, findChart, isAgencyPage } from '../src'
 
 const ids = (charts) => charts.map(({ id }) => id)
 
@@ -33,17 +33,6 @@ describe('the catalogue', () => {
     expect(findChart(' ＡＳＡＳ ')?.id).toBe('asas')
     expect(findChart('constructor')).toBeUndefined()
   })
-})
-
-describe('valid times', () => {
-  const run = '2026-01-21T12:00:00.000Z'
-  test.each([
-    ['fxfe502', { validFrom: '2026-01-22T00:00:00.000Z', validTo: '2026-01-22T12:00:00.000Z' }],
-    ['feas526', { validFrom: '2026-02-01T12:00:00.000Z', validTo: '2026-02-01T12:00:00.000Z' }],
-    ['asas', {}],
-    // Only its publication time is known.
-    ['fbtk06', {}],
-  ])('%s', (id, expected) => expect(validTimes(findChart(id), run)).toEqual(expected))
 })
 
 test("a credit names the chart's own source, and says when it is edited", () => {

@@ -1,5 +1,5 @@
 // Every chart opens through the server, and its pixels give the time on its label.
-import { CHARTS, DEMO_HEADER, freshness, toMillis, validTimes, wholePngSize } from '@chart-viewer/core'
+import { CHARTS, DEMO_HEADER, freshness, toMillis, timeFields, usualTimes, wholePngSize } from '@chart-viewer/core'
 import { afterAll, expect, test } from 'vitest'
 
 import { expectPicture, march, MORNING, openStack } from './support/charts'
@@ -11,7 +11,7 @@ test.concurrent.each(CHARTS.map((chart) => [chart.id, chart] as const))('%s', as
   const issues = await client.times(id)
   const newest = issues[0]!
   expect(issues.length > 1).toBe(chart.supportsPast)
-  expect(newest).toMatchObject(validTimes(chart, newest.issueTimeUtc))
+  expect(newest).toMatchObject(timeFields(usualTimes(chart, newest.issueTimeUtc)))
   expect(freshness(chart.schedule, newest.issueTimeUtc, toMillis(MORNING))).not.toBe('late')
 
   const picture = await client.image(id, { time: newest.issueTimeUtc, revision: newest.revision })
@@ -26,12 +26,15 @@ test.each(CHARTS.filter(({ supportsPast }) => supportsPast).map(({ id }) => id))
   await expectPicture(await client.image(id, { time: march('08T12:00') }), id, march('08T12:00'))
 })
 
-test.each(CHARTS.filter(({ family }) => family === 'surface').map(({ id }) => id))('%s has an index picture', async (id) => {
-  const [newest] = await client.times(id)
-  const small = await client.image(id, { size: 'small' })
-  await expectPicture(small, id, newest!.issueTimeUtc)
-  expect([small.issue, wholePngSize(small.bytes)!.width]).toEqual([newest, 600])
-})
+test.each(CHARTS.filter(({ family }) => family === 'surface').map(({ id }) => id))(
+  '%s has an index picture',
+  async (id) => {
+    const [newest] = await client.times(id)
+    const small = await client.image(id, { size: 'small' })
+    await expectPicture(small, id, newest!.issueTimeUtc)
+    expect([small.issue, wholePngSize(small.bytes)!.width]).toEqual([newest, 600])
+  },
+)
 
 test('the sources are told who is asking', () => {
   expect(agency.requests.filter(({ userAgent }) => !userAgent.startsWith('weather-chart-viewer/'))).toEqual([])

@@ -31,7 +31,7 @@ const lowLevelCharts = REGIONS.flatMap(({ prefix, name, reading }) =>
     ),
     pages,
     leadHours,
-    schedule: dailyReleases(everyHours(3, hours(1, 30))),
+    schedule: dailyRuns(everyHours(3), hours(1, 30)),
     topics: ['sigwx', 'turbulence', 'icing', 'visibility', 'thunder'],
     aliases: [reading, 'vfr'],
     member: { series: lowLevel, group: name, label },

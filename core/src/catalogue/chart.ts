@@ -1,7 +1,6 @@
 // What the catalogue knows about one chart.
 import type { Bilingual } from '../language'
 import type { Schedule } from '../schedule'
-import { HOUR, toIso, toMillis } from '../time'
 import type { Topic } from './topics'
 
 export const FAMILIES = [
@@ -49,8 +48,10 @@ export interface ChartDef {
   levels: Level[]
   leadHours: number[]
   schedule: Schedule
-  /** `published` where the source gives no analysis or run time. */
+  /** `published` where the source gives no analysis or run time. One issue can differ: ask `issueTimes`. */
   timeBasis: 'base' | 'published'
+  /** An issue stands for a date, and has no hour. */
+  isWholeDay: boolean
   credit: 'jma' | 'noaa'
   /** The server stacks or tiles several files into this chart, so its credit says "edited". */
   isComposed: boolean
@@ -80,6 +81,7 @@ export const defineFamily = (family: Family, entries: ChartEntry[]): ChartDef[] 
     levels: [],
     leadHours: [],
     timeBasis: entry.schedule.kind === 'runs' ? 'base' : 'published',
+    isWholeDay: false,
     credit: 'jma',
     isComposed: false,
     topics: [],
@@ -90,10 +92,3 @@ export const defineFamily = (family: Family, entries: ChartEntry[]): ChartDef[] 
 
 /** The id and code of a chart whose id is its code. */
 export const coded = (code: string): { id: string; code: string } => ({ id: code.toLowerCase(), code })
-
-/** A forecast's valid times. A lead is never added to a publication time. */
-export function validTimes(chart: ChartDef, issueTimeUtc: string): { validFrom?: string; validTo?: string } {
-  if (chart.timeBasis !== 'base' || chart.leadHours.length === 0) return {}
-  const after = (lead: number): string => toIso(toMillis(issueTimeUtc) + lead * HOUR)
-  return { validFrom: after(Math.min(...chart.leadHours)), validTo: after(Math.max(...chart.leadHours)) }
-}

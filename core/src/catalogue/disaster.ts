@@ -7,19 +7,20 @@ import { PAGES } from './pages'
 
 const layeredMap = (
   everyMinutes: number,
+  delayMinutes = 20,
 ): Pick<ChartEntry, 'pages' | 'timeBasis' | 'isComposed' | 'topics' | 'schedule'> => ({
   pages: PAGES.rain,
   timeBasis: 'base',
   isComposed: true,
   topics: ['rain'],
-  schedule: { kind: 'interval', period: everyMinutes * MINUTE, delay: Math.min(everyMinutes, 20) * MINUTE },
+  schedule: { kind: 'interval', period: everyMinutes * MINUTE, delay: delayMinutes * MINUTE },
 })
 const eachHour = (first: number, last: number): number[] =>
   Array.from({ length: last - first + 1 }, (_, index) => first + index)
 
 export const disasterCharts = defineFamily('disaster', [
   {
-    ...layeredMap(30),
+    ...layeredMap(10),
     id: 'rain-past-1h',
     names: both('Analysed rainfall, past hour', '解析雨量（1時間）'),
     shortNames: both('Rain, past hour', '解析雨量 1時間'),
@@ -29,7 +30,7 @@ export const disasterCharts = defineFamily('disaster', [
     ),
   },
   {
-    ...layeredMap(60),
+    ...layeredMap(10),
     id: 'rain-past-24h',
     names: both('Analysed rainfall, past 24 hours', '解析雨量（24時間）'),
     shortNames: both('Rain, past 24 h', '解析雨量 24時間'),
@@ -39,7 +40,7 @@ export const disasterCharts = defineFamily('disaster', [
     ),
   },
   {
-    ...layeredMap(30),
+    ...layeredMap(10),
     id: 'rain-next-6h',
     names: both('Rain forecast, next 6 hours', '降水短時間予報'),
     shortNames: both('Rain, next 6 h', '降水短時間予報'),
@@ -63,7 +64,7 @@ export const disasterCharts = defineFamily('disaster', [
     leadHours: eachHour(7, 15),
   },
   {
-    ...layeredMap(10),
+    ...layeredMap(10, 10),
     id: 'lightning',
     names: both('Lightning nowcast', '雷ナウキャスト'),
     shortNames: both('Lightning', '雷ナウキャスト'),
@@ -137,6 +138,7 @@ export const disasterCharts = defineFamily('disaster', [
     ),
     pages: PAGES.seaTemperature,
     schedule: dailyRuns([0], 2 * DAY),
+    isWholeDay: true,
     aliases: ['sst ocean kuroshio 黒潮 くろしお かいめんすいおん'],
   },
 ])

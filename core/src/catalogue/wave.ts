@@ -9,6 +9,7 @@ const common = {
   schedule: dailyRuns(everyHours(12), hours(4, 30)),
   topics: ['wave', 'wind'],
 } satisfies Partial<ChartEntry>
+const forecast = { leadHours: [24], schedule: dailyRuns(everyHours(12), hours(9)) }
 
 export const waveCharts = defineFamily('wave', [
   {
@@ -39,7 +40,7 @@ export const waveCharts = defineFamily('wave', [
       'Coastal seas a day ahead, for deciding whether to sail.',
       '出港の判断に向けて、24時間後の沿岸の波を見積もります。',
     ),
-    leadHours: [24],
+    ...forecast,
   },
   {
     ...common,
@@ -50,6 +51,6 @@ export const waveCharts = defineFamily('wave', [
       'Ocean seas a day ahead, for routing round heavy weather.',
       '高波を避ける航路の検討に、24時間後の外洋の波を見ます。',
     ),
-    leadHours: [24],
+    ...forecast,
   },
 ])

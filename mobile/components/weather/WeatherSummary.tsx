@@ -73,7 +73,7 @@ export function WeatherSummary({ summary, station, isLoading, onReload }: Props)
           icon="umbrella"
           tone="text"
           label={t('weather.precipitation')}
-          value={String(Math.round(precipChance * 100))}
+          value={precipChance === undefined ? '–' : String(Math.round(precipChance * 100))}
           unit="%"
           detail={period}
         />

@@ -12,7 +12,8 @@ import {
   toDigits,
   toIso,
   toMillis,
-  validTimes,
+  timeFields,
+  usualTimes,
   type ChartDef,
   type Instant,
   type Issue,
@@ -44,7 +45,12 @@ function scheduledRuns(schedule: Schedule, now: number): { time: number; publish
 }
 
 function issueOf(chart: ChartDef, time: Instant, published: Instant, revision: string): Issue {
-  return { issueTimeUtc: toIso(time), publishedAt: toIso(published), revision, ...validTimes(chart, toIso(time)) }
+  return {
+    issueTimeUtc: toIso(time),
+    publishedAt: toIso(published),
+    revision,
+    ...timeFields(usualTimes(chart, toIso(time))),
+  }
 }
 
 function pageOf({ id, family }: ChartDef, isSmall: boolean): Size {

@@ -1,5 +1,5 @@
 // Decides which issues of a chart to offer, from what its source lists and which pictures are in hand.
-import { validTimes, type ChartDef, type Issue } from '@chart-viewer/core'
+import { timeFields, usualTimes, type ChartDef, type Issue } from '@chart-viewer/core'
 
 import { newestFirst, type Listed } from '../sources/source'
 import { issuesKept } from './shelf'
@@ -64,7 +64,10 @@ export class Ledger {
   }
 
   described(issue: Issue): Issue {
-    const described = this.descriptions.get(issue) ?? { ...issue, ...validTimes(this.chart, issue.issueTimeUtc) }
+    const described = this.descriptions.get(issue) ?? {
+      ...issue,
+      ...timeFields(usualTimes(this.chart, issue.issueTimeUtc)),
+    }
     this.descriptions.set(issue, described)
     return described
   }

@@ -58,7 +58,7 @@ const ROWS: Row[] = [
   ['fbjp', () => fixed(`${AVIATION}/fbjp/fbjp.png`), 'fetched'],
   ['fbjp112', aviationRuns, 'several'],
   ['fxjp106', aviationRuns, 'fetched'],
-  ['fb(sp|sn|tk|os|kg|ok)\\d\\d', ({ id }) => fixed(`${AVIATION}/low-level_sigwx/${id}.png`), 'fetched'],
+  ['fb(sp|sn|tk|os|kg|ok)\\d\\d', ({ id }) => fixed(`${AVIATION}/low-level_sigwx/${id}.png`, 3 * HOUR), 'fetched'],
   ['qyya83', () => fixed(`${AVIATION}/ajpn_cmnt/qyya83.png`), 'several'],
   ['qgma98', () => fixed(`${AVIATION}/sigmet/QGMA98.png`), 'once'],
   ['qmcd98-rjfk', aerodrome, 'fetched'],

@@ -46,10 +46,12 @@ export const latestRun = (hour: number, time: number): number =>
   Math.floor((time - hour * HOUR) / DAY) * DAY + hour * HOUR
 
 /** One address, overwritten, and dated by its publication. */
-export const fixed = (address: string): Source => ({
+export const fixed = (address: string, step = 1): Source => ({
   kind: 'fixed',
   address,
-  list: async (visit) => [await listFile(visit, address, (facts) => modifiedTime(address, facts))],
+  list: async (visit) => [
+    await listFile(visit, address, (facts) => Math.floor(modifiedTime(address, facts) / step) * step),
+  ],
 })
 
 /** An address for each run hour, `{HH}`, overwritten daily. */
