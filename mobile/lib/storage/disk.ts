@@ -12,7 +12,12 @@ const envelopeSchema = z.object({ v: z.int(), data: z.unknown() })
 export interface Format<T> {
   version: number
   schema: z.ZodMiniType<T>
-  /** What can be rescued from data that fails the schema. */
+  /**
+   * In order: the first takes version 1 to 2, the next 2 to 3. Each is given unchecked data, and may throw.
+   * The disk keeps the old version until the entry is next saved.
+   */
+  migrations?: readonly ((older: unknown) => unknown)[]
+  /** What can be rescued from data, already migrated, that fails the schema. */
   salvage?: (data: unknown) => T | undefined
 }
 
@@ -51,9 +56,22 @@ export const followOtherTabs = (): (() => void) =>
 
 export const storedKeys = (): string[] => [...(snapshot?.keys() ?? [])]
 
-function openEnvelope(text: string): z.output<typeof envelopeSchema> | undefined {
+type Envelope = z.output<typeof envelopeSchema>
+
+function openEnvelope(text: string): Envelope | undefined {
   try {
     return envelopeSchema.parse(JSON.parse(text))
+  } catch {
+    return undefined
+  }
+}
+
+/** The data at the format's own version, or undefined where no migration leads there. */
+function migrate<T>({ v, data }: Envelope, { version, migrations = [] }: Format<T>): { data: unknown } | undefined {
+  if (v === version) return { data }
+  if (v < 1 || v > version || migrations.length < version - 1) return undefined
+  try {
+    return { data: migrations.slice(v - 1, version - 1).reduce((older, step) => step(older), data) }
   } catch {
     return undefined
   }
@@ -64,11 +82,11 @@ export function readEntry<T>(key: string, format: Format<T>): T | undefined {
   const text = snapshot?.get(key)
   if (text === undefined) return undefined
   const envelope = openEnvelope(text)
-  const isKnown = envelope?.v === format.version
-  const parsed = isKnown ? format.schema.safeParse(envelope.data) : undefined
+  const current = envelope && migrate(envelope, format)
+  const parsed = current && format.schema.safeParse(current.data)
   if (parsed?.success) return parsed.data
 
-  const rescued = isKnown ? format.salvage?.(envelope.data) : undefined
+  const rescued = current && format.salvage?.(current.data)
   storageTrouble.setState(({ damaged }) => ({ damaged: damaged + 1 }))
   AsyncStorage.setItem(DAMAGED_PREFIX + key, text)
     .then(() => {
