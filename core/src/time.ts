@@ -47,9 +47,26 @@ export function formatTime(instant: Instant, language: Language): string {
   return `${formatInZone(instant, 'UTC', language)} (${japan})`
 }
 
-/** For what outlives the week, such as reports and exports: `21 Jan 2026 00:00 UTC (09:00 JST)`. */
-export function formatTimeWithYear(instant: Instant, language: Language): string {
+const withYear = (written: string, instant: Instant, language: Language): string => {
   const year = wallClock(instant, 'UTC').getUTCFullYear()
-  const time = formatTime(instant, language)
-  return language === 'ja' ? `${year}年${time}` : time.replace(/^\d+ \w+/, `$& ${year}`)
+  return language === 'ja' ? `${year}年${written}` : written.replace(/^\d+ \w+/, `$& ${year}`)
+}
+
+/** For what outlives the week, such as reports and exports: `21 Jan 2026 00:00 UTC (09:00 JST)`. */
+export const formatTimeWithYear = (instant: Instant, language: Language): string =>
+  withYear(formatTime(instant, language), instant, language)
+
+/** `21 Jan 2026`, for a chart of a whole day. */
+export const formatDayWithYear = (instant: Instant, language: Language): string =>
+  withYear(formatDay(instant, 'UTC', language), instant, language)
+
+/** Separate instants, each date written once: `21 Jan 06:00, 12:00 · 22 Jan 00:00 UTC`. */
+export function formatInstants(instants: Instant[], zone: Zone, language: Language): string {
+  const clocksByDay = new Map<string, string[]>()
+  for (const instant of instants) {
+    const day = formatDay(instant, zone, language)
+    clocksByDay.set(day, [...(clocksByDay.get(day) ?? []), formatClock(instant, zone)])
+  }
+  const days = [...clocksByDay].map(([day, clocks]) => `${day} ${clocks.join(language === 'ja' ? '、' : ', ')}`)
+  return `${days.join(' · ')} ${zone}`
 }

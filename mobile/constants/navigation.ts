@@ -1,6 +1,7 @@
 // The one definition of how headers and stacks look.
 import type { Language } from '@chart-viewer/core'
 import { DarkTheme, type NativeStackNavigationOptions, type Theme } from 'expo-router'
+import { Platform } from 'react-native'
 
 import { strongFaces } from './fonts'
 import { colors, typeScale } from './theme'
@@ -17,8 +18,12 @@ export const navigationTheme: Theme = {
   },
 }
 
+// A browser's header is 64 high unless told, which is more than a phone's and comes out of the chart.
+const WEB_HEADER = { height: 48, backgroundColor: colors.bar }
+
 export const stackOptions = (language: Language): NativeStackNavigationOptions => ({
   headerShadowVisible: false,
+  ...(Platform.OS === 'web' && { headerStyle: WEB_HEADER }),
   headerBackButtonDisplayMode: 'minimal',
   headerTintColor: colors.accent,
   headerTitleStyle: { color: colors.text, fontSize: typeScale.title.fontSize, ...strongFaces[language] },

@@ -58,7 +58,7 @@ export function Overlay({ first, firstTime }: { first: Pair; firstTime: string |
           <LayerChips pair={pair} onChoose={(layer) => setPair({ ...pair, layer })} />
         </>
       }
-      credit={<Credit chart={pair.base} second={pair.layer} edited />}
+      credit={<Credit chart={pair.base} edited />}
       actions={
         <>
           <Action

@@ -34,7 +34,7 @@ export const PinTile = memo(function PinTile({ chartId, latest, failure, detailL
   const [isPressed, setPressed] = useState(false)
 
   const activate = (): void =>
-    editing.getState().isEditing || !chart ? selectPin(chartId) : openChart(chartId, 'home')
+    editing.getState().isEditing || !chart ? selectPin(chartId) : openChart(chartId, { from: 'home' })
   const actions: Record<string, () => void> = {
     activate,
     ...Object.fromEntries(MOVES.map((move) => [move, () => stepPin(chartId, move)])),

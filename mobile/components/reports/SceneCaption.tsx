@@ -28,6 +28,6 @@ export function SceneCaption({ scene }: { scene: Scene }): ReactNode {
 }
 
 export function SceneCredit({ scene }: { scene: Scene }): ReactNode {
-  const [chart, second] = chartsIn(scene)
-  return chart && <Credit chart={chart} second={second} edited />
+  const [chart] = chartsIn(scene)
+  return chart && <Credit chart={chart} edited />
 }

@@ -16,6 +16,7 @@ import { openPage } from '@/lib/platform/openPage'
 
 import { CacheSection } from './CacheSection'
 import { PlanSection } from './PlanSection'
+import { ZoneSection } from './ZoneSection'
 
 export function SettingsScreen(): ReactNode {
   const { t, language } = useWords()
@@ -36,6 +37,7 @@ export function SettingsScreen(): ReactNode {
           />
         ))}
       </Card>
+      <ZoneSection />
       <DisclaimerCard />
       <Card flush heading={t('settings.credits')}>
         {(['agency', 'noaa'] as const).map((source) => (

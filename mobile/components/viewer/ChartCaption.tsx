@@ -43,7 +43,7 @@ function Times({ chart, shown, state }: Props & { shown: ChartImage }): ReactNod
   const words = useWords()
   const { t, language } = words
   const age = useByServerTime((now) => freshness(chart.schedule, shown.issue.issueTimeUtc, now))
-  const valid = validWords(shown.issue, words)
+  const valid = validWords(chart, shown.issue, words)
   return (
     <>
       <View style={styles.line}>

@@ -1,27 +1,50 @@
-// The source credit under a chart.
+// The source of a chart on screen, as a link to its official page. Exports carry the whole credit.
 import { creditLine, type ChartDef } from '@chart-viewer/core'
 import type { ReactNode } from 'react'
-import { StyleSheet } from 'react-native'
+import { Pressable, StyleSheet } from 'react-native'
 
 import { Text } from '@/components/ui/Text'
-import { space } from '@/constants/theme'
+import { colors, radius, space, TOUCH_TARGET } from '@/constants/theme'
 import { useWords } from '@/lib/i18n/language'
+import { openPage } from '@/lib/platform/openPage'
 
 interface Props {
   chart: ChartDef
-  /** A chart drawn with it, credited too where its page differs. */
-  second?: ChartDef
+  /** For anything overlaid or drawn on. */
   edited?: boolean
 }
 
-export function Credit({ chart, second = chart, edited }: Props): ReactNode {
-  const { language } = useWords()
-  const lines = new Set([chart, second].map((credited) => creditLine(credited, language, edited)))
+/** Narrow and two lines high, to stand at the end of a row of captions or controls. */
+export function Credit({ chart, edited }: Props): ReactNode {
+  const { t, language } = useWords()
+  const source = t(`viewer.sources.${chart.credit}`)
   return (
-    <Text testID="chart-credit" size="micro" tone="quiet" maxFontSizeMultiplier={1.3} style={styles.credit}>
-      {[...lines].join('\n')}
-    </Text>
+    <Pressable
+      role="link"
+      testID="chart-credit"
+      accessibilityHint={creditLine(chart, language, edited)}
+      onPress={() => openPage(chart.pages[language])}
+      style={({ pressed }) => [styles.credit, pressed && styles.pressed]}
+    >
+      <Text size="micro" tone="quiet" maxFontSizeMultiplier={1.3}>
+        {t('viewer.source')}
+      </Text>
+      <Text size="micro" tone="accent" maxFontSizeMultiplier={1.3} style={styles.link}>
+        {edited || chart.isComposed ? t('viewer.edited', { source }) : source}
+      </Text>
+    </Pressable>
   )
 }
 
-const styles = StyleSheet.create({ credit: { paddingHorizontal: space.lg, paddingVertical: space.xs } })
+const styles = StyleSheet.create({
+  credit: {
+    minWidth: TOUCH_TARGET,
+    minHeight: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.sm,
+    borderRadius: radius.control,
+  },
+  link: { textDecorationLine: 'underline' },
+  pressed: { backgroundColor: colors.pressed },
+})

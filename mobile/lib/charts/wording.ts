@@ -4,33 +4,107 @@ import {
   findChart,
   formatClock,
   formatDay,
+  formatDayWithYear,
+  formatInstants,
   formatTime,
+  formatTimeWithYear,
+  formatWeekday,
+  HOUR,
+  issueTimes,
+  toMillis,
   type ChartDef,
+  type Instant,
   type Issue,
+  type Language,
+  type Zone,
 } from '@chart-viewer/core'
 
 import { words, type Words } from '@/lib/i18n/language'
-
-/** Says which kind of time it is: an analysis, a forecast's run, or only a publication. */
-export function issueWords(chart: ChartDef, issue: Issue, { t, language }: Words, format = formatTime): string {
-  const time = format(issue.issueTimeUtc, language)
-  if (chart.timeBasis === 'published') return t('charts.published', { time })
-  return issue.validFrom ? t('charts.run', { time }) : time
-}
-
-export function validWords({ validFrom, validTo }: Issue, { t, language }: Words, format = formatTime): string | null {
-  if (!validFrom) return null
-  const from = format(validFrom, language)
-  return validTo && validTo !== validFrom
-    ? t('charts.validSpan', { from, to: format(validTo, language) })
-    : t('charts.valid', { time: from })
-}
-
-export const cachedWords = ({ issueTimeUtc }: Issue, { t, language }: Words): string =>
-  t('charts.cached', { clock: formatClock(issueTimeUtc, 'UTC'), day: formatDay(issueTimeUtc, 'UTC', language) })
 
 /** Also names a chart that has left the catalogue. */
 export function labelOf(chartId: string): string {
   const chart = findChart(chartId)
   return chart ? chartLabel(chart, words().language) : chartId.toUpperCase()
+}
+
+function kindOf(chart: ChartDef, issue: Issue): 'analysis' | 'run' | 'published' | 'day' {
+  const { basis, valid } = issueTimes(chart, issue)
+  if (basis !== 'base') return basis
+  return valid.length > 0 ? 'run' : 'analysis'
+}
+
+/** In both zones, saying which kind of time it is unless it is an analysis's. */
+export function issueWords(chart: ChartDef, issue: Issue, { t, language }: Words, { withYear = false } = {}): string {
+  const kind = kindOf(chart, issue)
+  const { issueTimeUtc } = issue
+  if (kind === 'day')
+    return withYear ? formatDayWithYear(issueTimeUtc, language) : formatDay(issueTimeUtc, 'UTC', language)
+  const time = (withYear ? formatTimeWithYear : formatTime)(issueTimeUtc, language)
+  return kind === 'analysis' ? time : t(`charts.${kind}`, { time })
+}
+
+/** The sheet's valid times, or only that of the panel with this lead, where the issue has it. */
+function validTimesOf(chart: ChartDef, issue: Issue, leadHours?: number): string[] {
+  const { basis, valid } = issueTimes(chart, issue)
+  const isOfLead = (time: string): boolean =>
+    basis === 'base' && (toMillis(time) - toMillis(issue.issueTimeUtc)) / HOUR === leadHours
+  return valid.some(isOfLead) ? valid.filter(isOfLead) : valid
+}
+
+/** In both zones. Several panels are several instants, never a period. */
+export function validWords(chart: ChartDef, issue: Issue, { t, language }: Words, leadHours?: number): string | null {
+  const valid = validTimesOf(chart, issue, leadHours)
+  if (valid[0] === undefined) return null
+  const time =
+    valid.length === 1
+      ? formatTime(valid[0], language)
+      : `${formatInstants(valid, 'UTC', language)} (${formatInstants(valid, 'JST', language)})`
+  return t('charts.valid', { time })
+}
+
+export function cachedWords({ issueTimeUtc, basis }: Issue, { t, language }: Words): string {
+  const day = formatDay(issueTimeUtc, 'UTC', language)
+  return t(basis === 'day' ? 'charts.cachedDay' : 'charts.cached', { clock: formatClock(issueTimeUtc, 'UTC'), day })
+}
+
+/** Japanese says `9時` on the hour. */
+function briefClock(instant: Instant, zone: Zone, language: Language): string {
+  const clock = formatClock(instant, zone)
+  return language === 'ja' && clock.endsWith(':00') ? `${Number(clock.slice(0, 2))}時` : clock
+}
+
+/** A forecast is read by its weekday: `Thu 22 00:00 UTC`, `22日(木) 9時`. Japan's own time needs no zone in Japanese. */
+function briefValidTime(instant: Instant, zone: Zone, language: Language): string {
+  const weekday = formatWeekday(instant, zone, language)
+  const date = parseInt(formatDay(instant, zone, 'en'), 10)
+  const clock = briefClock(instant, zone, language)
+  if (language === 'en') return `${weekday} ${date} ${clock} ${zone}`
+  return `${date}日(${weekday}) ${clock}${zone === 'JST' ? '' : ` ${zone}`}`
+}
+
+export interface BriefTimes {
+  issue: string
+  valid: string | null
+}
+
+/** For tiles and rows: a line for the issue, and one for a forecast's first valid time, each saying which it is. */
+export function briefTimes(
+  chart: ChartDef,
+  issue: Issue,
+  { t, language }: Words,
+  zone: Zone,
+  leadHours?: number,
+): BriefTimes {
+  const kind = kindOf(chart, issue)
+  const at = issue.issueTimeUtc
+  const time =
+    kind === 'day'
+      ? formatDay(at, 'UTC', language)
+      : `${formatDay(at, zone, language)} ${briefClock(at, zone, language)} ${zone}`
+  const [first, ...later] = validTimesOf(chart, issue, leadHours)
+  const valid = first === undefined ? null : t('charts.brief.valid', { time: briefValidTime(first, zone, language) })
+  return {
+    issue: t(`charts.brief.${kind}`, { time }),
+    valid: later.length > 0 ? t('charts.brief.moreValid', { valid, more: later.length }) : valid,
+  }
 }

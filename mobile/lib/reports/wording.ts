@@ -13,7 +13,7 @@ export interface PictureWords {
 function pictureWords({ chartDefId, issue }: ScenePicture, words: Words): PictureWords {
   const chart = findChart(chartDefId)
   if (!chart) return { name: chartDefId.toUpperCase(), time: formatTimeWithYear(issue.issueTimeUtc, words.language) }
-  const times = [issueWords(chart, issue, words, formatTimeWithYear), validWords(issue, words, formatTimeWithYear)]
+  const times = [issueWords(chart, issue, words, { withYear: true }), validWords(chart, issue, words)]
   return {
     name: chartLabel(chart, words.language),
     time: times.filter(Boolean).join(' · '),

@@ -6,9 +6,15 @@ import { withAccess } from '@/lib/plan/access'
 /** A screen opened by a link has nothing behind it. */
 export const goBack = (): void => (router.canGoBack() ? router.back() : router.replace('/'))
 
-/** Opened from Home, the viewer can step through the pins. */
-export function openChart(chartId: string, from?: 'home'): void {
+interface Opening {
+  /** Opened from Home, the viewer can step through the pins. */
+  from?: 'home'
+  /** The place in `chart.panels` of the panel to fill the screen with. */
+  panel?: number
+}
+
+export function openChart(chartId: string, opening: Opening = {}): void {
   withAccess({ action: 'open', chartId }, () =>
-    router.navigate({ pathname: '/chart/[id]', params: { id: chartId, from } }),
+    router.navigate({ pathname: '/chart/[id]', params: { id: chartId, ...opening } }),
   )
 }
