@@ -141,3 +141,16 @@ export const placePoint = ({ scale, radians, shift }: Placement, { x, y }: Point
   x: shift.x + scale * (x * Math.cos(radians) - y * Math.sin(radians)),
   y: shift.y + scale * (x * Math.sin(radians) + y * Math.cos(radians)),
 })
+
+export const WHOLE_BOX: Box = { left: 0, top: 0, right: 1, bottom: 1 }
+
+/** A box given in fractions of a picture, as whole pixels that lie inside it. */
+export function boxInPixels(picture: Size, box = WHOLE_BOX): Size & { left: number; top: number } {
+  const span = (from: number, to: number, length: number): [number, number] => {
+    const start = Math.min(Math.max(Math.round(from * length), 0), length - 1)
+    return [start, Math.max(Math.min(Math.round(to * length), length) - start, 1)]
+  }
+  const [left, width] = span(box.left, box.right, picture.width)
+  const [top, height] = span(box.top, box.bottom, picture.height)
+  return { left, top, width, height }
+}

@@ -22,3 +22,18 @@ jest.mock('expo-secure-store', () => {
 })
 // The router's test library swaps Reanimated for this mock, which lacks what the sortable grid needs.
 jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'))
+// The result is the source's own bytes, so that a test can still read which picture it was made from.
+jest.mock('expo-image-manipulator', () => {
+  const { File, Paths } = require('expo-file-system')
+  const manipulate = jest.fn((uri) => {
+    const saveAsync = async () => {
+      const saved = new File(Paths.cache, `${require('node:crypto').randomUUID()}.png`)
+      saved.create({ intermediates: true })
+      saved.write(await new File(uri).bytes())
+      return saved
+    }
+    const renderAsync = async () => ({ saveAsync, release: jest.fn() })
+    return { crop: jest.fn(), resize: jest.fn(), release: jest.fn(), renderAsync }
+  })
+  return { ImageManipulator: { manipulate }, SaveFormat: { PNG: 'png' } }
+})
