@@ -109,7 +109,13 @@ describe('the viewer', () => {
   test('a sheet is decoded whole, and in an overlay no view is larger than its picture', async () => {
     await start({}, '/overlay')
     await layOutPanes()
-    for (const { props } of inside('chart-image').UNSAFE_getAllByType(Image)) {
+    const copies = screen.queryAllByTestId('small-copy').map((copy) => within(copy).UNSAFE_getByType(Image))
+    expect(copies.map(({ props }) => props.contentFit)).toEqual(Platform.OS === 'android' ? ['contain', 'contain'] : [])
+    const sheets = inside('chart-image')
+      .UNSAFE_getAllByType(Image)
+      .filter((image) => !copies.includes(image))
+    expect(sheets).toHaveLength(2)
+    for (const { props } of sheets) {
       expect(props).toMatchObject({ contentFit: 'fill', allowDownscaling: Platform.OS === 'android' })
     }
     const widths = screen

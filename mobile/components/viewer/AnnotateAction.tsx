@@ -4,10 +4,11 @@ import type { ReactNode } from 'react'
 import { useWords } from '@/lib/i18n/language'
 import { startAnnotation } from '@/lib/ink/start'
 import type { Scene } from '@/lib/viewer/scene'
+import { handViewOn, type Zoom } from '@/lib/viewer/useZoom'
 
 import { Action } from './ActionBar'
 
-export function AnnotateAction({ scene }: { scene: Scene | undefined }): ReactNode {
+export function AnnotateAction({ scene, zoom }: { scene: Scene | undefined; zoom?: Zoom }): ReactNode {
   const { t } = useWords()
   return (
     <Action
@@ -15,7 +16,11 @@ export function AnnotateAction({ scene }: { scene: Scene | undefined }): ReactNo
       label={t('viewer.annotate')}
       testID="action-annotate"
       disabled={!scene}
-      onPress={() => scene && startAnnotation(scene)}
+      onPress={() => {
+        if (!scene) return
+        if (zoom) handViewOn(zoom, scene.base)
+        startAnnotation(scene)
+      }}
     />
   )
 }

@@ -21,33 +21,39 @@ interface Props {
   state: ChartImageState
   /** Tells it from another chart on the same screen. */
   name?: string
+  /** The lead of the one panel in view, whose valid time is then the only one given. */
+  leadHours?: number
   testID?: string
 }
 
-export function ChartCaption({ chart, state, name, testID }: Props): ReactNode {
+export function ChartCaption(props: Props): ReactNode {
+  const { state, name, testID } = props
   const shown = state.image ?? (state.failure ? undefined : state.preview)
   return (
     <View testID={testID} style={styles.caption}>
-      {name && (
-        <Text size="caption" tone="quiet">
-          {name}
-        </Text>
-      )}
-      {shown && <Times chart={chart} state={state} shown={shown} />}
+      {shown ? <Times {...props} shown={shown} /> : <Name name={name} />}
     </View>
   )
 }
 
-function Times({ chart, shown, state }: Props & { shown: ChartImage }): ReactNode {
+const Name = ({ name }: Pick<Props, 'name'>): ReactNode =>
+  name && (
+    <Text size="caption" tone="quiet" style={styles.time}>
+      {name}
+    </Text>
+  )
+
+function Times({ chart, shown, state, name, leadHours }: Props & { shown: ChartImage }): ReactNode {
   const { failure, hasNewer, isLoading, retry } = state
   const words = useWords()
   const { t, language } = words
   const age = useByServerTime((now) => freshness(chart.schedule, shown.issue.issueTimeUtc, now))
-  const valid = validWords(chart, shown.issue, words)
+  const valid = validWords(chart, shown.issue, words, leadHours)
   return (
     <>
       <View style={styles.line}>
-        <Text testID="chart-time" face="strong" style={styles.time}>
+        <Name name={name} />
+        <Text testID="chart-time" size="small" face="strong" style={styles.time}>
           {issueWords(chart, shown.issue, words)}
         </Text>
         {shown.demo && <DemoPill />}
@@ -60,7 +66,7 @@ function Times({ chart, shown, state }: Props & { shown: ChartImage }): ReactNod
         )}
       </View>
       {valid && (
-        <Text testID="chart-valid" size="caption" tone="quiet">
+        <Text testID="chart-valid" size="micro" tone="quiet">
           {valid}
         </Text>
       )}
@@ -87,8 +93,8 @@ function Times({ chart, shown, state }: Props & { shown: ChartImage }): ReactNod
 }
 
 const styles = StyleSheet.create({
-  caption: { paddingHorizontal: space.lg, paddingVertical: space.xs, gap: 2 },
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm, rowGap: space.xs },
+  caption: { paddingLeft: space.md, paddingVertical: 2 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm, rowGap: 2 },
   time: { flexShrink: 1 },
   reason: { flexGrow: 1, flexShrink: 1, flexBasis: 200, gap: 2 },
 })

@@ -8,6 +8,9 @@ import { useIsShort } from '@/lib/platform/window'
 
 import { ActionBar } from './ActionBar'
 
+/** Of the window's height. Words and controls scroll before the chart has less. */
+const LEAST_SHARE = 0.55
+
 interface Props {
   title: string
   caption?: ReactNode
@@ -24,15 +27,24 @@ interface Props {
 export function ChartLayout({ title, caption, controls, credit, actions, isBusy, children, testID }: Props): ReactNode {
   const { width, height } = useWindowDimensions()
   const isBeside = useIsShort() || (isBusy && width > height)
-  const bar = <ActionBar>{actions}</ActionBar>
+  const bar = (
+    <ActionBar>
+      {actions}
+      {!caption && credit}
+    </ActionBar>
+  )
   return (
     <Screen title={title} footer={!isBeside && bar} testID={testID}>
       <View style={[styles.fill, isBeside && styles.row]}>
-        {!isBeside && <Band>{caption}</Band>}
-        <View style={styles.chart}>
-          {children}
-          {isBeside && !caption && credit}
-        </View>
+        {!isBeside && caption && (
+          <Band>
+            <View style={styles.captioned}>
+              <View style={styles.fill}>{caption}</View>
+              {credit}
+            </View>
+          </Band>
+        )}
+        <View style={[styles.fill, !isBeside && { minHeight: height * LEAST_SHARE }]}>{children}</View>
         {isBeside ? (
           <View style={[styles.side, caption ? styles.panel : styles.rail]}>
             {caption && (
@@ -47,7 +59,6 @@ export function ChartLayout({ title, caption, controls, credit, actions, isBusy,
         ) : (
           <ScrollView tabIndex={0} alwaysBounceVertical={false} style={styles.below}>
             {controls}
-            {credit}
           </ScrollView>
         )}
       </View>
@@ -66,8 +77,8 @@ export const Band = ({ children }: { children: ReactNode }): ReactNode =>
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   row: { flexDirection: 'row' },
-  band: { flexGrow: 0, flexShrink: 0, maxHeight: '33%' },
-  chart: { flex: 1, minHeight: '45%' },
+  captioned: { flexDirection: 'row', alignItems: 'center' },
+  band: { flexGrow: 0, flexShrink: 1, maxHeight: '33%' },
   below: { flexGrow: 0, flexShrink: 1 },
   side: { justifyContent: 'center', backgroundColor: colors.bar },
   panel: { width: '40%', maxWidth: 360 },

@@ -9,6 +9,7 @@ import type { ChartImageState } from '@/lib/charts/useChartImage'
 import { useWords } from '@/lib/i18n/language'
 import type { Zoom } from '@/lib/viewer/useZoom'
 import { pictureWords } from '@/lib/viewer/wording'
+import type { Stage } from '@/lib/viewer/zoomMath'
 
 import { ChartFailure } from './ChartFailure'
 import { StoredImage } from './StoredImage'
@@ -19,19 +20,21 @@ interface Props {
   state: ChartImageState
   zoom: Zoom
   onSwipe?: (step: 1 | -1) => void
+  onStage?: (stage: Stage) => void
 }
 
-export function ChartPicture({ chart, state, zoom, onSwipe }: Props): ReactNode {
+export function ChartPicture({ chart, state, zoom, ...surface }: Props): ReactNode {
   const words = useWords()
   const { image, preview, failure } = state
   const [sharpPath, setSharpPath] = useState<string>()
+  const thumbnail = preview && <StoredImage path={preview.localUri} contentFit="contain" />
   if (image) {
     const label = pictureWords(chart, image.issue, words)
     return (
-      <ZoomSurface zoom={zoom} picture={image} onSwipe={onSwipe} testID="chart-image" label={label}>
+      <ZoomSurface zoom={zoom} picture={image} {...surface} whileCovered={thumbnail} testID="chart-image" label={label}>
         {() => (
           <View style={styles.paper}>
-            {preview && sharpPath !== image.localUri && <StoredImage path={preview.localUri} />}
+            {sharpPath !== image.localUri && thumbnail}
             <StoredImage path={image.localUri} onDisplay={() => setSharpPath(image.localUri)} />
           </View>
         )}
@@ -53,7 +56,7 @@ export function ChartPicture({ chart, state, zoom, onSwipe }: Props): ReactNode 
       testID="chart-loading"
       style={styles.fill}
     >
-      {preview ? <StoredImage path={preview.localUri} contentFit="contain" /> : <Skeleton style={styles.skeleton} />}
+      {thumbnail ?? <Skeleton style={styles.skeleton} />}
     </View>
   )
 }

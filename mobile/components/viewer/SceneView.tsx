@@ -56,7 +56,7 @@ function Placed({ picture, placement: { crop, scale, radians, shift }, fit, onDi
   return (
     <View style={[styles.crop, box]}>
       <View style={{ width: picture.width * pixel, height: picture.height * pixel, transform: uncropped }}>
-        <StoredImage path={picture.localUri} onDisplay={onDisplay} />
+        <StoredImage path={picture.localUri} drawnAt={(scale * fit) / pixel} onDisplay={onDisplay} />
       </View>
     </View>
   )

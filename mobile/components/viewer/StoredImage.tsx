@@ -1,18 +1,27 @@
 // Draws a stored file. Keyed by its path, so that one picture never lingers under the next one's label.
-import { useCallback, type ReactNode } from 'react'
+import { Fragment, useCallback, type ReactNode } from 'react'
 
 import { forgetImage } from '@/lib/charts/imageCache'
 import { noteFailedWrite } from '@/lib/storage/disk'
 import { useFileUri } from '@/lib/storage/useFileUri'
 
 import { Bitmap, type BitmapProps } from './Bitmap'
+import { SmallCopy } from './SmallCopy'
 
 interface Props extends Partial<Omit<BitmapProps, 'uri'>> {
   path: string
+  /** For a picture that a transform scales: its size on screen before any zoom, over its size in layout. */
+  drawnAt?: number
 }
 
-export function StoredImage({ path, contentFit = 'fill', onDisplay }: Props): ReactNode {
+export function StoredImage({ path, contentFit = 'fill', drawnAt = 1, onDisplay }: Props): ReactNode {
   const forget = useCallback(() => void forgetImage(path).catch(noteFailedWrite), [path])
   const uri = useFileUri(path, forget)
-  return uri ? <Bitmap key={path} uri={uri} contentFit={contentFit} onDisplay={onDisplay} /> : null
+  if (!uri) return null
+  return (
+    <Fragment key={path}>
+      <Bitmap uri={uri} contentFit={contentFit} onDisplay={onDisplay} />
+      {contentFit === 'fill' && <SmallCopy uri={uri} drawnAt={drawnAt} />}
+    </Fragment>
+  )
 }

@@ -1,16 +1,20 @@
 // The one zoomable surface. Its children are drawn at the fitted size, and moved as a whole.
 import type { Size } from '@chart-viewer/core'
-import { useMemo, type ReactNode } from 'react'
+import { useLayoutEffect, useMemo, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Gesture, GestureDetector, type GestureType } from 'react-native-gesture-handler'
 import Animated, { useAnimatedStyle } from 'react-native-reanimated'
 
+import { colors, radius, space } from '@/constants/theme'
+import { useIsCovered } from '@/lib/viewer/useIsCovered'
 import { useMeasuredSize } from '@/lib/viewer/useMeasuredSize'
 import type { Zoom } from '@/lib/viewer/useZoom'
 import { zoomGestures, type ZoomOptions } from '@/lib/viewer/zoomGestures'
 import { held, stageFor, type Stage } from '@/lib/viewer/zoomMath'
 
-import { PointerZoom } from './PointerZoom'
+import { SurfaceZoom } from './SmallCopy'
+import { WheelZoom } from './WheelZoom'
+import { ZoomButtons } from './ZoomButtons'
 
 interface Props extends ZoomOptions {
   zoom: Zoom
@@ -21,6 +25,10 @@ interface Props extends ZoomOptions {
   children: (stage: Stage) => ReactNode
   /** Drawn over the pane, and not zoomed. */
   above?: (stage: Stage) => ReactNode
+  /** Stands in for the children while another screen is in front, since each decoded sheet holds about 31 MB. */
+  whileCovered?: ReactNode
+  /** For a screen with zoom controls of its own, which then take the place of the buttons on the map. */
+  onStage?: (stage: Stage) => void
   testID?: string
 }
 
@@ -43,8 +51,12 @@ function Staged({
   onSwipe,
   children,
   above,
+  whileCovered,
+  onStage,
   testID,
 }: Omit<Props, 'picture'> & { stage: Stage }): ReactNode {
+  const isCovered = useIsCovered()
+  useLayoutEffect(() => onStage?.(stage), [onStage, stage])
   const gesture = useMemo(() => {
     const zooming = zoomGestures(zoom, stage, { twoFingers, onSwipe })
     return gestureFor ? Gesture.Simultaneous(zooming, gestureFor(stage)) : zooming
@@ -57,20 +69,28 @@ function Staged({
     }
   })
   return (
-    <PointerZoom zoom={zoom} stage={stage}>
+    <WheelZoom zoom={zoom} stage={stage}>
       <GestureDetector gesture={gesture}>
         <View collapsable={false} style={styles.centre}>
           <Animated.View accessible role="img" aria-label={label} testID={testID} style={[stage.fitted, placement]}>
-            {children(stage)}
+            {isCovered ? whileCovered : <SurfaceZoom value={zoom}>{children(stage)}</SurfaceZoom>}
           </Animated.View>
         </View>
       </GestureDetector>
       {above?.(stage)}
-    </PointerZoom>
+      {!onStage && <ZoomButtons zoom={zoom} stage={stage} style={styles.buttons} />}
+    </WheelZoom>
   )
 }
 
 const styles = StyleSheet.create({
   pane: { flex: 1, overflow: 'hidden' },
+  buttons: {
+    position: 'absolute',
+    right: space.sm,
+    bottom: space.sm,
+    borderRadius: radius.card,
+    backgroundColor: colors.raised,
+  },
   centre: { ...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'center' },
 })

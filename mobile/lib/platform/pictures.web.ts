@@ -3,7 +3,11 @@ import { boxInPixels, type Box, type Size } from '@chart-viewer/core'
 
 import { files } from './files'
 
-export async function shrinkPicture(picture: Size & { localUri: string }, width: number, box?: Box): Promise<Uint8Array> {
+export async function shrinkPicture(
+  picture: Size & { localUri: string },
+  width: number,
+  box?: Box,
+): Promise<Uint8Array> {
   const crop = boxInPixels(picture, box)
   const file = new Blob([(await files.read(picture.localUri)) as Uint8Array<ArrayBuffer>])
   const bitmap = await createImageBitmap(file, crop.left, crop.top, crop.width, crop.height, {

@@ -1,8 +1,50 @@
-// A zoom state. Panes that are given the same one move together.
-import { useSharedValue, type SharedValue } from 'react-native-reanimated'
+// A zoom state. Panes that are given the same one move together, and a screen can hand its view to the next.
+import { hasProportions, type Size } from '@chart-viewer/core'
+import { useEffect, useState } from 'react'
+import { useAnimatedReaction, useSharedValue, type SharedValue } from 'react-native-reanimated'
+import { scheduleOnRN } from 'react-native-worklets'
 
 import { WHOLE_VIEW, type ZoomView } from './zoomMath'
 
 export type Zoom = SharedValue<ZoomView>
 
-export const useZoom = (): Zoom => useSharedValue(WHOLE_VIEW)
+export const useZoom = (first = WHOLE_VIEW): Zoom => useSharedValue(first)
+
+/** A view means something only on a page of these proportions. */
+export interface PageView {
+  page: Size
+  view: ZoomView
+}
+
+export const viewOn = (picture: Size, kept: PageView | null | undefined): ZoomView | undefined =>
+  kept && hasProportions(picture, kept.page) ? kept.view : undefined
+
+let handed: PageView | null = null
+
+/** For the screen that is about to open. */
+export function handViewOn(zoom: Zoom, { width, height }: Size): void {
+  handed = { page: { width, height }, view: zoom.get() }
+}
+
+/** What the screen before handed on. Only one screen gets it. */
+export function useHandedView(): PageView | null {
+  const [view] = useState(handed)
+  useEffect(() => void (handed = null), [])
+  return view
+}
+
+/** A zoom that starts where the screen before left this picture. */
+export const useHandedZoom = (picture: Size): Zoom => useZoom(viewOn(picture, useHandedView()))
+
+/** Follows the zoom in React, redrawing only when the answer changes. `ask` must be a stable worklet. */
+export function useZoomAnswer<T extends boolean | number>(zoom: Zoom, ask: (view: ZoomView) => T): T {
+  const [answer, setAnswer] = useState(() => ask(zoom.get()))
+  useAnimatedReaction(
+    () => ask(zoom.get()),
+    (now, before) => {
+      if (now !== before) scheduleOnRN(setAnswer, now)
+    },
+    [zoom, ask],
+  )
+  return answer
+}

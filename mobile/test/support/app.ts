@@ -92,10 +92,13 @@ export async function layOutPanes() {
   await settle()
 }
 
+const isSmallCopy = (node) => node && (node.props.testID === 'small-copy' || isSmallCopy(node.parent))
+
 /** What the files drawn inside an element really are: `id issueTimeUtc revision size` for each. */
 export const picturesIn = (element) =>
   within(element)
     .UNSAFE_queryAllByType(Image)
+    .filter((image) => !isSmallCopy(image))
     .map(({ props }) => labelOf(new File(props.source.uri).bytesSync()))
 
 /** Changes only the device's hint; `api.setFault` decides what a request meets. */

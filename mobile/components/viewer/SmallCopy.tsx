@@ -1,0 +1,44 @@
+// Android draws a bitmap with no mipmaps, so a sheet's thin lines break up until it is magnified.
+import { createContext, use, type ReactNode } from 'react'
+import { Platform, StyleSheet } from 'react-native'
+import Animated, { useAnimatedStyle } from 'react-native-reanimated'
+
+import type { Zoom } from '@/lib/viewer/useZoom'
+
+import { Bitmap } from './Bitmap'
+
+/** The zoom of the surface that a picture lies on. */
+export const SurfaceZoom = createContext<Zoom | null>(null)
+
+// Decoded at this many times its size on screen, the copy is sharp enough up to the scale at which it gives way.
+const DETAIL = 1.5
+const GIVES_WAY_AT = 2
+
+interface Props {
+  uri: string
+  /** The picture's size on screen before any zoom, over its size in layout. */
+  drawnAt: number
+}
+
+/** Lies over the sheet while it is small on screen. */
+export function SmallCopy(props: Props): ReactNode {
+  const zoom = use(SurfaceZoom)
+  return Platform.OS === 'android' && zoom && <Copy {...props} zoom={zoom} />
+}
+
+function Copy({ uri, drawnAt, zoom }: Props & { zoom: Zoom }): ReactNode {
+  const share = drawnAt * DETAIL
+  const side = `${share * 100}%` as const
+  const shown = useAnimatedStyle(() => ({ opacity: zoom.get().scale < GIVES_WAY_AT ? 1 : 0 }))
+  return (
+    <Animated.View
+      testID="small-copy"
+      style={[styles.copy, { width: side, height: side, transform: [{ scale: 1 / share }] }, shown]}
+    >
+      {/* `contain` decodes at the view's size, averaging as it goes. */}
+      <Bitmap uri={uri} contentFit="contain" />
+    </Animated.View>
+  )
+}
+
+const styles = StyleSheet.create({ copy: { position: 'absolute', left: 0, top: 0, transformOrigin: [0, 0, 0] } })
