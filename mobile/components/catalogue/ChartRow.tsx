@@ -1,10 +1,11 @@
 // A chart in the catalogue: opens it, explains it, pins it.
 import { chartLabel, formatDay, formatWeekday, type ChartDef } from '@chart-viewer/core'
 import { memo, type ReactNode } from 'react'
-import { Pressable, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { PinToggle } from '@/components/pins/PinToggle'
 import { IconButton } from '@/components/ui/IconButton'
+import { Pressable } from '@/components/ui/Pressable'
 import { IconSquare } from '@/components/ui/Row'
 import { useWords } from '@/lib/i18n/language'
 import { useIsLocked } from '@/lib/plan/access'

@@ -1,9 +1,10 @@
 // A series as one row, which opens into its members.
 import type { ChartDef, Series } from '@chart-viewer/core'
 import type { ReactNode } from 'react'
-import { Pressable, StyleSheet } from 'react-native'
+import { StyleSheet } from 'react-native'
 
 import { Icon } from '@/components/ui/Icon'
+import { Pressable } from '@/components/ui/Pressable'
 import { IconSquare } from '@/components/ui/Row'
 import { space } from '@/constants/theme'
 import { useWords } from '@/lib/i18n/language'

@@ -1,9 +1,10 @@
 // One chart that can go into an export.
 import { chartLabel, formatTime } from '@chart-viewer/core'
 import type { ReactNode } from 'react'
-import { Pressable, StyleSheet } from 'react-native'
+import { StyleSheet } from 'react-native'
 
 import { Icon } from '@/components/ui/Icon'
+import { Pressable } from '@/components/ui/Pressable'
 import { Row } from '@/components/ui/Row'
 import { colors } from '@/constants/theme'
 import type { Choice } from '@/lib/export/gather'

@@ -1,11 +1,12 @@
 // Annotate's tools: colours, widths, the eraser, undo, redo and Save.
 import { INK_COLORS, INK_WIDTHS } from '@chart-viewer/core'
 import type { ReactNode } from 'react'
-import { Pressable, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 
 import { Button } from '@/components/ui/Button'
 import { IconButton } from '@/components/ui/IconButton'
+import { Pressable } from '@/components/ui/Pressable'
 import { Text } from '@/components/ui/Text'
 import { inkColors } from '@/constants/ink'
 import { colors, radius, space, TOUCH_TARGET } from '@/constants/theme'

@@ -1,11 +1,12 @@
 // One report in the list. A swipe to the left asks to delete it.
 import { formatTimeWithYear } from '@chart-viewer/core'
 import { memo, useRef, type ReactNode } from 'react'
-import { Pressable, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable'
 
 import { DemoPill } from '@/components/ui/DemoPill'
 import { Icon } from '@/components/ui/Icon'
+import { Pressable } from '@/components/ui/Pressable'
 import { Text } from '@/components/ui/Text'
 import { StoredImage } from '@/components/viewer/StoredImage'
 import { colors, radius, space } from '@/constants/theme'

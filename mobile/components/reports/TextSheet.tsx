@@ -3,8 +3,8 @@ import { useState, type ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 
 import { Button } from '@/components/ui/Button'
+import { Dialog } from '@/components/ui/Dialog'
 import { Field } from '@/components/ui/Field'
-import { Sheet } from '@/components/ui/Sheet'
 import { Text } from '@/components/ui/Text'
 import { useWords } from '@/lib/i18n/language'
 import { textErrors, type ReportText } from '@/lib/reports/text'
@@ -36,7 +36,7 @@ export function TextSheet({ heading, text, withNote, onChange, onSave, onClose }
   }
 
   return (
-    <Sheet
+    <Dialog
       title={heading}
       onClose={() => isSaving || onClose()}
       footer={
@@ -77,7 +77,7 @@ export function TextSheet({ heading, text, withNote, onChange, onSave, onClose }
           style={styles.note}
         />
       )}
-    </Sheet>
+    </Dialog>
   )
 }
 

@@ -2,9 +2,9 @@
 import { useState, type ReactNode } from 'react'
 import { FlatList } from 'react-native'
 
+import { Dialog } from '@/components/ui/Dialog'
 import { Row } from '@/components/ui/Row'
 import { Screen } from '@/components/ui/Screen'
-import { Sheet } from '@/components/ui/Sheet'
 import { Text } from '@/components/ui/Text'
 import licences from '@/constants/licences.generated.json'
 import { useWords } from '@/lib/i18n/language'
@@ -20,11 +20,11 @@ export function LicencesScreen(): ReactNode {
         renderItem={({ item }) => <Row title={item.name} subtitle={item.licence} onPress={() => setOpened(item)} />}
       />
       {opened && (
-        <Sheet title={opened.name} onClose={() => setOpened(null)}>
+        <Dialog title={opened.name} onClose={() => setOpened(null)}>
           <Text size="small">
             {[opened.licence, opened.copyright, licences.texts[opened.text]].filter(Boolean).join('\n\n')}
           </Text>
-        </Sheet>
+        </Dialog>
       )}
     </Screen>
   )

@@ -5,12 +5,13 @@ import { Stack, ThemeProvider } from 'expo-router'
 import * as SplashScreen from 'expo-splash-screen'
 import { StatusBar } from 'expo-status-bar'
 import { memo, useEffect, useState, type ReactNode } from 'react'
-import { Platform, StyleSheet } from 'react-native'
+import { Platform, StyleSheet, View } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { useStore } from 'zustand'
 
 import { Button } from '@/components/ui/Button'
 import { Notice } from '@/components/ui/Notice'
+import { tapWatch } from '@/components/ui/Pressable'
 import { fontFiles } from '@/constants/fonts'
 import { navigationTheme, stackOptions } from '@/constants/navigation'
 import { colors } from '@/constants/theme'
@@ -43,13 +44,15 @@ export function AppRoot(): ReactNode {
 
   return (
     <GestureHandlerRootView style={styles.root}>
-      <StatusBar style="light" />
-      {isReady && storage === 'loaded' && <LoadedApp />}
-      {isReady && storage === 'failed' && (
-        <Notice icon="alert-circle-outline" title={t('common.storage.unreadable')}>
-          <Button label={t('common.retry')} onPress={() => setStorage('loading')} />
-        </Notice>
-      )}
+      <View {...tapWatch} style={styles.root}>
+        <StatusBar style="light" />
+        {isReady && storage === 'loaded' && <LoadedApp />}
+        {isReady && storage === 'failed' && (
+          <Notice icon="alert-circle-outline" title={t('common.storage.unreadable')}>
+            <Button label={t('common.retry')} onPress={() => setStorage('loading')} />
+          </Notice>
+        )}
+      </View>
     </GestureHandlerRootView>
   )
 }

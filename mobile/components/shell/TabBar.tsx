@@ -3,6 +3,7 @@ import { Tabs } from 'expo-router/js-tabs'
 import type { ReactNode } from 'react'
 
 import { Icon } from '@/components/ui/Icon'
+import { admitTap } from '@/components/ui/Pressable'
 import { fonts } from '@/constants/fonts'
 import { colors, typeScale } from '@/constants/theme'
 import { useWords } from '@/lib/i18n/language'
@@ -13,6 +14,7 @@ export function TabBar(): ReactNode {
   const { t } = useWords()
   return (
     <Tabs
+      screenListeners={{ tabPress: (event) => void (admitTap() || event.preventDefault()) }}
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: colors.quiet,

@@ -3,9 +3,9 @@ import { chartLabel, CHARTS, FAMILIES, FAMILY_NAMES, QUERY_LIMIT, type ChartDef 
 import { useState, type ReactNode } from 'react'
 
 import { Card } from '@/components/ui/Card'
+import { Dialog } from '@/components/ui/Dialog'
 import { Field } from '@/components/ui/Field'
 import { Row } from '@/components/ui/Row'
-import { Sheet } from '@/components/ui/Sheet'
 import { Text } from '@/components/ui/Text'
 import { searchCatalogue } from '@/lib/catalogue/filters'
 import { useWords } from '@/lib/i18n/language'
@@ -34,7 +34,7 @@ export function ChartChooser({ chosen, onChoose, onClose }: Props): ReactNode {
   ).filter(({ charts }) => charts.length > 0)
 
   return (
-    <Sheet title={t('split.choose')} onClose={onClose} testID="chart-chooser">
+    <Dialog title={t('split.choose')} onClose={onClose} testID="chart-chooser">
       <Field
         label={t('catalogue.search')}
         testID="chooser-search"
@@ -60,6 +60,6 @@ export function ChartChooser({ chosen, onChoose, onClose }: Props): ReactNode {
           ))}
         </Card>
       ))}
-    </Sheet>
+    </Dialog>
   )
 }

@@ -3,8 +3,8 @@ import { useState, type ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 
 import { Button } from '@/components/ui/Button'
+import { Dialog } from '@/components/ui/Dialog'
 import { Field } from '@/components/ui/Field'
-import { Sheet } from '@/components/ui/Sheet'
 import { Text } from '@/components/ui/Text'
 import { showToast } from '@/lib/feedback/toast'
 import { useWords } from '@/lib/i18n/language'
@@ -36,7 +36,7 @@ export function JoinSheet({ replacesCode, onJoined, onClose }: Props): ReactNode
   }
 
   return (
-    <Sheet
+    <Dialog
       title={t('sync.join.title')}
       onClose={onClose}
       footer={
@@ -72,7 +72,7 @@ export function JoinSheet({ replacesCode, onJoined, onClose }: Props): ReactNode
         onChangeText={setTyped}
         onSubmitEditing={() => void join()}
       />
-    </Sheet>
+    </Dialog>
   )
 }
 

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native'
 
 import { Button } from '@/components/ui/Button'
 import { Card } from '@/components/ui/Card'
-import { Sheet } from '@/components/ui/Sheet'
+import { Dialog } from '@/components/ui/Dialog'
 import { Text } from '@/components/ui/Text'
 import { useWords } from '@/lib/i18n/language'
 
@@ -16,7 +16,7 @@ export function RecoveryCodeSheet({ code, onClose }: { code: string; onClose: ()
     setCopying((await setStringAsync(code).catch(() => false)) ? 'copied' : 'notCopied')
   }
   return (
-    <Sheet
+    <Dialog
       title={t('sync.code.title')}
       onClose={onClose}
       footer={
@@ -38,7 +38,7 @@ export function RecoveryCodeSheet({ code, onClose }: { code: string; onClose: ()
       <Text size="small" tone="quiet">
         {t('sync.code.explanation')}
       </Text>
-    </Sheet>
+    </Dialog>
   )
 }
 

@@ -1,8 +1,9 @@
 // The sync switch. The whole row is its target.
 import type { ReactNode } from 'react'
-import { Pressable, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 
+import { Pressable } from '@/components/ui/Pressable'
 import { Row } from '@/components/ui/Row'
 import { colors } from '@/constants/theme'
 import { useWords } from '@/lib/i18n/language'

@@ -1,10 +1,11 @@
 // A labelled button.
 import type { ReactNode } from 'react'
-import { Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native'
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native'
 
 import { colors, radius, space, TOUCH_TARGET, type Tone } from '@/constants/theme'
 
 import { Icon, type IconName } from './Icon'
+import { Pressable } from './Pressable'
 import { Text } from './Text'
 
 interface Props {
@@ -13,6 +14,8 @@ interface Props {
   kind?: 'primary' | 'secondary' | 'plain' | 'danger'
   icon?: IconName
   disabled?: boolean
+  /** Quick taps on it all count. */
+  repeats?: boolean
   /** For a label that is not enough out of context. */
   spokenLabel?: string
   testID?: string

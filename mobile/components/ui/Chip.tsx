@@ -1,11 +1,12 @@
 // One choice among several, with an optional count. Put a set of them in a `radiogroup`.
 import type { ReactNode } from 'react'
-import { Pressable, StyleSheet } from 'react-native'
+import { StyleSheet } from 'react-native'
 
 import { colors, radius, space, TOUCH_TARGET } from '@/constants/theme'
 import { lightHaptic } from '@/lib/platform/haptics'
 
 import { Icon, type IconName } from './Icon'
+import { Pressable } from './Pressable'
 import { Text } from './Text'
 
 interface Props {

@@ -1,13 +1,14 @@
-// A 44 pt button that shows an icon, and optionally a caption under it.
+// A 44 pt button that shows an icon, and optionally a caption under it. Unless it is a switch, quick taps on it repeat.
 import type { ReactNode } from 'react'
-import { Pressable, StyleSheet, View, type PressableProps, type StyleProp, type ViewStyle } from 'react-native'
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native'
 
 import { colors, radius, TOUCH_TARGET, type Tone } from '@/constants/theme'
 
 import { Icon, type IconName } from './Icon'
+import { Pressable, type TapProps } from './Pressable'
 import { Text } from './Text'
 
-interface Props extends Omit<PressableProps, 'style' | 'children'> {
+interface Props extends Omit<TapProps, 'style' | 'children'> {
   icon: IconName
   label: string
   caption?: string
@@ -23,6 +24,7 @@ export function IconButton({ icon, label, caption, tone = 'accent', checked, sty
       role={checked === undefined ? 'button' : 'switch'}
       aria-checked={checked}
       aria-label={label}
+      repeats={checked === undefined}
       {...props}
       style={({ pressed }) => [styles.button, style, pressed && styles.pressed, props.disabled && styles.disabled]}
     >

@@ -1,10 +1,11 @@
 // A row of a grouped card: icon square, title, subtitle, and a chevron or a control.
 import { memo, type ReactNode } from 'react'
-import { Pressable, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { colors, radius, space, type Tone } from '@/constants/theme'
 
 import { Icon, type IconName } from './Icon'
+import { Pressable } from './Pressable'
 import { Text } from './Text'
 
 interface Props {

@@ -6,7 +6,7 @@ import { SafeAreaView } from 'react-native-safe-area-context'
 
 import { colors, READING_WIDTH, space } from '@/constants/theme'
 
-import { QuestionSheet } from './QuestionSheet'
+import { QuestionDialog } from './QuestionDialog'
 import { ToastBar } from './ToastBar'
 
 interface Props {
@@ -41,7 +41,7 @@ export function Screen({ title, children, scrolls, footer, testID }: Props): Rea
         {isFocused && <ToastBar />}
       </View>
       {footer}
-      {isFocused && <QuestionSheet />}
+      {isFocused && <QuestionDialog />}
     </SafeAreaView>
   )
 }

@@ -1,8 +1,9 @@
 // The source of a chart on screen, as a link to its official page. Exports carry the whole credit.
 import { creditLine, type ChartDef } from '@chart-viewer/core'
 import type { ReactNode } from 'react'
-import { Pressable, StyleSheet } from 'react-native'
+import { StyleSheet } from 'react-native'
 
+import { Pressable } from '@/components/ui/Pressable'
 import { Text } from '@/components/ui/Text'
 import { colors, radius, space, TOUCH_TARGET } from '@/constants/theme'
 import { useWords } from '@/lib/i18n/language'

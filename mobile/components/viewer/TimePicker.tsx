@@ -5,8 +5,8 @@ import { StyleSheet } from 'react-native'
 
 import { Button } from '@/components/ui/Button'
 import { Card } from '@/components/ui/Card'
+import { Dialog } from '@/components/ui/Dialog'
 import { Row } from '@/components/ui/Row'
-import { Sheet } from '@/components/ui/Sheet'
 import { Skeleton } from '@/components/ui/Skeleton'
 import { Text } from '@/components/ui/Text'
 import { radius, TOUCH_TARGET } from '@/constants/theme'
@@ -37,7 +37,7 @@ export function TimePicker({ title, choices, chosen, before, onChoose, onClose }
   }
 
   return (
-    <Sheet title={title} onClose={onClose} testID="time-picker">
+    <Dialog title={title} onClose={onClose} testID="time-picker">
       {failure && (
         <>
           <Text size="small" tone="quiet" testID="times-failure">
@@ -66,7 +66,7 @@ export function TimePicker({ title, choices, chosen, before, onChoose, onClose }
       )}
       {isListed && times.length === 0 && <Text tone="quiet">{t('viewer.noTimes')}</Text>}
       {!isListed && !failure && <Skeleton style={styles.loading} />}
-    </Sheet>
+    </Dialog>
   )
 }
 

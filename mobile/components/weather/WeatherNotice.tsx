@@ -2,8 +2,8 @@
 import { useState, type ReactNode } from 'react'
 
 import { Button } from '@/components/ui/Button'
+import { Dialog } from '@/components/ui/Dialog'
 import { Notice } from '@/components/ui/Notice'
-import { Sheet } from '@/components/ui/Sheet'
 import { Text } from '@/components/ui/Text'
 import { isDisconnected, type FailureKind } from '@/lib/api/failure'
 import { useWords } from '@/lib/i18n/language'
@@ -45,9 +45,9 @@ export function WeatherNotice({ weather, onRetry }: Props): ReactNode {
       />
       {retry}
       {showsSteps && (
-        <Sheet title={t('weather.denied.stepsTitle')} onClose={() => setShowsSteps(false)}>
+        <Dialog title={t('weather.denied.stepsTitle')} onClose={() => setShowsSteps(false)}>
           <Text>{t('weather.denied.steps')}</Text>
-        </Sheet>
+        </Dialog>
       )}
     </Notice>
   )

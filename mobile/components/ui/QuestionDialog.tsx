@@ -7,16 +7,16 @@ import { questionStore } from '@/lib/feedback/confirm'
 import { useWords } from '@/lib/i18n/language'
 
 import { Button } from './Button'
-import { Sheet } from './Sheet'
+import { Dialog } from './Dialog'
 import { Text } from './Text'
 
-export function QuestionSheet(): ReactNode {
+export function QuestionDialog(): ReactNode {
   const { t } = useWords()
   const question = useStore(questionStore)
   if (!question) return null
   const { title, message, confirmLabel, cancelLabel = t('common.cancel'), answer } = question
   return (
-    <Sheet
+    <Dialog
       title={title}
       onClose={() => answer(false)}
       footer={
@@ -33,7 +33,7 @@ export function QuestionSheet(): ReactNode {
       }
     >
       <Text tone="quiet">{message}</Text>
-    </Sheet>
+    </Dialog>
   )
 }
 
