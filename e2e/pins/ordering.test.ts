@@ -12,7 +12,10 @@ const [A, B, C, D, E] = ['fsas24', 'asas', 'fsas48', 'spas', 'fsas24-japan']
 const tile = (page, id) => page.getByTestId(`pin-tile-${id}`)
 const expectOrder = (page, ids) => expect.poll(() => tileOrder(page)).toEqual(ids)
 const storedOrder = (page) =>
-  page.evaluate(() => JSON.parse(localStorage.getItem('wcv/pins')).data.map((pin) => pin.chartDefId))
+  page.evaluate(() => {
+    const { v, data } = JSON.parse(localStorage.getItem('wcv/pins'))
+    return (v === 1 ? data : data[0].pins).map((pin) => pin.chartDefId)
+  })
 
 async function openHome(pins, device = {}) {
   const page = await open('/', { pins, ...device })
@@ -57,7 +60,7 @@ test('a long press alone enters edit mode, where the keys move a tile and say so
   expect(await page.locator('#announcements').textContent()).toMatch(/is now 2 of 4/)
   await page.getByTestId('pins-done').click()
   await tile(page, B).press('Enter')
-  expect(await page.getByTestId('pin-place').textContent()).toBe('1 / 4')
+  expect(await page.getByTestId(`pin-step-${B}`).isChecked()).toBe(true)
 })
 
 test('a swipe over the tiles scrolls, and a tile held at the edge scrolls too', async () => {

@@ -9,7 +9,8 @@ import { Text } from '@/components/ui/Text'
 import { colors, space } from '@/constants/theme'
 import { useWords } from '@/lib/i18n/language'
 import { labelOf } from '@/lib/charts/wording'
-import { MOVES, moveTarget, stepPin, type Move } from '@/lib/pins/actions'
+import { movePins } from '@/lib/pins/actions'
+import { canMove, MOVES, type Move } from '@/lib/pins/sets'
 import { stopEditing, useEditing } from '@/lib/pins/editing'
 import { usePinnedIds } from '@/lib/pins/store'
 
@@ -40,8 +41,8 @@ export function EditBar(): ReactNode {
             label={t(`pins.move.${move}`)}
             caption={t(`pins.moveCaption.${move}`)}
             testID={`pin-move-${move}`}
-            disabled={!chartId || moveTarget(move, index, ids.length) === index}
-            onPress={() => chartId && stepPin(chartId, move)}
+            disabled={!chartId || !canMove(ids, [chartId], move)}
+            onPress={() => chartId && movePins([chartId], move)}
           />
         ))}
         <Button kind="primary" label={t('common.done')} testID="pins-done" onPress={stopEditing} style={styles.done} />

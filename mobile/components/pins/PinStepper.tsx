@@ -1,32 +1,48 @@
-// Previous and next pin, in a viewer opened from Home.
+// The shown set's charts in one row, between previous and next, in a viewer opened from Home.
 import type { ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { Pressable, StyleSheet, View } from 'react-native'
 
 import { IconButton } from '@/components/ui/IconButton'
 import { Text } from '@/components/ui/Text'
-import { space } from '@/constants/theme'
+import { colors, space, TOUCH_TARGET } from '@/constants/theme'
+import { labelOf } from '@/lib/charts/wording'
 import { useWords } from '@/lib/i18n/language'
 import type { PinRound } from '@/lib/pins/usePinRound'
 
-export function PinStepper({ round: { place, total, step } }: { round: PinRound }): ReactNode {
-  const { t } = useWords()
+import { Strip } from './Strip'
+
+export function PinStepper({ round: { charts, chartId, step, open } }: { round: PinRound }): ReactNode {
+  const { t, language } = useWords()
   return (
     <View style={styles.stepper}>
       <IconButton
         icon="chevron-back"
         label={t('pins.previous')}
         testID="pin-previous"
-        disabled={place === 1}
+        disabled={chartId === charts[0]?.id}
         onPress={() => step(-1)}
       />
-      <Text size="small" face="figures" testID="pin-place">
-        {`${place} / ${total}`}
-      </Text>
+      <Strip label={t('pins.strip')} items={charts} chosenId={chartId} gap={0} testID="pin-strip">
+        {({ id, code, shortNames }) => (
+          <Pressable
+            role="radio"
+            aria-checked={id === chartId}
+            aria-label={labelOf(id)}
+            testID={`pin-step-${id}`}
+            onPress={() => open(id)}
+            style={({ pressed }) => [styles.code, id === chartId && styles.present, pressed && styles.pressed]}
+          >
+            <Text size="small" face={code ? 'figures' : 'regular'} tone={id === chartId ? 'accent' : 'quiet'}>
+              {code ?? shortNames[language]}
+            </Text>
+          </Pressable>
+        )}
+      </Strip>
       <IconButton
         icon="chevron-forward"
         label={t('pins.next')}
         testID="pin-next"
-        disabled={place === total}
+        disabled={chartId === charts.at(-1)?.id}
         onPress={() => step(1)}
       />
     </View>
@@ -34,5 +50,15 @@ export function PinStepper({ round: { place, total, step } }: { round: PinRound 
 }
 
 const styles = StyleSheet.create({
-  stepper: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.sm },
+  stepper: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  code: {
+    height: TOUCH_TARGET,
+    minWidth: TOUCH_TARGET,
+    justifyContent: 'center',
+    paddingHorizontal: space.md,
+    borderBottomWidth: 2,
+    borderBottomColor: colors.clear,
+  },
+  present: { borderBottomColor: colors.accent },
+  pressed: { backgroundColor: colors.pressed },
 })

@@ -9,7 +9,8 @@ import { colors, radius, TOUCH_TARGET } from '@/constants/theme'
 import type { FailureKind } from '@/lib/api/failure'
 import { useWords } from '@/lib/i18n/language'
 import { labelOf } from '@/lib/charts/wording'
-import { MOVES, stepPin, unpin } from '@/lib/pins/actions'
+import { movePins, unpin } from '@/lib/pins/actions'
+import { MOVES } from '@/lib/pins/sets'
 import { editing, selectPin, useEditing } from '@/lib/pins/editing'
 import { useTile } from '@/lib/pins/useTile'
 import { warmSheet } from '@/lib/pins/warmPictures'
@@ -37,8 +38,8 @@ export const PinTile = memo(function PinTile({ chartId, latest, failure, detailL
     editing.getState().isEditing || !chart ? selectPin(chartId) : openChart(chartId, { from: 'home' })
   const actions: Record<string, () => void> = {
     activate,
-    ...Object.fromEntries(MOVES.map((move) => [move, () => stepPin(chartId, move)])),
-    remove: () => unpin(chartId),
+    ...Object.fromEntries(MOVES.map((move) => [move, () => movePins([chartId], move)])),
+    remove: () => unpin([chartId]),
   }
   const editKeys = {
     ArrowLeft: actions.earlier,

@@ -11,7 +11,14 @@ import { Row } from '@/components/ui/Row'
 import { Sheet } from '@/components/ui/Sheet'
 import { useWords } from '@/lib/i18n/language'
 import { labelOf } from '@/lib/charts/wording'
-import { openChartsOf, pinCharts, pinWholeSet, STARTER_SETS, type StarterSet } from '@/lib/pins/starterSets'
+import {
+  addStarter,
+  allowedOf,
+  chartsOf,
+  likelyDestination,
+  STARTER_NAMES,
+  type Starter as StarterSet,
+} from '@/lib/pins/starterSets'
 import { useIsPro } from '@/lib/plan/entitlement'
 
 const ICONS: Record<StarterSet, IconName> = { exam: 'school', sea: 'boat', air: 'airplane', week: 'calendar' }
@@ -22,19 +29,19 @@ export function StarterSets(): ReactNode {
   const [opened, setOpened] = useState<StarterSet | null>(null)
 
   function summary(set: StarterSet): string {
-    const open = openChartsOf(set)
+    const open = allowedOf(chartsOf(set))
     const names = (ids: string[]): string =>
       ids
         .flatMap((id) => findChart(id) ?? [])
         .map((chart) => chart.code ?? chart.shortNames[language])
         .join(' · ')
-    const paid = STARTER_SETS[set].filter((id) => !open.includes(id))
+    const paid = chartsOf(set).filter((id) => !open.includes(id))
     return isPro ? names(open) : `${names(open)}\n${t('pins.starter.withPro', { charts: names(paid) })}`
   }
 
   return (
     <Card flush heading={t('pins.starter.heading')}>
-      {(Object.keys(STARTER_SETS) as StarterSet[]).map((set) => (
+      {STARTER_NAMES.map((set) => (
         <Row
           key={set}
           icon={ICONS[set]}
@@ -51,8 +58,8 @@ export function StarterSets(): ReactNode {
 
 function StarterSheet({ set, onClose }: { set: StarterSet; onClose: () => void }): ReactNode {
   const { t } = useWords()
-  const all = STARTER_SETS[set]
-  const open = openChartsOf(set)
+  const all = chartsOf(set)
+  const open = allowedOf(chartsOf(set))
   const needsPro = open.length < all.length
   const closing = (action: () => void) => (): void => {
     onClose()
@@ -64,7 +71,7 @@ function StarterSheet({ set, onClose }: { set: StarterSet; onClose: () => void }
         <Button
           label={t('pins.starter.pinFree', { total: open.length })}
           testID="starter-pin-free"
-          onPress={closing(() => pinCharts(open))}
+          onPress={closing(() => addStarter(set, open, likelyDestination(set)))}
           style={styles.half}
         />
       )}
@@ -72,7 +79,7 @@ function StarterSheet({ set, onClose }: { set: StarterSet; onClose: () => void }
         kind="primary"
         label={t(needsPro ? 'pins.starter.pinAllWithPro' : 'pins.starter.pinAll', { total: all.length })}
         testID="starter-pin-all"
-        onPress={closing(() => pinWholeSet(set))}
+        onPress={closing(() => addStarter(set, all, likelyDestination(set)))}
         style={styles.half}
       />
     </>

@@ -4,10 +4,9 @@ import type { ReactNode } from 'react'
 import { Card } from '@/components/ui/Card'
 import { Icon } from '@/components/ui/Icon'
 import { Row } from '@/components/ui/Row'
-import { showToast } from '@/lib/feedback/toast'
 import { useWords } from '@/lib/i18n/language'
 import { labelOf } from '@/lib/charts/wording'
-import { canSwapPin, swapPin } from '@/lib/pins/changes'
+import { canSwapPin, swapPin } from '@/lib/pins/actions'
 import { usePinnedIds } from '@/lib/pins/store'
 
 export function PinSwap({ chartId, onSwapped }: { chartId: string; onSwapped: () => void }): ReactNode {
@@ -17,10 +16,6 @@ export function PinSwap({ chartId, onSwapped }: { chartId: string; onSwapped: ()
 
   function swapOut(outId: string): void {
     swapPin(outId, chartId)
-    showToast(t('pins.swapped', { chart: labelOf(chartId), old: labelOf(outId) }), {
-      label: t('common.undo'),
-      run: () => swapPin(chartId, outId),
-    })
     onSwapped()
   }
 

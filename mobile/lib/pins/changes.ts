@@ -1,49 +1,129 @@
-// Every change to the pins. The plan's limit is enforced here, in the same step as the write.
+// The one way that the sets change. The plan's limit is enforced in the same step as the write, and every step can be undone.
 import { decide, toIso } from '@chart-viewer/core'
 import { randomUUID } from 'expo-crypto'
+import { createStore, useStore } from 'zustand'
 
-import { standing, verdictOn } from '@/lib/plan/access'
+import { dismissToast, showToast, toastStore, type Toast } from '@/lib/feedback/toast'
+import { words } from '@/lib/i18n/language'
+import { askForPro, standing } from '@/lib/plan/access'
+import { isPro } from '@/lib/plan/entitlement'
+import { announce } from '@/lib/platform/announce'
 
-import { pinnedIds, pins, renumbered, type Pin } from './store'
+import { chartsIn, distinctCharts, withPins, type PinSet } from './sets'
+import { pins, showSet, shownSet } from './store'
 
-const commit = (list: Pin[]): void => void pins.save(renumbered(list))
-const without = (chartId: string): Pin[] => pins.getState().filter((pin) => pin.chartDefId !== chartId)
-const inserted = (list: Pin[], pin: Pin, index: number): Pin[] => [...list.slice(0, index), pin, ...list.slice(index)]
-const newPin = (chartDefId: string): Pin => ({ id: randomUUID(), chartDefId, order: 0, createdAt: toIso(Date.now()) })
-const findPin = (chartId: string): Pin | undefined => pins.getState().find((pin) => pin.chartDefId === chartId)
+const UNDO_DEPTH = 50
 
-/** Returns whether the chart is now pinned. */
-export function addPin(chartId: string): boolean {
-  if (!verdictOn({ action: 'pin', chartId }).allowed) return false
-  commit([...pins.getState(), newPin(chartId)])
-  return true
+interface Step {
+  before: PinSet[]
+  shownSetId: string
+  wasPro: boolean
+  /** What was done, in words. */
+  message: string
 }
 
-/** Returns the undo, which puts the pin back in its place and says whether it could. */
-export function removePin(chartId: string): () => boolean {
-  const index = pinnedIds().indexOf(chartId)
-  const pin = findPin(chartId)
-  if (!pin) return () => false
-  const countBefore = pins.getState().length
-  commit(without(chartId))
-  return () => {
-    if (findPin(chartId)) return true
-    // After a lapse a pin may come back, but only into the gap that it left.
-    const hasRoom = pins.getState().length < countBefore || verdictOn({ action: 'pin', chartId }).allowed
-    if (hasRoom) commit(inserted(pins.getState(), pin, index))
-    return hasRoom
-  }
+/** Newest first. */
+const steps = createStore<Step[]>(() => [])
+let written: PinSet[] | undefined
+let ownToast: Toast | null = null
+
+// Undoing across another tab's change would silently drop it.
+pins.subscribe((sets) => sets !== written && steps.setState([], true))
+
+/** A toast about an earlier change would offer to undo the wrong one. */
+function write(sets: PinSet[], history: Step[]): void {
+  if (toastStore.getState() === ownToast) dismissToast()
+  written = sets
+  steps.setState(history, true)
+  void pins.save(sets)
 }
 
-export function movePin(chartId: string, toIndex: number): void {
-  const pin = findPin(chartId)
-  if (pin) commit(inserted(without(chartId), pin, Math.max(0, toIndex)))
+function toast(message: string, action?: Toast['action']): void {
+  showToast(message, action)
+  ownToast = toastStore.getState()
 }
 
-export const canSwapPin = (outId: string, inId: string): boolean =>
-  decide({ action: 'pin', chartId: inId }, { ...standing(), pinnedIds: pinnedIds().filter((id) => id !== outId) })
-    .allowed
+/** Those of `wanted`, in order, that the plan lets join the charts already `held`. */
+export const admitted = (wanted: string[], held: string[]): string[] =>
+  wanted
+    .reduce(
+      (pinnedIds, chartId) =>
+        !pinnedIds.includes(chartId) && decide({ action: 'pin', chartId }, { ...standing(), pinnedIds }).allowed
+          ? [...pinnedIds, chartId]
+          : pinnedIds,
+      held,
+    )
+    .slice(held.length)
 
-export function swapPin(outId: string, inId: string): void {
-  if (canSwapPin(outId, inId)) commit(pins.getState().map((pin) => (pin.chartDefId === outId ? newPin(inId) : pin)))
+/** The first chart that `sets` would add against the plan. A chart pinned anywhere already is never refused. */
+export function refusedChart(sets: PinSet[]): string | undefined {
+  const present = new Set(distinctCharts(pins.getState()))
+  const wanted = distinctCharts(sets)
+  const added = wanted.filter((id) => !present.has(id))
+  const allowed = admitted(
+    added,
+    wanted.filter((id) => present.has(id)),
+  )
+  return added.find((id) => !allowed.includes(id))
 }
+
+/** The sets, with one of them holding exactly these charts. */
+export const arranged = (setId: string, chartIds: string[], sets = pins.getState()): PinSet[] =>
+  sets.map((set) => {
+    if (set.id !== setId) return set
+    const list = chartIds.map(
+      (chartDefId) =>
+        set.pins.find((pin) => pin.chartDefId === chartDefId) ?? {
+          id: randomUUID(),
+          chartDefId,
+          order: 0,
+          createdAt: toIso(Date.now()),
+        },
+    )
+    return withPins(set, list)
+  })
+
+export interface Change {
+  sets: PinSet[]
+  message: string
+  /** The toast's button. Without one the message is only spoken, as for a change that is plain to see. */
+  offer?: 'undo' | Toast['action']
+  /** The set that Home shows afterwards. */
+  show?: string
+}
+
+const outline = (sets: PinSet[]): string => JSON.stringify(sets.map((set) => [set.id, set.name, chartsIn(set)]))
+
+/** Makes the change that `draft` describes. Where the plan refuses, it is drafted again after a purchase. */
+export function change(draft: () => Change | undefined): void {
+  const before = pins.getState()
+  const wanted = draft()
+  if (!wanted || outline(wanted.sets) === outline(before)) return
+  const { sets, message, offer, show } = wanted
+  const refused = refusedChart(sets)
+  if (refused) return askForPro({ action: 'pin', chartId: refused }, () => change(draft))
+
+  const step = { before, shownSetId: shownSet().id, wasPro: isPro(), message }
+  write(sets, [step, ...steps.getState()].slice(0, UNDO_DEPTH))
+  showSet(show ?? step.shownSetId)
+  if (offer) toast(message, offer === 'undo' ? { label: words().t('common.undo'), run: undo } : offer)
+  else announce(message)
+}
+
+/** After a lapse a pin may come back into the gap that it left, but not one that was removed while there was no limit. */
+export function undo(): void {
+  const [step, ...earlier] = steps.getState()
+  if (!step) return
+  const refused = step.wasPro ? refusedChart(step.before) : undefined
+  if (refused) return askForPro({ action: 'pin', chartId: refused }, undo)
+  write(step.before, earlier)
+  showSet(step.shownSetId)
+  announce(words().t('pins.undone', { change: step.message }))
+}
+
+/** What Undo would take back, in words. */
+export const useLastChange = (): string | undefined => useStore(steps, ([step]) => step?.message)
+
+/** The orders that a set has had since launch, newest first. */
+export const earlierOrders = (setId: string): string[][] =>
+  steps.getState().flatMap(({ before }) => before.filter(({ id }) => id === setId).map(chartsIn))

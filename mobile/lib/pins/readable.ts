@@ -5,14 +5,21 @@ import { useMemo } from 'react'
 import { isLocked } from '@/lib/plan/access'
 import { useIsPro } from '@/lib/plan/entitlement'
 
-import { usePinnedIds } from './store'
+import { chartsIn } from './sets'
+import { findSet, shownSet, usePinnedIds, usePins } from './store'
 
 const readableCharts = (ids: string[]): ChartDef[] =>
   ids.flatMap((id) => findChart(id) ?? []).filter((chart) => !chart.isExternalPage && !isLocked(chart.id))
 
-export function useReadablePins(): ChartDef[] {
-  const ids = usePinnedIds()
+function useReadable(ids: string[]): ChartDef[] {
   const isPro = useIsPro()
   // eslint-disable-next-line react-hooks/exhaustive-deps -- the plan decides which charts are locked
   return useMemo(() => readableCharts(ids), [ids, isPro])
 }
+
+/** Of every set, the shown one's first. */
+export const useReadablePins = (): ChartDef[] => useReadable(usePinnedIds())
+
+/** Of one set, in its order: the shown set unless another is named. */
+export const useReadableSet = (setId = ''): ChartDef[] =>
+  useReadable(usePins(() => chartsIn(findSet(setId) ?? shownSet())))

@@ -1,34 +1,95 @@
-// Sets of charts offered to an empty Home.
-import { isLocked, verdictOn, withAccess } from '@/lib/plan/access'
+// Ready-made sets, which can be added at any time.
+import { CHARTS, type Bilingual, type ChartDef } from '@chart-viewer/core'
 
-import { addPin } from './changes'
+import { words } from '@/lib/i18n/language'
 
-export const STARTER_SETS = {
-  exam: [
-    'asas',
-    'fsas24',
-    'fsas48',
-    'commentary-short',
-    'aupq35',
-    'aupq78',
-    'axfe578',
-    'fxfe502',
-    'fxfe5782',
-    'fxjp854',
-  ],
-  sea: ['asas', 'fsas24', 'fsas48', 'sea-temperature', 'awjp', 'fwjp', 'awpn', 'fwpn'],
-  air: ['spas', 'fsas24-japan', 'lightning', 'fbjp', 'fxjp106', 'aupq35', 'qyya83'],
-  week: ['commentary-week', 'fsas48', 'fefe19', 'fzcx50', 'fxxn519'],
+import { reach, subject, type Destination } from './actions'
+import { admitted, arranged, change } from './changes'
+import { chartsIn, isSameName, mergedInOrder, SET_LIMIT, unusedName } from './sets'
+import { nameOf, pinnedIds, pins, shownSet } from './store'
+
+/** The places that the air set asks for, and the catalogue series that holds each one's charts. */
+const PLACE_SERIES = { region: 'low-sigwx', airport: 'qmcd98' }
+export type Place = keyof typeof PLACE_SERIES
+
+const STARTERS = {
+  // In the order of study: analyses from the ground up, the model, and then the forecaster's own conclusions.
+  exam: 'asas aupq35 aupq78 axfe578 fxfe502 fxfe5782 fxjp854 fsas24 fsas48 commentary-short',
+  sea: 'asas fsas24 fsas48 sea-temperature awjp fwjp awpn fwpn',
+  air: 'spas fsas24-japan lightning fbjp region airport fxjp106 aupq35 qyya83',
+  week: 'commentary-week fsas48 fefe19 fzcx50 fxxn519',
 }
-export type StarterSet = keyof typeof STARTER_SETS
+export type Starter = keyof typeof STARTERS
+export const STARTER_NAMES = Object.keys(STARTERS) as Starter[]
 
-export const openChartsOf = (set: StarterSet): string[] => STARTER_SETS[set].filter((chartId) => !isLocked(chartId))
+/** The chart chosen for each place, or null where the user wants none. */
+export type Places = Partial<Record<Place, string | null>>
 
-export const pinCharts = (chartIds: string[]): void => chartIds.forEach(addPin)
+const isPlace = (entry: string): entry is Place => entry in PLACE_SERIES
 
-export function pinWholeSet(set: StarterSet): void {
-  const chartIds = STARTER_SETS[set]
-  const refused = chartIds.find((chartId) => !verdictOn({ action: 'pin', chartId }).allowed)
-  if (refused) withAccess({ action: 'pin', chartId: refused }, () => pinCharts(chartIds))
-  else pinCharts(chartIds)
+export const placesAskedBy = (starter: Starter): Place[] => STARTERS[starter].split(' ').filter(isPlace)
+
+export const chartsOf = (starter: Starter, places: Places = {}): string[] =>
+  STARTERS[starter].split(' ').flatMap((entry) => (isPlace(entry) ? (places[entry] ?? []) : entry))
+
+export interface PlaceChoice {
+  chartId: string
+  name: Bilingual
+  group?: Bilingual
 }
+
+/** Every aerodrome; and for each region, the chart that covers the most hours. */
+export function choicesFor(place: Place): PlaceChoice[] {
+  const members = CHARTS.filter(({ member }) => member?.series.id === PLACE_SERIES[place])
+  const isFullest = (chart: ChartDef): boolean =>
+    !members.some(
+      (other) => other.member?.group?.en === chart.member?.group?.en && other.leadHours.length > chart.leadHours.length,
+    )
+  return members.flatMap((chart) => {
+    const { id: chartId, member } = chart
+    if (!member) return []
+    if (place === 'airport') return { chartId, name: member.label, group: member.group }
+    return isFullest(chart) ? { chartId, name: member.group ?? member.label } : []
+  })
+}
+
+const titleOf = (starter: Starter): string => words().t(`pins.starter.${starter}`)
+
+/** Undefined when there is no room for another set. */
+export function newSetFor(starter: Starter): { name: string } | undefined {
+  const names = pins.getState().map((set) => nameOf(set, words()))
+  return names.length < SET_LIMIT ? { name: unusedName(titleOf(starter), names) } : undefined
+}
+
+/** The set that this starter made earlier, so that an upgrade completes it; else an empty one in view; else a new one. */
+export function likelyDestination(starter: Starter): Destination {
+  const own = pins.getState().find(({ name }) => name !== null && isSameName(name, titleOf(starter)))
+  const shown = { setId: shownSet().id }
+  if (own) return { setId: own.id }
+  return shownSet().pins.length === 0 ? shown : (newSetFor(starter) ?? shown)
+}
+
+/** Those of the charts that the plan allows now. */
+export function allowedOf(chartIds: string[]): string[] {
+  const allowed = [...pinnedIds(), ...admitted(chartIds, pinnedIds())]
+  return chartIds.filter((id) => allowed.includes(id))
+}
+
+export const addStarter = (starter: Starter, chartIds: string[], to: Destination): void =>
+  change(() => {
+    const target = reach(to)
+    if (!target) return
+    const { set } = target
+    const held = chartsIn(set)
+    const merged = chartIds.reduce((ids, chartId) => mergedInOrder(ids, chartId, chartIds), held)
+    const fresh = set.name === null && held.length === 0 ? newSetFor(starter) : undefined
+    const named = { ...set, ...fresh }
+    const sets = target.sets.map((one) => (one === set ? named : one))
+    const chart = subject(chartIds.filter((id) => !held.includes(id)))
+    return {
+      sets: arranged(set.id, merged, sets),
+      show: set.id,
+      message: words().t('pins.addedTo', { chart, set: nameOf(named, words()) }),
+      offer: 'undo',
+    }
+  })

@@ -1,21 +1,23 @@
-// Stepping through the pins from inside the viewer, with the neighbours fetched ahead.
+// Stepping through the shown set from inside the viewer, with the neighbours fetched ahead.
+import type { ChartDef } from '@chart-viewer/core'
 import { router } from 'expo-router'
-import { useCallback, useEffect } from 'react'
+import { useEffect, useMemo } from 'react'
 
 import { ensureListedSheet } from '@/lib/charts/useIssues'
 import { lightHaptic } from '@/lib/platform/haptics'
 
-import { useReadablePins } from './readable'
+import { useReadableSet } from './readable'
 
 export interface PinRound {
-  place: number
-  total: number
+  charts: ChartDef[]
+  chartId: string
+  open: (chartId: string) => void
   step: (by: 1 | -1) => void
 }
 
 /** The neighbours wait for `isShown`, so that they never slow the chart in hand. */
 export function usePinRound(chartId: string, enabled: boolean, isShown: boolean): PinRound | null {
-  const charts = useReadablePins()
+  const charts = useReadableSet()
   const index = enabled ? charts.findIndex(({ id }) => id === chartId) : -1
   const previous = index > 0 ? charts[index - 1] : undefined
   const next = index >= 0 ? charts[index + 1] : undefined
@@ -26,14 +28,13 @@ export function usePinRound(chartId: string, enabled: boolean, isShown: boolean)
       if (neighbour) ensureListedSheet(neighbour).catch(() => undefined)
   }, [isShown, next, previous])
 
-  const step = useCallback(
-    (by: 1 | -1) => {
-      const target = by === 1 ? next : previous
-      if (!target) return
+  return useMemo(() => {
+    if (!previous && !next) return null
+    const open = (id: string | undefined): void => {
+      if (!id || id === chartId) return
       lightHaptic()
-      router.setParams({ id: target.id, time: undefined })
-    },
-    [next, previous],
-  )
-  return previous || next ? { place: index + 1, total: charts.length, step } : null
+      router.setParams({ id, time: undefined, panel: undefined })
+    }
+    return { charts, chartId, open, step: (by) => open((by === 1 ? next : previous)?.id) }
+  }, [charts, chartId, next, previous])
 }

@@ -54,9 +54,14 @@ export const isLocked = (chartId: string): boolean => refusalOf({ action: 'open'
 /** What the Paywall interrupted, to name it and to carry on after a purchase. */
 export const interrupted = createStore<{ intent: Intent; proceed: () => void } | null>(() => null)
 
-/** Does it now if the plan allows, and otherwise after a purchase on the Paywall. */
-export function withAccess(intent: Intent, proceed: () => void): void {
-  if (verdictOn(intent).allowed) return proceed()
+/** Opens the Paywall, and carries on after a purchase. */
+export function askForPro(intent: Intent, proceed: () => void): void {
   interrupted.setState({ intent, proceed }, true)
   router.navigate('/paywall')
+}
+
+/** Does it now if the plan allows, and otherwise after a purchase on the Paywall. */
+export function withAccess(intent: Intent, proceed: () => void): void {
+  if (verdictOn(intent).allowed) proceed()
+  else askForPro(intent, proceed)
 }
