@@ -5,12 +5,12 @@ import { CATALOGUE, CHARTS, creditLine, FAMILIES, findChart, isAgencyPage } from
 const ids = (charts) => charts.map(({ id }) => id)
 
 describe('the catalogue', () => {
-  test('holds 102 charts and 5 map pages, family by family', () => {
+  test('holds 102 charts and 8 map pages, family by family', () => {
     expect(CHARTS).toHaveLength(102)
-    expect(new Set(ids(CATALOGUE)).size).toBe(107)
+    expect(new Set(ids(CATALOGUE)).size).toBe(CATALOGUE.length)
     expect([...new Set(CATALOGUE.map(({ family }) => family))]).toEqual(FAMILIES)
     expect(FAMILIES.map((name) => CATALOGUE.filter(({ family }) => family === name).length)).toEqual([
-      6, 9, 4, 22, 12, 39, 10, 5,
+      6, 9, 4, 22, 12, 39, 10, 8,
     ])
   })
 
@@ -24,7 +24,7 @@ describe('the catalogue', () => {
   })
 
   test.each(['en', 'ja'])('tells every entry from every other by name, in %s', (language) => {
-    expect(new Set(CATALOGUE.map(({ names }) => names[language])).size).toBe(107)
+    expect(new Set(CATALOGUE.map(({ names }) => names[language])).size).toBe(CATALOGUE.length)
     for (const { purpose } of CATALOGUE)
       expect(purpose[language]).toMatch(language === 'ja' ? /^[^。]+。$/ : /^[A-Z].+\.$/)
   })

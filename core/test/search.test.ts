@@ -74,7 +74,7 @@ test.each([
   ['ジェット', 'jet'],
   ['turbulence', 'turbulence'],
   ['乱気流', 'turbulence'],
-  ['wave', 'wave'],
+  ['swell', 'wave'],
   ['はろう', 'wave'],
 ])('%s finds every chart of %s', (query, topic) => {
   expect(found(query).sort()).toEqual(having(({ topics }) => topics.includes(topic)))
@@ -89,7 +89,7 @@ test('several words narrow, spaced or not', () => {
 test('a word in mid-composition still finds its charts', () => expect(found('うずｄ')).toEqual(found('うず')))
 
 test('nothing typed finds everything; nonsense and over-long text find nothing', () => {
-  expect(found(' 　')).toHaveLength(107)
+  expect(found(' 　')).toHaveLength(CATALOGUE.length)
   for (const query of ['zzzz', '(*[', '🌀', 'wave '.repeat(100)]) expect(found(query)).toEqual([])
 })
 

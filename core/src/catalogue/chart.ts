@@ -1,6 +1,10 @@
 // What the catalogue knows about one chart.
-import type { Bilingual } from '../language'
+import type { Box } from '../frames'
+import { both, type Bilingual } from '../language'
 import type { Schedule } from '../schedule'
+import type { Element } from './elements'
+import type { Layout } from './layouts'
+import type { Plot } from './plots'
 import type { Topic } from './topics'
 
 export const FAMILIES = [
@@ -26,6 +30,33 @@ export interface Series {
   names: Bilingual
 }
 
+/** The region, prefecture, aerodrome or route that a chart is made for. */
+export interface Place {
+  id: string
+  kind: 'region' | 'prefecture' | 'aerodrome' | 'route'
+  names: Bilingual
+}
+
+/** One map, section or table of a sheet. */
+export interface Panel {
+  /** Unique within its chart, and fit for a link. */
+  id: string
+  /** Fits a chip, and tells it from the sheet's other panels: `300`, `T=24`. */
+  label: Bilingual
+  /** Its level or element, to tell it from other charts on a tile: `850 hPa`, `Surface rain`. */
+  tag: Bilingual
+  /** What it shows, in full. */
+  title: Bilingual
+  levels: Level[]
+  elements: Element[]
+  /** 0 on an analysis; null where it has no one lead time. */
+  leadHours: number | null
+  /** In 0 to 1 of the page; null without evidence. To lay it on a picture, ask `placedPanels`. */
+  box: Box | null
+  /** A 4:3 part of `box`, around Japan. */
+  tileBox: Box | null
+}
+
 export interface ChartDef {
   id: string
   family: Family
@@ -42,8 +73,15 @@ export interface ChartDef {
   names: Bilingual
   /** Fits a tile. */
   shortNames: Bilingual
+  /** A phrase that adds to the short name. */
+  subtitle: Bilingual
   purpose: Bilingual
-  panels: Bilingual | null
+  /** In reading order. Only a map page has none. */
+  panels: Panel[]
+  /** The panel that stands for the chart on a tile. */
+  mainPanel: Panel | null
+  /** The page for which the panels' boxes hold. */
+  layout: Pick<Layout, 'page' | 'evidence'> | null
   pages: Bilingual
   levels: Level[]
   leadHours: number[]
@@ -59,16 +97,36 @@ export interface ChartDef {
   /** Other names and readings that people search by. */
   aliases: string[]
   member: { series: Series; label: Bilingual; group?: Bilingual } | null
+  place: Place | null
+  /** Charts with the same `along` are stepped through in the catalogue's order. */
+  step: { along: string; label: Bilingual } | null
+  /** The ids of the charts to read beside it. */
+  readWith: string[]
 }
 
-type Essentials = 'id' | 'names' | 'shortNames' | 'purpose' | 'schedule' | 'pages'
-type Derived = 'family' | 'name' | 'sourcePath' | 'tier' | 'isExternalPage'
-export type ChartEntry = Pick<ChartDef, Essentials> & Partial<Omit<ChartDef, Essentials | Derived>>
+type Essentials = 'id' | 'names' | 'shortNames' | 'subtitle' | 'purpose' | 'schedule' | 'pages'
+type Derived = 'family' | 'name' | 'sourcePath' | 'tier' | 'isExternalPage' | 'levels' | 'leadHours'
+type Placed = 'panels' | 'mainPanel' | 'layout'
+export type ChartEntry = Pick<ChartDef, Essentials> &
+  Partial<Omit<ChartDef, Essentials | Derived | Placed>> & {
+    /** In reading order, as the layout's boxes are. */
+    panels: Plot[]
+    layout?: Layout
+    /** The index of the panel that stands for the chart; the first unless given. */
+    main?: number
+  }
 
 const FREE_FAMILIES: Family[] = ['surface', 'disaster', 'external']
 
-export const defineFamily = (family: Family, entries: ChartEntry[]): ChartDef[] =>
-  entries.map((entry) => ({
+const fromGroundUp = (a: Level, b: Level): number => (a === 'surface' ? -1 : b === 'surface' ? 1 : b - a)
+
+function defineChart(family: Family, { panels: plots, layout, main = 0, ...entry }: ChartEntry): ChartDef {
+  const panels = plots.map((plot, index) => ({
+    ...plot,
+    box: layout?.boxes[index] ?? null,
+    tileBox: layout?.tileBoxes[index] ?? null,
+  }))
+  return {
     family,
     name: entry.names.en,
     sourcePath: entry.pages.ja,
@@ -77,9 +135,11 @@ export const defineFamily = (family: Family, entries: ChartEntry[]): ChartDef[] 
     supportsPast: false,
     overlayRole: 'none',
     code: null,
-    panels: null,
-    levels: [],
-    leadHours: [],
+    panels,
+    mainPanel: panels[main] ?? null,
+    layout: layout ? { page: layout.page, evidence: layout.evidence } : null,
+    levels: [...new Set(panels.flatMap(({ levels }) => levels))].sort(fromGroundUp),
+    leadHours: [...new Set(panels.flatMap(({ leadHours }) => leadHours || []))],
     timeBasis: entry.schedule.kind === 'runs' ? 'base' : 'published',
     isWholeDay: false,
     credit: 'jma',
@@ -87,8 +147,18 @@ export const defineFamily = (family: Family, entries: ChartEntry[]): ChartDef[] 
     topics: [],
     aliases: [],
     member: null,
+    place: null,
+    step: null,
+    readWith: [],
     ...entry,
-  }))
+  }
+}
+
+export const defineFamily = (family: Family, entries: ChartEntry[]): ChartDef[] =>
+  entries.map((entry) => defineChart(family, entry))
 
 /** The id and code of a chart whose id is its code. */
 export const coded = (code: string): { id: string; code: string } => ({ id: code.toLowerCase(), code })
+
+export const leadLabel = (leads: number[]): Bilingual => both(`${leads.join(', ')} h`, `${leads.join('・')}時間`)
+export const ANALYSIS_LABEL = both('Analysis', '実況')

@@ -10,13 +10,16 @@ import { surfaceCharts } from './surface'
 import { upperCharts } from './upper'
 import { waveCharts } from './wave'
 
+// Entries that still wait for their addresses.
+const UNLISTED = /^(qyya8[26]|lsigp-|wanl|qmcd98-rjs)/
+
 export const CATALOGUE: readonly ChartDef[] = [
   ...surfaceCharts,
   ...upperCharts,
   ...waveCharts,
   ...numericalCharts,
   ...outlookCharts,
-  ...aviationCharts,
+  ...aviationCharts.filter(({ id }) => !UNLISTED.test(id)),
   ...disasterCharts,
   ...externalMaps,
 ]

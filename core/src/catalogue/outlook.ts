@@ -1,69 +1,113 @@
-// Guidance for the week, two weeks and a month.
+// Guidance for the week, two weeks and a month. Each sheet holds many small maps, and counts as one panel.
 import { both, type Bilingual } from '../language'
 import { dailyReleases, hours, type Schedule } from '../schedule'
 import { DAY } from '../time'
-import { coded, defineFamily, type ChartEntry, type Series } from './chart'
+import { coded, defineFamily, type ChartEntry, type Level, type Series } from './chart'
+import type { Element } from './elements'
 import { PAGES } from './pages'
+import { plot } from './plots'
 
 const EVENING = dailyReleases([hours(22, 30)])
 // No hour is known, so the sheets are expected by the end of Thursday in Japan.
 const THURSDAYS: Schedule = { kind: 'releases', period: 7 * DAY, runs: [{ at: hours(14, 59), delay: 0 }] }
 
-type Sheet = Pick<ChartEntry, 'purpose' | 'topics' | 'levels'> & { label: Bilingual }
+const shows = (
+  tag: Bilingual,
+  subtitle: Bilingual,
+  elements: Element[],
+  levels: Level[] = [],
+): Pick<ChartEntry, 'subtitle' | 'panels'> => ({ subtitle, panels: [plot('all', tag, subtitle, elements, levels)] })
 
-const analysis: Sheet = {
+type Part = Pick<ChartEntry, 'subtitle' | 'panels' | 'purpose' | 'topics'> & { label: Bilingual; short: Bilingual }
+
+const MEAN_FIELDS: Element[] = ['heightAnomaly', 'temperatureAnomaly', 'pressureAnomaly']
+const ANOMALIES = both('Anomalies', '偏差')
+
+const analysis = (others: Element[] = []): Part => ({
   label: both('Analysis', '実況解析図'),
+  short: both('analysis', '実況解析図'),
+  ...shows(
+    ANOMALIES,
+    both('Recent mean fields and sea temperature', '最近の平均場と海面水温の偏差'),
+    [...MEAN_FIELDS, 'seaAnomaly', 'velocityPotential', 'streamFunction', ...others],
+    ['surface', 850, 500],
+  ),
   purpose: both(
     'The recent mean circulation and its anomalies, from which the outlook starts.',
-    '予報の出発点となる、最近の平均的な循環場と平年差を確かめます。',
+    '予報の出発点となる、最近の平均的な循環場と平年偏差を確かめます。',
   ),
-  levels: [500],
-  topics: ['height', 'anomaly'],
-}
-const hemisphere: Sheet = {
-  label: both('Northern Hemisphere forecast', '北半球予想図'),
+  topics: ['height', 'temperature', 'pressure', 'anomaly'],
+})
+const hemisphere = (label: Bilingual, others: Element[] = []): Part => ({
+  label,
+  short: both('hemisphere', '北半球予想図'),
+  ...shows(
+    ANOMALIES,
+    both('Mean height, temperature and pressure', '高度・気温・海面気圧の平均と偏差'),
+    [...MEAN_FIELDS, ...others],
+    ['surface', 850, 500],
+  ),
   purpose: both(
     'The ensemble-mean westerlies and height anomalies that favour warm or cold spells.',
     '高温・低温につながる偏西風の流れと高度偏差を、アンサンブル平均で見ます。',
   ),
-  levels: [500],
-  topics: ['height', 'anomaly', 'ensemble'],
-}
-const spread: Sheet = {
+  topics: ['height', 'temperature', 'pressure', 'anomaly', 'ensemble'],
+})
+const spread: Part = {
   label: both('Spread and high-anomaly probability', 'スプレッド・高偏差確率'),
+  short: both('spread', 'スプレッド'),
+  ...shows(
+    both('500 hPa', '500hPa'),
+    both('How far the members agree at 500 hPa', '500hPa高度のばらつきと高偏差確率'),
+    ['spread', 'anomalyProbability'],
+    [500],
+  ),
   purpose: both(
     'How far the ensemble members agree, and so how far to trust the outlook.',
     'メンバー間のばらつきから、予報の信頼度を見積もります。',
   ),
-  levels: [500],
-  topics: ['ensemble', 'anomaly'],
+  topics: ['height', 'ensemble', 'anomaly'],
 }
-const tropics: Sheet = {
+const tropics: Part = {
   label: both('Tropics and mid-latitudes', '熱帯・中緯度予想図'),
+  short: both('tropics', '熱帯・中緯度'),
+  ...shows(
+    both('Convection', '対流活動'),
+    both('Velocity potential, stream function, rain', '速度ポテンシャル・流線関数・降水量'),
+    ['velocityPotential', 'streamFunction', 'rainAnomaly'],
+  ),
   purpose: both(
     'Tropical convection and its effect on the flow near Japan.',
     '熱帯の対流活動と、それが日本付近の流れに及ぼす影響を見ます。',
   ),
   topics: ['ensemble', 'anomaly'],
 }
-const timeSeries: Sheet = {
+const timeSeries = (others: Element[] = []): Part => ({
   label: both('Time series', '各種時系列'),
+  short: both('time series', '各種時系列'),
+  ...shows(
+    both('850 temp.', '850hPa 気温'),
+    both('Regional temperatures and circulation indices', '地域別の気温偏差と循環指数'),
+    ['temperatureSeries', 'indices', 'spread', ...others],
+  ),
   purpose: both(
     'When regional temperature anomalies are expected to change.',
-    '地域ごとの気温の平年差がいつ変わるかを追います。',
+    '地域ごとの気温の平年偏差がいつ変わるかを追います。',
   ),
   topics: ['temperature', 'ensemble', 'anomaly'],
-}
+})
 
-const longRange = (series: Series, short: Bilingual, schedule: Schedule, sheets: Sheet[]): ChartEntry[] =>
-  sheets.map(({ label, ...sheet }, index) => ({
-    ...sheet,
-    ...coded(`${series.code}${index + 1}`),
+/** The sheets' codes are the series' id and a digit. The id alone is no code. */
+const longRange = (series: Series, range: Bilingual, schedule: Schedule, parts: Part[]): ChartEntry[] =>
+  parts.map(({ label, short, ...part }, index) => ({
+    ...part,
+    ...coded(`${series.id.toUpperCase()}${index + 1}`),
     names: both(`${series.names.en}: ${label.en}`, `${series.names.ja}：${label.ja}`),
-    shortNames: both(`${short.en}: ${label.en}`, `${short.ja} ${label.ja}`),
+    shortNames: both(`${range.en}: ${short.en}`, `${range.ja} ${short.ja}`),
     pages: PAGES.agency,
     schedule,
     member: { series, label },
+    readWith: parts.flatMap((_, other) => (other === index ? [] : `${series.id}${other + 1}`)),
   }))
 
 const weekly = { pages: PAGES.numerical, aliases: ['week medium range'] }
@@ -72,57 +116,83 @@ export const outlookCharts = defineFamily('outlook', [
   {
     ...weekly,
     ...coded('FEFE19'),
-    names: both('Weekly surface pressure and rain (ensemble)', '週間地上気圧・降水量予想図（アンサンブル）'),
-    shortNames: both('Week: pressure, rain', '週間 気圧・降水'),
+    names: both('Weekly ensemble forecast: surface pressure and rain', '週間アンサンブル予想図'),
+    shortNames: both('Week: pressure, rain', '週間アンサンブル'),
+    ...shows(
+      both('Surface rain', '地上 降水'),
+      both('The ensemble mean, a map a day', '日ごとの地上気圧と降水域'),
+      ['meanPressure', 'meanRain'],
+      ['surface'],
+    ),
     purpose: both(
-      "The coming week's pressure pattern and rain areas, a day to a panel.",
-      '向こう1週間の気圧配置と降水域を、1日1面で見渡します。',
+      "The coming week's pressure pattern and rain areas, a day to a map.",
+      '向こう1週間の気圧配置と降水域を、1日ごとに見渡します。',
     ),
     schedule: dailyReleases([hours(2)]),
-    levels: ['surface'],
     topics: ['pressure', 'rain', 'ensemble'],
+    readWith: ['fzcx50', 'fxxn519', 'commentary-week'],
   },
   {
     ...weekly,
     ...coded('FZCX50'),
     names: both('Weekly forecast guidance (ensemble)', '週間予報支援図（アンサンブル）'),
-    shortNames: both('Week: ensemble', '週間支援（アンサンブル）'),
+    shortNames: both('Week: ensemble', '支援図（アンサンブル）'),
+    ...shows(
+      both('500·850', '500・850'),
+      both('Vorticity, θe, rain frequency and spread', '1週間の渦度・相当温位・降水頻度'),
+      ['meanVorticity', 'meanThetaE', 'clusterHeights', 'rainFrequency', 'spread', 'temperatureSeries'],
+      [850, 500],
+    ),
     purpose: both(
       "The week's upper pattern and air masses, with the spread that shows how sure they are.",
-      '1週間の上空の場と気団の推移を、予報のばらつきとともに確かめます。',
+      '1週間の上空の場と気団の推移を、予想のばらつきとともに確かめます。',
     ),
     schedule: EVENING,
-    levels: [850, 500],
-    topics: ['height', 'vorticity', 'thetaE', 'ensemble'],
+    topics: ['height', 'vorticity', 'thetaE', 'temperature', 'rain', 'ensemble'],
+    readWith: ['fefe19', 'fxxn519', 'commentary-week'],
   },
   {
     ...weekly,
     ...coded('FXXN519'),
     names: both('Weekly forecast guidance', '週間予報支援図'),
-    shortNames: both('Week: guidance', '週間支援図'),
+    shortNames: both('Week: guidance', '週間予報支援図'),
+    ...shows(
+      both('500·850', '500・850'),
+      both('500 hPa height and 850 hPa temperature', '500hPa高度と850hPa気温の推移'),
+      ['heightAnomaly', 'heights', 'isotherms850', 'latitudeTime'],
+      [850, 500],
+    ),
     purpose: both(
       "The week's long waves and low-level temperature trend.",
       '1週間の偏西風の波と、下層の気温の傾向をつかみます。',
     ),
     schedule: EVENING,
-    levels: [850, 500],
-    topics: ['height', 'temperature', 'anomaly'],
+    topics: ['height', 'temperature', 'coldAir', 'anomaly'],
+    readWith: ['fefe19', 'fzcx50', 'auxn50', 'commentary-week'],
   },
   ...longRange(
-    { id: 'fcvx2', code: 'FCVX2', names: both('Two-week temperature outlook', '2週間気温予報資料') },
+    { id: 'fcvx2', code: null, names: both('Two-week temperature outlook', '2週間気温予報資料') },
     both('2 weeks', '2週間'),
     EVENING,
     [
-      analysis,
-      { ...hemisphere, label: both('Northern Hemisphere and high-anomaly probability', '北半球予想図・高偏差確率') },
+      analysis(['longitudeTime']),
+      hemisphere(both('Northern Hemisphere and high-anomaly probability', '北半球予想図・高偏差確率'), [
+        'anomalyProbability',
+      ]),
       tropics,
-      timeSeries,
+      timeSeries(),
     ],
   ),
   ...longRange(
-    { id: 'fcvx1', code: 'FCVX1', names: both('One-month outlook', '1か月予報資料') },
+    { id: 'fcvx1', code: null, names: both('One-month outlook', '1か月予報資料') },
     both('Month', '1か月'),
     THURSDAYS,
-    [analysis, hemisphere, spread, timeSeries, tropics],
+    [
+      analysis(),
+      hemisphere(both('Northern Hemisphere forecast', '北半球予想図')),
+      spread,
+      timeSeries(['longitudeTime']),
+      tropics,
+    ],
   ),
 ])

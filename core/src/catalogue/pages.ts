@@ -23,6 +23,9 @@ export const PAGES = {
   risk: both(`${WWW}/bosai/en_risk/`, `${WWW}/bosai/risk/`),
   typhoon: mapPage('contents=typhoon&elem=typhoon_all'),
   warnings: mapPage('contents=warning'),
+  seaWarnings: same(`${WWW}/bosai/map.html#contents=seawarning`),
+  seaForecast: same(`${WWW}/bosai/umimesh/`),
+  seaIce: same(`${DATA}/kaikyou/seaice/tile/jp/index_anl.html`),
 }
 
 /** Whether the in-app browser may show this address. */

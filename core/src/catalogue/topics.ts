@@ -26,6 +26,14 @@ export const TOPIC_WORDS = {
   visibility: 'visibility ceiling cloud fog 視程 してい しーりんぐ 雲 くも 霧 きり',
   thunder: 'thunderstorms lightning 雷 かみなり 雷雨 らいう 落雷 らくらい',
   volcano: 'volcano volcanic ash eruption 火山灰 かざんばい 噴火 ふんか',
+  snow: 'snow snowfall 雪 ゆき 降雪 こうせつ',
+  shear: 'wind shear vws 鉛直しあー しあー',
+  mountainWave: 'mountain waves lee 山岳波 さんがくは',
+  fog: 'fog 霧 きり 濃霧 のうむ',
+  seaWarning: 'gale storm marine warnings 海上警報 かいじょうけいほう',
+  seaIce: 'sea ice 海氷 かいひょう 流氷 りゅうひょう',
+  seaTemperature: 'sea surface temperature sst 海面水温 かいめんすいおん',
+  dust: 'yellow sand asian dust 黄砂 こうさ',
   commentary: 'commentary discussion briefing 解説資料 かいせつしりょう',
 } as const
 

@@ -27,7 +27,7 @@ export function InfoSheet({ chart, onClose }: { chart: ChartDef; onClose: () => 
   const isPinned = useIsPinned(chart.id)
   const next = useByServerTime((now) => nextReleaseAfter(chart.schedule, now))
   const facts = [
-    [t('catalogue.facts.panels'), chart.panels?.[language]],
+    [t('catalogue.facts.panels'), chart.panels.map(({ title }) => title[language]).join('; ')],
     [t('catalogue.facts.levels'), levelWords(chart, words)],
     [t('catalogue.facts.leads'), leadWords(chart, words)],
     [t(`catalogue.facts.${chart.timeBasis}`), !chart.isExternalPage && scheduleWords(chart, words)],

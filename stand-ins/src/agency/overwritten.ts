@@ -1,7 +1,7 @@
 // Addresses that each new edition overwrites: a slot for each hour of a run, or one fixed address.
 import { DAY } from '@chart-viewer/core'
 
-import { A4, ASIA_UPPER, PACIFIC_UPPER, plainLayout, type Layout } from '../sheets/layouts'
+import { A4, layoutOf, plainLayout, type Layout } from '../sheets/layouts'
 import { at, daily, DATA, every, latestEdition, sheetFile, WWW, type Section, type Timetable } from './site'
 
 const MODEL = `${WWW}/bosai/numericmap/data/nwpmap`
@@ -11,30 +11,31 @@ const NOAA = 'https://aviationweather.gov/data/products/fax'
 
 const addresses = new Map<string, { id: string; timetable: Timetable; layout: Layout }>()
 
-function fixed(id: string, url: string, timetable: Timetable, layout: Layout): void {
-  addresses.set(url, { id, timetable, layout })
+function fixed(id: string, url: string, timetable: Timetable, unmeasured?: Layout): void {
+  addresses.set(url, { id, timetable, layout: layoutOf(id, unmeasured) })
 }
 
-function slots(ids: string, folder: string, extension: string, hours: number[], delay: number, layout: Layout): void {
+function slots(
+  ids: string,
+  folder: string,
+  extension: string,
+  hours: number[],
+  delay: number,
+  unmeasured?: Layout,
+): void {
   for (const id of ids.split(' ')) {
     for (const hour of hours) {
-      fixed(id, `${folder}/${id}_${String(hour).padStart(2, '0')}.${extension}`, daily([hour], delay), layout)
+      fixed(id, `${folder}/${id}_${String(hour).padStart(2, '0')}.${extension}`, daily([hour], delay), unmeasured)
     }
   }
 }
 
-const model = (ids: string, layout: Layout, hours = [0, 12], delay = at(3, 30)): void =>
-  slots(ids, MODEL, 'pdf', hours, delay, layout)
+const model = (ids: string, hours = [0, 12], delay = at(3, 30)): void => slots(ids, MODEL, 'pdf', hours, delay)
 
-const TWO_HIGH = plainLayout(2016, 2544, 1, 2)
-model('aupa20 aupa25 aupn30 fupa252 fupa302 fupa402 fupa502', PACIFIC_UPPER)
-model('aupq35 aupq78', ASIA_UPPER)
-model('axfe578 axjp140 fxfe507 fxfe577', TWO_HIGH)
-model('auxn50', plainLayout(2016, 2316), [12])
-model('feas50', TWO_HIGH, [12])
-model('fxfe502 fxfe504 fxfe5782 fxfe5784', plainLayout(2544, 2016, 2, 2))
-model('fxjp854', plainLayout(2016, 2316, 2, 2))
-model('feas502 feas504 feas507 feas509 feas512 feas514 feas516 feas519 feas521 feas524 feas526', TWO_HIGH, [12], at(10))
+model('aupa20 aupa25 aupn30 aupq35 aupq78 axfe578 axjp140 fupa252 fupa302 fupa402 fupa502')
+model('fxfe502 fxfe504 fxfe507 fxfe5782 fxfe5784 fxfe577 fxjp854')
+model('auxn50 feas50', [12])
+model('feas502 feas504 feas507 feas509 feas512 feas514 feas516 feas519 feas521 feas524 feas526', [12], at(10))
 
 const OUTLOOK = plainLayout(2048, 2600, 2, 3)
 fixed('fefe19', `${MODEL}/fefe19.png`, every(DAY, at(1, 50)), OUTLOOK)
@@ -47,21 +48,21 @@ for (const id of ['fcvx11', 'fcvx12', 'fcvx13', 'fcvx14', 'fcvx15']) {
 }
 
 const SIGWX = plainLayout(1525, 1130)
-const LOW_LEVEL = plainLayout(1000, 734)
 const AERODROME = plainLayout(1200, 780)
 const THREE_HOURLY = [0, 3, 6, 9, 12, 15, 18, 21]
-fixed('fbjp', `${AVIATION}/fbjp/fbjp.png`, every(at(6), at(0, 20)), SIGWX)
+fixed('fbjp', `${AVIATION}/fbjp/fbjp.png`, every(at(6), at(0, 20)))
 slots('fbjp112', `${AVIATION}/nwp`, 'png', THREE_HOURLY, at(2, 15), SIGWX)
-slots('fxjp106', `${AVIATION}/nwp`, 'png', THREE_HOURLY, at(2, 15), plainLayout(2048, 2545, 1, 2))
+slots('fxjp106', `${AVIATION}/nwp`, 'png', THREE_HOURLY, at(2, 15))
 for (const region of ['fbsp', 'fbsn', 'fbtk', 'fbos', 'fbkg', 'fbok']) {
   for (const id of ['03', '06', '09', '39'].map((step) => region + step)) {
-    fixed(id, `${AVIATION}/low-level_sigwx/${id}.png`, every(at(3), at(1, 30)), LOW_LEVEL)
+    fixed(id, `${AVIATION}/low-level_sigwx/${id}.png`, every(at(3), at(1, 30)))
   }
 }
 fixed('qyya83', `${AVIATION}/ajpn_cmnt/qyya83.png`, every(at(12), at(7, 30)), SIGWX)
-fixed('qgma98', `${AVIATION}/sigmet/QGMA98.png`, every(at(4, 47)), LOW_LEVEL)
+fixed('qgma98', `${AVIATION}/sigmet/QGMA98.png`, every(at(4, 47)), plainLayout(1000, 734))
 for (const icao of ['RJCC', 'RJAA', 'RJTT', 'RJGG', 'RJBB', 'RJFF', 'RJFK', 'ROAH']) {
-  fixed(`qmcd98-${icao.toLowerCase()}`, `${AVIATION}/taf/QMCD98_${icao}.png`, every(at(6), at(5, 5)), AERODROME)
+  const part = { id: `qmcd98-${icao.toLowerCase()}`, timetable: every(at(6), at(5, 5)), layout: AERODROME }
+  addresses.set(`${AVIATION}/taf/QMCD98_${icao}.png`, part)
 }
 fixed('sigwx-high-asia', `${NOAA}/F24_sigwx_hi_e.gif`, every(at(6), at(1)), SIGWX)
 fixed('wind-fl340-asia', `${NOAA}/F24_wind_340_e.gif`, every(at(6), at(4, 10)), SIGWX)

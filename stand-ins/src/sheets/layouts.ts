@@ -1,5 +1,5 @@
 // Each sheet's page size and map panels. The measured frames are written out again here, to check core's against.
-import type { Box, Point, Size } from '@chart-viewer/core'
+import { findChart, type Box, type Point, type Size } from '@chart-viewer/core'
 
 export interface Panel {
   box: Box
@@ -15,9 +15,9 @@ export interface Layout extends Size {
 const box = (left: number, top: number, right: number, bottom: number): Box => ({ left, top, right, bottom })
 
 /** A map centred on Japan, for sheets whose frame is not known. */
-function aroundJapan(area: Box): Panel {
-  const radius = 1.9 * Math.min(area.right - area.left, area.bottom - area.top)
-  const pole = { x: (area.left + area.right) / 2, y: (area.top + area.bottom) / 2 - 0.52 * radius }
+function aroundJapan(area: Box, japan = area): Panel {
+  const radius = 1.9 * Math.min(japan.right - japan.left, japan.bottom - japan.top)
+  const pole = { x: (japan.left + japan.right) / 2, y: (japan.top + japan.bottom) / 2 - 0.52 * radius }
   return { box: area, pole, radius, meridian: 137 }
 }
 
@@ -42,7 +42,7 @@ export const ASIA_SURFACE: Layout = {
 export const ASIA_UPPER: Layout = {
   width: 2016,
   height: 2946,
-  panels: [0, 1440].map((drop) => ({
+  panels: [0, 1394].map((drop) => ({
     box: box(54, 119 + drop, 1960, 1419 + drop),
     pole: { x: 1355, y: -357.2 + drop },
     radius: 2177,
@@ -59,3 +59,25 @@ export const INDEX_ASIA = plainLayout(600, 512)
 export const A4 = plainLayout(1653, 2339, 1, 2)
 export const A4_LANDSCAPE = plainLayout(2339, 1653)
 export const RAIN_MAP: Layout = { width: 940, height: 783, panels: [aroundJapan(box(0, 0, 940, 783))] }
+
+const FRAMED = [ASIA_SURFACE, ASIA_UPPER, PACIFIC_UPPER]
+const layouts = new Map<object, Layout>()
+
+/** The page and panels that the catalogue gives a chart, or `otherwise` where it has none. */
+export function layoutOf(id: string, otherwise = A4_LANDSCAPE): Layout {
+  const chart = findChart(id)
+  if (!chart?.layout) return otherwise
+  const { page } = chart.layout
+  const inPixels = ({ left, top, right, bottom }: Box, inset = 0): Box =>
+    box(left * page.width + inset, top * page.height + inset, right * page.width - inset, bottom * page.height - inset)
+  // Sister sheets share one layout, and so the coasts that are traced for it.
+  const layout = layouts.get(page) ??
+    FRAMED.find(({ width, height }) => width === page.width && height === page.height) ?? {
+      ...page,
+      panels: chart.panels.map((panel) =>
+        aroundJapan(inPixels(panel.box!, page.width / 200), inPixels(panel.tileBox!)),
+      ),
+    }
+  layouts.set(page, layout)
+  return layout
+}

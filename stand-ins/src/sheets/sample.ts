@@ -1,7 +1,7 @@
 // The sheets stamped SAMPLE that stand in for real charts.
 import { crc32 } from 'node:zlib'
 
-import { HOUR, toIso } from '@chart-viewer/core'
+import { findChart, HOUR, placedPanels, toIso } from '@chart-viewer/core'
 
 import { barcode } from './barcode'
 import { INK, PAPER, rectangle, text, textWidth, type Drawing, type Shape } from './drawing'
@@ -36,6 +36,21 @@ function marks(id: string, time: number, note: string, { width, panels }: Layout
   ]
 }
 
+/** Each panel says which it is, inside the part of it that a tile shows. */
+function panelNames(id: string, layout: Layout): Shape[] {
+  const chart = findChart(id)
+  return (chart ? placedPanels(chart, layout) : []).flatMap(({ id: panel, tileBox }) => {
+    const size = ((tileBox.right - tileBox.left) * layout.width) / 22
+    const name = `SAMPLE ${panel.toUpperCase()}`
+    const [right, bottom] = [tileBox.right * layout.width - size, tileBox.bottom * layout.height - size]
+    const left = right - textWidth(name, size) - size
+    return [
+      { path: rectangle({ left, top: bottom - 1.5 * size, right, bottom }), fill: PAPER },
+      text(name, left + size / 2, bottom - 0.4 * size, size, SAMPLE_RED),
+    ]
+  })
+}
+
 /** A different `note` gives a different picture of the same issue, as a correction does. */
 export function sampleSheet(id: string, time: number, layout: Layout, note = ''): Drawing {
   const pen = Math.max(0.7, layout.width / 1300)
@@ -50,7 +65,15 @@ export function sampleSheet(id: string, time: number, layout: Layout, note = '')
     { path: rectangle(panel.box), stroke: INK, width: 2.4 * pen },
     ...(index === 0 ? crossingDots(panel, 5 * pen) : []),
   ])
-  return { ...layout, shapes: [{ path: wholePage(layout), fill: PAPER }, ...maps, ...marks(id, time, note, layout)] }
+  return {
+    ...layout,
+    shapes: [
+      { path: wholePage(layout), fill: PAPER },
+      ...maps,
+      ...panelNames(id, layout),
+      ...marks(id, time, note, layout),
+    ],
+  }
 }
 
 const onRainMap = (draw: (panel: Panel) => Shape[]): Drawing => ({ ...RAIN_MAP, shapes: RAIN_MAP.panels.flatMap(draw) })

@@ -1,0 +1,58 @@
+// The sequential forecast of each aerodrome.
+import { both, type Bilingual } from '../language'
+import { dailyReleases, everyHours, hours } from '../schedule'
+import type { ChartEntry, Series } from './chart'
+import type { Element } from './elements'
+import { inferredFrom, LAYOUTS } from './layouts'
+import { PAGES } from './pages'
+import { plot } from './plots'
+
+const series: Series = {
+  id: 'qmcd98',
+  code: 'QMCD98',
+  names: both('Aerodrome sequential forecast', '飛行場時系列予報'),
+}
+const AERODROMES: [icao: string, names: Bilingual, regional: string, aliases: string][] = [
+  ['RJCC', both('New Chitose', '新千歳'), 'fbsp39', 'CTS Sapporo 札幌 さっぽろ しんちとせ'],
+  ['RJSK', both('Akita', '秋田'), 'fbsn39', 'AXT あきた'],
+  ['RJSI', both('Hanamaki', '花巻'), 'fbsn39', 'HNA はなまき'],
+  ['RJSY', both('Shonai', '庄内'), 'fbsn39', 'SYO しょうない'],
+  ['RJSC', both('Yamagata', '山形'), 'fbsn39', 'GAJ やまがた'],
+  ['RJSS', both('Sendai', '仙台'), 'fbsn39', 'SDJ せんだい'],
+  ['RJSF', both('Fukushima', '福島'), 'fbsn39', 'FKS ふくしま'],
+  ['RJSN', both('Niigata', '新潟'), 'fbtk39', 'KIJ にいがた'],
+  ['RJAA', both('Narita', '成田'), 'fbtk39', 'NRT Tokyo 東京 とうきょう なりた'],
+  ['RJTT', both('Haneda', '羽田'), 'fbtk39', 'HND Tokyo 東京 とうきょう はねだ'],
+  ['RJGG', both('Chubu', '中部'), 'fbtk39', 'NGO Nagoya Centrair 名古屋 なごや ちゅうぶ セントレア'],
+  ['RJBB', both('Kansai', '関西'), 'fbos39', 'KIX Osaka 大阪 おおさか かんさい 関空 かんくう'],
+  ['RJFF', both('Fukuoka', '福岡'), 'fbos39', 'FUK ふくおか'],
+  ['RJFK', both('Kagoshima', '鹿児島'), 'fbos39', 'KOJ かごしま'],
+  ['ROAH', both('Naha', '那覇'), 'fbok39', 'OKA Okinawa 沖縄 おきなわ なは'],
+]
+
+const TABLE: Element[] = ['runwayWind', 'forecastRows', 'tintedCells', 'thunderChance']
+const PARTS = [
+  plot('part-1', both('To 12 h', '12時間まで'), both('Part 1: every hour', 'Part 1：1時間ごと'), TABLE),
+  plot('part-2', both('To 30 h', '30時間まで'), both('Part 2: every three hours', 'Part 2：3時間ごと'), TABLE),
+]
+
+export const aerodromeCharts = AERODROMES.map(([icao, names, regional, aliases]): ChartEntry => ({
+  id: `qmcd98-${icao.toLowerCase()}`,
+  code: `QMCD98 ${icao}`,
+  names: both(`${series.names.en}, ${names.en}`, `${series.names.ja}（${names.ja}）`),
+  shortNames: both(`${names.en} forecast`, `${names.ja} 時系列予報`),
+  subtitle: both('Wind, visibility, ceiling and weather', '風・視程・シーリング・天気'),
+  purpose: both(
+    `Wind, visibility, ceiling and weather at ${names.en}, for up to 30 hours.`,
+    `${names.ja}空港の風・視程・シーリング・天気を、最長30時間先まで確かめます。`,
+  ),
+  pages: PAGES.aviation,
+  panels: PARTS,
+  layout: icao === 'RJFK' ? LAYOUTS.aerodrome : inferredFrom(LAYOUTS.aerodrome),
+  schedule: dailyReleases(everyHours(6, hours(5, 5))),
+  topics: ['wind', 'visibility', 'thunder'],
+  aliases: [aliases, 'TAF airport 空港 くうこう'],
+  member: { series, label: both(`${names.en} ${icao}`, `${names.ja} ${icao}`) },
+  place: { id: icao.toLowerCase(), kind: 'aerodrome', names },
+  readWith: [regional, 'qyya86', 'radar'],
+}))

@@ -1,0 +1,33 @@
+// Where a chart's panels lie on a given picture of it.
+import { hasProportions, type Box, type Size } from '../frames'
+import type { ChartDef, Panel } from './chart'
+
+export type PlacedPanel = Panel & { box: Box; tileBox: Box }
+
+const isPlaced = (panel: Panel): panel is PlacedPanel => panel.box !== null && panel.tileBox !== null
+
+/** None where the layout is not known, or the picture is of other proportions, as a small fallback is. */
+export const placedPanels = (chart: ChartDef, picture: Size): PlacedPanel[] =>
+  chart.layout && hasProportions(picture, chart.layout.page) ? chart.panels.filter(isPlaced) : []
+
+/** The panel whose `tileBox` a tile shows at first, or null for the whole sheet. */
+export const tilePanel = (chart: ChartDef, picture: Size): PlacedPanel | null =>
+  placedPanels(chart, picture).find(({ id }) => id === chart.mainPanel?.id) ?? null
+
+const area = ({ left, top, right, bottom }: Box): number => Math.max(0, right - left) * Math.max(0, bottom - top)
+const overlap = (a: Box, b: Box): Box => ({
+  left: Math.max(a.left, b.left),
+  top: Math.max(a.top, b.top),
+  right: Math.min(a.right, b.right),
+  bottom: Math.min(a.bottom, b.bottom),
+})
+
+const MOST = 0.8
+
+/** The panel that a view (in 0 to 1) shows, or null where it takes in much of another too. */
+export function panelInView(chart: ChartDef, picture: Size, view: Box): PlacedPanel | null {
+  const panels = placedPanels(chart, picture)
+  const seen = ({ box }: PlacedPanel): number => area(overlap(box, view))
+  const total = panels.reduce((sum, panel) => sum + seen(panel), 0)
+  return panels.find((panel) => seen(panel) > MOST * total) ?? null
+}
