@@ -1,12 +1,12 @@
 // Which cached pictures must go.
-import type { ImageSize, Issue } from './api'
+import { compareIssues, type ImageSize, type Issue } from './api'
 
 export const CACHE_LIMITS = { issuesPerChart: 10, bytes: 300 * 1024 * 1024 }
 
 export interface Evictable {
   chartDefId: string
   demo: boolean
-  issue: Pick<Issue, 'issueTimeUtc'>
+  issue: Issue
   size: ImageSize
   bytes: number
   fetchedAt: string
@@ -16,8 +16,16 @@ const chartKey = ({ chartDefId, demo }: Evictable): string => `${chartDefId} ${d
 const issueKey = (picture: Evictable): string => `${chartKey(picture)} ${picture.issue.issueTimeUtc}`
 const descending = (a: string, b: string): number => (a < b ? 1 : a > b ? -1 : 0)
 
+/** Zero for two revisions of one issue. An issue stored without its basis is placed by its time. */
+const byIssue = (a: Issue, b: Issue): number =>
+  a.basis && b.basis && a.issueTimeUtc !== b.issueTimeUtc
+    ? compareIssues(a, b)
+    : descending(a.issueTimeUtc, b.issueTimeUtc)
+
+export const isEarlier = (issue: Issue, than: Issue): boolean => byIssue(issue, than) > 0
+
 export const newestFirst = (a: Evictable, b: Evictable): number =>
-  descending(a.issue.issueTimeUtc, b.issue.issueTimeUtc) || descending(a.fetchedAt, b.fetchedAt)
+  byIssue(a.issue, b.issue) || descending(a.fetchedAt, b.fetchedAt)
 
 /** Oldest out first. A pin's newest picture of each size stays, and so does every issue in use. */
 export function chooseEvictions<T extends Evictable>(

@@ -1,19 +1,48 @@
-// Every call to the backend: the install token, the time limit, and one re-registration on a 401.
+// How every call reaches the backend: the install token, the time limit, and one re-registration on a 401.
 import { installReplySchema } from '@chart-viewer/core'
-import { create, isAxiosError, type AxiosRequestConfig, type AxiosResponse } from 'axios'
+import { create, getAdapter, isAxiosError, type AxiosRequestConfig, type AxiosResponse } from 'axios'
 import type * as z from 'zod/mini'
 
 import { secrets } from '@/lib/platform/secrets'
+import { serverAddress } from '@/lib/platform/serverAddress'
 
 import { Failure, toFailure } from './failure'
-import { apiAddress } from './network'
+import { fetchInParts } from './fetchInParts'
 
-export const http = create({ baseURL: apiAddress, timeout: 15_000 })
+/** How long a transfer may go without progress. One that is moving is never cut off. */
+export const STALL_LIMIT = 15_000
+
+export const http = create({
+  baseURL: `${serverAddress.replace(/\/+$/, '')}/api`,
+  adapter: (config) => (config.onPart ? fetchInParts(config) : getAdapter('xhr')(config)),
+})
+
+async function whileMoving<T>({ signal, ...config }: AxiosRequestConfig): Promise<AxiosResponse<T>> {
+  const call = new AbortController()
+  const abort = (): void => call.abort()
+  let timer: ReturnType<typeof setTimeout> | undefined
+  let isOver = false
+  const restartTimer = (): void => {
+    clearTimeout(timer)
+    if (!isOver) timer = setTimeout(abort, STALL_LIMIT)
+  }
+  if (signal?.aborted) abort()
+  signal?.addEventListener?.('abort', abort)
+  restartTimer()
+  try {
+    const watching = { onUploadProgress: restartTimer, onDownloadProgress: restartTimer }
+    return await http.request<T>({ ...config, ...watching, signal: call.signal })
+  } finally {
+    isOver = true
+    clearTimeout(timer)
+    signal?.removeEventListener?.('abort', abort)
+  }
+}
 
 let token: Promise<string> | null = null
 
 async function register(): Promise<string> {
-  const { token: issued } = installReplySchema.parse((await http.post('/installs')).data)
+  const { token: issued } = installReplySchema.parse((await whileMoving({ method: 'post', url: '/installs' })).data)
   // A token that cannot be kept still serves until the app closes.
   await secrets.write('install-token', issued).catch(() => undefined)
   return issued
@@ -32,10 +61,10 @@ const currentToken = (): Promise<string> =>
   token ?? adopt(secrets.read('install-token').then((kept) => kept ?? register(), register))
 
 async function send<T>(config: AxiosRequestConfig, bearer: Promise<string>): Promise<AxiosResponse<T>> {
-  return http.request<T>({ ...config, headers: { ...config.headers, Authorization: `Bearer ${await bearer}` } })
+  return whileMoving<T>({ ...config, headers: { ...config.headers, Authorization: `Bearer ${await bearer}` } })
 }
 
-/** Rejects only with a `Failure`. */
+/** Rejects only with a `Failure`. A call that `config.signal` aborts fails as one that had no answer. */
 export async function request<T = unknown>(config: AxiosRequestConfig): Promise<AxiosResponse<T>> {
   const used = currentToken()
   return send<T>(config, used)

@@ -2,14 +2,16 @@
 import { errorReplySchema } from '@chart-viewer/core'
 import { isAxiosError } from 'axios'
 
-import { looksOffline } from './network'
+import { isStruggling, looksOffline } from './network'
 
 export type FailureKind =
   /** No connection was made, and the device says that it has no network. */
   | 'offline'
-  /** No connection was made, though the device has a network. */
+  /** No answer came, though the device has a network. */
   | 'unreachable'
-  /** Our server timed out, or its answer was no use. */
+  /** The server was sending, and the link let it down. */
+  | 'slow'
+  /** Our server's answer was no use. */
   | 'server'
   | 'notPublished'
   | 'unknownTime'
@@ -46,10 +48,8 @@ function errorBody(data: unknown): unknown {
 export function toFailure(error: unknown): Failure {
   if (error instanceof Failure) return error
   if (!isAxiosError(error)) return new Failure('server', String(error))
-  if (!error.response) {
-    const timedOut = error.code === 'ETIMEDOUT' || error.code === 'ECONNABORTED'
-    return new Failure(looksOffline() ? 'offline' : timedOut ? 'server' : 'unreachable', error.message)
-  }
+  if (!error.response)
+    return new Failure(looksOffline() ? 'offline' : isStruggling() ? 'slow' : 'unreachable', error.message)
   const { code, message } = errorReplySchema.safeParse(errorBody(error.response.data)).data?.error ?? {
     code: 'internal',
     message: error.message,
@@ -58,3 +58,6 @@ export function toFailure(error: unknown): Failure {
 }
 
 export const isDisconnected = (kind: FailureKind): boolean => kind === 'offline' || kind === 'unreachable'
+
+/** Whether the call ended with no whole answer, good or bad. */
+export const isUnanswered = (kind: FailureKind): boolean => isDisconnected(kind) || kind === 'slow'

@@ -1,32 +1,80 @@
-// The device's hint about its connection. It words messages and prompts retries; it never blocks a request.
-import NetInfo from '@react-native-community/netinfo'
+// What is known of the link: the device's hint, and the speed that downloads have had. Neither blocks a request.
+import NetInfo, { type NetInfoState } from '@react-native-community/netinfo'
+import { createStore } from 'zustand'
 
-import { serverAddress } from '@/lib/platform/serverAddress'
+// Left alone, NetInfo would probe a third party's address every minute.
+NetInfo.configure({ reachabilityShouldRun: () => false, useNativeReachability: false })
 
-export const apiAddress = `${serverAddress.replace(/\/+$/, '')}/api`
+interface Hint {
+  isConnected: boolean
+  isMetered: boolean
+  /** Wi-Fi, cellular and so on. Undefined until the device has said. */
+  type?: string
+}
 
-let hasNetwork = true
-let reachesServer = true
-const listeners = new Set<() => void>()
+const NO_HINT: Hint = { isConnected: true, isMetered: false }
 
-export const looksOffline = (): boolean => !hasNetwork
+export const networkHint = createStore<Hint>(() => NO_HINT)
 
-export function onReconnect(listener: () => void): () => void {
-  listeners.add(listener)
-  return () => listeners.delete(listener)
+export const looksOffline = (): boolean => !networkHint.getState().isConnected
+
+export const onReconnect = (listener: () => void): (() => void) =>
+  networkHint.subscribe((now, before) => {
+    if (now.isConnected && before.type && (!before.isConnected || now.type !== before.type)) listener()
+  })
+
+/** 512 kbit/s, in bytes a millisecond. */
+const THIN_SPEED = 64
+const SAMPLE = { bytes: 96_000, span: 1000 }
+const NO_TRAFFIC = { bytes: 0, span: 0, lastAt: -Infinity }
+
+let traffic = NO_TRAFFIC
+
+export const linkSpeed = createStore<'unknown' | 'thin' | 'wide'>(() => 'unknown')
+
+export const isThin = (): boolean => linkSpeed.getState() === 'thin'
+
+/** `since` is when the same reply last gave bytes. The wait for its first is the server's, and says nothing of the link. */
+export function noteTraffic(bytes: number, since: number | undefined): void {
+  const now = Date.now()
+  const span = since === undefined ? 0 : now - Math.max(since, traffic.lastAt)
+  traffic = { bytes: traffic.bytes + bytes, span: traffic.span + span, lastAt: now }
+  if (traffic.bytes < SAMPLE.bytes && traffic.span < SAMPLE.span) return
+  const speed = traffic.bytes < THIN_SPEED * traffic.span ? 'thin' : 'wide'
+  traffic = { ...NO_TRAFFIC, lastAt: now }
+  linkSpeed.setState(speed, true)
+}
+
+const LATELY = 30_000
+
+/** Whether the server has lately been sending, over a thin link. A silence is then the link's. */
+export const isStruggling = (): boolean => isThin() && Date.now() - traffic.lastAt < LATELY
+
+function forgetSpeed(): void {
+  traffic = NO_TRAFFIC
+  linkSpeed.setState('unknown', true)
+}
+
+function noteHint({ type, isConnected, details }: NetInfoState): void {
+  const known = networkHint.getState()
+  const isMetered = type === 'cellular' || details?.isConnectionExpensive === true
+  const hint = { type: type ?? 'unknown', isConnected: isConnected !== false, isMetered }
+  if (hint.type === known.type && hint.isConnected === known.isConnected && isMetered === known.isMetered) return
+  if (hint.type !== known.type) forgetSpeed()
+  networkHint.setState(hint, true)
+}
+
+/** The hint, once the device has given one. */
+export async function readNetworkHint(): Promise<Hint> {
+  if (!networkHint.getState().type) await NetInfo.fetch().then(noteHint, () => undefined)
+  return networkHint.getState()
 }
 
 export function watchNetwork(): () => void {
-  // Left alone, NetInfo would probe a third party's address.
-  NetInfo.configure({
-    reachabilityUrl: `${apiAddress}/health`,
-    reachabilityTest: async (response) => response.status === 200,
-    useNativeReachability: false,
-  })
-  return NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
-    const before = reachesServer
-    hasNetwork = isConnected !== false
-    reachesServer = hasNetwork && isInternetReachable !== false
-    if (reachesServer && !before) for (const listener of listeners) listener()
-  })
+  const stop = NetInfo.addEventListener(noteHint)
+  return () => {
+    stop()
+    forgetSpeed()
+    networkHint.setState(NO_HINT, true)
+  }
 }

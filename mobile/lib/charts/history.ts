@@ -1,19 +1,48 @@
 // What the user has opened: the newest issue read of each chart, the most recently opened chart first.
-import { isoTime } from '@chart-viewer/core'
+import { isoTime, type Issue } from '@chart-viewer/core'
 import * as z from 'zod/mini'
 
 import { storedValue } from '@/lib/storage/storedValue'
 
-export const history = storedValue('history', [], {
-  version: 1,
-  schema: z.array(z.object({ chartDefId: z.string(), newestRead: z.nullable(isoTime), demo: z.boolean() })),
+import { imagesOf, type ChartImage } from './cacheIndex'
+
+const visitSchema = z.object({
+  chartDefId: z.string(),
+  newestRead: z.nullable(isoTime),
+  revision: z.optional(z.string()),
+  demo: z.boolean(),
 })
+type Visit = z.output<typeof visitSchema>
+
+export const history = storedValue('history', [], { version: 1, schema: z.array(visitSchema) })
+
+const lastVisit = (chartId: string, demo: boolean): Visit | undefined =>
+  history.getState().find((visit) => visit.chartDefId === chartId && visit.demo === demo)
 
 /** A map page has no issue time. */
-export function noteOpened(chartDefId: string, issueTimeUtc: string | null, demo: boolean): void {
+export function noteOpened(chartDefId: string, newestRead: string | null, demo: boolean, revision?: string): void {
+  const last = lastVisit(chartDefId, demo)
+  void history.save([{ chartDefId, newestRead, revision, demo }, ...history.getState().filter((visit) => visit !== last)])
+}
+
+/** Looking back at an earlier issue leaves the newest one as read, or as unread, as it was. */
+export function noteRead(image: ChartImage): void {
+  const { chartDefId, issue, demo } = image
+  const last = lastVisit(chartDefId, demo)
+  if (last && image !== imagesOf(chartDefId).find(({ size }) => size === 'full'))
+    noteOpened(chartDefId, last.newestRead, demo, last.revision)
+  else noteOpened(chartDefId, issue.issueTimeUtc, demo, issue.revision)
+}
+
+/** A correction is unread again. */
+export function isUnread(chartId: string, { issueTimeUtc, revision }: Issue, demo: boolean): boolean {
+  const last = lastVisit(chartId, demo)
+  return last?.newestRead !== issueTimeUtc || (last.revision ?? revision) !== revision
+}
+
+export function forgetReadAfter(time: string, demo: boolean): void {
   const visits = history.getState()
-  const isSame = (visit: (typeof visits)[number]): boolean => visit.chartDefId === chartDefId && visit.demo === demo
-  const known = visits.find(isSame)?.newestRead
-  const newestRead = known && issueTimeUtc && known > issueTimeUtc ? known : issueTimeUtc
-  void history.save([{ chartDefId, newestRead, demo }, ...visits.filter((visit) => !isSame(visit))])
+  const isAfter = (visit: Visit): boolean => visit.demo === demo && (visit.newestRead ?? '') >= time
+  if (visits.some(isAfter))
+    void history.save(visits.map((visit) => (isAfter(visit) ? { ...visit, newestRead: null } : visit)))
 }

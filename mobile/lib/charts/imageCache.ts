@@ -1,5 +1,5 @@
 // Changes to the picture cache, one at a time. A file is written before its entry, and removed after it.
-import { chooseEvictions, toDigits } from '@chart-viewer/core'
+import { chooseEvictions, isEarlier, toDigits, toIso, type Issue } from '@chart-viewer/core'
 import pLimit from 'p-limit'
 
 import { files } from '@/lib/platform/files'
@@ -49,6 +49,25 @@ export async function storeImage(described: Omit<ChartImage, 'localUri'>, bytes:
 /** For a picture that would not load, so that it is fetched again. */
 export const forgetImage = (localUri: string): Promise<void> =>
   exclusively(() => drop(allImages().filter((image) => image.localUri === localUri)))
+
+interface ServersWord {
+  demo: boolean
+  future: string
+  latest: Record<string, Issue | undefined>
+  /** By the device's clock. A picture fetched since then may be of a later issue than the answer knew. */
+  askedAt: number
+}
+
+/** Drops pictures dated in the server's future, and those ahead of its latest issue: withdrawn, or re-dated. */
+export function dropDisowned({ demo, future, latest, askedAt }: ServersWord): Promise<void> {
+  const [from, to] = [toIso(askedAt), toIso(Date.now())]
+  const isDisowned = ({ chartDefId, issue, fetchedAt, ...image }: ChartImage): boolean => {
+    const newest = fetchedAt > from && fetchedAt <= to ? undefined : latest[chartDefId]
+    return image.demo === demo && (issue.issueTimeUtc >= future || (newest !== undefined && isEarlier(newest, issue)))
+  }
+  const disowned = allImages().filter(isDisowned)
+  return exclusively(() => drop(disowned))
+}
 
 async function reconcile(): Promise<void> {
   const onDisk = new Set(await files.list(FOLDER))

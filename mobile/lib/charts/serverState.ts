@@ -1,5 +1,5 @@
 // What the server last said of itself: its clock, by which freshness is judged, and whether its data is a demo's.
-import { toMillis } from '@chart-viewer/core'
+import { HOUR, toIso, toMillis } from '@chart-viewer/core'
 import * as z from 'zod/mini'
 import { useStore } from 'zustand'
 
@@ -23,6 +23,9 @@ export function noteServerState({ serverTime, demo }: { serverTime: string; demo
 }
 
 export const serverNow = (): number => Date.now() + serverState.getState().clockOffset
+
+/** No issue can bear this time or a later one. A chart can be out a little before the hour that it is named for. */
+export const futureFrom = (now: number): string => toIso(now + HOUR)
 
 /** Redraws only when the derived value, which must be a primitive, changes. */
 export function useByServerTime<T>(derive: (now: number) => T): T {

@@ -5,8 +5,8 @@ import { useShallow } from 'zustand/react/shallow'
 
 import { kindOfCode, type Failure, type FailureKind } from '@/lib/api/failure'
 
-import { ensureImage } from './download'
-import { RETRY_WAIT } from './polling'
+import { ensureImage } from './downloads'
+
 import { issueOf, useLatest, type Latest } from './useLatest'
 
 export interface Thumbnails {
@@ -28,7 +28,7 @@ function useRetries(isFailing: boolean): number {
   if (!isFailing && retries > 0) setRetries(0)
   useEffect(() => {
     if (!isFailing) return
-    const timer = setTimeout(() => setRetries(retries + 1), Math.min(FIRST_RETRY_WAIT * 2 ** retries, RETRY_WAIT))
+    const timer = setTimeout(() => setRetries(retries + 1), Math.min(FIRST_RETRY_WAIT * 2 ** retries, 120_000))
     return () => clearTimeout(timer)
   }, [isFailing, retries])
   return retries
@@ -46,7 +46,7 @@ export function useThumbnails(charts: readonly ChartDef[], enabled = true): Thum
       const note = (kind: FailureKind | null): void =>
         setFailed((known) => ((known[chartId] ?? null) === kind ? known : { ...known, [chartId]: kind }))
       if (issue)
-        ensureImage(chartId, issue, 'thumb').then(
+        ensureImage({ chartId, issue, size: 'thumb' }, { urgency: 'tile' }).then(
           () => note(null),
           ({ kind }: Failure) => note(kind),
         )

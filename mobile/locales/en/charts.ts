@@ -30,6 +30,10 @@ export const charts = {
     late: 'Source late',
     offlineCopy: 'Offline copy',
     neverFetched: 'Never fetched',
+    updating: 'Updating',
+    newerReport: 'Newer report exists',
+    previewOnly: 'Preview only',
+    missing: 'Not fetched',
     locked: 'Locked: Pro',
     mapPage: 'Map page',
     retired: 'No longer offered',
@@ -37,6 +41,7 @@ export const charts = {
   failure: {
     offline: 'You are offline.',
     unreachable: 'Our server does not answer.',
+    slow: 'Your connection is slow.',
     server: 'Our server does not answer properly.',
     notPublished: 'The agency has not published it.',
     unknownTime: 'The source does not list a chart for that time.',

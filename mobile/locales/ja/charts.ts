@@ -32,6 +32,10 @@ export const charts: typeof english = {
     late: '配信遅延',
     offlineCopy: 'オフライン',
     neverFetched: '未取得',
+    updating: '更新中',
+    newerReport: '新しい情報あり',
+    previewOnly: 'プレビューのみ',
+    missing: '未取得',
     locked: 'Pro限定',
     mapPage: '地図ページ',
     retired: '提供終了',
@@ -39,6 +43,7 @@ export const charts: typeof english = {
   failure: {
     offline: 'オフラインです。',
     unreachable: 'サーバーに接続できません。',
+    slow: '通信速度が低下しています。',
     server: 'サーバーから正しい応答がありません。',
     notPublished: 'まだ発表されていません。',
     unknownTime: 'その時刻の図は提供元にありません。',

@@ -51,7 +51,11 @@ export const axiosAdapter =
           if (outcome === 'timeout') return timeOut()
           if (outcome === 'unreachable') throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config, {})
           const response = toResponse(outcome, config)
-          if (!config.validateStatus || config.validateStatus(response.status)) return resolve(response)
+          if (!config.validateStatus || config.validateStatus(response.status)) {
+            const { onPart } = config as { onPart?: (part: Uint8Array, head: AxiosResponse) => void }
+            onPart?.(outcome.body, response)
+            return resolve(response)
+          }
           const code = response.status < 500 ? AxiosError.ERR_BAD_REQUEST : AxiosError.ERR_BAD_RESPONSE
           throw new AxiosError(`Request failed with status code ${response.status}`, code, config, {}, response)
         })

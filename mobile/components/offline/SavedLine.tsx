@@ -1,0 +1,68 @@
+// Home's one line about the pins, true on any link or none. A tap saves them now.
+import type { ReactNode } from 'react'
+import { Pressable, StyleSheet, View } from 'react-native'
+
+import { Icon, type IconName } from '@/components/ui/Icon'
+import { Text } from '@/components/ui/Text'
+import { colors, radius, space, TOUCH_TARGET, type Tone } from '@/constants/theme'
+import { useWords } from '@/lib/i18n/language'
+import { savePinsNow } from '@/lib/offline/refresh'
+import { useSummary, type Summary } from '@/lib/offline/summary'
+import { lightHaptic } from '@/lib/platform/haptics'
+
+const LOOKS: Record<Summary['kind'], { name: IconName; tone: Tone }> = {
+  saved: { name: 'checkmark-circle', tone: 'good' },
+  checking: { name: 'sync', tone: 'quiet' },
+  saving: { name: 'download', tone: 'accent' },
+  held: { name: 'pause-circle', tone: 'warning' },
+  failed: { name: 'warning', tone: 'warning' },
+  cutOff: { name: 'cloud-offline', tone: 'warning' },
+}
+
+function saveNow(): void {
+  lightHaptic()
+  void savePinsNow()
+}
+
+/** Give it the ids of the set shown. It leaves out those that cannot be saved, and draws nothing if none can. */
+export function SavedLine({ chartIds }: { chartIds: readonly string[] }): ReactNode {
+  const { t } = useWords()
+  const { kind, count, detail, progress, total } = useSummary(chartIds)
+  if (total === 0) return null
+  return (
+    <Pressable
+      role="button"
+      accessibilityHint={t('offline.saveNow')}
+      testID="save-all"
+      onPress={saveNow}
+      style={({ pressed }) => [styles.line, pressed && styles.pressed]}
+    >
+      <Icon size={16} {...LOOKS[kind]} />
+      <Text size="caption" tone="quiet" style={styles.words}>
+        <Text size="caption" face="strong">
+          {count}
+        </Text>
+        {detail && ` · ${detail}`}
+      </Text>
+      {progress !== undefined && <View testID="save-progress" style={[styles.bar, { width: `${100 * progress}%` }]} />}
+    </Pressable>
+  )
+}
+
+const styles = StyleSheet.create({
+  // Two lines of words fit the touch target, so the tiles hold still as the words change.
+  line: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    overflow: 'hidden',
+    borderRadius: radius.control,
+    backgroundColor: colors.card,
+  },
+  pressed: { backgroundColor: colors.pressed },
+  words: { flex: 1 },
+  bar: { position: 'absolute', left: 0, bottom: 0, height: 3, backgroundColor: colors.accent },
+})

@@ -1,0 +1,125 @@
+// When the pins are checked and saved: at launch, when one falls due, and when the pins, the plan or the link change.
+import { MAX_LATEST_IDS, MINUTE } from '@chart-viewer/core'
+import { AppState } from 'react-native'
+
+import { linkSpeed, networkHint } from '@/lib/api/network'
+import { queryClient } from '@/lib/api/queryClient'
+import { askLatest, backOff, checkOf, forgetChecks, showChecking, waitBeforeAsking } from '@/lib/charts/checks'
+import { stopDownloads } from '@/lib/charts/downloads'
+import { serverNow } from '@/lib/charts/serverState'
+import { pins } from '@/lib/pins/store'
+import { onPlanChange } from '@/lib/plan/entitlement'
+
+import { savingChoice } from './allowance'
+import { allowRetries, keptCharts, savePins, stopSaving } from './saving'
+
+type Timer = ReturnType<typeof setTimeout> | undefined
+
+let isOpen = false
+let nextCheck: Timer
+let nextTry: Timer
+let failedTries = 0
+let asking: { chartIds: string[]; done: Promise<unknown> } | undefined
+
+const keptIds = (): string[] => keptCharts().map(({ id }) => id).slice(0, MAX_LATEST_IDS)
+
+function planNextCheck(): void {
+  clearTimeout(nextCheck)
+  const chartIds = keptIds()
+  if (isOpen && chartIds.length > 0) nextCheck = setTimeout(() => void refresh(), waitBeforeAsking(chartIds))
+}
+
+async function check(): Promise<void> {
+  const chartIds = keptIds()
+  if (chartIds.length === 0) return
+  if (!asking || chartIds.some((id) => !asking?.chartIds.includes(id))) {
+    // A failure is kept with each chart's check, where the screens find it.
+    const done = askLatest(chartIds).catch(() => undefined)
+    asking = { chartIds, done }
+  }
+  const own = asking
+  await own.done
+  if (asking === own) asking = undefined
+}
+
+async function save(isAsked = false): Promise<void> {
+  planNextCheck()
+  if (await savePins(isAsked)) failedTries = 0
+  else if (isOpen) nextTry ??= setTimeout(() => void refreshAfresh(), backOff(++failedTries))
+  // Saving asks for lists, and one of them may have gone unanswered.
+  planNextCheck()
+}
+
+const refresh = (): Promise<void> => check().then(() => save())
+
+function forgive(): void {
+  clearTimeout(nextTry)
+  nextTry = undefined
+  allowRetries()
+}
+
+/** Resolves once all that may be saved is. What failed before is tried again. */
+export function refreshAfresh(): Promise<void> {
+  forgive()
+  return refresh()
+}
+
+async function refreshForUser(isSaveAsked: boolean): Promise<void> {
+  showChecking(keptIds())
+  await check()
+  forgive()
+  void save(isSaveAsked)
+}
+
+/** For a pull or a button. Resolves when the server has answered, or failed to; the saving goes on. */
+export const refreshPins = (): Promise<void> => refreshForUser(false)
+
+/** Saves every pin, whatever the choice in Settings and the limits. */
+export const savePinsNow = (): Promise<void> => refreshForUser(true)
+
+const FRESH_FOR = MINUTE
+
+/** For when Home comes into view. It asks nothing if every pin was heard of a moment ago. */
+export function refreshPinsIfStale(): void {
+  const isFresh = (chartId: string): boolean =>
+    !checkOf(chartId).failure && serverNow() - (checkOf(chartId).heardAt ?? 0) < FRESH_FOR
+  forgive()
+  void (keptIds().every(isFresh) ? save() : refresh())
+}
+
+function followPins(): void {
+  // A set is pinned one chart at a time, and is one question.
+  clearTimeout(nextCheck)
+  nextCheck = setTimeout(() => void (keptIds().every((id) => checkOf(id).heardAt) ? save() : refresh()))
+}
+
+/** The device's word only prompts a request, which decides. */
+function followNetwork(): void {
+  asking = undefined
+  failedTries = 0
+  // A new link may be one that the user has ruled out.
+  void save()
+  void refreshAfresh()
+  void queryClient.invalidateQueries({ queryKey: ['times'] }, { cancelRefetch: false })
+}
+
+export function keepPinsFresh(): () => void {
+  isOpen = true
+  void refresh()
+  const foreground = AppState.addEventListener('change', (state) => state === 'active' && void refreshAfresh())
+  const stops = [
+    pins.subscribe(followPins),
+    onPlanChange(followPins),
+    savingChoice.subscribe(followPins),
+    linkSpeed.subscribe(() => void save()),
+    networkHint.subscribe((_now, before) => before.type && followNetwork()),
+  ]
+  return () => {
+    isOpen = false
+    asking = undefined
+    failedTries = 0
+    foreground.remove()
+    for (const stop of [...stops, forgive, stopSaving, stopDownloads, forgetChecks]) stop()
+    clearTimeout(nextCheck)
+  }
+}
