@@ -1,8 +1,9 @@
 // Home's one line about the pins, true on any link or none. A tap saves them now.
 import type { ReactNode } from 'react'
-import { Pressable, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { Icon, type IconName } from '@/components/ui/Icon'
+import { Pressable } from '@/components/ui/Pressable'
 import { Text } from '@/components/ui/Text'
 import { colors, radius, space, TOUCH_TARGET, type Tone } from '@/constants/theme'
 import { useWords } from '@/lib/i18n/language'

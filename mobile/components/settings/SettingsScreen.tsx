@@ -5,6 +5,7 @@ import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useStore } from 'zustand'
 
+import { SavingSection } from '@/components/offline/SavingSection'
 import { DisclaimerCard } from '@/components/shell/DisclaimerCard'
 import { SyncSettings } from '@/components/sync/SyncSettings'
 import { Card } from '@/components/ui/Card'
@@ -25,6 +26,7 @@ export function SettingsScreen(): ReactNode {
     <Screen title={t('settings.title')} scrolls>
       <PlanSection />
       <SyncSettings />
+      <SavingSection />
       <CacheSection />
       <Card flush heading={t('settings.language')} role="radiogroup" aria-label={t('settings.language')}>
         {LANGUAGE_CHOICES.map((choice) => (

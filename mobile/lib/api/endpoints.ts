@@ -1,7 +1,19 @@
 // The API's calls. Sync's are with its engine, which sends them through the same client.
-import { latestReplySchema, timesReplySchema, type ImageSize, type Issue, type LatestReply, type TimesReply } from '@chart-viewer/core'
-import { stationsReplySchema, summarySchema } from '@chart-viewer/core/weather'
-import type * as z from 'zod/mini'
+import {
+  latestReplySchema,
+  timesReplySchema,
+  type ImageSize,
+  type Issue,
+  type LatestReply,
+  type TimesReply,
+} from '@chart-viewer/core'
+import {
+  stationsReplySchema,
+  summarySchema,
+  type Position,
+  type Station,
+  type Summary,
+} from '@chart-viewer/core/weather'
 
 import { requestJson } from './client'
 import { createTransfer, type Transfer } from './transfer'
@@ -18,8 +30,8 @@ export const pictureTransfer = (chartId: string, { issueTimeUtc, revision }: Iss
     params: { time: issueTimeUtc, revision, size: size === 'full' ? undefined : size },
   })
 
-export const getStations = (): Promise<z.output<typeof stationsReplySchema>> =>
+export const getStations = (): Promise<{ stations: Station[] }> =>
   requestJson({ url: '/weather/stations' }, stationsReplySchema)
 
-export const getSummary = (position: { lat: number; lon: number }): Promise<z.output<typeof summarySchema>> =>
+export const getSummary = (position: Position): Promise<Summary> =>
   requestJson({ url: '/weather/summary', params: position }, summarySchema)

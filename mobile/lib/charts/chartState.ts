@@ -37,7 +37,9 @@ export interface Held {
 function downloadFailureOf(chartId: string, issue: Issue | undefined, images: ChartImage[]): FailureKind | undefined {
   if (!issue || findImage(images, issue, 'full')) return undefined
   const failures = downloadFailures.getState()
-  return failures[pictureKey({ chartId, issue, size: 'full' })] ?? failures[pictureKey({ chartId, issue, size: 'thumb' })]
+  return (
+    failures[pictureKey({ chartId, issue, size: 'full' })] ?? failures[pictureKey({ chartId, issue, size: 'thumb' })]
+  )
 }
 
 /** The newest issue that has a picture; or, while the latest cannot be had, the newest that can be read. */
@@ -63,10 +65,15 @@ export function statusOf(
   if (failure && (isUnanswered(failure) || failure === 'server')) return 'offlineCopy'
   if (heardAt === undefined) return 'checking'
   const revision = (sheet?.issue ?? issue).revision
-  if (latest && (isEarlier(issue, latest) || (issue.issueTimeUtc === latest.issueTimeUtc && revision !== latest.revision)))
+  if (
+    latest &&
+    (isEarlier(issue, latest) || (issue.issueTimeUtc === latest.issueTimeUtc && revision !== latest.revision))
+  )
     return failure ? 'offlineCopy' : 'updating'
   if (latest && issueNotice(latest) === 'newer_report') return 'newerReport'
   // Only the server's word can put the blame on the source.
   const whenHeard = freshness(chart.schedule, issue.issueTimeUtc, heardAt)
-  return whenHeard === 'current' && freshness(chart.schedule, issue.issueTimeUtc, now) !== 'current' ? 'checking' : whenHeard
+  return whenHeard === 'current' && freshness(chart.schedule, issue.issueTimeUtc, now) !== 'current'
+    ? 'checking'
+    : whenHeard
 }

@@ -88,12 +88,22 @@ async function ask<T extends { serverTime: string; demo: boolean }>(
 }
 
 export const askLatest = async (chartIds: readonly string[]): Promise<Record<string, LatestEntry>> =>
-  (await ask(chartIds, () => getLatest(chartIds), ({ charts }, chartId) => charts[chartId])).charts
+  (
+    await ask(
+      chartIds,
+      () => getLatest(chartIds),
+      ({ charts }, chartId) => charts[chartId],
+    )
+  ).charts
 
 /** Newest first. */
 export async function askTimes(chartId: string): Promise<Issue[]> {
   const past = (issues: Issue[]): Issue[] => issues.filter(({ issueTimeUtc }) => issueTimeUtc < futureFrom(serverNow()))
-  const reply = await ask([chartId], () => getTimes(chartId), ({ issues }) => past(issues)[0] ?? issues[0])
+  const reply = await ask(
+    [chartId],
+    () => getTimes(chartId),
+    ({ issues }) => past(issues)[0] ?? issues[0],
+  )
   return past(reply.issues)
 }
 

@@ -22,7 +22,10 @@ const lastVisit = (chartId: string, demo: boolean): Visit | undefined =>
 /** A map page has no issue time. */
 export function noteOpened(chartDefId: string, newestRead: string | null, demo: boolean, revision?: string): void {
   const last = lastVisit(chartDefId, demo)
-  void history.save([{ chartDefId, newestRead, revision, demo }, ...history.getState().filter((visit) => visit !== last)])
+  void history.save([
+    { chartDefId, newestRead, revision, demo },
+    ...history.getState().filter((visit) => visit !== last),
+  ])
 }
 
 /** Looking back at an earlier issue leaves the newest one as read, or as unread, as it was. */

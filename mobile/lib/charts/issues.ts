@@ -52,7 +52,9 @@ export async function ensureListedSheet(chart: ChartDef, time?: string, wish?: W
   const issues = await queryClient.fetchQuery(issuesQuery(chart))
   const issue = issues.find(({ issueTimeUtc }) => !time || issueTimeUtc === time)
   if (!issue) throw new Failure(time ? 'unknownTime' : 'notPublished')
-  return ensureSheet(chart.id, issue, wish)
+  const sheet = await ensureSheet(chart.id, issue, wish)
+  // A notice can come and go under one revision, so it is the list's.
+  return { ...sheet, issue: { ...sheet.issue, notice: issue.notice } }
 }
 
 export interface TimeChoices {

@@ -80,7 +80,12 @@ function useDownload(picture: Picture | undefined): Download {
   }
 }
 
-function usePictures(chart: ChartDef, time: string | undefined, size: 'full' | 'small', opensOn?: Issue): ChartImageState {
+function usePictures(
+  chart: ChartDef,
+  time: string | undefined,
+  size: 'full' | 'small',
+  opensOn?: Issue,
+): ChartImageState {
   const exactTime = time === undefined ? undefined : (isoTime.safeParse(time).data ?? time)
   const matches = ({ issueTimeUtc }: Issue): boolean => !exactTime || issueTimeUtc === exactTime
   const everyCached = useImagesOf(chart.id)
@@ -90,13 +95,17 @@ function usePictures(chart: ChartDef, time: string | undefined, size: 'full' | '
 
   // What Home has heard is as good as the list, and on a thin link comes much sooner.
   const { latest } = check
-  const isHeard = latest && !check.failure && (listed || freshness(chart.schedule, latest.issueTimeUtc, serverNow()) === 'current')
+  const isHeard =
+    latest && !check.failure && (listed || freshness(chart.schedule, latest.issueTimeUtc, serverNow()) === 'current')
   const wanted = isHeard && matches(latest) ? latest : listed?.find(matches)
-  const download = useDownload(wanted && !findImage(cached, wanted, size) ? { chartId: chart.id, issue: wanted, size } : undefined)
+  const download = useDownload(
+    wanted && !findImage(cached, wanted, size) ? { chartId: chart.id, issue: wanted, size } : undefined,
+  )
 
   const thumbnails = cached.filter((candidate) => size === 'full' && candidate.size === 'thumb')
   const sheet = cached.find((candidate) => candidate.size === size)
-  const isBehindTile = sheet && opensOn && thumbnails[0] && [opensOn, thumbnails[0].issue].every((issue) => isEarlier(sheet.issue, issue))
+  const isBehindTile =
+    sheet && opensOn && thumbnails[0] && [opensOn, thumbnails[0].issue].every((issue) => isEarlier(sheet.issue, issue))
   const image = isBehindTile ? undefined : sheet
   const preview = image ? findImage(thumbnails, image.issue, 'thumb') : thumbnails[0]
   const shown = image ?? preview

@@ -53,7 +53,11 @@ export function noteSpent(bytes: number, isAsked: boolean): void {
   const now = Date.now()
   const metered = meteredSpend(now)
   const counted = !isAsked && networkHint.getState().isMetered ? bytes : 0
-  void usage.save({ month: monthOf(now), bytes: bytesIn(now) + bytes, metered: { ...metered, bytes: metered.bytes + counted } })
+  void usage.save({
+    month: monthOf(now),
+    bytes: bytesIn(now) + bytes,
+    metered: { ...metered, bytes: metered.bytes + counted },
+  })
 }
 
 /** Why the user's choice forbids saving unasked just now. */

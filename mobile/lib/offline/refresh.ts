@@ -7,7 +7,7 @@ import { queryClient } from '@/lib/api/queryClient'
 import { askLatest, backOff, checkOf, forgetChecks, showChecking, waitBeforeAsking } from '@/lib/charts/checks'
 import { stopDownloads } from '@/lib/charts/downloads'
 import { serverNow } from '@/lib/charts/serverState'
-import { pins } from '@/lib/pins/store'
+import { onPinsChange } from '@/lib/pins/store'
 import { onPlanChange } from '@/lib/plan/entitlement'
 
 import { savingChoice } from './allowance'
@@ -21,7 +21,10 @@ let nextTry: Timer
 let failedTries = 0
 let asking: { chartIds: string[]; done: Promise<unknown> } | undefined
 
-const keptIds = (): string[] => keptCharts().map(({ id }) => id).slice(0, MAX_LATEST_IDS)
+const keptIds = (): string[] =>
+  keptCharts()
+    .map(({ id }) => id)
+    .slice(0, MAX_LATEST_IDS)
 
 function planNextCheck(): void {
   clearTimeout(nextCheck)
@@ -108,7 +111,7 @@ export function keepPinsFresh(): () => void {
   void refresh()
   const foreground = AppState.addEventListener('change', (state) => state === 'active' && void refreshAfresh())
   const stops = [
-    pins.subscribe(followPins),
+    onPinsChange(followPins),
     onPlanChange(followPins),
     savingChoice.subscribe(followPins),
     linkSpeed.subscribe(() => void save()),

@@ -73,6 +73,10 @@ export const statusWords = ({ status, failure }: ChartState, { t }: Words): stri
 
 /** All that a tile's marks mean, for a screen reader. */
 export function stateWords({ status, issue, isNew, isSaved, failure }: ChartState, { t }: Words): string {
-  const marks = [isNew && t('offline.new'), t(`charts.state.${status}`), issue && t(isSaved ? 'offline.saved' : 'offline.notSaved')]
+  const marks = [
+    isNew && t('offline.new'),
+    t(`charts.state.${status}`),
+    issue && t(isSaved ? 'offline.saved' : 'offline.notSaved'),
+  ]
   return [...marks, failure && t(`offline.reason.${failure}`)].filter(Boolean).join(t('offline.comma'))
 }

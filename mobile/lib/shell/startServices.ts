@@ -8,6 +8,7 @@ import { startClock, tick } from '@/lib/platform/clock'
 import { showToast } from '@/lib/feedback/toast'
 import { words } from '@/lib/i18n/language'
 import { recoverDrafts } from '@/lib/ink/recovery'
+import { keepPinsFresh } from '@/lib/offline/refresh'
 import { pinnedIds, pins } from '@/lib/pins/store'
 import { warmFirstTiles } from '@/lib/pins/warmPictures'
 import { countAgainstLimits } from '@/lib/plan/access'
@@ -55,6 +56,7 @@ export function startServices(): () => void {
     followOtherTabs(),
     watchExpiry(),
     watchNetwork(),
+    keepPinsFresh(),
     watchForeground(),
     onReconnect(() => void queryClient.invalidateQueries()),
     reportStorageTrouble(),

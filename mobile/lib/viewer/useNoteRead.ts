@@ -3,11 +3,11 @@ import { useIsFocused } from 'expo-router'
 import { useEffect } from 'react'
 
 import type { ChartImage } from '@/lib/charts/cacheIndex'
-import { noteOpened } from '@/lib/charts/history'
+import { noteRead } from '@/lib/charts/history'
 
 export function useNoteRead(image: ChartImage | undefined): void {
   const isFocused = useIsFocused()
   useEffect(() => {
-    if (image && isFocused) noteOpened(image.chartDefId, image.issue.issueTimeUtc, image.demo)
+    if (image && isFocused) noteRead(image)
   }, [image, isFocused])
 }

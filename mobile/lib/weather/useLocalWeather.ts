@@ -1,11 +1,11 @@
 // The weather at the nearest station, held in memory only while its screen is open.
 import { DAY } from '@chart-viewer/core'
-import { roundPosition, stationsNear, stationsReplySchema, summarySchema } from '@chart-viewer/core/weather'
+import { roundPosition, stationsNear } from '@chart-viewer/core/weather'
 import type { Station, Summary } from '@chart-viewer/core/weather'
 import { useQuery } from '@tanstack/react-query'
 import { useRef } from 'react'
 
-import { requestJson } from '@/lib/api/client'
+import { getStations, getSummary } from '@/lib/api/endpoints'
 import type { FailureKind } from '@/lib/api/failure'
 import { queryClient } from '@/lib/api/queryClient'
 
@@ -19,7 +19,7 @@ export type LocalWeather =
 const loadStations = (): Promise<{ stations: Station[] }> =>
   queryClient.fetchQuery({
     queryKey: ['weather-stations'],
-    queryFn: () => requestJson({ url: '/weather/stations' }, stationsReplySchema),
+    queryFn: getStations,
     staleTime: DAY,
     gcTime: DAY,
   })
@@ -29,7 +29,7 @@ async function loadWeather(): Promise<LocalWeather> {
   if (!position) return { kind: 'noPosition' }
   const [nearest] = stationsNear(stations, position)
   if (!nearest) return { kind: 'outsideJapan' }
-  const summary = await requestJson({ url: '/weather/summary', params: roundPosition(nearest) }, summarySchema)
+  const summary = await getSummary(roundPosition(nearest))
   return { kind: 'summary', summary, station: summary.station ?? nearest }
 }
 
