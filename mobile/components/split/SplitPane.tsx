@@ -25,7 +25,7 @@ interface Props {
 
 export function SplitPane({ chart, time, onChange, testID }: Props): ReactNode {
   const { t, language } = useWords()
-  const { state, actions, timePicker } = useViewerParts(chart, time, (chosen) => onChange(chart.id, chosen))
+  const { state, actionsWith, timePicker } = useViewerParts(chart, time, (chosen) => onChange(chart.id, chosen))
   const [isChoosing, setIsChoosing] = useState(false)
   const zoom = useZoom()
   const name = chartLabel(chart, language)
@@ -44,7 +44,7 @@ export function SplitPane({ chart, time, onChange, testID }: Props): ReactNode {
       </Band>
       <ChartPicture chart={chart} state={state} zoom={zoom} />
       <Credit chart={chart} />
-      <ActionBar>{actions}</ActionBar>
+      <ActionBar>{actionsWith(zoom)}</ActionBar>
       {timePicker}
       {isChoosing && <ChartChooser chosen={chart} onChoose={onChange} onClose={() => setIsChoosing(false)} />}
     </View>

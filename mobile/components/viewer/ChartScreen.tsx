@@ -10,7 +10,7 @@ import { NotFound } from '@/components/shell/NotFound'
 import { ChartViewer } from './ChartViewer'
 
 export function ChartScreen(): ReactNode {
-  const { id, time, from } = useLocalSearchParams<{ id: string; time?: string; from?: string }>()
+  const { id, time, panel, from } = useLocalSearchParams<{ id: string; time?: string; panel?: string; from?: string }>()
   const chart = findChart(String(id))
   if (!chart) return <NotFound chartId={String(id)} />
   return (
@@ -18,7 +18,13 @@ export function ChartScreen(): ReactNode {
       {chart.isExternalPage ? (
         <MapPageScreen chart={chart} />
       ) : (
-        <ChartViewer key={chart.id} chart={chart} time={time || undefined} fromHome={from === 'home'} />
+        <ChartViewer
+          key={chart.id}
+          chart={chart}
+          time={time || undefined}
+          panel={panel ? Number(panel) : undefined}
+          fromHome={from === 'home'}
+        />
       )}
     </Gate>
   )

@@ -1,14 +1,15 @@
 // The Chart Viewer. Offline it shows the cached picture with its date, or says that there is none.
 import { chartLabel, type ChartDef } from '@chart-viewer/core'
-import { router } from 'expo-router'
-import type { ReactNode } from 'react'
+import { router, Stack } from 'expo-router'
+import { useMemo, type ReactNode } from 'react'
 
 import { PinStepper } from '@/components/pins/PinStepper'
+import { IconButton } from '@/components/ui/IconButton'
 import { useWords } from '@/lib/i18n/language'
 import { usePinRound } from '@/lib/pins/usePinRound'
 import { withAccess } from '@/lib/plan/access'
 import { useCanSplit } from '@/lib/split/useCanSplit'
-import { useZoom } from '@/lib/viewer/useZoom'
+import { useChartView } from '@/lib/viewer/useChartView'
 
 import { Action } from './ActionBar'
 import { ChartCaption } from './ChartCaption'
@@ -16,17 +17,20 @@ import { ChartLayout } from './ChartLayout'
 import { ChartPicture } from './ChartPicture'
 import { Credit } from './Credit'
 import { useViewerParts } from './useViewerParts'
+import { ViewTools } from './ViewTools'
 
 interface Props {
   chart: ChartDef
   time?: string
+  panel?: number
   fromHome: boolean
 }
 
-export function ChartViewer({ chart, time, fromHome }: Props): ReactNode {
+export function ChartViewer({ chart, time, panel, fromHome }: Props): ReactNode {
   const { t, language } = useWords()
-  const { state, actions, timePicker } = useViewerParts(chart, time, (chosen) => router.setParams({ time: chosen }))
-  const zoom = useZoom()
+  const { state, actionsWith, timePicker } = useViewerParts(chart, time, (chosen) => router.setParams({ time: chosen }))
+  const view = useChartView(chart, state.image, panel)
+  const header = useMemo(() => ({ headerRight: () => <GuideButton chart={chart} /> }), [chart])
   const round = usePinRound(chart.id, fromHome, state.image !== undefined)
   const canSplit = useCanSplit()
   const split = (): void =>
@@ -37,20 +41,39 @@ export function ChartViewer({ chart, time, fromHome }: Props): ReactNode {
   return (
     <ChartLayout
       title={chartLabel(chart, language)}
-      caption={<ChartCaption chart={chart} state={state} />}
-      controls={round && <PinStepper round={round} />}
+      caption={<ChartCaption chart={chart} state={state} leadHours={view.panel?.leadHours ?? undefined} />}
+      controls={
+        <>
+          <ViewTools chart={chart} view={view} />
+          {round && <PinStepper round={round} />}
+        </>
+      }
       credit={<Credit chart={chart} />}
       actions={
         <>
-          {actions}
+          {actionsWith(view.zoom)}
           {canSplit && (
             <Action icon="browsers-outline" label={t('split.title')} testID="action-split" onPress={split} />
           )}
         </>
       }
     >
-      <ChartPicture chart={chart} state={state} zoom={zoom} onSwipe={round?.step} />
+      <Stack.Screen options={header} />
+      <ChartPicture chart={chart} state={state} zoom={view.zoom} onStage={view.onStage} onSwipe={round?.step} />
       {timePicker}
     </ChartLayout>
+  )
+}
+
+function GuideButton({ chart }: { chart: ChartDef }): ReactNode {
+  const { t } = useWords()
+  return (
+    <IconButton
+      icon="book-outline"
+      label={t('viewer.guide')}
+      testID="open-guide"
+      repeats={false}
+      onPress={() => router.navigate({ pathname: '/guide/[id]', params: { id: chart.id } })}
+    />
   )
 }

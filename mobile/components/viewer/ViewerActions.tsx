@@ -1,13 +1,15 @@
 // The viewer's actions, each shown only where it applies.
-import { baseFor, layersFor, type ChartDef } from '@chart-viewer/core'
+import { baseFor, layersFor, type ChartDef, type Refusal } from '@chart-viewer/core'
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 
 import { PinToggle } from '@/components/pins/PinToggle'
 import type { ChartImage } from '@/lib/charts/cacheIndex'
 import { useWords } from '@/lib/i18n/language'
-import { withAccess } from '@/lib/plan/access'
+import { useRefusal, withAccess } from '@/lib/plan/access'
+import { useIsPro } from '@/lib/plan/entitlement'
 import { plainScene } from '@/lib/viewer/scene'
+import type { Zoom } from '@/lib/viewer/useZoom'
 
 import { Action } from './ActionBar'
 import { AnnotateAction } from './AnnotateAction'
@@ -15,14 +17,19 @@ import { AnnotateAction } from './AnnotateAction'
 interface Props {
   chart: ChartDef
   image: ChartImage | undefined
+  zoom: Zoom
   /** The past time that the user chose, which Overlay and Compare start from. */
   time: string | undefined
   onTimes: () => void
 }
 
-export function ViewerActions({ chart, image, time, onTimes }: Props): ReactNode {
+export function ViewerActions({ chart, image, zoom, time, onTimes }: Props): ReactNode {
   const { t } = useWords()
   const { id } = chart
+  const isPro = useIsPro()
+  const tryNote = (refusal: Refusal | null): string | undefined => (isPro || refusal ? undefined : t('viewer.freeTry'))
+  const overlayNote = tryNote(useRefusal({ action: 'overlay' }))
+  const compareNote = tryNote(useRefusal({ action: 'compare', chartId: id }))
   const overlay = (): void =>
     withAccess({ action: 'overlay' }, () => router.navigate({ pathname: '/overlay', params: { chart: id, time } }))
   const compare = (): void =>
@@ -35,12 +42,24 @@ export function ViewerActions({ chart, image, time, onTimes }: Props): ReactNode
         <Action icon="time-outline" label={t('viewer.times')} testID="action-times" onPress={onTimes} />
       )}
       {(layersFor(chart).length > 0 || baseFor(chart)) && (
-        <Action icon="layers-outline" label={t('overlay.title')} testID="action-overlay" onPress={overlay} />
+        <Action
+          icon="layers-outline"
+          label={t('overlay.title')}
+          note={overlayNote}
+          testID="action-overlay"
+          onPress={overlay}
+        />
       )}
       {chart.supportsPast && (
-        <Action icon="git-compare-outline" label={t('compare.title')} testID="action-compare" onPress={compare} />
+        <Action
+          icon="git-compare-outline"
+          label={t('compare.title')}
+          note={compareNote}
+          testID="action-compare"
+          onPress={compare}
+        />
       )}
-      <AnnotateAction scene={image && plainScene(image)} />
+      <AnnotateAction scene={image && plainScene(image)} zoom={zoom} />
       <PinToggle chartId={id} testID="action-pin" captioned />
       <Action
         icon="share-outline"

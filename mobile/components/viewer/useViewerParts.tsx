@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react'
 
 import { useChartImage, type ChartImageState } from '@/lib/charts/useChartImage'
 import { useWords } from '@/lib/i18n/language'
+import type { Zoom } from '@/lib/viewer/useZoom'
 import { useNoteRead } from '@/lib/viewer/useNoteRead'
 import { useTimeChoices } from '@/lib/viewer/useTimeChoices'
 
@@ -12,7 +13,7 @@ import { ViewerActions } from './ViewerActions'
 
 interface ViewerParts {
   state: ChartImageState
-  actions: ReactNode
+  actionsWith: (zoom: Zoom) => ReactNode
   timePicker: ReactNode
 }
 
@@ -29,7 +30,9 @@ export function useViewerParts(
   useNoteRead(state.image)
   return {
     state,
-    actions: <ViewerActions chart={chart} image={state.image} time={time} onTimes={() => setIsPicking(true)} />,
+    actionsWith: (zoom) => (
+      <ViewerActions chart={chart} image={state.image} zoom={zoom} time={time} onTimes={() => setIsPicking(true)} />
+    ),
     timePicker: isPicking && (
       <TimePicker
         title={t('viewer.issueTime')}
