@@ -17,8 +17,8 @@ export interface Composition {
   credit: string
 }
 
-/** A document is a PDF, PNG or GIF. */
-export type RenderJob = { document: Uint8Array } | Composition
+/** A document is a PDF, PNG or GIF. Parts are PNGs or GIFs, each of which goes below the one before. */
+export type RenderJob = { document: Uint8Array } | { parts: Uint8Array[] } | Composition
 
 export interface Rendered {
   full: Buffer

@@ -1,74 +1,50 @@
-// Reduces a sheet to 256 of its own colours. Flat colours, such as a warning's red, stay exact.
-const PALETTE_SIZE = 256
-const RGB = 0xffffff
+// Reduces a sheet to at most 256 of its own colours, among them every flat one.
+import { RGB, type Census, type Colour } from './colours'
 
-export interface Paletted {
-  /** Red, green and blue of each entry. */
-  palette: Uint8Array
-  /** One for each pixel. */
-  indexes: Uint8Array
+const MAX_COLOURS = 256
+/** Up to this many colours a PNG packs two pixels into a byte, and comes out a tenth smaller. */
+const PACKED_COLOURS = 16
+
+export interface Palette {
+  entries: Colour[]
+  /** The entry that stands for a colour, indexed by colour. */
+  indexOf: Uint8Array
 }
 
-function distance(a: number, b: number): number {
+function distance(a: Colour, b: Colour): number {
   const red = (a & 255) - (b & 255)
   const green = ((a >> 8) & 255) - ((b >> 8) & 255)
   const blue = (a >> 16) - (b >> 16)
   return red * red + green * green + blue * blue
 }
 
-/** Charts are mostly long runs of one colour, so the table is touched once a run. */
-function countColours(pixels: Int32Array, counts: Int32Array): number[] {
-  const colours: number[] = []
-  for (let start = 0, end = 0; start < pixels.length; start = end) {
-    const pixel = pixels[start]!
-    while (end < pixels.length && pixels[end] === pixel) end++
-    if (counts[pixel & RGB] === 0) colours.push(pixel & RGB)
-    counts[pixel & RGB]! += end - start
-  }
-  return colours
-}
-
-/** Takes, again and again, the colour that the palette so far serves worst: its pixels times its error. */
-function choose(colours: number[], counts: Int32Array): { chosen: number[]; nearest: Uint8Array } {
+/**
+ * After the flat colours, takes again and again the one that the palette serves worst: its pixels times its squared
+ * error. Stops at the packed size if that is `negligible`. Null when the flat colours would fill the palette.
+ */
+export function paletteOf({ colours, counts, flat }: Census, negligible = 0): Palette | null {
+  if (flat.length >= MAX_COLOURS && colours.length > MAX_COLOURS) return null
   const weights = Float64Array.from(colours, (colour) => counts[colour]!)
   const errors = new Int32Array(colours.length).fill(distance(0, RGB) + 1)
-  const nearest = new Uint8Array(colours.length)
-  const chosen: number[] = []
-  for (let next = colours[0]; next !== undefined && chosen.length < PALETTE_SIZE;) {
-    const added = next
+  const indexOf = new Uint8Array(RGB + 1)
+  const entries: Colour[] = []
+  for (let next = colours[0]; next !== undefined && entries.length < MAX_COLOURS;) {
+    const added = flat[entries.length] ?? next
     let worst = 0
     next = undefined
     for (let index = 0; index < colours.length; index++) {
       const error = distance(colours[index]!, added)
       if (error < errors[index]!) {
         errors[index] = error
-        nearest[index] = chosen.length
+        indexOf[colours[index]!] = entries.length
       }
       if (errors[index]! * weights[index]! > worst) {
         worst = errors[index]! * weights[index]!
         next = colours[index]
       }
     }
-    chosen.push(added)
+    entries.push(added)
+    if (entries.length >= flat.length && entries.length === PACKED_COLOURS && worst <= negligible) break
   }
-  return { chosen, nearest }
-}
-
-function indexesOf(pixels: Int32Array, indexOfColour: Int32Array): Uint8Array {
-  const indexes = new Uint8Array(pixels.length)
-  for (let at = 0; at < pixels.length; at++) indexes[at] = indexOfColour[pixels[at]! & RGB]!
-  return indexes
-}
-
-export function toPalette(rgba: Uint8Array): Paletted {
-  const pixels = new Int32Array(rgba.buffer, rgba.byteOffset, rgba.length / 4)
-  // First each colour's count, then its index.
-  const table = new Int32Array(RGB + 1)
-  const colours = countColours(pixels, table)
-  const { chosen, nearest } = choose(colours, table)
-  colours.forEach((colour, index) => (table[colour] = nearest[index]!))
-  return {
-    palette: Uint8Array.from(chosen.flatMap((colour) => [colour & 255, (colour >> 8) & 255, colour >> 16])),
-    indexes: indexesOf(pixels, table),
-  }
+  return { entries, indexOf }
 }

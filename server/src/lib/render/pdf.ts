@@ -6,7 +6,6 @@ import type { Size } from '@chart-viewer/core'
 import type { SKRSContext2D } from '@napi-rs/canvas'
 import { getDocument, type PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs'
 
-import './fast-inflate'
 import { blankPaper, checkPixels, finish, gridFor, MAX_PIXELS, paste, releasePixels, shrunk, type Sheet } from './sheet'
 
 const PIXELS_PER_POINT = 200 / 72

@@ -1,13 +1,18 @@
 // Writes an indexed PNG. sharp cannot be given a palette, and choosing its own takes most of a render.
 import { promisify } from 'node:util'
-import { crc32, deflate } from 'node:zlib'
+import { constants, crc32, deflateRaw } from 'node:zlib'
 
-import type { Size } from '@chart-viewer/core'
-
-import type { Paletted } from './palette'
+import { channelsOf, RGB, wordsOf } from './colours'
+import type { Palette } from './palette'
+import type { Sheet } from './sheet'
 
 const SIGNATURE = Buffer.from('\x89PNG\r\n\x1a\n', 'latin1')
-const EIGHT_BIT_INDEXED = Buffer.from([8, 3, 0, 0, 0])
+const INDEXED = 3
+const ZLIB_HEADER = Uint8Array.of(0x78, 0xda)
+/** Level 9 saves another 3%, and takes longer than all the rest of a render. */
+const LEVEL = 8
+/** Each is deflated on another thread while this one packs the next. */
+const BANDS = 8
 
 function uint32(value: number): Buffer {
   const bytes = Buffer.alloc(4)
@@ -20,15 +25,53 @@ function chunk(type: string, ...parts: Uint8Array[]): Buffer {
   return Buffer.concat([uint32(body.length - 4), body, uint32(crc32(body))])
 }
 
-export async function indexedPng({ width, height }: Size, { palette, indexes }: Paletted): Promise<Buffer> {
+/** The checksum that ends a zlib stream, which Node gives only for a stream deflated in one piece. */
+function adler32(bytes: Uint8Array): number {
+  let [low, high] = [1, 0]
+  for (let start = 0; start < bytes.length; start += 2048) {
+    for (let at = start, end = Math.min(bytes.length, start + 2048); at < end; at++) high += low += bytes[at]!
+    low %= 65521
+    high %= 65521
+  }
+  return high * 65536 + low
+}
+
+function packRow(words: Int32Array, indexOf: Uint8Array, depth: number, packed: Uint8Array): void {
+  for (let x = 0, bit = 0; x < words.length; x++, bit += depth) {
+    const index = indexOf[words[x]! & RGB]!
+    if (index !== 0) packed[bit >> 3]! |= index << (8 - depth - (bit & 7))
+  }
+}
+
+async function imageData(sheet: Sheet, indexOf: Uint8Array, depth: number): Promise<Uint8Array[]> {
+  const { width, height } = sheet
+  const words = wordsOf(sheet)
   // Each row begins with its filter type, left at 0: none.
-  const rows = Buffer.alloc((width + 1) * height)
-  for (let y = 0; y < height; y++) rows.set(indexes.subarray(y * width, (y + 1) * width), y * (width + 1) + 1)
+  const stride = 1 + Math.ceil((width * depth) / 8)
+  const rows = Buffer.alloc(stride * height)
+  const bandHeight = Math.ceil(height / BANDS)
+  const bands: Promise<Buffer>[] = []
+  for (let top = 0; top < height; top += bandHeight) {
+    const bottom = Math.min(height, top + bandHeight)
+    for (let y = top; y < bottom; y++) {
+      packRow(words.subarray(y * width, (y + 1) * width), indexOf, depth, rows.subarray(y * stride + 1))
+    }
+    // A band that is flushed, not finished, can be followed by the next as one stream.
+    const finishFlush = bottom === height ? constants.Z_FINISH : constants.Z_SYNC_FLUSH
+    const options = { level: LEVEL, chunkSize: 1 << 18, finishFlush }
+    bands.push(promisify(deflateRaw)(rows.subarray(top * stride, bottom * stride), options))
+  }
+  const checksum = uint32(adler32(rows))
+  return [ZLIB_HEADER, ...(await Promise.all(bands)), checksum]
+}
+
+export async function indexedPng(sheet: Sheet, { entries, indexOf }: Palette): Promise<Buffer> {
+  const depth = [1, 2, 4].find((bits) => entries.length <= 2 ** bits) ?? 8
   return Buffer.concat([
     SIGNATURE,
-    chunk('IHDR', uint32(width), uint32(height), EIGHT_BIT_INDEXED),
-    chunk('PLTE', palette),
-    chunk('IDAT', await promisify(deflate)(rows, { chunkSize: 1 << 20 })),
+    chunk('IHDR', uint32(sheet.width), uint32(sheet.height), Uint8Array.of(depth, INDEXED, 0, 0, 0)),
+    chunk('PLTE', Uint8Array.from(entries.flatMap(channelsOf))),
+    chunk('IDAT', ...(await imageData(sheet, indexOf, depth))),
     chunk('IEND'),
   ])
 }

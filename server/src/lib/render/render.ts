@@ -3,13 +3,12 @@ import { drawComposition } from './composition'
 import { encode } from './encode'
 import type { Rendered, RenderJob } from './job'
 import { drawPdf } from './pdf'
-import { drawRaster } from './raster'
-import type { Sheet } from './sheet'
+import { drawParts, drawRaster } from './raster'
 
-function draw(job: RenderJob): Promise<Sheet> {
-  if (!('document' in job)) return drawComposition(job)
+export async function render(job: RenderJob): Promise<Rendered> {
+  if ('frames' in job) return encode(await drawComposition(job), false)
+  if ('parts' in job) return encode(await drawParts(job.parts), false)
   const file = Buffer.from(job.document)
-  return file.toString('latin1', 0, 5) === '%PDF-' ? drawPdf(file) : drawRaster(file)
+  const isPdf = file.toString('latin1', 0, 5) === '%PDF-'
+  return encode(await (isPdf ? drawPdf(file) : drawRaster(file)), isPdf)
 }
-
-export const render = async (job: RenderJob): Promise<Rendered> => encode(await draw(job))
