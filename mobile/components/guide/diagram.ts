@@ -1,7 +1,7 @@
 // A chart's diagram as three paths and a caption, on a square of 100 units. Worked out once for each chart.
-import type { Box, ChartDef, Element, Panel } from '@chart-viewer/core'
+import type { Box, ChartDef, Element, Panel, Point } from '@chart-viewer/core'
 
-/** Polylines in a unit square: the first is the feature that tells the panel from others, and is drawn in colour. */
+/** Polylines in a unit square. The accent is the feature that tells the panel from others. */
 type Motif = { lines: number[][]; accent: number[][] }
 
 const curve = (level: number, swing: number, phase = 0): number[] =>
@@ -94,6 +94,8 @@ export interface Diagram {
   accent: string
   /** The same in both languages: an ICAO code, levels or lead times. */
   caption: string
+  /** The top left of each panel. */
+  corners: Point[]
 }
 
 function captionOf({ place, panels, leadHours, levels, step }: ChartDef): string {
@@ -143,6 +145,7 @@ function draw(chart: ChartDef): Diagram {
     lines: path(({ lines }) => lines),
     accent: path(({ accent }) => accent),
     caption,
+    corners: boxes.map(({ left, top }) => ({ x: x(left) + GAP, y: y(top) + GAP })),
   }
 }
 

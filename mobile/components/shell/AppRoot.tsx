@@ -69,6 +69,7 @@ const LoadedApp = memo(function LoadedApp(): ReactNode {
         <Stack screenOptions={stackOptions(language)}>
           <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
           <Stack.Screen name="paywall" options={{ headerShown: false, animation: 'slide_from_bottom' }} />
+          <Stack.Screen name="guide/[id]" options={{ presentation: 'modal' }} />
         </Stack>
       </ThemeProvider>
     </QueryClientProvider>

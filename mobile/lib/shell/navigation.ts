@@ -18,3 +18,7 @@ export function openChart(chartId: string, opening: Opening = {}): void {
     router.navigate({ pathname: '/chart/[id]', params: { id: chartId, ...opening } }),
   )
 }
+
+/** A guide opens for a locked chart too. */
+export const openGuide = (chartId: string): void =>
+  router.navigate({ pathname: '/guide/[id]', params: { id: chartId } })

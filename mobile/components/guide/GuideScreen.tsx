@@ -1,0 +1,37 @@
+// A chart's guide as a sheet over the screen that asked for it.
+import { findChart } from '@chart-viewer/core'
+import { router, Stack, useLocalSearchParams, type NativeStackNavigationOptions } from 'expo-router'
+import type { ReactNode } from 'react'
+
+import { NotFound } from '@/components/shell/NotFound'
+import { IconButton } from '@/components/ui/IconButton'
+import { Screen } from '@/components/ui/Screen'
+import { useWords } from '@/lib/i18n/language'
+import { goBack } from '@/lib/shell/navigation'
+
+import { ChartGuide } from './ChartGuide'
+
+function CloseButton(): ReactNode {
+  const { t } = useWords()
+  return <IconButton icon="close" label={t('common.close')} repeats={false} testID="guide-close" onPress={goBack} />
+}
+
+const HEADER: NativeStackNavigationOptions = {
+  headerBackVisible: false,
+  headerLeft: () => null,
+  headerRight: () => <CloseButton />,
+}
+
+export function GuideScreen(): ReactNode {
+  const { t } = useWords()
+  const { id } = useLocalSearchParams<{ id: string }>()
+  const chart = findChart(String(id))
+  if (!chart) return <NotFound chartId={String(id)} />
+  return (
+    // Keyed, so that another chart's guide starts at its top.
+    <Screen key={chart.id} title={t('guide.title')} scrolls>
+      <Stack.Screen options={HEADER} />
+      <ChartGuide chart={chart} onChoose={(other) => router.setParams({ id: other.id })} onLeave={goBack} />
+    </Screen>
+  )
+}

@@ -1,0 +1,64 @@
+import { CATALOGUE } from '@chart-viewer/core'
+import { act, screen, within } from '@testing-library/react-native'
+import { router } from 'expo-router'
+
+import { diagramOf } from '@/components/guide/diagram'
+import { pinnedIds } from '@/lib/pins/store'
+
+import { api, picturesIn, press, settle, start } from './support/app'
+
+const guide = () => screen.getByTestId('chart-guide')
+const timetable = () => screen.getByTestId('guide-timetable')
+
+test('a locked chart has its whole guide offline, and no picture is asked for', async () => {
+  api.setFault('unreachable')
+  await start({}, '/guide/FXFE502')
+  expect(guide()).toHaveTextContent(/Far East 500 hPa vorticity.*What to look for.*Dashed lines every 10 mm.*Timetable/)
+  expect(picturesIn(guide())).toEqual([])
+  expect(api.calls.filter(({ path }) => path.includes('fxfe502'))).toEqual([])
+  await press('guide-open')
+  expect(screen.getByTestId('paywall')).toBeVisible()
+  expect(screen.queryByTestId('chart-guide')).toBeNull()
+})
+
+test('a panel opens the viewer on it, in place of the sheet', async () => {
+  const app = await start({ pro: true }, '/guide/fxjp854')
+  await press('guide-panel-850-36')
+  expect([app.getPathname(), app.getSearchParams().panel]).toEqual(['/chart/fxjp854', '2'])
+  act(() => router.back())
+  await settle()
+  expect(app.getPathname()).toBe('/')
+})
+
+test('a companion takes the place of the guide, so that one tap still closes it', async () => {
+  const app = await start({}, '/guide/aupq35')
+  await press('guide-with-asas')
+  expect(within(guide()).getByText('Surface analysis, Asia-Pacific')).toBeVisible()
+  await press('guide-pin')
+  expect(pinnedIds()).toEqual(['asas'])
+  await press('guide-close')
+  expect(app.getPathname()).toBe('/')
+})
+
+test.each([
+  ['feas502', /Run.*12:00 UTC21:00 JST22:30 UTC07:30 JST next day.*Next expected: 21 Jan 22:30 UTC/],
+  ['commentary-short', /^Usually out by06:40 UTC15:40 JST18:40 UTC03:40 JST/],
+  ['fcvx11', /Once a week, on Thu/],
+  ['sea-temperature', /within 2 days/],
+  ['rain-next-15h', /every hour/],
+  ['qgma98', /No fixed timetable/],
+])('the timetable of %s', async (id, expected) => {
+  await start({}, `/guide/${id}`)
+  expect(timetable()).toHaveTextContent(expected)
+})
+
+test('an unknown chart has no guide', async () => {
+  await start({}, '/guide/nothing')
+  expect(screen.getByTestId('not-found')).toBeVisible()
+})
+
+test('every entry has a diagram, and those of the model charts all differ', () => {
+  for (const chart of CATALOGUE) expect(JSON.stringify(diagramOf(chart))).not.toMatch(/NaN|null|Infinity/)
+  const models = CATALOGUE.filter(({ family }) => ['upper', 'numerical'].includes(family))
+  expect(new Set(models.map((chart) => JSON.stringify(diagramOf(chart)))).size).toBe(models.length)
+})
