@@ -41,11 +41,11 @@ function floorRules(parent, floors, above) {
 }
 
 export default defineConfig([
-  globalIgnores(['**/dist/', '**/.next/', '**/.expo/', '**/*-env.d.ts', '.results/']),
+  globalIgnores(['**/dist/', '**/.next/', '**/.expo/', '**/*-env.d.ts', '.results/', 'mobile/{public,ios,android}/']),
   expo,
   { settings: { react: { version: '19.2' } } },
   {
-    files: ['mobile/test/**', 'mobile/*.config.js'],
+    files: ['mobile/test/**', 'mobile/*.config.js', 'mobile/plugins/**'],
     languageOptions: { globals: { jest: 'readonly', __dirname: 'readonly' } },
   },
   // tsc and the test runners resolve every import already, and understand the platform twins.
@@ -60,6 +60,11 @@ export default defineConfig([
       'no-restricted-syntax': [
         'error',
         { selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]', message: 'Colours live in constants/.' },
+        {
+          selector:
+            "ImportDeclaration[source.value='react-native'] > ImportSpecifier[local.name=/^(Pressable$|Touchable)/]",
+          message: 'Use components/ui/Pressable, which ignores the second tap of a double tap.',
+        },
       ],
     },
   },
