@@ -1,5 +1,5 @@
 // The Chart Viewer. Offline it shows the cached picture with its date, or says that there is none.
-import { chartLabel, type ChartDef } from '@chart-viewer/core'
+import { chartLabel, neighboursOf, type ChartDef } from '@chart-viewer/core'
 import { router, Stack } from 'expo-router'
 import { useMemo, type ReactNode } from 'react'
 
@@ -9,7 +9,8 @@ import { useWords } from '@/lib/i18n/language'
 import { usePinRound } from '@/lib/pins/usePinRound'
 import { withAccess } from '@/lib/plan/access'
 import { useCanSplit } from '@/lib/split/useCanSplit'
-import { useChartView } from '@/lib/viewer/useChartView'
+import { useChartView, type ChartView } from '@/lib/viewer/useChartView'
+import { stepTo } from '@/lib/viewer/viewActions'
 
 import { Action } from './ActionBar'
 import { ChartCaption } from './ChartCaption'
@@ -51,10 +52,12 @@ export function ChartViewer({ chart, time, panel, fromHome }: Props): ReactNode 
       credit={<Credit chart={chart} />}
       actions={
         <>
+          <SeriesStep way="previous" chart={chart} view={view} />
           {actionsWith(view.zoom)}
           {canSplit && (
             <Action icon="browsers-outline" label={t('split.title')} testID="action-split" onPress={split} />
           )}
+          <SeriesStep way="next" chart={chart} view={view} />
         </>
       }
     >
@@ -74,6 +77,27 @@ function GuideButton({ chart }: { chart: ChartDef }): ReactNode {
       testID="open-guide"
       repeats={false}
       onPress={() => router.navigate({ pathname: '/guide/[id]', params: { id: chart.id } })}
+    />
+  )
+}
+
+interface StepProps {
+  way: 'previous' | 'next'
+  chart: ChartDef
+  view: ChartView
+}
+
+function SeriesStep({ way, chart, view }: StepProps): ReactNode {
+  const { t, language } = useWords()
+  const other = neighboursOf(chart)[way]
+  if (!other?.step) return null
+  return (
+    <Action
+      icon={way === 'next' ? 'play-forward-outline' : 'play-back-outline'}
+      label={t(`viewer.series.${way}`, { chart: chartLabel(other, language) })}
+      caption={other.step.label[language]}
+      testID={`series-${way}`}
+      onPress={() => stepTo(other, view)}
     />
   )
 }

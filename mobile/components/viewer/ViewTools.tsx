@@ -1,17 +1,18 @@
-// One row under the chart: the whole sheet or a panel, the neighbours in its series, the tile's picture, and zoom.
-import { chartLabel, neighboursOf, type Box, type ChartDef, type Size } from '@chart-viewer/core'
+// One row under the chart: the whole sheet or a panel, the tile's picture, and zoom.
+import type { Box, ChartDef, Size } from '@chart-viewer/core'
 import type { ReactNode } from 'react'
-import { ScrollView, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
-import { Icon } from '@/components/ui/Icon'
+import { Strip } from '@/components/pins/Strip'
 import { IconButton } from '@/components/ui/IconButton'
 import { Pressable, type TapProps } from '@/components/ui/Pressable'
 import { Text } from '@/components/ui/Text'
 import { colors, radius, space, TOUCH_TARGET } from '@/constants/theme'
 import { useWords } from '@/lib/i18n/language'
 import { usePinnedIds } from '@/lib/pins/store'
+import { useIsShort } from '@/lib/platform/window'
 import type { ChartView } from '@/lib/viewer/useChartView'
-import { showOnTile, stepTo } from '@/lib/viewer/viewActions'
+import { showOnTile } from '@/lib/viewer/viewActions'
 import { boxInView, viewOfPanel } from '@/lib/viewer/viewBoxes'
 import { isWhole, WHOLE_VIEW } from '@/lib/viewer/zoomMath'
 
@@ -28,25 +29,25 @@ export function ViewTools({ chart, view }: Props): ReactNode {
   const { t, language } = useWords()
   const { zoom, stage, resting, panels, panel, show } = view
   const isPinned = usePinnedIds().includes(chart.id)
+  const isShort = useIsShort()
   const isInPart = stage !== null && !isWhole(resting)
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isShort && styles.wrapping]}>
       {stage && (
         <Tool
           testID="view-whole"
           aria-label={t(isInPart ? 'viewer.showAll' : 'viewer.wholeShown')}
           isChosen={!isInPart}
           label={t('viewer.whole')}
-          before={isInPart && <Locator page={stage.fitted} seen={boxInView(resting, stage)} />}
+          icon={isInPart && <Locator page={stage.fitted} seen={boxInView(resting, stage)} />}
           onPress={() => show(WHOLE_VIEW)}
         />
       )}
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.row}>
-        {stage && panels.length > 1 && (
-          <View role="radiogroup" aria-label={t('viewer.panels')} style={styles.row}>
-            {panels.map((each) => (
+      {stage && panels.length > 1 ? (
+        <View style={isShort ? styles.ownRow : styles.fill}>
+          <Strip label={t('viewer.panels')} items={panels} chosenId={panel?.id ?? ''} gap={0} testID="view-panels">
+            {(each) => (
               <Tool
-                key={each.id}
                 role="radio"
                 aria-checked={each === panel}
                 testID={`view-panel-${each.id}`}
@@ -54,11 +55,12 @@ export function ViewTools({ chart, view }: Props): ReactNode {
                 label={each.label[language]}
                 onPress={() => show(viewOfPanel(each, stage))}
               />
-            ))}
-          </View>
-        )}
-      </ScrollView>
-      <SeriesSteps chart={chart} view={view} />
+            )}
+          </Strip>
+        </View>
+      ) : (
+        <View style={styles.fill} />
+      )}
       {stage && isPinned && (
         <IconButton
           icon="crop-outline"
@@ -73,44 +75,21 @@ export function ViewTools({ chart, view }: Props): ReactNode {
   )
 }
 
-function SeriesSteps({ chart, view }: Props): ReactNode {
-  const { t, language } = useWords()
-  const neighbours = neighboursOf(chart)
-  return (['previous', 'next'] as const).map((way) => {
-    const other = neighbours[way]
-    if (!other?.step) return null
-    const arrow = <Icon name={way === 'next' ? 'caret-forward' : 'caret-back'} size={12} tone="accent" />
-    return (
-      <Tool
-        key={way}
-        repeats
-        testID={`series-${way}`}
-        aria-label={t(`viewer.series.${way}`, { chart: chartLabel(other, language) })}
-        label={other.step.label[language]}
-        {...(way === 'next' ? { after: arrow } : { before: arrow })}
-        onPress={() => stepTo(other, view)}
-      />
-    )
-  })
-}
-
 interface ToolProps extends TapProps {
   label: string
   isChosen?: boolean
-  before?: ReactNode
-  after?: ReactNode
+  icon?: ReactNode
 }
 
 /** A chip that is slighter than its target, to leave the chart the bright thing. */
-const Tool = ({ label, isChosen, before, after, ...props }: ToolProps): ReactNode => (
+const Tool = ({ label, isChosen, icon, ...props }: ToolProps): ReactNode => (
   <Pressable role="button" {...props} style={styles.target}>
     {({ pressed }) => (
       <View style={[styles.tool, pressed && styles.pressed, isChosen && styles.chosen]}>
-        {before}
+        {icon}
         <Text size="caption" face="strong" tone={isChosen ? 'onAccent' : 'text'} maxFontSizeMultiplier={1.5}>
           {label}
         </Text>
-        {after}
       </View>
     )}
   </Pressable>
@@ -135,6 +114,9 @@ function Locator({ page, seen }: { page: Size; seen: Box }): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', minHeight: TOUCH_TARGET },
+  wrapping: { flexWrap: 'wrap' },
+  fill: { flex: 1, flexDirection: 'row' },
+  ownRow: { flexGrow: 1, flexBasis: 240, flexDirection: 'row' },
   target: { minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET, justifyContent: 'center', paddingLeft: space.xs },
   tool: {
     flexDirection: 'row',
