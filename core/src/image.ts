@@ -16,3 +16,14 @@ export const isWholeWebp = (bytes: Uint8Array): boolean =>
   tagAt(bytes, 0, 4) === 'RIFF' &&
   tagAt(bytes, 8, 4) === 'WEBP' &&
   viewOf(bytes).getUint32(4, true) + 8 === bytes.length
+
+/** The size of a complete WebP, or null for anything else. Each of its three kinds packs the size its own way. */
+export function wholeWebpSize(bytes: Uint8Array): Size | null {
+  if (bytes.length < 32 || !isWholeWebp(bytes)) return null
+  const bits = (offset: number, skipped: number, count: number): number =>
+    (viewOf(bytes).getUint32(offset, true) >>> skipped) & ((1 << count) - 1)
+  const kind = tagAt(bytes, 12, 4)
+  if (kind === 'VP8X') return { width: bits(24, 0, 24) + 1, height: bits(27, 0, 24) + 1 }
+  if (kind === 'VP8L') return { width: bits(21, 0, 14) + 1, height: bits(21, 14, 14) + 1 }
+  return { width: bits(26, 0, 14), height: bits(28, 0, 14) }
+}

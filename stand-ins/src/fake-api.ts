@@ -4,6 +4,7 @@ import type { AxiosAdapter } from 'axios'
 
 import { createFakeCharts, type FakeCharts } from './fake/charts'
 import { bytesReply, dispatch, errorReply, jsonReply, type Call, type Reply, type Routes } from './fake/exchange'
+import { createLink, type Link } from './fake/link'
 import { createFakeReports, type FakeReports } from './fake/reports'
 import { axiosAdapter, fetchHandler, type Outcome } from './fake/transports'
 import { weatherRoutes } from './fake/weather'
@@ -32,6 +33,8 @@ export interface FakeApi extends Omit<FakeCharts & FakeReports, 'routes'> {
   handle: (request: Request) => Promise<Response>
   adapter: AxiosAdapter
   calls: Call[]
+  /** What the adapter's replies travel over. At first it takes no time. */
+  link: Pick<Link, 'setQuality' | 'traffic'>
   /** `match` is held against `METHOD /path`; the latest match applies. Null with no match lifts every fault. */
   setFault: (fault: ApiFault | null, match?: string | RegExp) => void
   setDemo: (isDemo: boolean) => void
@@ -41,6 +44,7 @@ export function createFakeApi({ now = () => Date.now() }: { now?: () => number }
   const calls: Call[] = []
   const faults = new Map<string, { match: string | RegExp; fault: ApiFault }>()
   const tokens = new Set<string>()
+  const link = createLink()
   let installs = 0
   let isDemo = false
 
@@ -85,7 +89,8 @@ export function createFakeApi({ now = () => Date.now() }: { now?: () => number }
     ...charts,
     ...reports,
     handle: fetchHandler(answer),
-    adapter: axiosAdapter(answer),
+    adapter: axiosAdapter(answer, link),
+    link,
     calls,
     setFault(fault, match = '') {
       if (fault === 401) return tokens.clear()

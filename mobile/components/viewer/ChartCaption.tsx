@@ -1,20 +1,22 @@
 // A picture's own time, and every reason not to take it for the latest.
-import { freshness, type ChartDef } from '@chart-viewer/core'
+import type { ChartDef } from '@chart-viewer/core'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { Button } from '@/components/ui/Button'
 import { DemoPill } from '@/components/ui/DemoPill'
+import { Icon, type IconName } from '@/components/ui/Icon'
 import { IconButton } from '@/components/ui/IconButton'
 import { Pill } from '@/components/ui/Pill'
 import { Text } from '@/components/ui/Text'
-import { space } from '@/constants/theme'
+import { space, typeScale, type Tone } from '@/constants/theme'
 import type { ChartImage } from '@/lib/charts/cacheIndex'
-import { useByServerTime } from '@/lib/charts/serverState'
+import type { PictureStatus } from '@/lib/charts/chartState'
 import type { ChartImageState } from '@/lib/charts/useChartImage'
 import { cachedWords, issueWords, validWords } from '@/lib/charts/wording'
 import { useWords } from '@/lib/i18n/language'
 import { openPage } from '@/lib/platform/openPage'
+
+import { mayBeOnOfficialPage } from './ChartFailure'
 
 interface Props {
   chart: ChartDef
@@ -28,7 +30,7 @@ interface Props {
 
 export function ChartCaption(props: Props): ReactNode {
   const { state, name, testID } = props
-  const shown = state.image ?? (state.failure ? undefined : state.preview)
+  const shown = state.image ?? state.preview
   return (
     <View testID={testID} style={styles.caption}>
       {shown ? <Times {...props} shown={shown} /> : <Name name={name} />}
@@ -44,10 +46,7 @@ const Name = ({ name }: Pick<Props, 'name'>): ReactNode =>
   )
 
 function Times({ chart, shown, state, name, leadHours }: Props & { shown: ChartImage }): ReactNode {
-  const { failure, hasNewer, isLoading, retry } = state
   const words = useWords()
-  const { t, language } = words
-  const age = useByServerTime((now) => freshness(chart.schedule, shown.issue.issueTimeUtc, now))
   const valid = validWords(chart, shown.issue, words, leadHours)
   return (
     <>
@@ -57,44 +56,83 @@ function Times({ chart, shown, state, name, leadHours }: Props & { shown: ChartI
           {issueWords(chart, shown.issue, words)}
         </Text>
         {shown.demo && <DemoPill />}
-        {hasNewer && <Pill label={t('charts.notLatest')} icon="time" tone="warning" testID="not-latest" />}
-        {!hasNewer && !failure && age !== 'current' && (
-          <Pill
-            label={t(isLoading ? 'charts.state.checking' : `charts.state.${age}`)}
-            tone={age === 'late' && !isLoading ? 'danger' : 'warning'}
-          />
-        )}
       </View>
-      {valid && (
-        <Text testID="chart-valid" size="micro" tone="quiet">
-          {valid}
-        </Text>
-      )}
-      {failure && (
+      <View style={[styles.line, styles.second]}>
+        {valid && (
+          <Text testID="chart-valid" size="micro" tone="quiet" style={styles.time}>
+            {valid}
+          </Text>
+        )}
+        <Status state={state} />
+      </View>
+      {state.image && state.isUnconfirmed && <Unconfirmed chart={chart} state={state} shown={shown} />}
+      {state.notice && (
         <View style={styles.line}>
-          <View style={styles.reason}>
-            <Pill label={cachedWords(shown.issue, words)} icon="cloud-offline" tone="warning" testID="chart-cached" />
-            <Text size="caption" tone="quiet">
-              {t(`charts.failure.${failure}`)}
-            </Text>
-          </View>
-          {failure !== 'offline' && (
-            <IconButton
-              icon="open-outline"
-              label={t('charts.officialPage')}
-              onPress={() => openPage(chart.pages[language])}
-            />
-          )}
-          <Button kind="plain" label={t('common.retry')} onPress={retry} testID="chart-retry" />
+          <Text testID="chart-notice" size="caption" tone="warning" style={styles.reason}>
+            {words.t(`charts.notice.${state.notice}`)}
+          </Text>
+          <OfficialPage chart={chart} />
         </View>
       )}
     </>
   )
 }
 
+// The rest need no mark here: a badge, a notice or the picture itself says them.
+const MARKS: Partial<Record<PictureStatus, { name: IconName; tone: Tone }>> = {
+  checking: { name: 'sync', tone: 'quiet' },
+  updating: { name: 'sync', tone: 'warning' },
+  due: { name: 'time', tone: 'warning' },
+  late: { name: 'warning', tone: 'danger' },
+}
+
+/** No higher than the line that it stands on, so that the chart holds still as it comes and goes. */
+function Status({ state: { hasNewer, status } }: Pick<Props, 'state'>): ReactNode {
+  const { t } = useWords()
+  const mark = MARKS[hasNewer ? 'due' : status]
+  return (
+    mark && (
+      <View testID={hasNewer ? 'not-latest' : 'chart-status'} style={styles.status}>
+        <Icon size={12} {...mark} />
+        <Text size="micro" tone={mark.tone}>
+          {t(hasNewer ? 'charts.notLatest' : `charts.state.${status}`)}
+        </Text>
+      </View>
+    )
+  )
+}
+
+function Unconfirmed({ chart, shown, state: { failure, retry } }: Props & { shown: ChartImage }): ReactNode {
+  const words = useWords()
+  const { t } = words
+  return (
+    <View style={styles.line}>
+      <View style={styles.reason}>
+        <Pill label={cachedWords(shown.issue, words)} icon="cloud-offline" tone="warning" testID="chart-cached" />
+        {failure && (
+          <Text size="caption" tone="quiet">
+            {t(`charts.failure.${failure}`)}
+          </Text>
+        )}
+      </View>
+      {failure && mayBeOnOfficialPage(failure) && <OfficialPage chart={chart} />}
+      {failure && <IconButton icon="refresh" label={t('common.retry')} onPress={retry} testID="chart-retry" />}
+    </View>
+  )
+}
+
+function OfficialPage({ chart }: Pick<Props, 'chart'>): ReactNode {
+  const { t, language } = useWords()
+  return (
+    <IconButton icon="open-outline" label={t('charts.officialPage')} repeats={false} onPress={() => openPage(chart.pages[language])} />
+  )
+}
+
 const styles = StyleSheet.create({
   caption: { paddingLeft: space.md, paddingVertical: 2 },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm, rowGap: 2 },
+  second: { minHeight: typeScale.micro.lineHeight },
   time: { flexShrink: 1 },
+  status: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   reason: { flexGrow: 1, flexShrink: 1, flexBasis: 200, gap: 2 },
 })

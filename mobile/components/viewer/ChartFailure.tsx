@@ -12,9 +12,14 @@ interface Props {
   chart: ChartDef
   failure: FailureKind
   onRetry: () => void
+  /** Another way out, offered first. */
+  children?: ReactNode
 }
 
-export function ChartFailure({ chart, failure, onRetry }: Props): ReactNode {
+/** Whether the source's own page could serve where we could not. */
+export const mayBeOnOfficialPage = (failure: FailureKind): boolean => failure !== 'offline' && failure !== 'slow'
+
+export function ChartFailure({ chart, failure, onRetry, children }: Props): ReactNode {
   const { t, language } = useWords()
   const disconnected = isDisconnected(failure)
   return (
@@ -24,8 +29,9 @@ export function ChartFailure({ chart, failure, onRetry }: Props): ReactNode {
       title={t(disconnected ? 'charts.unavailableOffline' : 'charts.unavailable')}
       message={t(`charts.failure.${failure}`)}
     >
+      {children}
       <Button label={t('common.retry')} icon="refresh" onPress={onRetry} testID="chart-retry" />
-      {failure !== 'offline' && (
+      {mayBeOnOfficialPage(failure) && (
         <Button
           kind="plain"
           label={t('charts.officialPage')}

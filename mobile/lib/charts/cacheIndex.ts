@@ -16,7 +16,7 @@ const chartImageSchema = z.object({
   localUri: z.string(),
   fetchedAt: isoTime,
   bytes: z.int(),
-  /** Zero for a thumbnail, which is never laid out by its pixels. */
+  /** Zero for a thumbnail that an earlier release stored. */
   width: z.int(),
   height: z.int(),
   demo: z.boolean(),

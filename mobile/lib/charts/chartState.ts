@@ -42,12 +42,13 @@ function downloadFailureOf(chartId: string, issue: Issue | undefined, images: Ch
   )
 }
 
-/** The newest issue that has a picture; or, while the latest cannot be had, the newest that can be read. */
+/** The newest issue that has a picture; but unless the latest is known to be within reach, the newest that can be read. */
 export function heldOf(chartId: string): Held {
   const images = imagesOf(chartId).filter(({ size }) => size !== 'small')
-  const { latest, failure: unchecked } = checkOf(chartId)
+  const { latest, heardAt, failure: unchecked } = checkOf(chartId)
   const failure = unchecked ?? downloadFailureOf(chartId, latest, images) ?? null
-  const issue = ((failure && images.find(({ size }) => size === 'full')) || images[0])?.issue
+  const readable = failure || heardAt === undefined ? images.find(({ size }) => size === 'full') : undefined
+  const issue = (readable ?? images[0])?.issue
   const sheet = images.find((image) => image.size === 'full' && image.issue.issueTimeUtc === issue?.issueTimeUtc)
   const isUpToDate = sheet !== undefined && (!latest || sheet === findImage(images, latest, 'full'))
   return { issue, thumbnail: issue && findImage(images, issue, 'thumb'), sheet, isUpToDate, failure }

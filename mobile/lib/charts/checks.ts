@@ -118,6 +118,10 @@ export function noteRevision(chartId: string, listed: Issue, sent: Issue): void 
     change([chartId], (known) => ({ ...known, latest: sent }))
 }
 
+/** For when the link seems to have gone: what was heard no longer says that anything can be had. */
+export const doubtChecks = (): void =>
+  change(Object.keys(checks.getState()), ({ heardAt: _doubted, ...known }) => known)
+
 export function forgetChecks(): void {
   launch++
   checks.setState({}, true)

@@ -3,9 +3,9 @@ import {
   DEMO_HEADER,
   ISSUE_HEADER,
   issueSchema,
-  isWholeWebp,
   toIso,
   wholePngSize,
+  wholeWebpSize,
   type ImageSize,
   type Issue,
 } from '@chart-viewer/core'
@@ -81,7 +81,7 @@ function transferFor({ key, chartId, issue, size }: Job): Transfer {
 }
 
 async function store({ chartId, issue: wanted, size }: Picture, { bytes, headers }: Received): Promise<ChartImage> {
-  const pixels = size === 'thumb' ? isWholeWebp(bytes) && { width: 0, height: 0 } : wholePngSize(bytes)
+  const pixels = size === 'thumb' ? wholeWebpSize(bytes) : wholePngSize(bytes)
   if (!pixels) throw new Failure('server', 'The reply is not a whole picture')
   const issue = issueSchema.parse(JSON.parse(String(headers[ISSUE_HEADER])))
   if (issue.issueTimeUtc !== wanted.issueTimeUtc) throw new Failure('server', 'The reply is of another issue')

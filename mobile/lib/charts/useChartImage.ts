@@ -1,5 +1,5 @@
 // The picture to show for a chart and time: from the cache at once, then from the server.
-import { freshness, isEarlier, isoTime, type ChartDef, type Issue } from '@chart-viewer/core'
+import { freshness, isEarlier, isoTime, issueNotice, type ChartDef, type Issue, type IssueNotice } from '@chart-viewer/core'
 import { skipToken, useQuery } from '@tanstack/react-query'
 import { useEffect, useMemo } from 'react'
 import { useStore } from 'zustand'
@@ -32,6 +32,8 @@ export interface ChartImageState {
   /** Names the picture on its way, for `useDownloadProgress`. */
   download: string | undefined
   isLoading: boolean
+  /** As the server last listed it for the issue shown. */
+  notice: IssueNotice | undefined
   /** Whether a later issue than the one shown is known to exist. */
   hasNewer: boolean
   /** Of the picture shown, by the rule of the tiles. With `hasNewer`, it adds nothing. */
@@ -123,6 +125,7 @@ function usePictures(
     earlier: isBehindTile ? sheet : undefined,
     download: download.isLoading ? download.key : undefined,
     isLoading: issues.isLoading || download.isLoading,
+    notice: shown && issueNotice(wanted?.issueTimeUtc === shown.issue.issueTimeUtc ? wanted : shown.issue),
     hasNewer: newest.some((issue) => shown && issue && isEarlier(shown.issue, issue)),
     status: useByServerTime((now) => statusOf(chart, { issue: shown?.issue, sheet: image, failure }, check, now)),
     isUnconfirmed: shown !== undefined && (failure !== null || check.waiting === 'overdue'),
@@ -142,4 +145,14 @@ export const useChartImage = (chart: ChartDef, time?: string, size: 'full' | 'sm
 export function useOpenedChart(chart: ChartDef, time?: string): ChartImageState {
   const opensOn = useMemo(() => (time ? undefined : heldOf(chart.id).issue), [chart.id, time])
   return usePictures(chart, time, 'full', opensOn)
+}
+
+/** The newest thumbnail of a chart that is not being opened, or its sheet where the device has only that. */
+export function useLatestPreview(chart: ChartDef): { preview: ChartImage | undefined; failure: FailureKind | null } {
+  const cached = useImagesOf(chart.id)
+  const { listed: [issue] = [], check } = useIssues(chart)
+  const isMissing = issue && !findImage(cached, issue, 'thumb')
+  const download = useDownload(isMissing ? { chartId: chart.id, issue, size: 'thumb' } : undefined)
+  const { thumbnail, sheet } = heldOf(chart.id)
+  return { preview: thumbnail ?? sheet, failure: check.failure ?? download.failure ?? null }
 }

@@ -2,9 +2,9 @@
 import { MAX_LATEST_IDS, MINUTE } from '@chart-viewer/core'
 import { AppState } from 'react-native'
 
-import { linkSpeed, networkHint } from '@/lib/api/network'
+import { linkSpeed, looksOffline, networkHint } from '@/lib/api/network'
 import { queryClient } from '@/lib/api/queryClient'
-import { askLatest, backOff, checkOf, forgetChecks, showChecking, waitBeforeAsking } from '@/lib/charts/checks'
+import { askLatest, backOff, checkOf, doubtChecks, forgetChecks, showChecking, waitBeforeAsking } from '@/lib/charts/checks'
 import { stopDownloads } from '@/lib/charts/downloads'
 import { serverNow } from '@/lib/charts/serverState'
 import { onPinsChange } from '@/lib/pins/store'
@@ -98,6 +98,7 @@ function followPins(): void {
 
 /** The device's word only prompts a request, which decides. */
 function followNetwork(): void {
+  if (looksOffline()) doubtChecks()
   asking = undefined
   failedTries = 0
   // A new link may be one that the user has ruled out.

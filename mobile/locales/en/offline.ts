@@ -10,6 +10,7 @@ export const offline = {
   andMore: '{{listed}} and {{more}} more',
   comma: ', ',
   saveNow: 'Saves every pin now',
+  openEarlier: 'Open the saved {{time}}',
   new: 'New',
   saved: 'Saved',
   notSaved: 'Not saved',

@@ -12,6 +12,7 @@ export const offline: typeof english = {
   andMore: '{{listed}}ほか{{more}}件',
   comma: '、',
   saveNow: 'ピン留め中の図を今すぐ保存します',
+  openEarlier: '保存済みの{{time}}を開く',
   new: '新着',
   saved: '保存済み',
   notSaved: '未保存',

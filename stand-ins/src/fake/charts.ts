@@ -1,4 +1,6 @@
 // The fake's chart routes: every chart has the issues that its schedule gives, and any that a test publishes.
+import { crc32 } from 'node:zlib'
+
 import {
   DAY,
   DEMO_HEADER,
@@ -15,6 +17,7 @@ import {
   timeFields,
   usualTimes,
   type ChartDef,
+  type ImageSize,
   type Instant,
   type Issue,
   type LatestEntry,
@@ -22,13 +25,19 @@ import {
   type Size,
 } from '@chart-viewer/core'
 
-import { bytesReply, jsonReply, refuse, type Routes } from './exchange'
+import { bytesReply, jsonReply, refuse, type Call, type Reply, type Routes } from './exchange'
 import { labelledPng, labelledWebp } from './pictures'
 
 export interface FakeCharts {
   routes: Routes
   /** Adds an issue, or corrects the one of that time. */
   publish: (chartId: string, issueTimeUtc: string, options?: { revision?: string }) => Issue
+  /** Takes back an issue that a test published. */
+  withdraw: (chartId: string, issueTimeUtc: string) => void
+  /** Makes the latest route give this for a chart, or with null the chart's issue again. */
+  setLatest: (chartId: string, entry: LatestEntry | null) => void
+  /** Pads the pictures to about the weight of real ones. */
+  setPadding: (bytes: Partial<Record<ImageSize, number>>) => void
   /** Newest first, as the times route lists them. */
   issuesOf: (chartId: string) => Issue[]
 }
@@ -53,10 +62,26 @@ function issueOf(chart: ChartDef, time: Instant, published: Instant, revision: s
   }
 }
 
-function pageOf({ id, family }: ChartDef, isSmall: boolean): Size {
+function pageOf({ id, family, layout }: ChartDef, isSmall: boolean): Size {
   const frame = MAP_FRAMES[id]
   if (isSmall || (family === 'surface' && !frame)) return { width: 600, height: frame ? 512 : 581 }
-  return frame?.page ?? { width: 1200, height: 900 }
+  return frame?.page ?? layout?.page ?? { width: 1200, height: 900 }
+}
+
+function thumbnailOf({ width, height }: Size): Size {
+  const scale = Math.min(480 / width, 600 / height)
+  return { width: Math.round(width * scale), height: Math.round(height * scale) }
+}
+
+/** The whole picture, or the rest of it for a caller that has the start of the same one. */
+function pictureReply({ headers: asked }: Call, body: Uint8Array, type: string, given: Reply['headers']): Reply {
+  const etag = `"${crc32(body)}"`
+  const from = (asked['if-range'] ?? etag) === etag ? Number(/^bytes=(\d+)-$/.exec(asked.range ?? '')?.[1]) : NaN
+  const rest = from < body.length ? body.subarray(from) : undefined
+  const headers = { ...given, etag, 'content-length': String((rest ?? body).length) }
+  if (!rest) return bytesReply(body, type, headers)
+  const range = `bytes ${from}-${body.length - 1}/${body.length}`
+  return { ...bytesReply(rest, type, { ...headers, 'content-range': range }), status: 206 }
 }
 
 function pictureChart(id: string): ChartDef | undefined {
@@ -69,6 +94,8 @@ const chartOf = (id: string): ChartDef => pictureChart(id) ?? refuse('unknown_ch
 
 export function createFakeCharts(now: () => number, isDemo: () => boolean): FakeCharts {
   const published = new Map<string, Issue[]>()
+  const forced = new Map<string, LatestEntry | null>()
+  let padding: Partial<Record<ImageSize, number>> = {}
   let revisions = 0
   const serverState = (): object => ({ serverTime: toIso(now()), demo: isDemo() })
 
@@ -88,7 +115,7 @@ export function createFakeCharts(now: () => number, isDemo: () => boolean): Fake
   }
 
   const latestEntry = (id: string): LatestEntry =>
-    (pictureChart(id) && issuesOf(id)[0]) ?? { error: { code: 'unknown_chart', message: unknownChart(id) } }
+    forced.get(id) ?? (pictureChart(id) && issuesOf(id)[0]) ?? { error: { code: 'unknown_chart', message: unknownChart(id) } }
 
   const routes: Routes = {
     'GET /charts/latest': ({ query }) => {
@@ -97,7 +124,8 @@ export function createFakeCharts(now: () => number, isDemo: () => boolean): Fake
       return jsonReply({ ...serverState(), charts: Object.fromEntries(ids.map((id) => [id, latestEntry(id)])) })
     },
     'GET /charts/*/times': (_, id) => jsonReply({ ...serverState(), issues: issuesOf(id) }),
-    'GET /charts/*/image': ({ query }, id) => {
+    'GET /charts/*/image': (call, id) => {
+      const { query } = call
       const chart = chartOf(id)
       const time =
         isoTime.safeParse(query.time ?? issuesOf(id)[0]?.issueTimeUtc).data ??
@@ -112,15 +140,21 @@ export function createFakeCharts(now: () => number, isDemo: () => boolean): Fake
         [DEMO_HEADER]: String(isDemo()),
         'cache-control': query.revision === issue.revision ? 'public, max-age=31536000, immutable' : 'no-store',
       }
+      const page = pageOf(chart, size === 'small')
       return size === 'thumb'
-        ? bytesReply(labelledWebp(label), 'image/webp', headers)
-        : bytesReply(labelledPng(pageOf(chart, size === 'small'), label), 'image/png', headers)
+        ? pictureReply(call, labelledWebp(thumbnailOf(page), label, padding.thumb), 'image/webp', headers)
+        : pictureReply(call, labelledPng(page, label, padding[size]), 'image/png', headers)
     },
   }
 
   return {
     routes,
     issuesOf,
+    setLatest: (chartId, entry) => void forced.set(chartId, entry),
+    setPadding: (bytes) => void (padding = bytes),
+    withdraw(chartId, time) {
+      published.set(chartId, published.get(chartId)?.filter(({ issueTimeUtc }) => issueTimeUtc !== toIso(time)) ?? [])
+    },
     publish(chartId, issueTimeUtc, { revision = `p${++revisions}` } = {}) {
       const chart = chartOf(chartId)
       const issue = issueOf(chart, issueTimeUtc, now(), revision)

@@ -1,4 +1,5 @@
 // Valid pictures of a few kilobytes, each carrying a label that a test can read back.
+import { createHash } from 'node:crypto'
 import { crc32, deflateSync } from 'node:zlib'
 
 import type { Size } from '@chart-viewer/core'
@@ -8,6 +9,9 @@ const ONE_PIXEL_WEBP = Buffer.from('UklGRhoAAABXRUJQVlA4TA0AAAAvAAAAEAcQERGIiP4H
 
 const uint32 = (value: number): Buffer => Buffer.from(value.toString(16).padStart(8, '0'), 'hex')
 const wrapLabel = (label: string): string => `<label>${label}</label>`
+/** It never repeats itself, so that a picture pieced together wrongly differs. */
+const filler = (length: number): string =>
+  length > 0 ? createHash('shake128', { outputLength: length >> 1 }).digest('hex') : ''
 
 function pngChunk(type: string, ...content: Buffer[]): Buffer {
   const typed = Buffer.concat([Buffer.from(type), ...content])
@@ -15,22 +19,24 @@ function pngChunk(type: string, ...content: Buffer[]): Buffer {
 }
 
 /** A white page, at one bit a pixel. */
-export function labelledPng({ width, height }: Size, label: string): Uint8Array {
+export function labelledPng({ width, height }: Size, label: string, padding = 0): Uint8Array {
   const row = Buffer.alloc(1 + Math.ceil(width / 8), 0xff).fill(0, 0, 1)
   return Buffer.concat([
     PNG_SIGNATURE,
     pngChunk('IHDR', uint32(width), uint32(height), Buffer.from([1, 0, 0, 0, 0])),
-    pngChunk('tEXt', Buffer.from(`Title\0${wrapLabel(label)}`)),
+    pngChunk('tEXt', Buffer.from(`Title\0${wrapLabel(label)}${filler(padding)}`)),
     pngChunk('IDAT', deflateSync(Buffer.alloc(row.length * height, row))),
     pngChunk('IEND'),
   ])
 }
 
-export function labelledWebp(label: string): Uint8Array {
-  const text = Buffer.from(wrapLabel(label))
+/** One colour, which takes no bits at any size. */
+export function labelledWebp({ width, height }: Size, label: string, padding = 0): Uint8Array {
+  const text = Buffer.from(wrapLabel(label) + filler(padding))
   const chunk = [Buffer.from('LABL'), uint32(text.length).reverse(), text, Buffer.alloc(text.length % 2)]
   const file = Buffer.concat([ONE_PIXEL_WEBP, ...chunk])
   file.writeUInt32LE(file.length - 8, 4)
+  file.writeUInt32LE(file.readUInt32LE(21) | (width - 1) | ((height - 1) << 14), 21)
   return file
 }
 

@@ -3,6 +3,7 @@ import axios, { AxiosError, AxiosHeaders, CanceledError } from 'axios'
 import type { AxiosAdapter, AxiosResponse, InternalAxiosRequestConfig } from 'axios'
 
 import type { Call, Reply } from './exchange'
+import type { Link } from './link'
 
 export type Outcome = Reply | 'unreachable' | 'timeout' | 'hang'
 type Answer = (call: Call) => Promise<Outcome>
@@ -36,26 +37,36 @@ function toResponse({ status, headers, body }: Reply, config: InternalAxiosReque
   return { status, statusText: '', headers: new AxiosHeaders(headers), config, data }
 }
 
+/** The app's own setting, for a download that keeps what it has received. */
+interface InParts {
+  onPart?: (part: Uint8Array, head: AxiosResponse) => void
+}
+
 export const axiosAdapter =
-  (answer: Answer): AxiosAdapter =>
-  (config) => {
+  (answer: Answer, link: Link): AxiosAdapter =>
+  (config: InternalAxiosRequestConfig & InParts) => {
     let timer: ReturnType<typeof setTimeout> | undefined
     return new Promise<AxiosResponse>((resolve, reject) => {
       const timeOut = (): void => reject(new AxiosError('timeout exceeded', AxiosError.ECONNABORTED, config, {}))
+      const broken = (): AxiosError => new AxiosError('Network Error', AxiosError.ERR_NETWORK, config, {})
+      if (link.isDown()) throw broken()
       if (config.timeout) timer = setTimeout(timeOut, config.timeout)
       config.signal?.addEventListener?.('abort', () => reject(new CanceledError()))
       const headers = config.headers.toJSON(true) as Record<string, string>
       answer(toCall(config.method ?? 'get', axios.getUri(config), headers, Buffer.from(config.data ?? '')))
-        .then((outcome) => {
+        .then(async (outcome) => {
           if (outcome === 'hang') return undefined
           if (outcome === 'timeout') return timeOut()
-          if (outcome === 'unreachable') throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config, {})
+          if (outcome === 'unreachable') throw broken()
           const response = toResponse(outcome, config)
-          if (!config.validateStatus || config.validateStatus(response.status)) {
-            const { onPart } = config as { onPart?: (part: Uint8Array, head: AxiosResponse) => void }
-            onPart?.(outcome.body, response)
-            return resolve(response)
+          const isGood = config.validateStatus?.(response.status) ?? true
+          let loaded = 0
+          const deliver = (part: Uint8Array): void => {
+            config.onDownloadProgress?.({ bytes: part.length, loaded: (loaded += part.length), lengthComputable: false })
+            if (isGood) config.onPart?.(part, response)
           }
+          if (!(await link.carry(outcome.body, deliver, () => config.signal?.aborted === true))) throw broken()
+          if (isGood) return resolve(response)
           const code = response.status < 500 ? AxiosError.ERR_BAD_REQUEST : AxiosError.ERR_BAD_RESPONSE
           throw new AxiosError(`Request failed with status code ${response.status}`, code, config, {}, response)
         })
