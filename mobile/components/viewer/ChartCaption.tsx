@@ -124,7 +124,12 @@ function Unconfirmed({ chart, shown, state: { failure, retry } }: Props & { show
 function OfficialPage({ chart }: Pick<Props, 'chart'>): ReactNode {
   const { t, language } = useWords()
   return (
-    <IconButton icon="open-outline" label={t('charts.officialPage')} repeats={false} onPress={() => openPage(chart.pages[language])} />
+    <IconButton
+      icon="open-outline"
+      label={t('charts.officialPage')}
+      repeats={false}
+      onPress={() => openPage(chart.pages[language])}
+    />
   )
 }
 

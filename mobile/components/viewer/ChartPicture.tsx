@@ -37,7 +37,14 @@ export function ChartPicture({ chart, state, zoom, onTime, ...surface }: Props):
     const label = pictureWords(chart, image.issue, words)
     return (
       <View style={styles.fill}>
-        <ZoomSurface zoom={zoom} picture={image} {...surface} whileCovered={thumbnail} testID="chart-image" label={label}>
+        <ZoomSurface
+          zoom={zoom}
+          picture={image}
+          {...surface}
+          whileCovered={thumbnail}
+          testID="chart-image"
+          label={label}
+        >
           {() => (
             <View style={styles.paper}>
               {sharpPath !== image.localUri && thumbnail}

@@ -64,11 +64,8 @@ function noteHint({ type, isConnected, details }: NetInfoState): void {
   networkHint.setState(hint, true)
 }
 
-/** The hint, once the device has given one. */
-export async function readNetworkHint(): Promise<Hint> {
-  if (!networkHint.getState().type) await NetInfo.fetch().then(noteHint, () => undefined)
-  return networkHint.getState()
-}
+/** For when the device has not said yet, or the app has been asleep and may have missed a change. */
+export const askForHint = (): Promise<void> => NetInfo.refresh().then(noteHint, () => undefined)
 
 export function watchNetwork(): () => void {
   const stop = NetInfo.addEventListener(noteHint)

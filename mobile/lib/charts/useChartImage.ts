@@ -1,5 +1,13 @@
 // The picture to show for a chart and time: from the cache at once, then from the server.
-import { freshness, isEarlier, isoTime, issueNotice, type ChartDef, type Issue, type IssueNotice } from '@chart-viewer/core'
+import {
+  freshness,
+  isEarlier,
+  isoTime,
+  issueNotice,
+  type ChartDef,
+  type Issue,
+  type IssueNotice,
+} from '@chart-viewer/core'
 import { skipToken, useQuery } from '@tanstack/react-query'
 import { useEffect, useMemo } from 'react'
 import { useStore } from 'zustand'

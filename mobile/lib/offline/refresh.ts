@@ -2,15 +2,24 @@
 import { MAX_LATEST_IDS, MINUTE } from '@chart-viewer/core'
 import { AppState } from 'react-native'
 
-import { linkSpeed, looksOffline, networkHint } from '@/lib/api/network'
+import { askForHint, linkSpeed, looksOffline, networkHint } from '@/lib/api/network'
 import { queryClient } from '@/lib/api/queryClient'
-import { askLatest, backOff, checkOf, doubtChecks, forgetChecks, showChecking, waitBeforeAsking } from '@/lib/charts/checks'
+import {
+  askLatest,
+  backOff,
+  checkOf,
+  doubtChecks,
+  forgetChecks,
+  showChecking,
+  waitBeforeAsking,
+} from '@/lib/charts/checks'
 import { stopDownloads } from '@/lib/charts/downloads'
 import { serverNow } from '@/lib/charts/serverState'
 import { onPinsChange } from '@/lib/pins/store'
 import { onPlanChange } from '@/lib/plan/entitlement'
+import { setBackgroundRefresh } from '@/lib/platform/backgroundRefresh'
 
-import { savingChoice } from './allowance'
+import { choiceForbids, savingChoice } from './allowance'
 import { allowRetries, keptCharts, savePins, stopSaving } from './saving'
 
 type Timer = ReturnType<typeof setTimeout> | undefined
@@ -18,6 +27,7 @@ type Timer = ReturnType<typeof setTimeout> | undefined
 let isOpen = false
 let nextCheck: Timer
 let nextTry: Timer
+let nextLook: Timer
 let failedTries = 0
 let asking: { chartIds: string[]; done: Promise<unknown> } | undefined
 
@@ -62,9 +72,20 @@ function forgive(): void {
 }
 
 /** Resolves once all that may be saved is. What failed before is tried again. */
-export function refreshAfresh(): Promise<void> {
+function refreshAfresh(): Promise<void> {
   forgive()
   return refresh()
+}
+
+/** For the system's background refresh. Where nothing may be saved it asks nothing, since nobody is looking. */
+export async function refreshUnseen(): Promise<void> {
+  await askForHint()
+  if (!choiceForbids()) await refreshAfresh()
+}
+
+function planBackgroundRefresh(): void {
+  // Where the system refuses, the pins are still saved whenever the app is open.
+  setBackgroundRefresh(savingChoice.getState() !== 'off' && keptIds().length > 0).catch(() => undefined)
 }
 
 async function refreshForUser(isSaveAsked: boolean): Promise<void> {
@@ -92,8 +113,11 @@ export function refreshPinsIfStale(): void {
 
 function followPins(): void {
   // A set is pinned one chart at a time, and is one question.
-  clearTimeout(nextCheck)
-  nextCheck = setTimeout(() => void (keptIds().every((id) => checkOf(id).heardAt) ? save() : refresh()))
+  nextLook ??= setTimeout(() => {
+    nextLook = undefined
+    planBackgroundRefresh()
+    void (keptIds().every((id) => checkOf(id).heardAt) ? save() : refresh())
+  })
 }
 
 /** The device's word only prompts a request, which decides. */
@@ -109,6 +133,7 @@ function followNetwork(): void {
 
 export function keepPinsFresh(): () => void {
   isOpen = true
+  planBackgroundRefresh()
   void refresh()
   const foreground = AppState.addEventListener('change', (state) => state === 'active' && void refreshAfresh())
   const stops = [
@@ -125,5 +150,7 @@ export function keepPinsFresh(): () => void {
     foreground.remove()
     for (const stop of [...stops, forgive, stopSaving, stopDownloads, forgetChecks]) stop()
     clearTimeout(nextCheck)
+    clearTimeout(nextLook)
+    nextLook = undefined
   }
 }

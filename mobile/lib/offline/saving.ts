@@ -13,7 +13,7 @@ import {
 import { createStore } from 'zustand'
 
 import type { Failure } from '@/lib/api/failure'
-import { isThin, readNetworkHint } from '@/lib/api/network'
+import { askForHint, isThin, networkHint } from '@/lib/api/network'
 import { findImage, imagesOf } from '@/lib/charts/cacheIndex'
 import { askTimes, checkOf } from '@/lib/charts/checks'
 import { ensureImage, pictureKey, type Picture } from '@/lib/charts/downloads'
@@ -175,7 +175,7 @@ async function nextToSave(own: Round): Promise<Picture | undefined> {
 }
 
 async function saveInTurn(own: Round): Promise<void> {
-  await readNetworkHint()
+  if (!networkHint.getState().type) await askForHint()
   saving.setState({ isCapped: false })
   while (round === own && own.isStale) {
     own.isStale = false

@@ -115,7 +115,8 @@ export function createFakeCharts(now: () => number, isDemo: () => boolean): Fake
   }
 
   const latestEntry = (id: string): LatestEntry =>
-    forced.get(id) ?? (pictureChart(id) && issuesOf(id)[0]) ?? { error: { code: 'unknown_chart', message: unknownChart(id) } }
+    forced.get(id) ??
+    (pictureChart(id) && issuesOf(id)[0]) ?? { error: { code: 'unknown_chart', message: unknownChart(id) } }
 
   const routes: Routes = {
     'GET /charts/latest': ({ query }) => {

@@ -25,7 +25,7 @@ export function createLink(): Link {
     quality?.dropsEvery !== undefined && Date.now() % quality.dropsEvery >= quality.dropsEvery - DOWN_FOR
 
   async function carry(...[body, onPart, isAborted]: Parameters<Link['carry']>): Promise<boolean> {
-    for (let sent = 0; sent < body.length; ) {
+    for (let sent = 0; sent < body.length;) {
       if (quality) await new Promise((resolve) => setTimeout(resolve, TICK))
       if (isDown() || isAborted()) return false
       traffic.mostAtOnce = Math.max(traffic.mostAtOnce, flows)

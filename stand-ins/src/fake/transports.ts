@@ -62,7 +62,11 @@ export const axiosAdapter =
           const isGood = config.validateStatus?.(response.status) ?? true
           let loaded = 0
           const deliver = (part: Uint8Array): void => {
-            config.onDownloadProgress?.({ bytes: part.length, loaded: (loaded += part.length), lengthComputable: false })
+            config.onDownloadProgress?.({
+              bytes: part.length,
+              loaded: (loaded += part.length),
+              lengthComputable: false,
+            })
             if (isGood) config.onPart?.(part, response)
           }
           if (!(await link.carry(outcome.body, deliver, () => config.signal?.aborted === true))) throw broken()
