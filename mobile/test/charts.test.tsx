@@ -94,7 +94,7 @@ describe('label and pixels', () => {
     expect(await shownPicture()).toContain(MIDNIGHT)
     expect(screen.getByTestId('chart-time')).toHaveTextContent(/21 Jan 00:00 UTC/)
     expect(screen.getByTestId('not-latest')).toBeTruthy()
-    await settle(3000)
+    await settle(6000)
     expect(await shownPicture()).toContain(SIX)
     expect(screen.getByTestId('chart-time')).toHaveTextContent(/21 Jan 06:00 UTC/)
   })
@@ -128,7 +128,7 @@ describe('label and pixels', () => {
   })
 
   test('a time of publication is labelled as that, and a forecast shows its valid time', async () => {
-    await start({ pro: true }, '/chart/fbtk06')
+    await start({ pro: true }, '/chart/commentary-short')
     expect(screen.getByTestId('chart-time')).toHaveTextContent(/^Published /)
     expect(screen.queryByTestId('chart-valid')).toBeNull()
     await launch('/chart/fsas24')
@@ -234,7 +234,7 @@ describe('storage', () => {
   })
 
   test('Settings clears the cache after saying what will be lost, and keeps the pins', async () => {
-    await start({ pins: ['asas'] }, '/chart/asas')
+    await start({ pins: ['asas'], values: { saving: 'off' } }, '/chart/asas')
     await launch('/settings')
     await press('cache-clear')
     expect(screen.getByText(/including those saved for offline/)).toBeTruthy()

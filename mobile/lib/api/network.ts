@@ -18,10 +18,11 @@ export const networkHint = createStore<Hint>(() => NO_HINT)
 
 export const looksOffline = (): boolean => !networkHint.getState().isConnected
 
-export const onReconnect = (listener: () => void): (() => void) =>
-  networkHint.subscribe((now, before) => {
-    if (now.isConnected && before.type && (!before.isConnected || now.type !== before.type)) listener()
-  })
+/** When the link comes, goes or changes its kind. The device's first word is no change. */
+export const onLinkChange = (listener: () => void): (() => void) =>
+  networkHint.subscribe((now, before) => now.type && before.type && listener())
+
+export const onReconnect = (listener: () => void): (() => void) => onLinkChange(() => looksOffline() || listener())
 
 /** 512 kbit/s, in bytes a millisecond. */
 const THIN_SPEED = 64

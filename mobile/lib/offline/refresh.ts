@@ -2,7 +2,7 @@
 import { MAX_LATEST_IDS, MINUTE } from '@chart-viewer/core'
 import { AppState } from 'react-native'
 
-import { askForHint, linkSpeed, looksOffline, networkHint } from '@/lib/api/network'
+import { askForHint, linkSpeed, looksOffline, onLinkChange } from '@/lib/api/network'
 import { queryClient } from '@/lib/api/queryClient'
 import {
   askLatest,
@@ -141,7 +141,7 @@ export function keepPinsFresh(): () => void {
     onPlanChange(followPins),
     savingChoice.subscribe(followPins),
     linkSpeed.subscribe(() => void save()),
-    networkHint.subscribe((_now, before) => before.type && followNetwork()),
+    onLinkChange(followNetwork),
   ]
   return () => {
     isOpen = false
