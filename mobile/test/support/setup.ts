@@ -37,3 +37,9 @@ jest.mock('expo-image-manipulator', () => {
   })
   return { ImageManipulator: { manipulate }, SaveFormat: { PNG: 'png' } }
 })
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }))
+jest.mock('expo-background-task', () => ({
+  BackgroundTaskResult: { Success: 1, Failed: 2 },
+  registerTaskAsync: jest.fn(async () => undefined),
+  unregisterTaskAsync: jest.fn(async () => undefined),
+}))
