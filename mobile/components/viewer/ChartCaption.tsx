@@ -3,7 +3,6 @@ import type { ChartDef } from '@chart-viewer/core'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { DemoPill } from '@/components/ui/DemoPill'
 import { Icon, type IconName } from '@/components/ui/Icon'
 import { IconButton } from '@/components/ui/IconButton'
 import { Pill } from '@/components/ui/Pill'
@@ -55,7 +54,7 @@ function Times({ chart, shown, state, name, leadHours }: Props & { shown: ChartI
         <Text testID="chart-time" size="small" face="strong" style={styles.time}>
           {issueWords(chart, shown.issue, words)}
         </Text>
-        {shown.demo && <DemoPill />}
+        {shown.demo && <Mark icon="flask" tone="accent" label={words.t('charts.demo')} />}
       </View>
       <View style={[styles.line, styles.second]}>
         {valid && (
@@ -78,29 +77,35 @@ function Times({ chart, shown, state, name, leadHours }: Props & { shown: ChartI
   )
 }
 
+interface Look {
+  icon: IconName
+  tone: Tone
+}
+
 // The rest need no mark here: a badge, a notice or the picture itself says them.
-const MARKS: Partial<Record<PictureStatus, { name: IconName; tone: Tone }>> = {
-  checking: { name: 'sync', tone: 'quiet' },
-  updating: { name: 'sync', tone: 'warning' },
-  due: { name: 'time', tone: 'warning' },
-  late: { name: 'warning', tone: 'danger' },
+const LOOKS: Partial<Record<PictureStatus, Look>> = {
+  checking: { icon: 'sync', tone: 'quiet' },
+  updating: { icon: 'sync', tone: 'warning' },
+  due: { icon: 'time', tone: 'warning' },
+  late: { icon: 'warning', tone: 'danger' },
+}
+
+function Status({ state: { hasNewer, status } }: Pick<Props, 'state'>): ReactNode {
+  const { t } = useWords()
+  if (hasNewer) return <Mark icon="time" tone="warning" label={t('charts.notLatest')} testID="not-latest" />
+  const look = LOOKS[status]
+  return look && <Mark {...look} label={t(`charts.state.${status}`)} testID="chart-status" />
 }
 
 /** No higher than the line that it stands on, so that the chart holds still as it comes and goes. */
-function Status({ state: { hasNewer, status } }: Pick<Props, 'state'>): ReactNode {
-  const { t } = useWords()
-  const mark = MARKS[hasNewer ? 'due' : status]
-  return (
-    mark && (
-      <View testID={hasNewer ? 'not-latest' : 'chart-status'} style={styles.status}>
-        <Icon size={12} {...mark} />
-        <Text size="micro" tone={mark.tone}>
-          {t(hasNewer ? 'charts.notLatest' : `charts.state.${status}`)}
-        </Text>
-      </View>
-    )
-  )
-}
+const Mark = ({ icon, tone, label, testID }: Look & { label: string; testID?: string }): ReactNode => (
+  <View testID={testID} style={styles.mark}>
+    <Icon name={icon} size={12} tone={tone} />
+    <Text size="micro" tone={tone}>
+      {label}
+    </Text>
+  </View>
+)
 
 function Unconfirmed({ chart, shown, state: { failure, retry } }: Props & { shown: ChartImage }): ReactNode {
   const words = useWords()
@@ -138,6 +143,6 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm, rowGap: 2 },
   second: { minHeight: typeScale.micro.lineHeight },
   time: { flexShrink: 1 },
-  status: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  mark: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   reason: { flexGrow: 1, flexShrink: 1, flexBasis: 200, gap: 2 },
 })

@@ -27,9 +27,11 @@ interface Props {
   fromHome: boolean
 }
 
+const showTime = (time: string | undefined): void => router.setParams({ time })
+
 export function ChartViewer({ chart, time, panel, fromHome }: Props): ReactNode {
   const { t, language } = useWords()
-  const { state, actionsWith, timePicker } = useViewerParts(chart, time, (chosen) => router.setParams({ time: chosen }))
+  const { state, actionsWith, timePicker } = useViewerParts(chart, time, showTime)
   const view = useChartView(chart, state.image, panel)
   const header = useMemo(() => ({ headerRight: () => <GuideButton chart={chart} /> }), [chart])
   const round = usePinRound(chart.id, fromHome, state.image !== undefined)
@@ -62,7 +64,14 @@ export function ChartViewer({ chart, time, panel, fromHome }: Props): ReactNode 
       }
     >
       <Stack.Screen options={header} />
-      <ChartPicture chart={chart} state={state} zoom={view.zoom} onStage={view.onStage} onSwipe={round?.step} />
+      <ChartPicture
+        chart={chart}
+        state={state}
+        zoom={view.zoom}
+        onStage={view.onStage}
+        onSwipe={round?.step}
+        onTime={showTime}
+      />
       {timePicker}
     </ChartLayout>
   )

@@ -10,9 +10,9 @@ import { Row } from '@/components/ui/Row'
 import { Skeleton } from '@/components/ui/Skeleton'
 import { Text } from '@/components/ui/Text'
 import { radius, TOUCH_TARGET } from '@/constants/theme'
+import type { TimeChoices } from '@/lib/charts/issues'
 import { useWords } from '@/lib/i18n/language'
 import { lightHaptic } from '@/lib/platform/haptics'
-import type { TimeChoices } from '@/lib/viewer/useTimeChoices'
 import { hoursApart } from '@/lib/viewer/wording'
 
 interface Props {

@@ -2,11 +2,11 @@
 import type { ChartDef } from '@chart-viewer/core'
 import { useState, type ReactNode } from 'react'
 
-import { useChartImage, type ChartImageState } from '@/lib/charts/useChartImage'
+import { useTimeChoices } from '@/lib/charts/issues'
+import { useOpenedChart, type ChartImageState } from '@/lib/charts/useChartImage'
 import { useWords } from '@/lib/i18n/language'
 import type { Zoom } from '@/lib/viewer/useZoom'
 import { useNoteRead } from '@/lib/viewer/useNoteRead'
-import { useTimeChoices } from '@/lib/viewer/useTimeChoices'
 
 import { TimePicker } from './TimePicker'
 import { ViewerActions } from './ViewerActions'
@@ -24,21 +24,25 @@ export function useViewerParts(
   onTime: (time: string | undefined) => void,
 ): ViewerParts {
   const { t } = useWords()
-  const state = useChartImage(chart, time)
+  const state = useOpenedChart(chart, time)
   const choices = useTimeChoices(chart)
   const [isPicking, setIsPicking] = useState(false)
   useNoteRead(state.image)
+  function pickTime(): void {
+    choices.retry()
+    setIsPicking(true)
+  }
   return {
     state,
     actionsWith: (zoom) => (
-      <ViewerActions chart={chart} image={state.image} zoom={zoom} time={time} onTimes={() => setIsPicking(true)} />
+      <ViewerActions chart={chart} image={state.image} zoom={zoom} time={time} onTimes={pickTime} />
     ),
     timePicker: isPicking && (
       <TimePicker
         title={t('viewer.issueTime')}
         choices={choices}
         chosen={state.image?.issue.issueTimeUtc ?? time}
-        onChoose={(chosen) => onTime(chosen === choices.times[0] ? undefined : chosen)}
+        onChoose={(chosen) => onTime(chosen === choices.times[0] && !state.earlier ? undefined : chosen)}
         onClose={() => setIsPicking(false)}
       />
     ),

@@ -154,13 +154,3 @@ export function useOpenedChart(chart: ChartDef, time?: string): ChartImageState 
   const opensOn = useMemo(() => (time ? undefined : heldOf(chart.id).issue), [chart.id, time])
   return usePictures(chart, time, 'full', opensOn)
 }
-
-/** The newest thumbnail of a chart that is not being opened, or its sheet where the device has only that. */
-export function useLatestPreview(chart: ChartDef): { preview: ChartImage | undefined; failure: FailureKind | null } {
-  const cached = useImagesOf(chart.id)
-  const { listed: [issue] = [], check } = useIssues(chart)
-  const isMissing = issue && !findImage(cached, issue, 'thumb')
-  const download = useDownload(isMissing ? { chartId: chart.id, issue, size: 'thumb' } : undefined)
-  const { thumbnail, sheet } = heldOf(chart.id)
-  return { preview: thumbnail ?? sheet, failure: check.failure ?? download.failure ?? null }
-}

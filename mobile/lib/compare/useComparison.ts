@@ -1,8 +1,8 @@
 // The latest picture of a chart, and an earlier one.
 import { isoTime, type ChartDef } from '@chart-viewer/core'
 
+import { useTimeChoices, type TimeChoices } from '@/lib/charts/issues'
 import { useChartImage, type ChartImageState } from '@/lib/charts/useChartImage'
-import { useTimeChoices, type TimeChoices } from '@/lib/viewer/useTimeChoices'
 
 export interface Comparison {
   latest: ChartImageState
