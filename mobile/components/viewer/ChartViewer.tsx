@@ -8,6 +8,7 @@ import { IconButton } from '@/components/ui/IconButton'
 import { useWords } from '@/lib/i18n/language'
 import { usePinRound } from '@/lib/pins/usePinRound'
 import { withAccess } from '@/lib/plan/access'
+import { openGuide } from '@/lib/shell/navigation'
 import { useCanSplit } from '@/lib/split/useCanSplit'
 import { useChartView, type ChartView } from '@/lib/viewer/useChartView'
 import { stepTo } from '@/lib/viewer/viewActions'
@@ -85,7 +86,7 @@ function GuideButton({ chart }: { chart: ChartDef }): ReactNode {
       label={t('viewer.guide')}
       testID="open-guide"
       repeats={false}
-      onPress={() => router.navigate({ pathname: '/guide/[id]', params: { id: chart.id } })}
+      onPress={() => openGuide(chart.id)}
     />
   )
 }
