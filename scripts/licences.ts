@@ -6,6 +6,7 @@ import { fileURLToPath } from 'node:url'
 interface Manifest {
   name: string
   license?: string
+  author?: string | { name: string }
   private?: boolean
   dependencies?: Record<string, string>
 }
@@ -31,24 +32,44 @@ for (const folder of folders) {
     if (!BUILD_TOOL.test(name)) folders.add(locate(name, folder))
 }
 
+const LICENCE_SECTION = /^(?:#+ *)?licen[cs]e\n[^]*?permission is hereby granted[^]*?in the\s+software\./im
+
+/** Its licence files, or failing those the licence at the foot of its README. */
+function noticeOf(folder: string): string {
+  const read = (name: RegExp): string =>
+    readdirSync(folder)
+      .filter((file) => name.test(file))
+      .map((file) => readFileSync(join(folder, file), 'utf8').replaceAll('\r', ''))
+      .join('\n\n')
+  return read(/^licen[cs]e/i) || (LICENCE_SECTION.exec(read(/^readme/i))?.[0].replace(/^.*\n-*/, '') ?? '')
+}
+
 // Most packages share their wording, so each text is kept once and the copyright lines apart.
 const texts: string[] = []
 const packages = new Map<string, { name: string; licence: string; copyright: string; text: number }>()
 for (const folder of folders) {
-  const { name, license = '', private: isOurs } = manifestOf(folder)
+  const { name, license = '', author, private: isOurs } = manifestOf(folder)
   if (isOurs) continue
-  const whole = readdirSync(folder)
-    .filter((file) => /^licen[cs]e/i.test(file))
-    .map((file) => readFileSync(join(folder, file), 'utf8').replaceAll('\r', ''))
-    .join('\n\n')
+  const whole = noticeOf(folder)
   const paragraphs = whole.replace(COPYRIGHT, '').split(/\n\s*\n/)
   const text = paragraphs
     .map((paragraph) => paragraph.replace(/\s+/g, ' ').trim())
     .filter(Boolean)
     .join('\n\n')
-  if (!texts.includes(text)) texts.push(text)
-  const copyright = (whole.match(COPYRIGHT) ?? []).map((line) => line.trim()).join('\n')
+  if (text && !texts.includes(text)) texts.push(text)
+  const holder = (typeof author === 'string' ? author : author?.name)?.replace(/\s*[<(].*/, '')
+  const lines = whole.match(COPYRIGHT) ?? (holder && !text ? [`Copyright © ${holder}`] : [])
+  const copyright = lines.map((line) => line.trim()).join('\n')
   packages.set(name, { name, licence: license, copyright, text: texts.indexOf(text) })
+}
+
+// A package that only names its licence gets the wording that most others under that licence ship.
+const worded = [...packages.values()].filter(({ text }) => text >= 0)
+const usersOf = (wording: number): number => worded.filter(({ text }) => text === wording).length
+for (const entry of packages.values()) {
+  if (entry.text >= 0) continue
+  const alike = worded.filter(({ licence }) => licence === entry.licence)
+  entry.text = alike.sort((a, b) => usersOf(b.text) - usersOf(a.text))[0]?.text ?? -1
 }
 
 const sorted = [...packages.values()].sort((a, b) => a.name.localeCompare(b.name, 'en'))

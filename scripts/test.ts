@@ -20,7 +20,8 @@ const steps: Step[] = [
   // Hermes' compiler is not built for every machine, and the bundles are only being checked here.
   {
     name: 'iOS and Android bundles',
-    command: 'pnpm -C mobile exec expo export -p ios -p android --no-bytecode --output-dir dist/native',
+    command:
+      'EXPO_PUBLIC_API_URL=https://charts.example pnpm -C mobile exec expo export -p ios -p android --no-bytecode --output-dir dist/native',
   },
   {
     name: 'app under iOS and Android',

@@ -23,6 +23,8 @@ const WEB_HEADER = { height: 48, backgroundColor: colors.bar }
 
 export const stackOptions = (language: Language): NativeStackNavigationOptions => ({
   headerShadowVisible: false,
+  // From iOS 26 a drag to the right anywhere goes back unless this is set. The swipe from the edge stays.
+  fullScreenGestureEnabled: false,
   ...(Platform.OS === 'web' && { headerStyle: WEB_HEADER }),
   headerBackButtonDisplayMode: 'minimal',
   headerTintColor: colors.accent,

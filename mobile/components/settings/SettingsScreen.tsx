@@ -1,7 +1,5 @@
 // Settings. Everything but sync works offline.
 import { PAGES } from '@chart-viewer/core'
-import Constants from 'expo-constants'
-import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useStore } from 'zustand'
 
@@ -15,6 +13,7 @@ import { Screen } from '@/components/ui/Screen'
 import { LANGUAGE_CHOICES, languageChoice, useWords } from '@/lib/i18n/language'
 import { openPage } from '@/lib/platform/openPage'
 
+import { AboutSection } from './AboutSection'
 import { CacheSection } from './CacheSection'
 import { PlanSection } from './PlanSection'
 import { ZoneSection } from './ZoneSection'
@@ -52,19 +51,7 @@ export function SettingsScreen(): ReactNode {
           />
         ))}
       </Card>
-      <Card flush heading={t('settings.about')}>
-        <Row
-          icon="code-slash"
-          title={t('settings.licences')}
-          testID="settings-licences"
-          onPress={() => router.push('/settings/licences')}
-        />
-        <Row
-          icon="information-circle"
-          title={t('common.appName')}
-          subtitle={t('settings.version', { version: Constants.expoConfig?.version })}
-        />
-      </Card>
+      <AboutSection />
     </Screen>
   )
 }

@@ -13,13 +13,14 @@ import { Button } from '@/components/ui/Button'
 import { Notice } from '@/components/ui/Notice'
 import { tapWatch } from '@/components/ui/Pressable'
 import { fontFiles } from '@/constants/fonts'
-import { navigationTheme, stackOptions } from '@/constants/navigation'
+import { navigationTheme } from '@/constants/navigation'
 import { colors } from '@/constants/theme'
 import { queryClient } from '@/lib/api/queryClient'
 import { useWords } from '@/lib/i18n/language'
 import { disclaimerAccepted } from '@/lib/shell/disclaimer'
 import { prepareToDraw, startServices } from '@/lib/shell/startServices'
 
+import { useStackOptions } from './useStackOptions'
 import { Welcome } from './Welcome'
 
 void SplashScreen.preventAutoHideAsync()
@@ -59,14 +60,14 @@ export function AppRoot(): ReactNode {
 
 // A browser's fonts arrive later, which must not redraw every screen.
 const LoadedApp = memo(function LoadedApp(): ReactNode {
-  const { language } = useWords()
+  const options = useStackOptions()
   const isAccepted = useStore(disclaimerAccepted)
   useEffect(() => startServices(), [])
   if (!isAccepted) return <Welcome />
   return (
     <QueryClientProvider client={queryClient}>
       <ThemeProvider value={navigationTheme}>
-        <Stack screenOptions={stackOptions(language)}>
+        <Stack screenOptions={options}>
           <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
           <Stack.Screen name="paywall" options={{ headerShown: false, animation: 'slide_from_bottom' }} />
           <Stack.Screen name="guide/[id]" options={{ presentation: 'modal' }} />

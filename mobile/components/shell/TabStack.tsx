@@ -3,15 +3,14 @@ import { Stack } from 'expo-router'
 import type { ReactNode } from 'react'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 
-import { stackOptions } from '@/constants/navigation'
-import { useWords } from '@/lib/i18n/language'
+import { useStackOptions } from './useStackOptions'
 
 export function TabStack(): ReactNode {
-  const { language } = useWords()
+  const options = useStackOptions()
   return (
     // A provider of its own measures the insets inside the tab, where the tab bar has changed them.
     <SafeAreaProvider>
-      <Stack screenOptions={stackOptions(language)} />
+      <Stack screenOptions={options} />
     </SafeAreaProvider>
   )
 }

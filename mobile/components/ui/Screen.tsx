@@ -1,6 +1,7 @@
 // The frame of every screen: its title, safe edges, an optional footer, and the toast and question of the moment.
 import { Stack, useIsFocused } from 'expo-router'
-import { useMemo, type ReactNode } from 'react'
+import { BottomTabBarHeightContext } from 'expo-router/js-tabs'
+import { use, useMemo, type ReactNode } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { SafeAreaView } from 'react-native-safe-area-context'
 
@@ -20,10 +21,16 @@ interface Props {
 
 export function Screen({ title, children, scrolls, footer, testID }: Props): ReactNode {
   const isFocused = useIsFocused()
+  // Our own tab bar keeps clear of the home bar itself. iOS's lies over the screen, as part of its inset.
+  const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined
   // New options would redraw the whole stack.
   const options = useMemo(() => ({ title }), [title])
   return (
-    <SafeAreaView edges={['left', 'right', 'bottom']} testID={testID} style={styles.screen}>
+    <SafeAreaView
+      edges={isAboveTabBar ? ['left', 'right'] : ['left', 'right', 'bottom']}
+      testID={testID}
+      style={styles.screen}
+    >
       <Stack.Screen options={options} />
       <View style={styles.body}>
         {scrolls ? (

@@ -5,7 +5,7 @@ import { createInstance, type TFunction } from 'i18next'
 import * as z from 'zod/mini'
 import { useStore } from 'zustand'
 
-import { declarePageLanguage } from '@/lib/platform/pageLanguage'
+import { declareLanguage } from '@/lib/platform/host'
 import { storedValue } from '@/lib/storage/storedValue'
 import * as en from '@/locales/en'
 import * as ja from '@/locales/ja'
@@ -46,5 +46,5 @@ const wordsFor = (choice: Language | 'device'): Words => WORDS[choice === 'devic
 export const words = (): Words => wordsFor(languageChoice.getState())
 export const useWords = (): Words => useStore(languageChoice, wordsFor)
 
-declarePageLanguage(deviceLanguage)
-languageChoice.subscribe(() => declarePageLanguage(words().language))
+declareLanguage(deviceLanguage)
+languageChoice.subscribe(() => declareLanguage(words().language))

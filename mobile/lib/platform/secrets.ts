@@ -9,8 +9,11 @@ export interface SecretStore {
   remove(name: SecretName): Promise<void>
 }
 
+// Charts are saved in the background, usually while the phone is locked.
+const WHILE_LOCKED = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK }
+
 export const secrets: SecretStore = {
   read: (name) => SecureStore.getItemAsync(name),
-  write: (name, value) => SecureStore.setItemAsync(name, value),
+  write: (name, value) => SecureStore.setItemAsync(name, value, name === 'install-token' ? WHILE_LOCKED : {}),
   remove: (name) => SecureStore.deleteItemAsync(name),
 }

@@ -4,7 +4,7 @@ import { AppState } from 'react-native'
 import { onReconnect, watchNetwork } from '@/lib/api/network'
 import { persistQueries, queryClient } from '@/lib/api/queryClient'
 import { keepNewestOf, repairCache } from '@/lib/charts/imageCache'
-import { startClock, tick } from '@/lib/platform/clock'
+import { logFault } from '@/lib/feedback/log'
 import { showToast } from '@/lib/feedback/toast'
 import { words } from '@/lib/i18n/language'
 import { recoverDrafts } from '@/lib/ink/recovery'
@@ -13,6 +13,8 @@ import { pinnedIds, pins } from '@/lib/pins/store'
 import { warmFirstTiles } from '@/lib/pins/warmPictures'
 import { countAgainstLimits } from '@/lib/plan/access'
 import { checkEntitlement, watchExpiry } from '@/lib/plan/entitlement'
+import { startClock, tick } from '@/lib/platform/clock'
+import { askToKeepStorage, watchUncaughtErrors } from '@/lib/platform/host'
 import { countReports, reports } from '@/lib/reports/store'
 import { followOtherTabs, loadStorage, noteFailedWrite, storageTrouble } from '@/lib/storage/disk'
 import { startSync } from '@/lib/sync/runner'
@@ -23,6 +25,19 @@ function reportStorageTrouble(): () => void {
   const tell = (trouble: 'damaged' | 'writeFailed'): void => showToast(words().t(`common.storage.${trouble}`))
   if (storageTrouble.getState().damaged > 0) tell('damaged')
   return storageTrouble.subscribe((now, before) => tell(now.damaged > before.damaged ? 'damaged' : 'writeFailed'))
+}
+
+/** Some browsers ask the user, so this waits until there is something to lose. */
+function keepWhatIsMade(): () => void {
+  let hasAsked = false
+  function ask(): void {
+    if (hasAsked || pinnedIds().length + countReports() === 0) return
+    hasAsked = true
+    askToKeepStorage()
+  }
+  ask()
+  const stops = [pins.subscribe(ask), reports.subscribe(ask)]
+  return () => stops.forEach((stop) => stop())
 }
 
 function watchForeground(): () => void {
@@ -51,6 +66,8 @@ export function startServices(): () => void {
   void checkEntitlement()
   recoverDrafts()
   const stops = [
+    watchUncaughtErrors((error) => logFault('uncaught', error)),
+    keepWhatIsMade(),
     stopPersisting,
     startClock(),
     followOtherTabs(),

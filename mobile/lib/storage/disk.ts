@@ -1,9 +1,8 @@
 // The versioned envelope around everything in AsyncStorage, read once before anything renders or writes.
-import AsyncStorage from '@react-native-async-storage/async-storage'
 import * as z from 'zod/mini'
 import { createStore } from 'zustand'
 
-import { watchOtherTabs } from '@/lib/platform/otherTabs'
+import { keyValues } from '@/lib/platform/keyValues'
 
 export const PREFIX = 'wcv/'
 const DAMAGED_PREFIX = 'wcv-damaged/'
@@ -28,9 +27,8 @@ let snapshot: Map<string, string> | null = null
 const readers: (() => void)[] = []
 
 export async function loadStorage(): Promise<void> {
-  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(PREFIX))
-  const pairs = await AsyncStorage.multiGet(keys)
-  snapshot = new Map(pairs.flatMap(([key, text]) => (text === null ? [] : [[key.slice(PREFIX.length), text]])))
+  const pairs = await keyValues.readAll(PREFIX)
+  snapshot = new Map(pairs.map(([key, text]) => [key.slice(PREFIX.length), text]))
   for (const read of readers) read()
 }
 
@@ -46,7 +44,7 @@ const followers: ((key: string) => void)[] = []
 export const whenChangedElsewhere = (follow: (key: string) => void): void => void followers.push(follow)
 
 export const followOtherTabs = (): (() => void) =>
-  watchOtherTabs((fullKey, text) => {
+  keyValues.watch((fullKey, text) => {
     if (!fullKey.startsWith(PREFIX)) return
     const key = fullKey.slice(PREFIX.length)
     if (text === null) snapshot?.delete(key)
@@ -88,7 +86,8 @@ export function readEntry<T>(key: string, format: Format<T>): T | undefined {
 
   const rescued = current && format.salvage?.(current.data)
   storageTrouble.setState(({ damaged }) => ({ damaged: damaged + 1 }))
-  AsyncStorage.setItem(DAMAGED_PREFIX + key, text)
+  keyValues
+    .write(DAMAGED_PREFIX + key, text)
     .then(() => {
       // What a later release wrote stays in place for it.
       if (snapshot?.get(key) !== text || (envelope && envelope.v > format.version)) return
@@ -105,9 +104,9 @@ function claim(key: string): string {
 }
 
 export const writeEntry = async <T>(key: string, { version }: Format<T>, data: T): Promise<void> =>
-  AsyncStorage.setItem(claim(key), JSON.stringify({ v: version, data }))
+  keyValues.write(claim(key), JSON.stringify({ v: version, data }))
 
-export const removeEntry = async (key: string): Promise<void> => AsyncStorage.removeItem(claim(key))
+export const removeEntry = async (key: string): Promise<void> => keyValues.remove(claim(key))
 
 export const noteFailedWrite = (): void =>
   storageTrouble.setState(({ failedWrites }) => ({ failedWrites: failedWrites + 1 }))

@@ -4,6 +4,7 @@ export const common = {
   reports: 'Reports',
   retry: 'Retry',
   cancel: 'Cancel',
+  back: 'Back',
   close: 'Close',
   done: 'Done',
   undo: 'Undo',
@@ -19,6 +20,12 @@ export const common = {
     limits:
       'Charts here can be late, missing or out of date. Read the time printed on each one. The app issues no forecasts or warnings of its own.',
     banner: 'Unofficial app. Check official sources before any safety, navigation or business decision.',
+  },
+  fault: {
+    title: 'This screen could not be shown',
+    message: 'Your pins and saved reports are safe. If it happens again, Settings has a log that you can copy.',
+    home: 'Go to Home',
+    notLoaded: 'This screen has not been downloaded yet. Check your connection.',
   },
   storage: {
     damaged: 'Some saved data could not be read and was set aside. The rest has loaded.',

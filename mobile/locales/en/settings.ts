@@ -26,6 +26,15 @@ export const settings = {
     noaa: 'High-level significant weather and FL340 winds.',
   },
   about: 'About',
+  privacy: 'Privacy',
+  termsOfUse: 'Terms of use',
+  log: {
+    title: 'Faults logged: {{entries}}',
+    hint: 'Kept on this device only, with no position, key or note',
+    copy: 'Copy',
+    copied: 'Log copied',
+    notCopied: 'The log could not be copied.',
+  },
   licences: 'Third-party licences',
   version: 'Version {{version}}',
 }

@@ -28,6 +28,15 @@ export const settings: typeof english = {
     noaa: '高高度悪天予想図とFL340の風・気温。',
   },
   about: 'このアプリについて',
+  privacy: 'プライバシー',
+  termsOfUse: '利用規約',
+  log: {
+    title: '不具合のログ：{{entries}}件',
+    hint: '端末内にのみ保存され、位置・キー・メモは含みません',
+    copy: 'コピー',
+    copied: 'ログをコピーしました',
+    notCopied: 'ログをコピーできませんでした。',
+  },
   licences: 'サードパーティのライセンス',
   version: 'バージョン {{version}}',
 }
