@@ -36,7 +36,7 @@ export type Intent =
   | { action: 'open' | 'export' | 'pin' | 'compare'; chartId: string }
   | { action: 'overlay' | 'split' | 'saveReport' | 'sync' }
 
-export interface Standing {
+export interface PlanState {
   isPro: boolean
   pinnedIds: readonly string[]
   /** Reports that are not deleted. */
@@ -50,22 +50,22 @@ export type Verdict = { allowed: true; trial?: TrialFeature } | { allowed: false
 const ALLOWED: Verdict = { allowed: true }
 const refuse = (reason: Refusal): Verdict => ({ allowed: false, reason })
 
-export function decide(intent: Intent, standing: Standing): Verdict {
-  if (standing.isPro) return ALLOWED
+export function decide(intent: Intent, state: PlanState): Verdict {
+  if (state.isPro) return ALLOWED
   if ('chartId' in intent && findChart(intent.chartId)?.tier === 'pro') return refuse('paidChart')
   switch (intent.action) {
     case 'open':
     case 'export':
       return ALLOWED
     case 'pin':
-      return standing.pinnedIds.length < FREE_PIN_LIMIT || standing.pinnedIds.includes(intent.chartId)
+      return state.pinnedIds.length < FREE_PIN_LIMIT || state.pinnedIds.includes(intent.chartId)
         ? ALLOWED
         : refuse('pinLimit')
     case 'saveReport':
-      return standing.reportCount < FREE_REPORT_LIMIT ? ALLOWED : refuse('reportLimit')
+      return state.reportCount < FREE_REPORT_LIMIT ? ALLOWED : refuse('reportLimit')
     case 'overlay':
     case 'compare':
-      return standing.usedTrials.includes(intent.action) ? refuse('trialUsed') : { allowed: true, trial: intent.action }
+      return state.usedTrials.includes(intent.action) ? refuse('trialUsed') : { allowed: true, trial: intent.action }
     case 'split':
     case 'sync':
       return refuse('paidFeature')

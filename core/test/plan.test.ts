@@ -33,7 +33,7 @@ test.each([
   ['sync', null, 'paidFeature paidFeature paidFeature yes'],
 ])('%s %s: %s', (action, chartId, expected) => {
   const intent = chartId ? { action, chartId } : { action }
-  expect([fresh, full, lapsed, pro].map((standing) => outcome(decide(intent, standing))).join(' ')).toBe(expected)
+  expect([fresh, full, lapsed, pro].map((state) => outcome(decide(intent, state))).join(' ')).toBe(expected)
 })
 
 const chart = fc.constantFrom(...CATALOGUE)
@@ -42,7 +42,7 @@ const intent = fc.oneof(
   fc.record({ action: chartAction, chartId: chart.map(({ id }) => id) }),
   fc.record({ action: fc.constantFrom('overlay', 'split', 'saveReport', 'sync') }),
 )
-const freeStanding = fc.record({
+const freePlanState = fc.record({
   isPro: fc.constant(false),
   pinnedIds: fc.uniqueArray(
     chart.map(({ id }) => id),
@@ -54,23 +54,19 @@ const freeStanding = fc.record({
 
 test('Pro may do anything, and spends no trial', () => {
   fc.assert(
-    fc.property(
-      intent,
-      freeStanding,
-      (wish, standing) => outcome(decide(wish, { ...standing, isPro: true })) === 'yes',
-    ),
+    fc.property(intent, freePlanState, (wish, state) => outcome(decide(wish, { ...state, isPro: true })) === 'yes'),
     { seed: 3 },
   )
 })
 
-test('no standing and no spelling lets a free user at a paid chart', () => {
+test('no state and no spelling lets a free user at a paid chart', () => {
   const paidId = chart.filter(({ tier }) => tier === 'pro').chain(({ id }) => fc.mixedCase(fc.constant(id)))
   fc.assert(
     fc.property(
       chartAction,
       paidId,
-      freeStanding,
-      (action, chartId, standing) => outcome(decide({ action, chartId }, standing)) === 'paidChart',
+      freePlanState,
+      (action, chartId, state) => outcome(decide({ action, chartId }, state)) === 'paidChart',
     ),
     { seed: 4 },
   )
@@ -78,11 +74,7 @@ test('no standing and no spelling lets a free user at a paid chart', () => {
 
 test('having used less never takes a right away', () => {
   fc.assert(
-    fc.property(
-      intent,
-      freeStanding,
-      (wish, standing) => !decide(wish, standing).allowed || decide(wish, fresh).allowed,
-    ),
+    fc.property(intent, freePlanState, (wish, state) => !decide(wish, state).allowed || decide(wish, fresh).allowed),
     { seed: 5 },
   )
 })

@@ -1,4 +1,5 @@
-import { CATALOGUE, createSearch } from '@chart-viewer/core'
+import { CATALOGUE, FAMILIES } from '@chart-viewer/core'
+import { createSearch } from '@chart-viewer/core/search'
 import { expect, test } from 'vitest'
 
 import { seriousFaults } from '../support/axe'
@@ -11,7 +12,7 @@ test.each([
   [PHONE, 'en'],
   [TABLET, 'ja'],
 ])(
-  'at %j in %s, the catalogue, its sheet, the Paywall and Settings are accessible, with 44 pt targets',
+  'at %j in %s, the list, its grids, a guide, the Paywall and Settings are accessible, with 44 pt targets',
   async (viewport, language) => {
     const page = await open('/catalogue', { viewport, language, pins: ['asas', 'spas', 'fsas24', 'radar'] })
     const check = async (testId) => {
@@ -20,7 +21,7 @@ test.each([
       await page.waitForFunction(() => document.getAnimations().length === 0)
       expect(await seriousFaults(page)).toEqual([])
       const small = await page
-        .locator('[role=button], [role=switch], [role=radio], input')
+        .locator('[role=button], [role=switch], [role=radio], [role=checkbox], input')
         .evaluateAll((controls) =>
           controls
             .filter(({ offsetWidth, offsetHeight }) => offsetWidth > 0 && Math.min(offsetWidth, offsetHeight) < 44)
@@ -29,22 +30,102 @@ test.each([
       expect(small).toEqual([])
     }
     await check('chart-row-asas')
+    for (const grid of ['levels', 'places']) {
+      await page.getByTestId(`view-${grid}`).click()
+      await check(`grid-${grid}`)
+    }
+    await page.getByTestId('catalogue-search').fill('fsas48 banana')
+    await check('left-out')
     await page.getByTestId('chart-info-fsas48').click()
-    await check('info-preview')
-    await page.getByTestId('info-pin').click()
+    await check('chart-guide')
+    await page.getByTestId('guide-pin').click()
     await check('swap-radar')
     await page.goto('/settings')
     await check('plan-status')
   },
 )
 
-test('a tablet lays the rows out across its width', async () => {
+test.each(['en', 'ja'])(
+  'at 360 px in %s, every family is in view and no name is cut off or split',
+  async (language) => {
+    const page = await open('/catalogue', { viewport: { width: 360, height: 640 }, language })
+    for (const family of FAMILIES) {
+      const { x, y, width } = await page.getByTestId(`filter-${family}`).boundingBox()
+      expect([x >= 0, x + width <= 360, y < 320], family).toEqual([true, true, true])
+    }
+    const faults = (selector) =>
+      page.locator(selector).evaluateAll((controls) =>
+        controls.flatMap((control) => {
+          const walker = document.createTreeWalker(control, NodeFilter.SHOW_TEXT)
+          const found = []
+          for (let node; (node = walker.nextNode());) {
+            const range = document.createRange()
+            range.selectNode(node)
+            if (range.getBoundingClientRect().right > control.getBoundingClientRect().right + 1) found.push(node.data)
+            for (const { 0: figure, index } of node.data.matchAll(/\d+\u2060?(時\u2060?間|\s?hPa|\sh\b)/g)) {
+              range.setStart(node, index)
+              range.setEnd(node, index + figure.length)
+              if (range.getBoundingClientRect().height > 26) found.push(node.data)
+            }
+          }
+          return found
+        }),
+      )
+    await page.getByTestId('chart-row-warnings').waitFor()
+    expect(await faults('[data-testid^=chart-row-], [data-testid^=series-row-], [data-testid^=filter-]')).toEqual([])
+    for (const grid of ['levels', 'places']) {
+      await page.getByTestId(`view-${grid}`).click()
+      await page.getByTestId(`grid-${grid}`).waitFor()
+      expect(await faults('[data-testid^=cell-]')).toEqual([])
+    }
+  },
+)
+
+test('on a tablet the list and the guide stand side by side', async () => {
   const page = await open('/catalogue', { viewport: TABLET })
-  const [first, second] = await Promise.all(
-    ['spas', 'asas'].map((id) => page.getByTestId(`chart-row-${id}`).boundingBox()),
+  const [list, guide] = await Promise.all(
+    ['catalogue-list', 'guide-pane'].map((id) => page.getByTestId(id).boundingBox()),
   )
-  expect(second.y).toBe(first.y)
-  expect(second.x).toBeGreaterThan(first.x + first.width)
+  expect(guide.y).toBe(list.y)
+  expect(guide.x).toBeGreaterThanOrEqual(list.x + list.width)
+})
+
+test('a phone on its side shows three rows of charts', async () => {
+  const page = await open('/catalogue', { viewport: { width: 844, height: 390 } })
+  const [list, third] = await Promise.all(
+    ['catalogue-list', 'chart-row-fsas48'].map((id) => page.getByTestId(id).boundingBox()),
+  )
+  expect(third.y + third.height).toBeLessThanOrEqual(list.y + list.height)
+})
+
+test('after a failed purchase, the buttons are where they were', async () => {
+  const page = await open('/chart/aupq35', { billing: 'fail' })
+  const places = () => Promise.all(['monthly', 'lifetime'].map((id) => page.getByTestId(`buy-pro_${id}`).boundingBox()))
+  const before = await places()
+  await page.getByTestId('buy-pro_monthly').click()
+  await page.getByTestId('paywall-outcome').waitFor()
+  expect(await places()).toEqual(before)
+})
+
+test('two taps on a locked row open the Paywall and buy nothing, with the row where a button will be', async () => {
+  const page = await open('/paywall')
+  const button = await page.getByTestId('buy-pro_lifetime').boundingBox()
+  const [x, y] = [button.x + button.width / 2, button.y + button.height / 2]
+  await page.goto('/catalogue')
+  await page.getByTestId('filter-upper').click()
+  await page.getByTestId('chart-row-feas50').waitFor()
+  // The touches carry their own times, so the gap between them is a person's on any machine.
+  const screen = await page.context().newCDPSession(page)
+  const began = Date.now() / 1000
+  const tap = async (timestamp) => {
+    await screen.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x, y }], timestamp })
+    await screen.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [], timestamp: timestamp + 0.05 })
+  }
+  await tap(began)
+  await page.getByTestId('buy-pro_lifetime').waitFor()
+  await tap(began + 0.3)
+  await page.getByTestId('paywall-close').click()
+  await page.getByTestId('chart-row-feas50').getByTestId('row-lock').waitFor()
 })
 
 test("a family's heading stays in view while its rows scroll", async () => {
@@ -62,7 +143,7 @@ test('results can be scrolled to their end, and typing on returns to the top wit
   const list = page.getByTestId('catalogue-list')
   await page.getByTestId('catalogue-search').pressSequentially('f')
   await list.evaluate((element) => (element.scrollTop = element.scrollHeight))
-  await expect.poll(() => page.getByTestId(/^chart-row-/).count()).toBe(createSearch(CATALOGUE)('f').length)
+  await expect.poll(() => page.getByTestId(/^chart-row-/).count()).toBe(createSearch(CATALOGUE)('f').matches.length)
   await page.keyboard.type('xfe50', { delay: 200 })
   expect(await page.getByTestId('catalogue-search').inputValue()).toBe('fxfe50')
   await expect.poll(() => list.evaluate(({ scrollTop }) => scrollTop)).toBe(0)

@@ -1,60 +1,119 @@
-// The catalogue's scrolling list, with sticky family headings.
-import type { ChartDef } from '@chart-viewer/core'
+// The catalogue's scrolling list. The items under a sticky family heading read as one card.
+import { FAMILY_NAMES, type ChartDef } from '@chart-viewer/core'
 import { memo, useEffect, useMemo, useRef, useState, type ReactNode } from 'react'
-import { Platform, ScrollView, useWindowDimensions, View } from 'react-native'
+import { Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 
-import type { Line } from '@/lib/catalogue/lines'
-import { useLatest } from '@/lib/charts/useLatest'
+import { Heading } from '@/components/ui/Heading'
+import { Text } from '@/components/ui/Text'
+import { colors, radius, space } from '@/constants/theme'
+import type { Item } from '@/lib/catalogue/items'
+import { issueOf, useLatest, type Latest } from '@/lib/charts/issues'
+import { useWords } from '@/lib/i18n/language'
 import { useGradualCount } from '@/lib/shell/useGradualCount'
 
-import { CatalogueLine } from './CatalogueLine'
-import { RecentCharts } from './RecentCharts'
-import { ROW_HEIGHT } from './rowStyles'
+import { ChartRow, ROW_HEIGHT, SeriesRow } from './ChartRow'
 
-interface Props {
-  lines: Line[]
+interface Shared {
   columns: number
+  /** The chart whose guide is beside the list. */
+  explained: ChartDef | null
+  onExplain: (chart: ChartDef) => void
+  onToggleSeries: (seriesId: string) => void
+}
+
+interface ItemProps extends Shared {
+  item: Item
+  opensCard: boolean
+  closesCard: boolean
+  latest: Latest | undefined
+}
+
+const ListItem = memo(function ListItem(props: ItemProps): ReactNode {
+  const { item, columns, opensCard, closesCard, latest, explained, onExplain, onToggleSeries } = props
+  const { language } = useWords()
+  if (item.kind === 'heading') {
+    return (
+      <View style={styles.heading}>
+        <Heading>{`${FAMILY_NAMES[item.family][language]} · ${item.count}`}</Heading>
+      </View>
+    )
+  }
+  const isMember = item.kind === 'group' || (item.kind === 'charts' && item.inSeries)
+  return (
+    <View
+      style={[
+        styles.item,
+        opensCard ? styles.opens : styles.ruled,
+        closesCard && styles.closes,
+        isMember && styles.member,
+      ]}
+    >
+      {item.kind === 'series' && (
+        <SeriesRow series={item.series} members={item.members} isOpen={item.isOpen} onToggle={onToggleSeries} />
+      )}
+      {item.kind === 'group' && (
+        <Text role="heading" aria-level={3} size="small" face="strong" style={styles.group}>
+          {item.name[language]}
+        </Text>
+      )}
+      {item.kind === 'charts' &&
+        Array.from({ length: columns }, (_, column) => {
+          const match = item.matches[column]
+          return match ? (
+            <ChartRow
+              key={column}
+              chart={match.chart}
+              inSeries={item.inSeries}
+              validAt={issueOf(latest?.[match.chart.id])?.validFrom}
+              why={match.reasons.map((reason) => reason[language]).join(' · ')}
+              panel={match.panel}
+              isExplained={match.chart === explained}
+              onExplain={onExplain}
+            />
+          ) : (
+            <View key={column} style={styles.gap} />
+          )
+        })}
+    </View>
+  )
+})
+
+interface Props extends Shared {
+  items: Item[]
   /** When this changes, the list starts again from the top. */
   question: object
-  showsRecent: boolean
-  /** While the user types, only the lines in view are kept, so that a keystroke has little to redraw. */
+  /** Scrolls away with the first rows. */
+  header: ReactNode
+  /** While the user types, only the items in view are kept, so that a keystroke has little to redraw. */
   isTyping: boolean
-  onInfo: (chart: ChartDef) => void
-  onToggleSeries: (seriesId: string) => void
 }
 
 /** The header, the search field, the filters and the tab bar. */
 const HEIGHT_AROUND = 200
 
-/** Headings are lower than rows, so more of their lines fit. */
-const linesToFill = (lines: Line[], windowHeight: number): number =>
-  Math.max(4, Math.ceil((windowHeight - HEIGHT_AROUND) / ROW_HEIGHT)) + (lines[0]?.kind === 'heading' ? 3 : 0)
-
-const isInCard = (line: Line | undefined): boolean => line !== undefined && line.kind !== 'heading'
+const isInCard = (item: Item | undefined): boolean => item !== undefined && item.kind !== 'heading'
 
 /** The open members whose valid day can be worked out from a run. */
-const datedMembers = (lines: Line[]): string[] =>
-  lines
-    .flatMap((line) => (line.kind === 'charts' && line.inSeries ? line.charts : []))
-    .flatMap(({ id, timeBasis }) => (timeBasis === 'base' ? id : []))
+const datedMembers = (items: Item[]): string[] =>
+  items
+    .flatMap((item) => (item.kind === 'charts' && item.inSeries ? item.matches : []))
+    .flatMap(({ chart }) => (chart.timeBasis === 'base' && (chart.leadHours[0] ?? 0) >= 24 ? chart.id : []))
 
 export const CatalogueList = memo(function CatalogueList({
-  lines,
-  columns,
+  items,
   question,
-  showsRecent,
+  header,
   isTyping,
-  onInfo,
-  onToggleSeries,
+  ...shared
 }: Props): ReactNode {
   const list = useRef<ScrollView>(null)
   const { height } = useWindowDimensions()
-  const { data: latest } = useLatest(datedMembers(lines))
+  const { data: latest } = useLatest(datedMembers(items))
   const [scrolledFor, setScrolledFor] = useState<object>()
   const isPaused = isTyping && scrolledFor !== question
   const subject = useMemo(() => ({ question, isPaused }), [question, isPaused])
-  const count = useGradualCount({ total: lines.length, screenful: linesToFill(lines, height), isPaused, subject })
-  const drawn = lines.slice(0, count)
+  const screenful = Math.max(4, Math.ceil((height - HEIGHT_AROUND) / ROW_HEIGHT))
+  const drawn = items.slice(0, useGradualCount({ total: items.length, screenful, isPaused, subject }))
   useEffect(() => {
     if (scrolledFor && scrolledFor !== question) list.current?.scrollTo({ y: 0, animated: false })
   }, [question, scrolledFor])
@@ -67,23 +126,32 @@ export const CatalogueList = memo(function CatalogueList({
       keyboardShouldPersistTaps="handled"
       // A browser would take the jump back to the top for a drag, and drop the focus in mid-word.
       keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
-      stickyHeaderIndices={drawn.flatMap((line, index) => (line.kind === 'heading' ? index + 1 : []))}
+      stickyHeaderIndices={drawn.flatMap((item, index) => (item.kind === 'heading' ? index + 1 : []))}
     >
-      <View>{showsRecent && <RecentCharts />}</View>
-      {drawn.map((line, index) => (
-        <CatalogueLine
-          // A line is reused for whatever takes its place, which is far quicker than making a new one.
+      <View>{header}</View>
+      {drawn.map((item, index) => (
+        <ListItem
+          // An item is reused for whatever takes its place, which is far quicker than making a new one.
           key={index}
-          line={line}
-          columns={columns}
-          opensCard={!isInCard(lines[index - 1])}
-          closesCard={!isInCard(lines[index + 1])}
+          item={item}
+          opensCard={!isInCard(items[index - 1])}
+          closesCard={!isInCard(items[index + 1])}
           latest={latest}
-          onInfo={onInfo}
-          onToggleSeries={onToggleSeries}
+          {...shared}
         />
       ))}
-      <View style={{ height: (lines.length - drawn.length) * ROW_HEIGHT }} />
+      <View style={{ height: (items.length - drawn.length) * ROW_HEIGHT }} />
     </ScrollView>
   )
+})
+
+const styles = StyleSheet.create({
+  heading: { paddingHorizontal: space.md, paddingVertical: space.sm, backgroundColor: colors.screen },
+  item: { flexDirection: 'row', marginHorizontal: space.md, overflow: 'hidden', backgroundColor: colors.card },
+  ruled: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colors.hairline },
+  opens: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  closes: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card, marginBottom: space.md },
+  member: { paddingLeft: space.md, backgroundColor: colors.bar },
+  group: { paddingHorizontal: space.md, paddingVertical: space.sm },
+  gap: { flex: 1 },
 })

@@ -1,20 +1,28 @@
 // The catalogue. It ships in the app, so browsing and search work offline.
-import type { ChartDef } from '@chart-viewer/core'
-import { useState, type ReactNode } from 'react'
+import { Stack } from 'expo-router'
+import { useMemo, type ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
+import { SafeAreaView } from 'react-native-safe-area-context'
 
 import { Screen } from '@/components/ui/Screen'
 import { useWords } from '@/lib/i18n/language'
+import { useIsShort } from '@/lib/platform/window'
 
 import { ChartFinder } from './ChartFinder'
-import { InfoSheet } from './InfoSheet'
 
 export function CatalogueScreen(): ReactNode {
   const { t } = useWords()
-  const [explained, setExplained] = useState<ChartDef | null>(null)
+  const isShort = useIsShort()
+  // On its side, a phone needs the header's room for rows, and the tab bar names the screen.
+  const options = useMemo(() => ({ headerShown: !isShort }), [isShort])
   return (
     <Screen title={t('catalogue.title')}>
-      <ChartFinder onInfo={setExplained} />
-      {explained && <InfoSheet chart={explained} onClose={() => setExplained(null)} />}
+      <Stack.Screen options={options} />
+      <SafeAreaView edges={isShort ? ['top'] : []} style={styles.fill}>
+        <ChartFinder />
+      </SafeAreaView>
     </Screen>
   )
 }
+
+const styles = StyleSheet.create({ fill: { flex: 1 } })

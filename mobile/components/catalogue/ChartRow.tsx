@@ -1,67 +1,218 @@
-// A chart in the catalogue: opens it, explains it, pins it.
-import { chartLabel, formatDay, formatWeekday, type ChartDef } from '@chart-viewer/core'
+// The rows of the list: a chart, which opens, explains and pins, and a series, which opens into its members.
+import { chartLabel, formatDay, formatWeekday, type ChartDef, type Series } from '@chart-viewer/core'
 import { memo, type ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, View, type PressableStateCallbackType, type StyleProp, type ViewStyle } from 'react-native'
 
+import { ChartDiagram } from '@/components/guide/ChartDiagram'
 import { PinToggle } from '@/components/pins/PinToggle'
+import { Icon } from '@/components/ui/Icon'
 import { IconButton } from '@/components/ui/IconButton'
 import { Pressable } from '@/components/ui/Pressable'
-import { IconSquare } from '@/components/ui/Row'
+import { Text } from '@/components/ui/Text'
+import { StoredImage } from '@/components/viewer/StoredImage'
+import { colors, radius, space } from '@/constants/theme'
+import { unbroken } from '@/lib/catalogue/unbroken'
+import { briefTimes } from '@/lib/charts/wording'
+import { useZone } from '@/lib/charts/zone'
 import { useWords } from '@/lib/i18n/language'
+import { useChartState } from '@/lib/offline/useChartState'
+import { usePinnedIds } from '@/lib/pins/store'
 import { useIsLocked } from '@/lib/plan/access'
 import { openChart } from '@/lib/shell/navigation'
 
-import { FAMILY_ICONS } from './familyIcons'
-import { rowStyles } from './rowStyles'
-import { RowWords } from './RowWords'
+/** The least; long names and large text make a row higher. */
+export const ROW_HEIGHT = 72
+const PICTURE = 52
 
-interface Props {
+interface FaceProps {
+  chart: ChartDef
+  /** A stored picture to show in place of the diagram. */
+  picture?: string
+  isLocked: boolean
+  code: string | null
+  title: string
+  subtitle: string
+  note?: string
+  why?: string
+}
+
+/** The code leads, since the official names begin alike. Nothing is cut short. */
+function RowFace({ chart, picture, isLocked, code, title, subtitle, note, why }: FaceProps): ReactNode {
+  return (
+    <>
+      <View>
+        {picture ? (
+          <View testID="row-thumbnail" style={styles.thumbnail}>
+            <StoredImage path={picture} contentFit="cover" />
+          </View>
+        ) : (
+          <ChartDiagram chart={chart} size={PICTURE} />
+        )}
+        {isLocked && (
+          <View testID="row-lock" style={styles.lock}>
+            <Icon name="lock-closed" size={12} tone="text" />
+          </View>
+        )}
+      </View>
+      <View style={styles.words}>
+        {code && (
+          <Text size="caption" face="figures" tone="accent">
+            {code}
+          </Text>
+        )}
+        <Text>{unbroken(title)}</Text>
+        {subtitle !== '' && (
+          <Text size="caption" tone="quiet">
+            {unbroken(subtitle)}
+          </Text>
+        )}
+        {!!note && <Text size="caption">{note}</Text>}
+        {!!why && (
+          <Text testID="row-why" size="caption" tone="good">
+            {`✓ ${unbroken(why)}`}
+          </Text>
+        )}
+      </View>
+    </>
+  )
+}
+
+const targetStyle = ({ pressed }: PressableStateCallbackType): StyleProp<ViewStyle> =>
+  pressed ? [styles.target, styles.pressed] : styles.target
+
+interface ChartProps {
   chart: ChartDef
   /** Under its series' row, a member needs only what sets it apart. */
   inSeries: boolean
   validAt?: string
-  onInfo: (chart: ChartDef) => void
+  /** What a search found in it, and the panel that this singles out. */
+  why: string
+  panel?: number
+  /** Its guide is beside the list. */
+  isExplained: boolean
+  onExplain: (chart: ChartDef) => void
 }
 
-export const ChartRow = memo(function ChartRow({ chart, inSeries, validAt, onInfo }: Props): ReactNode {
-  const { t, language } = useWords()
-  const isLocked = useIsLocked(chart.id)
+export const ChartRow = memo(function ChartRow(props: ChartProps): ReactNode {
+  const { chart, inSeries, validAt, why, panel, isExplained, onExplain } = props
+  const words = useWords()
+  const { t, language } = words
+  const zone = useZone()
+  const { status, issue, thumbnail } = useChartState(chart.id)
+  const isLocked = status === 'locked'
   const label = chartLabel(chart, language)
   const member = inSeries ? chart.member : null
   const validDay = validAt
     ? t('catalogue.validDay', {
-        weekday: formatWeekday(validAt, 'JST', language),
-        day: formatDay(validAt, 'JST', language),
+        weekday: formatWeekday(validAt, zone, language),
+        day: formatDay(validAt, zone, language),
+        zone,
       })
     : ''
-  // A chart without a code has room for its full name, and its purpose goes under that.
-  const [title, subtitle] = member
-    ? [member.label[language], validDay]
-    : chart.code
-      ? [chart.shortNames[language], chart.names[language]]
-      : [chart.names[language], chart.purpose[language]]
+  const subtitle = member ? validDay : chart.subtitle[language]
+  const held = issue && briefTimes(chart, issue, words, zone).issue
+  const note = thumbnail?.demo ? `${held} · ${t('charts.demo')}` : held
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isExplained && styles.explained]}>
       <Pressable
         role="button"
-        aria-label={[label, subtitle, isLocked && t('charts.state.locked')].filter(Boolean).join(', ')}
+        aria-label={[label, subtitle, note, why, isLocked && t('charts.state.locked')].filter(Boolean).join(', ')}
         testID={`chart-row-${chart.id}`}
-        onPress={() => openChart(chart.id)}
-        style={({ pressed }) => [rowStyles.target, pressed && rowStyles.pressed]}
+        onPress={() => openChart(chart.id, { panel })}
+        style={targetStyle}
       >
-        <IconSquare name={isLocked ? 'lock-closed' : FAMILY_ICONS[chart.family]} tone={isLocked ? 'quiet' : 'accent'} />
-        <RowWords code={member && chart.code?.includes(' ') ? null : chart.code} title={title} subtitle={subtitle} />
+        <RowFace
+          chart={chart}
+          picture={thumbnail?.localUri}
+          isLocked={isLocked}
+          code={member && chart.code?.includes(' ') ? null : chart.code}
+          title={(member?.label ?? chart.shortNames)[language]}
+          subtitle={subtitle}
+          note={note}
+          why={why}
+        />
       </Pressable>
       <IconButton
-        icon="information-circle-outline"
-        tone="quiet"
+        icon={isExplained ? 'information-circle' : 'information-circle-outline'}
+        tone={isExplained ? 'accent' : 'quiet'}
         label={t('catalogue.about', { chart: label })}
         testID={`chart-info-${chart.id}`}
-        onPress={() => onInfo(chart)}
+        repeats={false}
+        onPress={() => onExplain(chart)}
       />
       <PinToggle chartId={chart.id} testID={`pin-toggle-${chart.id}`} />
     </View>
   )
 })
 
-const styles = StyleSheet.create({ row: { flex: 1, flexDirection: 'row', alignItems: 'center' } })
+interface SeriesProps {
+  series: Series
+  members: ChartDef[]
+  isOpen: boolean
+  onToggle: (seriesId: string) => void
+}
+
+export function SeriesRow({ series, members, isOpen, onToggle }: SeriesProps): ReactNode {
+  const { t, language } = useWords()
+  const [first] = members
+  const isLocked = useIsLocked(first?.id ?? '')
+  const pinnedIds = usePinnedIds()
+  const pinned = members.filter(({ id }) => pinnedIds.includes(id)).length
+  const subtitle = [
+    t('catalogue.members', { total: members.length }),
+    pinned > 0 && t('catalogue.membersPinned', { pinned }),
+  ]
+    .filter(Boolean)
+    .join(' · ')
+  const title = series.names[language]
+  return (
+    first && (
+      <Pressable
+        role="button"
+        aria-expanded={isOpen}
+        aria-label={[series.code, title, subtitle, isLocked && t('charts.state.locked')].filter(Boolean).join(', ')}
+        testID={`series-row-${series.id}`}
+        onPress={() => onToggle(series.id)}
+        style={targetStyle}
+      >
+        <RowFace chart={first} isLocked={isLocked} code={series.code} title={title} subtitle={subtitle} />
+        <View style={styles.chevron}>
+          <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} tone="quiet" />
+        </View>
+      </Pressable>
+    )
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { flex: 1, flexDirection: 'row', alignItems: 'center' },
+  explained: { backgroundColor: colors.raised },
+  target: {
+    flex: 1,
+    alignSelf: 'stretch',
+    minHeight: ROW_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingLeft: 10,
+    paddingVertical: space.sm,
+  },
+  pressed: { backgroundColor: colors.pressed },
+  thumbnail: {
+    width: PICTURE,
+    height: PICTURE,
+    borderRadius: radius.control,
+    overflow: 'hidden',
+    backgroundColor: colors.paper,
+  },
+  lock: {
+    position: 'absolute',
+    top: -5,
+    right: -6,
+    padding: 3,
+    borderRadius: radius.chip,
+    backgroundColor: colors.pressed,
+  },
+  words: { flex: 1 },
+  chevron: { paddingRight: space.md },
+})

@@ -1,5 +1,5 @@
 // The charts opened last, one tap away.
-import { chartLabel, findChart } from '@chart-viewer/core'
+import { chartLabel, findChart, type ChartDef } from '@chart-viewer/core'
 import type { ReactNode } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
@@ -10,12 +10,27 @@ import { Heading } from '@/components/ui/Heading'
 import { space } from '@/constants/theme'
 import { history } from '@/lib/charts/history'
 import { useWords } from '@/lib/i18n/language'
+import { useIsLocked } from '@/lib/plan/access'
 import { openChart } from '@/lib/shell/navigation'
 
 const SHOWN = 6
 
-export function RecentCharts(): ReactNode {
+function RecentChip({ chart }: { chart: ChartDef }): ReactNode {
   const { t, language } = useWords()
+  const isLocked = useIsLocked(chart.id)
+  const label = chartLabel(chart, language)
+  return (
+    <Chip
+      label={isLocked ? `${label} · ${t('plan.pro')}` : label}
+      icon={isLocked ? 'lock-closed' : undefined}
+      testID={`recent-${chart.id}`}
+      onPress={() => openChart(chart.id)}
+    />
+  )
+}
+
+export function RecentCharts(): ReactNode {
+  const { t } = useWords()
   const charts = useStore(
     history,
     useShallow((visits) =>
@@ -28,12 +43,7 @@ export function RecentCharts(): ReactNode {
       <Heading>{t('catalogue.recent')}</Heading>
       <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.chips}>
         {charts.map((chart) => (
-          <Chip
-            key={chart.id}
-            label={chartLabel(chart, language)}
-            testID={`recent-${chart.id}`}
-            onPress={() => openChart(chart.id)}
-          />
+          <RecentChip key={chart.id} chart={chart} />
         ))}
       </ScrollView>
     </View>
@@ -41,6 +51,6 @@ export function RecentCharts(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  recent: { gap: space.sm, paddingLeft: space.lg, paddingVertical: space.sm },
-  chips: { gap: space.sm, paddingRight: space.lg },
+  recent: { gap: space.sm, paddingLeft: space.md, paddingVertical: space.sm },
+  chips: { gap: space.sm, paddingRight: space.md },
 })

@@ -1,5 +1,5 @@
 // The search field. It is uncontrolled: writing its text back would break a Japanese keyboard's conversion.
-import { QUERY_LIMIT } from '@chart-viewer/core'
+import { QUERY_LIMIT } from '@chart-viewer/core/search'
 import { memo, type ReactNode, type Ref } from 'react'
 import { StyleSheet, TextInput, View } from 'react-native'
 
@@ -7,7 +7,7 @@ import { inputStyle } from '@/components/ui/Field'
 import { Icon } from '@/components/ui/Icon'
 import { IconButton } from '@/components/ui/IconButton'
 import { colors, space, TOUCH_TARGET } from '@/constants/theme'
-import { searchCatalogue } from '@/lib/catalogue/filters'
+import { prepareSearch } from '@/lib/catalogue/finding'
 import { useWords } from '@/lib/i18n/language'
 
 interface Props {
@@ -38,7 +38,7 @@ export const SearchField = memo(function SearchField({ ref, hasText, onChange, o
         onFocus={() => {
           onTyping(true)
           // Builds the index while the keyboard is coming up.
-          searchCatalogue('')
+          prepareSearch()
         }}
         onBlur={() => onTyping(false)}
         onChangeText={onChange}
@@ -61,7 +61,7 @@ export const SearchField = memo(function SearchField({ ref, hasText, onChange, o
 })
 
 const styles = StyleSheet.create({
-  field: { justifyContent: 'center', marginHorizontal: space.lg, marginTop: space.sm },
+  field: { justifyContent: 'center' },
   input: { paddingLeft: 40, paddingRight: TOUCH_TARGET },
   glass: { position: 'absolute', left: space.md, pointerEvents: 'none' },
   clear: { position: 'absolute', right: 0 },

@@ -1,22 +1,144 @@
-// The offer: what was asked for, what Pro adds, both products and Restore.
-import type { Intent } from '@chart-viewer/core'
-import { useQuery } from '@tanstack/react-query'
-import { useState, type ReactNode } from 'react'
+// The offer: what was asked for, Free beside Pro, and whichever products the user lacks.
+import { findChart, type ChartDef, type Intent } from '@chart-viewer/core'
+import { router } from 'expo-router'
+import type { ReactNode } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 
+import { ChartDiagram } from '@/components/guide/ChartDiagram'
 import { Button } from '@/components/ui/Button'
 import { Card } from '@/components/ui/Card'
 import { Icon } from '@/components/ui/Icon'
 import { IconButton } from '@/components/ui/IconButton'
+import { Row } from '@/components/ui/Row'
 import { Text } from '@/components/ui/Text'
 import { colors, space } from '@/constants/theme'
+import { unbroken } from '@/lib/catalogue/unbroken'
+import { labelOf } from '@/lib/charts/wording'
 import { useWords } from '@/lib/i18n/language'
-import { billing, buy, restorePurchases, useIsPro, type BillingOutcome } from '@/lib/plan/entitlement'
+import { canSwapPin, swapPin } from '@/lib/pins/actions'
+import { usePinnedIds } from '@/lib/pins/store'
+import { useRefusal } from '@/lib/plan/access'
+import { usePlanStatus } from '@/lib/plan/entitlement'
 import { offerFacts, refusalWords } from '@/lib/plan/wording'
 
-import { PinSwap } from './PinSwap'
+import { ProductButtons, usePurchase } from './Purchase'
 
-const FEATURES = ['charts', 'pins', 'tools', 'reports', 'sync', 'split'] as const
+const FEATURES = ['charts', 'pins', 'reports', 'tools', 'sync', 'split'] as const
+
+function AskedChart({ chart }: { chart: ChartDef }): ReactNode {
+  const { language } = useWords()
+  return (
+    <>
+      <View testID="paywall-chart" style={styles.row}>
+        <ChartDiagram chart={chart} size={84} />
+        <View style={styles.grow}>
+          {chart.code && (
+            <Text size="small" face="figures" tone="accent">
+              {chart.code}
+            </Text>
+          )}
+          <Text face="strong">{unbroken(chart.names[language])}</Text>
+        </View>
+      </View>
+      <Text size="small" tone="quiet">
+        {unbroken(chart.purpose[language])}
+      </Text>
+    </>
+  )
+}
+
+/** The free way past the pin limit: give up one pin for the new one. */
+function PinSwap({ chartId, onSwapped }: { chartId: string; onSwapped: () => void }): ReactNode {
+  const { t } = useWords()
+  const candidates = usePinnedIds().filter((outId) => canSwapPin(outId, chartId))
+  if (candidates.length === 0) return null
+  return (
+    <Card flush heading={t('plan.swapHeading')}>
+      {candidates.map((outId) => (
+        <Row
+          key={outId}
+          title={t('plan.swapOut', { chart: labelOf(outId) })}
+          testID={`swap-${outId}`}
+          onPress={() => {
+            swapPin(outId, chartId)
+            onSwapped()
+          }}
+          trailing={<Icon name="swap-horizontal" />}
+        />
+      ))}
+    </Card>
+  )
+}
+
+/** What was refused and why, with the free way round it where there is one. */
+function Asked({ intent, onClose }: { intent: Intent; onClose: () => void }): ReactNode {
+  const words = useWords()
+  const refusal = useRefusal(intent)
+  if (!refusal) return null
+  const chart = refusal === 'paidChart' && 'chartId' in intent && findChart(intent.chartId)
+  return (
+    <>
+      <Card style={styles.asked}>
+        {chart && <AskedChart chart={chart} />}
+        <View style={styles.row}>
+          <Icon name="lock-closed" size={18} />
+          <Text testID="paywall-reason" size={chart ? 'small' : 'body'} style={styles.grow}>
+            {refusalWords(intent, refusal, words)}
+          </Text>
+        </View>
+        {refusal === 'reportLimit' && (
+          <Button
+            label={words.t('plan.toReports')}
+            testID="paywall-reports"
+            onPress={() => router.dismissTo('/reports')}
+          />
+        )}
+      </Card>
+      {intent.action === 'pin' && <PinSwap chartId={intent.chartId} onSwapped={onClose} />}
+    </>
+  )
+}
+
+function Comparison(): ReactNode {
+  const { t } = useWords()
+  return (
+    <Card flush testID="plan-comparison">
+      <View aria-hidden style={styles.feature}>
+        <View style={styles.name} />
+        <Text size="small" face="strong" tone="quiet" style={styles.value}>
+          {t('plan.free')}
+        </Text>
+        <Text size="small" face="strong" tone="accent" style={[styles.value, styles.pro]}>
+          {t('plan.pro')}
+        </Text>
+      </View>
+      {FEATURES.map((feature) => {
+        const [name, free, pro] = (['name', 'free', 'pro'] as const).map((column) =>
+          t(`plan.features.${feature}.${column}`, offerFacts),
+        )
+        return (
+          <View
+            key={feature}
+            accessible
+            role="group"
+            aria-label={`${name}: ${t('plan.free')} ${free}, ${t('plan.pro')} ${pro}`}
+            style={[styles.feature, styles.ruled]}
+          >
+            <Text size="small" style={styles.name}>
+              {name}
+            </Text>
+            <Text size="small" tone="quiet" style={styles.value}>
+              {free}
+            </Text>
+            <Text size="small" face="strong" style={[styles.value, styles.pro]}>
+              {pro}
+            </Text>
+          </View>
+        )
+      })}
+    </Card>
+  )
+}
 
 interface Props {
   intent?: Intent
@@ -25,90 +147,64 @@ interface Props {
 }
 
 export function Paywall({ intent, onClose, onUnlocked }: Props): ReactNode {
-  const words = useWords()
-  const { t } = words
-  const isPro = useIsPro()
-  const products = useQuery({ queryKey: ['products'], queryFn: () => billing.getProducts() })
-  const [outcome, setOutcome] = useState<BillingOutcome | 'busy' | null>(null)
-  const isBusy = outcome === 'busy'
-  const asked = intent && refusalWords(intent, words)
-
-  async function attempt(action: () => Promise<BillingOutcome>): Promise<void> {
-    setOutcome('busy')
-    const result = await action()
-    setOutcome(result)
-    if (result === 'unlocked') onUnlocked?.()
-  }
-
+  const { t } = useWords()
+  const status = usePlanStatus()
+  const purchase = usePurchase(onUnlocked)
+  const isPro = status === 'monthly' || status === 'lifetime'
   return (
-    <ScrollView testID="paywall" tabIndex={0} contentContainerStyle={styles.content}>
-      <View style={styles.header}>
+    <View testID="paywall" style={styles.grow}>
+      <View style={[styles.column, styles.header]}>
         <Text role="heading" size="display" face="strong" style={styles.grow}>
           {t(isPro ? 'plan.youHavePro' : 'plan.unlockPro')}
         </Text>
-        <IconButton icon="close" label={t('common.close')} onPress={onClose} testID="paywall-close" />
+        <IconButton icon="close" label={t('common.close')} repeats={false} onPress={onClose} testID="paywall-close" />
       </View>
-      {asked && (
-        <Card style={styles.asked}>
-          <Icon name="lock-closed" />
-          <Text testID="paywall-reason" style={styles.grow}>
-            {asked}
-          </Text>
-        </Card>
-      )}
-      <Card>
-        {FEATURES.map((feature) => (
-          <View key={feature} style={styles.feature}>
-            <Icon name="checkmark-circle" size={18} />
-            <Text size="small" style={styles.grow}>
-              {t(`plan.features.${feature}`, offerFacts)}
+      <ScrollView tabIndex={0} contentContainerStyle={[styles.column, styles.content]}>
+        {isPro && (
+          <Card style={[styles.asked, styles.row]}>
+            <Icon name="checkmark-circle" />
+            <Text testID="paywall-owned" style={styles.grow}>
+              {t(`plan.owned.${status}`)}
             </Text>
-          </View>
-        ))}
-      </Card>
-      {outcome && !isBusy && (
-        <Text
-          role="alert"
-          testID="paywall-outcome"
-          tone={outcome === 'unlocked' ? 'good' : 'warning'}
-          style={styles.centred}
-        >
-          {t(`plan.outcome.${outcome}`)}
-        </Text>
-      )}
-      {products.isError && <Button label={t('plan.reloadProducts')} onPress={() => void products.refetch()} />}
-      {products.data?.map(({ id, price }) => (
-        <Button
-          key={id}
-          kind={id === 'pro_lifetime' ? 'primary' : 'secondary'}
-          label={[t(`plan.products.${id}`), price].filter(Boolean).join(' · ')}
-          testID={`buy-${id}`}
-          disabled={isBusy}
-          onPress={() => void attempt(() => buy(id))}
-        />
-      ))}
-      {products.data?.every(({ price }) => price === null) && (
+          </Card>
+        )}
+        {intent && <Asked intent={intent} onClose={onClose} />}
+        <Comparison />
         <Text size="caption" tone="quiet" style={styles.centred}>
-          {t('plan.noCharge')}
+          {t('plan.proFamilies')}
         </Text>
-      )}
-      <Button
-        kind="plain"
-        label={t('plan.restore')}
-        testID="paywall-restore"
-        disabled={isBusy}
-        onPress={() => void attempt(restorePurchases)}
-      />
-      {intent?.action === 'pin' && !isPro && <PinSwap chartId={intent.chartId} onSwapped={onClose} />}
-    </ScrollView>
+        <View style={styles.links}>
+          <Button
+            kind="plain"
+            label={t('plan.restore')}
+            testID="paywall-restore"
+            disabled={purchase.isBusy}
+            onPress={purchase.restore}
+          />
+        </View>
+      </ScrollView>
+      <View style={styles.footer}>
+        <View style={styles.column}>
+          <ProductButtons status={status} purchase={purchase} />
+        </View>
+      </View>
+    </View>
   )
 }
 
 const styles = StyleSheet.create({
-  content: { width: '100%', maxWidth: 560, alignSelf: 'center', padding: space.lg, gap: space.md },
-  header: { flexDirection: 'row', alignItems: 'center' },
-  asked: { flexDirection: 'row', alignItems: 'center', borderTopWidth: 2, borderTopColor: colors.accent },
-  feature: { flexDirection: 'row', gap: space.sm },
-  grow: { flex: 1 },
+  column: { width: '100%', maxWidth: 560, alignSelf: 'center', paddingHorizontal: space.lg },
+  header: { flexDirection: 'row', alignItems: 'center', paddingVertical: space.sm },
+  content: { gap: space.md, paddingBottom: space.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  asked: { borderTopWidth: 2, borderTopColor: colors.accent },
+  feature: { flexDirection: 'row' },
+  ruled: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colors.hairline },
+  name: { flex: 1, paddingLeft: space.lg, paddingVertical: 10 },
+  value: { width: '26%', paddingVertical: 10, textAlign: 'center' },
+  pro: { backgroundColor: colors.raised },
+  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+  footer: { backgroundColor: colors.bar },
   centred: { textAlign: 'center' },
+  grow: { flex: 1 },
 })

@@ -8,27 +8,26 @@ import { Card } from '@/components/ui/Card'
 import { Row } from '@/components/ui/Row'
 import { showToast } from '@/lib/feedback/toast'
 import { useWords } from '@/lib/i18n/language'
-import { entitlement, restorePurchases, useIsPro } from '@/lib/plan/entitlement'
+import { entitlement, restorePurchases, usePlanStatus } from '@/lib/plan/entitlement'
 import { offerFacts } from '@/lib/plan/wording'
 
 export function PlanSection(): ReactNode {
   const { t, language } = useWords()
-  const { source, expiresAt } = useStore(entitlement)
-  const isPro = useIsPro()
+  const { expiresAt } = useStore(entitlement)
+  const status = usePlanStatus()
   const time = expiresAt && formatTimeWithYear(expiresAt, language)
-  const status = isPro ? (source === 'monthly' ? 'monthly' : 'lifetime') : source === 'monthly' ? 'lapsed' : 'free'
   return (
     <Card flush heading={t('settings.plan')}>
       <Row
-        icon={isPro ? 'star' : 'star-outline'}
+        icon={status === 'monthly' || status === 'lifetime' ? 'star' : 'star-outline'}
         testID="plan-status"
         title={t(`plan.status.${status}`)}
         subtitle={t(`plan.statusDetail.${status}`, { ...offerFacts, time })}
       />
-      {!isPro && (
+      {status !== 'lifetime' && (
         <Row
           icon="lock-open"
-          title={t('plan.unlockPro')}
+          title={t(status === 'monthly' ? 'plan.products.pro_lifetime' : 'plan.unlockPro')}
           testID="settings-unlock"
           onPress={() => router.push('/paywall')}
         />

@@ -1,5 +1,6 @@
 // Chooses a chart for one side: pins first, then the families, or the results of a search.
-import { chartLabel, CHARTS, FAMILIES, FAMILY_NAMES, QUERY_LIMIT, type ChartDef } from '@chart-viewer/core'
+import { chartLabel, CHARTS, FAMILIES, FAMILY_NAMES, type ChartDef } from '@chart-viewer/core'
+import { QUERY_LIMIT } from '@chart-viewer/core/search'
 import { useState, type ReactNode } from 'react'
 
 import { Card } from '@/components/ui/Card'
@@ -7,7 +8,7 @@ import { Dialog } from '@/components/ui/Dialog'
 import { Field } from '@/components/ui/Field'
 import { Row } from '@/components/ui/Row'
 import { Text } from '@/components/ui/Text'
-import { searchCatalogue } from '@/lib/catalogue/filters'
+import { searchCatalogue } from '@/lib/catalogue/finding'
 import { useWords } from '@/lib/i18n/language'
 import { useReadablePins } from '@/lib/pins/readable'
 
@@ -23,7 +24,12 @@ export function ChartChooser({ chosen, onChoose, onClose }: Props): ReactNode {
   const pins = useReadablePins()
   const groups = (
     query
-      ? [{ name: t('split.found'), charts: searchCatalogue(query).filter((chart) => !chart.isExternalPage) }]
+      ? [
+          {
+            name: t('split.found'),
+            charts: searchCatalogue(query).matches.flatMap(({ chart }) => (chart.isExternalPage ? [] : chart)),
+          },
+        ]
       : [
           { name: t('pins.pinned'), charts: pins },
           ...FAMILIES.map((family) => ({

@@ -5,7 +5,7 @@ import { createStore, useStore } from 'zustand'
 
 import { dismissToast, showToast, toastStore, type Toast } from '@/lib/feedback/toast'
 import { words } from '@/lib/i18n/language'
-import { askForPro, standing } from '@/lib/plan/access'
+import { askForPro, planState } from '@/lib/plan/access'
 import { isPro } from '@/lib/plan/entitlement'
 import { announce } from '@/lib/platform/announce'
 
@@ -48,7 +48,7 @@ export const admitted = (wanted: string[], held: string[]): string[] =>
   wanted
     .reduce(
       (pinnedIds, chartId) =>
-        !pinnedIds.includes(chartId) && decide({ action: 'pin', chartId }, { ...standing(), pinnedIds }).allowed
+        !pinnedIds.includes(chartId) && decide({ action: 'pin', chartId }, { ...planState(), pinnedIds }).allowed
           ? [...pinnedIds, chartId]
           : pinnedIds,
       held,

@@ -1,5 +1,5 @@
-// Feeds the user's present standing to the one plan rule, and sends refusals to the Paywall.
-import { decide, type Intent, type Refusal, type Standing, type Verdict } from '@chart-viewer/core'
+// Feeds the user's plan and holdings to the one plan rule, and sends refusals to the Paywall.
+import { decide, type Intent, type Refusal, type PlanState, type Verdict } from '@chart-viewer/core'
 import { router } from 'expo-router'
 import { useSyncExternalStore } from 'react'
 import { createStore } from 'zustand'
@@ -18,7 +18,7 @@ let holdings: Holdings
 
 export const countAgainstLimits = (given: Holdings): void => void (holdings = given)
 
-export const standing = (): Standing => ({
+export const planState = (): PlanState => ({
   isPro: isPro(),
   // Computed on demand: every catalogue row asks, and most verdicts need none of these.
   get pinnedIds() {
@@ -32,21 +32,21 @@ export const standing = (): Standing => ({
   },
 })
 
-export const verdictOn = (intent: Intent): Verdict => decide(intent, standing())
+export const verdictOn = (intent: Intent): Verdict => decide(intent, planState())
 
 function refusalOf(intent: Intent): Refusal | null {
   const verdict = verdictOn(intent)
   return verdict.allowed ? null : verdict.reason
 }
 
-function onStandingChange(listener: () => void): () => void {
+function onPlanStateChange(listener: () => void): () => void {
   const stops = [onPlanChange(listener), ...[...holdings.stores, trials].map((store) => store.subscribe(listener))]
   return () => stops.forEach((stop) => stop())
 }
 
 /** Why the user may not do this now, or null if they may. */
 export const useRefusal = (intent: Intent): Refusal | null =>
-  useSyncExternalStore(onStandingChange, () => refusalOf(intent))
+  useSyncExternalStore(onPlanStateChange, () => refusalOf(intent))
 
 export const useIsLocked = (chartId: string): boolean => useRefusal({ action: 'open', chartId }) !== null
 export const isLocked = (chartId: string): boolean => refusalOf({ action: 'open', chartId }) !== null

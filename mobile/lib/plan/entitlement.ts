@@ -22,6 +22,16 @@ export function onPlanChange(listener: () => void): () => void {
 
 export const useIsPro = (): boolean => useSyncExternalStore(onPlanChange, isPro)
 
+export type PlanStatus = 'free' | 'lapsed' | 'monthly' | 'lifetime'
+
+function planStatus(): PlanStatus {
+  const isMonthly = entitlement.getState().source === 'monthly'
+  if (isPro()) return isMonthly ? 'monthly' : 'lifetime'
+  return isMonthly ? 'lapsed' : 'free'
+}
+
+export const usePlanStatus = (): PlanStatus => useSyncExternalStore(onPlanChange, planStatus)
+
 /** Where the check fails, the stored plan stands until it expires. */
 export async function checkEntitlement(): Promise<void> {
   await billing.getEntitlement().then(entitlement.save, () => undefined)

@@ -11,17 +11,29 @@ export const plan = {
   },
   swapHeading: 'Or swap out a pin',
   swapOut: 'Replace {{chart}}',
-  features: {
-    charts: '{{paidCharts}} more charts: upper-air, wave, numerical, outlook and aviation',
-    pins: 'Unlimited pins',
-    tools: 'Unlimited overlay and comparison',
-    reports: 'Unlimited reports',
-    sync: 'Cloud sync of reports',
-    split: 'Side-by-side viewing on tablets',
+  free: 'Free',
+  productTerms: {
+    pro_lifetime: 'Paid once. It does not expire.',
+    pro_monthly: 'Renews each month until you cancel it in the store.',
   },
+  owned: {
+    monthly:
+      'You are on the monthly plan. The one-time unlock makes Pro yours for good. It does not end the monthly plan: cancel that in the store.',
+    lifetime: 'You own the one-time unlock. There is nothing more to buy.',
+  },
+  toReports: 'Delete a report to make room',
+  features: {
+    charts: { name: 'Charts', free: '{{freeCharts}}', pro: '{{allCharts}}' },
+    pins: { name: 'Pins', free: '{{pins}}', pro: 'Unlimited' },
+    reports: { name: 'Reports', free: '{{reports}}', pro: 'Unlimited' },
+    tools: { name: 'Overlay and Compare', free: 'One try each', pro: 'Unlimited' },
+    sync: { name: 'Cloud sync of reports', free: 'No', pro: 'Yes' },
+    split: { name: 'Side by side on tablets', free: 'No', pro: 'Yes' },
+  },
+  proFamilies: 'Pro adds the upper-air, wave, numerical, outlook and aviation charts.',
   refusal: {
     paidChart: '{{chart}} is a Pro chart.',
-    pinLimit: 'The free plan holds {{pins}} pins, so {{chart}} needs a place.',
+    pinLimit: 'The free plan pins {{pins}} charts, so {{chart}} needs a place.',
     reportLimit: 'The free plan holds {{reports}} reports. Your drawing is kept.',
     trialUsed: 'You have used your free trial of {{feature}}.',
     paidFeature: '{{feature}} is part of Pro.',

@@ -1,0 +1,151 @@
+// Every word that search knows, with what it can mean: looked up whole, by its start, by its sound, or despite a slip.
+import SearchableMap from 'minisearch/SearchableMap'
+
+import { FAMILY_NAMES } from '../catalogue'
+import { FAMILIES, type ChartDef } from '../catalogue/chart'
+import { both } from '../language'
+import { atLevel } from './figures'
+import { meaningOf, weighByTargets, type Meaning } from './meaning'
+import { meaningsOf, PLACES } from './places'
+import { inKana, japaneseWords } from './readings'
+import { fromRomaji, isKana, keyOf, soundOf, stemsOf } from './text'
+import { FILLER, HINTS, PERIODS, SUBJECTS, type Subject } from './vocabulary'
+
+/** Each lookup gives null for a word that is not known, and no meanings for one that asks for nothing. */
+export interface Dictionary {
+  whole: (key: string) => Meaning[] | null
+  bySound: (kana: string) => Meaning[] | null
+  byStart: (key: string) => Meaning[] | null
+  despiteSlip: (key: string) => Meaning[] | null
+  /** Codes that begin with the key, or hold it if it is a number. */
+  inCodes: (key: string) => Meaning | null
+}
+
+const BY_CODE = both('Its code', 'コードが一致')
+const IN_NAME = 0.7
+const IN_PURPOSE = 0.4
+
+const codesOf = ({ code, id, aliases }: ChartDef): string[] =>
+  code ? [code, id, ...code.split(' '), ...aliases.filter((alias) => /^[A-Z]+\d+$/.test(alias))].map(keyOf) : []
+
+const wordsIn = (texts: string[]): string[] =>
+  texts.flatMap((text) => [...(text.match(/[A-Za-z]{3,}/g) ?? []), ...japaneseWords(text)])
+
+function chartsByWord(charts: readonly ChartDef[], read: (chart: ChartDef) => string[]): Map<string, Set<ChartDef>> {
+  const found = new Map<string, Set<ChartDef>>()
+  for (const chart of charts) {
+    for (const word of wordsIn(read(chart))) {
+      const plain = word.toLowerCase()
+      found.set(plain, (found.get(plain) ?? new Set<ChartDef>()).add(chart))
+    }
+  }
+  return found
+}
+
+const swapsOf = (key: string): string[] =>
+  [...key.slice(1)].map((letter, at) => key.slice(0, at) + letter + key.charAt(at) + key.slice(at + 2))
+
+export function createDictionary(charts: readonly ChartDef[]): Dictionary {
+  const words = new SearchableMap<Meaning[]>()
+  const sounds = new Map<string, Meaning[]>()
+  const join = (map: Map<string, Meaning[]> | typeof words, key: string, meanings: Meaning[]): void =>
+    void map.set(key, [...new Set([...(map.get(key) ?? []), ...meanings])])
+
+  function add(word: string, ...meanings: Meaning[]): void {
+    const [key, reading] = [keyOf(word), keyOf(inKana(word))]
+    join(words, key, meanings)
+    if (!isKana(reading) || reading.length < 2) return
+    join(words, reading, meanings)
+    join(sounds, soundOf(reading), meanings)
+  }
+  function addSubject(subject: Subject, role?: Meaning['role']): void {
+    const [english, japanese, others] = subject
+    const meaning = meaningOf(subject, role)
+    for (const word of [english, japanese, ...(others.match(/\S+/g) ?? [])]) add(word, meaning)
+  }
+
+  for (const subject of SUBJECTS) addSubject(subject)
+  for (const period of PERIODS) addSubject(period, 'time')
+  for (const hint of HINTS) addSubject(hint, 'hint')
+  const surface = atLevel('surface')
+  for (const word of ['surface', 'sfc', 'ground', '地上', '地表']) add(word, surface)
+  for (const family of FAMILIES) {
+    const label = FAMILY_NAMES[family]
+    const meaning = { label, weigh: weighByTargets(`@${family}`) }
+    for (const word of [label.en, label.ja]) if (!words.has(keyOf(word))) add(word, meaning)
+  }
+  const placeKeys = new Set(PLACES.flatMap((place) => place.words.map(keyOf)))
+  for (const place of PLACES) {
+    const meanings = meaningsOf(place)
+    const reading = fromRomaji(keyOf(place.names.en))
+    for (const word of place.words) add(word, ...meanings)
+    if (reading) join(sounds, soundOf(reading), meanings)
+  }
+
+  const codes = new Map(charts.map((chart) => [chart, codesOf(chart)]))
+  const allCodes = [...new Set([...codes.values()].flat())]
+  function inCodes(key: string): Meaning | null {
+    // Letters inside a code mean nothing (`as` in FEAS), but its digits do (`5782`).
+    const holds = (code: string): boolean => (/^\d+$/.test(key) ? code.includes(key) : code.startsWith(key))
+    if (!allCodes.some(holds)) return null
+    return {
+      label: BY_CODE,
+      weigh: (chart) => (codes.get(chart)?.includes(key) ? 2 : codes.get(chart)?.some(holds) ? 1 : 0),
+    }
+  }
+  const codeKeys = SearchableMap.from(allCodes.map((code) => [code, true] as const))
+
+  const filler = new Set(FILLER.map(keyOf))
+  const whole = (key: string): Meaning[] | null =>
+    words.get(key) ??
+    (filler.has(key) ? [] : null) ??
+    stemsOf(key).flatMap((stem) => (filler.has(stem) ? [[]] : words.has(stem) ? [words.get(stem) ?? []] : []))[0] ??
+    null
+
+  for (const [word, named] of chartsByWord(charts, ({ names, shortNames }) => [
+    ...Object.values(names),
+    ...Object.values(shortNames),
+  ])) {
+    const known = whole(keyOf(word))
+    if (known?.length === 0 || placeKeys.has(keyOf(word))) continue
+    const label = known?.[0]?.label ?? both(`“${word}” in its name`, `名称に「${word}」`)
+    add(word, ...(known ?? []), { label, role: known?.[0]?.role, weigh: (chart) => (named.has(chart) ? IN_NAME : 0) })
+  }
+  // The purposes are prose, so a word of theirs counts only where it has no other meaning.
+  for (const [word, described] of chartsByWord(charts, ({ purpose, subtitle }) =>
+    [purpose, subtitle].flatMap(Object.values),
+  )) {
+    if (whole(keyOf(word)) || isKana(word) || inCodes(word)) continue
+    const label = both(`“${word}” in its description`, `説明に「${word}」`)
+    add(word, { label, role: 'hint', weigh: (chart) => (described.has(chart) ? IN_PURPOSE : 0) })
+  }
+
+  function despiteSlip(key: string): Meaning[] | null {
+    // One kanji for another is a slip of conversion. In a short word, one letter for another is another word.
+    const isShort = key.length < (/^[a-z\d]+$/.test(key) ? 6 : isKana(key) ? 5 : 3)
+    const isLikely = (near: string): boolean =>
+      near.startsWith(key.slice(0, key.length > 3 ? 1 : 2)) && (!isShort || near.length > key.length || /\d/.test(key))
+    const nearIn = <T>(map: SearchableMap<T>): string[] => {
+      const swapped = swapsOf(key).filter((swap) => map.has(swap))
+      if (swapped.length > 0) return swapped
+      const near = [...map.fuzzyGet(key, key.length >= 9 ? 2 : 1)].filter(([word]) => isLikely(word))
+      const least = Math.min(...near.map(([, [, distance]]) => distance))
+      return near.flatMap(([word, [, distance]]) => (distance === least ? word : []))
+    }
+    const meanings = [
+      ...nearIn(codeKeys).flatMap((code) => inCodes(code) ?? []),
+      ...nearIn(words).flatMap((word) => words.get(word) ?? []),
+    ]
+    return meanings.length > 0 ? meanings : null
+  }
+
+  function byStart(key: string): Meaning[] | null {
+    const code = inCodes(key)
+    // A first letter or two are more often a code's than a word's.
+    const meanings = new Set(code && key.length < 3 ? [] : [...words.atPrefix(key).values()].flat())
+    if (code) meanings.add(code)
+    return meanings.size > 0 ? [...meanings] : null
+  }
+
+  return { whole, bySound: (kana) => sounds.get(soundOf(kana)) ?? null, byStart, despiteSlip, inCodes }
+}
