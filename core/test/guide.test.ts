@@ -23,8 +23,8 @@ describe('a guide', () => {
           ),
         ),
       ].sort()
-    expect(without('key')).toEqual(['fbjp112', 'low-sigwx-detail', 'qyya82', 'qyya83', 'sea-temperature'])
-    expect(without('tips')).toEqual(['low-sigwx-detail', 'qyya82', 'qyya83', 'sea-temperature', 'wind-fl340-asia'])
+    expect(without('key')).toEqual(['fbjp112', 'low-sigwx-detail', 'qyya82', 'qyya83'])
+    expect(without('tips')).toEqual(['low-sigwx-detail', 'qyya82', 'qyya83', 'wind-fl340-asia'])
   })
 
   test('names other entries to read with it', () => {

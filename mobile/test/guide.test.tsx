@@ -42,8 +42,8 @@ test('a companion takes the place of the guide, so that one tap still closes it'
 
 test.each([
   ['feas502', /Run.*12:00 UTC21:00 JST22:30 UTC07:30 JST next day.*Next expected: 21 Jan 22:30 UTC/],
-  ['commentary-short', /^Usually out by06:40 UTC15:40 JST18:40 UTC03:40 JST/],
-  ['fcvx11', /Once a week, on Thu/],
+  ['commentary-short', /^Usually published06:40 UTC15:40 JST18:40 UTC03:40 JST/],
+  ['fcvx11', /Once a week \(Thu/],
   ['sea-temperature', /within 2 days/],
   ['rain-next-15h', /every hour/],
   ['qgma98', /No fixed timetable/],
@@ -54,7 +54,7 @@ test.each([
 
 test('an unknown chart has no guide', async () => {
   await start({}, '/guide/nothing')
-  expect(screen.getByTestId('not-found')).toBeVisible()
+  expect(screen.getByText('There is no chart called “nothing”.')).toBeVisible()
 })
 
 test('every entry has a diagram, and those of the model charts all differ', () => {

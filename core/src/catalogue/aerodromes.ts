@@ -12,22 +12,22 @@ const series: Series = {
   code: 'QMCD98',
   names: both('Aerodrome sequential forecast', '飛行場時系列予報'),
 }
-const AERODROMES: [icao: string, names: Bilingual, regional: string, aliases: string][] = [
-  ['RJCC', both('New Chitose', '新千歳'), 'fbsp39', 'CTS Sapporo 札幌 さっぽろ しんちとせ'],
-  ['RJSK', both('Akita', '秋田'), 'fbsn39', 'AXT あきた'],
-  ['RJSI', both('Hanamaki', '花巻'), 'fbsn39', 'HNA はなまき'],
-  ['RJSY', both('Shonai', '庄内'), 'fbsn39', 'SYO しょうない'],
-  ['RJSC', both('Yamagata', '山形'), 'fbsn39', 'GAJ やまがた'],
-  ['RJSS', both('Sendai', '仙台'), 'fbsn39', 'SDJ せんだい'],
-  ['RJSF', both('Fukushima', '福島'), 'fbsn39', 'FKS ふくしま'],
-  ['RJSN', both('Niigata', '新潟'), 'fbtk39', 'KIJ にいがた'],
-  ['RJAA', both('Narita', '成田'), 'fbtk39', 'NRT Tokyo 東京 とうきょう なりた'],
-  ['RJTT', both('Haneda', '羽田'), 'fbtk39', 'HND Tokyo 東京 とうきょう はねだ'],
-  ['RJGG', both('Chubu', '中部'), 'fbtk39', 'NGO Nagoya Centrair 名古屋 なごや ちゅうぶ セントレア'],
-  ['RJBB', both('Kansai', '関西'), 'fbos39', 'KIX Osaka 大阪 おおさか かんさい 関空 かんくう'],
-  ['RJFF', both('Fukuoka', '福岡'), 'fbos39', 'FUK ふくおか'],
-  ['RJFK', both('Kagoshima', '鹿児島'), 'fbos39', 'KOJ かごしま'],
-  ['ROAH', both('Naha', '那覇'), 'fbok39', 'OKA Okinawa 沖縄 おきなわ なは'],
+const AERODROMES: [icao: string, names: Bilingual, regional: string][] = [
+  ['RJCC', both('New Chitose', '新千歳'), 'fbsp39'],
+  ['RJSK', both('Akita', '秋田'), 'fbsn39'],
+  ['RJSI', both('Hanamaki', '花巻'), 'fbsn39'],
+  ['RJSY', both('Shonai', '庄内'), 'fbsn39'],
+  ['RJSC', both('Yamagata', '山形'), 'fbsn39'],
+  ['RJSS', both('Sendai', '仙台'), 'fbsn39'],
+  ['RJSF', both('Fukushima', '福島'), 'fbsn39'],
+  ['RJSN', both('Niigata', '新潟'), 'fbtk39'],
+  ['RJAA', both('Narita', '成田'), 'fbtk39'],
+  ['RJTT', both('Haneda', '羽田'), 'fbtk39'],
+  ['RJGG', both('Chubu', '中部'), 'fbtk39'],
+  ['RJBB', both('Kansai', '関西'), 'fbos39'],
+  ['RJFF', both('Fukuoka', '福岡'), 'fbos39'],
+  ['RJFK', both('Kagoshima', '鹿児島'), 'fbos39'],
+  ['ROAH', both('Naha', '那覇'), 'fbok39'],
 ]
 
 const TABLE: Element[] = ['runwayWind', 'forecastRows', 'tintedCells', 'thunderChance']
@@ -36,7 +36,7 @@ const PARTS = [
   plot('part-2', both('To 30 h', '30時間まで'), both('Part 2: every three hours', 'Part 2：3時間ごと'), TABLE),
 ]
 
-export const aerodromeCharts = AERODROMES.map(([icao, names, regional, aliases]): ChartEntry => ({
+export const aerodromeCharts = AERODROMES.map(([icao, names, regional]): ChartEntry => ({
   id: `qmcd98-${icao.toLowerCase()}`,
   code: `QMCD98 ${icao}`,
   names: both(`${series.names.en}, ${names.en}`, `${series.names.ja}（${names.ja}）`),
@@ -51,7 +51,6 @@ export const aerodromeCharts = AERODROMES.map(([icao, names, regional, aliases])
   layout: icao === 'RJFK' ? LAYOUTS.aerodrome : inferredFrom(LAYOUTS.aerodrome),
   schedule: dailyReleases(everyHours(6, hours(5, 5))),
   topics: ['wind', 'visibility', 'thunder'],
-  aliases: [aliases, 'TAF airport 空港 くうこう'],
   member: { series, label: both(`${names.en} ${icao}`, `${names.ja} ${icao}`) },
   place: { id: icao.toLowerCase(), kind: 'aerodrome', names },
   readWith: [regional, 'qyya86', 'radar'],

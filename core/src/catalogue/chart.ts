@@ -94,7 +94,7 @@ export interface ChartDef {
   /** The server stacks or tiles several files into this chart, so its credit says "edited". */
   isComposed: boolean
   topics: Topic[]
-  /** Other names and readings that people search by. */
+  /** Other codes that the sheet goes by. */
   aliases: string[]
   member: { series: Series; label: Bilingual; group?: Bilingual } | null
   place: Place | null

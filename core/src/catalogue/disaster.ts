@@ -154,7 +154,6 @@ export const disasterCharts = defineFamily('disaster', [
     pages: PAGES.agency,
     schedule: dailyReleases(everyHours(3, hours(2))),
     topics: ['volcano'],
-    aliases: ['さくらじま こうはい Kagoshima 鹿児島 かごしま'],
     panels: eachHour(1, 6).map(ashPeriod),
     layout: LAYOUTS.ashfall,
     readWith: ['qmcd98-rjfk', 'qgma98', 'aupq78'],
@@ -171,7 +170,6 @@ export const disasterCharts = defineFamily('disaster', [
     pages: PAGES.yellowSand,
     isComposed: true,
     schedule: dailyReleases([hours(21)]),
-    aliases: ['こうさ kosa asian dust'],
     panels: [
       plot(
         'dust',
@@ -195,7 +193,6 @@ export const disasterCharts = defineFamily('disaster', [
     pages: PAGES.seaTemperature,
     schedule: dailyRuns([0], 2 * DAY),
     isWholeDay: true,
-    aliases: ['sst ocean kuroshio 黒潮 くろしお かいめんすいおん'],
     panels: [plot('sea', both('SST', '水温'), both('Sea surface temperature', '海面水温'), ['seaTemperature'])],
     topics: ['seaTemperature'],
     readWith: ['typhoon', 'fxjp854', 'sea-ice'],

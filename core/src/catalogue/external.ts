@@ -10,7 +10,6 @@ const maps: Omit<ChartEntry, 'schedule' | 'shortNames' | 'panels'>[] = [
     subtitle: both("Himawari's infrared cloud images", '赤外画像で見る雲の分布'),
     purpose: both("Himawari's infrared view of the cloud.", 'ひまわりの赤外画像で雲の分布を見ます。'),
     pages: PAGES.satellite,
-    aliases: ['himawari infrared cloud えいせい 赤外 せきがい 雲 くも'],
     readWith: ['asas', 'aupq35', 'radar'],
   },
   {
@@ -20,7 +19,6 @@ const maps: Omit<ChartEntry, 'schedule' | 'shortNames' | 'panels'>[] = [
     purpose: both('Rain now and for the next hour.', '現在と1時間先までの雨雲を見ます。'),
     pages: PAGES.radar,
     topics: ['rain'],
-    aliases: ['nowcast レーダー ナウキャスト あまぐも'],
     readWith: ['rain-next-6h', 'lightning', 'risk-map'],
   },
   {
@@ -32,7 +30,6 @@ const maps: Omit<ChartEntry, 'schedule' | 'shortNames' | 'panels'>[] = [
       '土砂災害・浸水害・洪水の危険度の高まりを見ます。',
     ),
     pages: PAGES.risk,
-    aliases: ['kikikuru きけんどぶんぷ どしゃさいがい こうずい'],
     readWith: ['warnings', 'rain-past-24h', 'rain-next-6h'],
   },
   {
@@ -50,7 +47,6 @@ const maps: Omit<ChartEntry, 'schedule' | 'shortNames' | 'panels'>[] = [
     subtitle: both('Those in force, by area', '発表中の地域を地図で'),
     purpose: both('The official warnings in force.', '発表中の警報・注意報を見ます。'),
     pages: PAGES.warnings,
-    aliases: ['けいほう ちゅういほう'],
     readWith: ['risk-map', 'commentary-short'],
   },
   {

@@ -32,12 +32,12 @@ const WEATHER_OVER_CLOUD = {
 
 const lowLevel: Series = { id: 'low-sigwx', code: null, names: both('Low-level SIGWX', '下層悪天予想図') }
 const REGIONS = [
-  { id: 'hokkaido', prefix: 'FBSP', names: both('Hokkaido', '北海道'), airport: 'rjcc', reading: 'ほっかいどう' },
-  { id: 'tohoku', prefix: 'FBSN', names: both('Tohoku', '東北'), airport: 'rjss', reading: 'とうほく' },
-  { id: 'east', prefix: 'FBTK', names: both('East Japan', '東日本'), airport: 'rjtt', reading: 'ひがしにほん' },
-  { id: 'west', prefix: 'FBOS', names: both('West Japan', '西日本'), airport: 'rjff', reading: 'にしにほん' },
-  { id: 'amami', prefix: 'FBKG', names: both('Amami', '奄美'), airport: 'rjfk', reading: 'あまみ' },
-  { id: 'okinawa', prefix: 'FBOK', names: both('Okinawa', '沖縄'), airport: 'roah', reading: 'おきなわ' },
+  { id: 'hokkaido', prefix: 'FBSP', names: both('Hokkaido', '北海道'), airport: 'rjcc' },
+  { id: 'tohoku', prefix: 'FBSN', names: both('Tohoku', '東北'), airport: 'rjss' },
+  { id: 'east', prefix: 'FBTK', names: both('East Japan', '東日本'), airport: 'rjtt' },
+  { id: 'west', prefix: 'FBOS', names: both('West Japan', '西日本'), airport: 'rjff' },
+  { id: 'amami', prefix: 'FBKG', names: both('Amami', '奄美'), airport: 'rjfk' },
+  { id: 'okinawa', prefix: 'FBOK', names: both('Okinawa', '沖縄'), airport: 'roah' },
 ]
 const STEPS = [
   ...[3, 6, 9].map((lead) => ({
@@ -57,7 +57,7 @@ const STEPS = [
 ]
 const MEASURED = ['FBTK06', 'FBOS39']
 
-export const regionalCharts = REGIONS.flatMap(({ id, prefix, names, airport, reading }) =>
+export const regionalCharts = REGIONS.flatMap(({ id, prefix, names, airport }) =>
   STEPS.map(({ suffix, label, span, panels, layout }): ChartEntry => {
     const isSeries = suffix === '39'
     return {
@@ -74,7 +74,6 @@ export const regionalCharts = REGIONS.flatMap(({ id, prefix, names, airport, rea
       layout: MEASURED.includes(prefix + suffix) ? layout : inferredFrom(layout),
       schedule: dailyRuns(everyHours(3), hours(1, 30)),
       topics: ['sigwx', 'rain', 'snow', 'thunder', 'turbulence', 'visibility', ...(isSeries ? [] : ['wind' as const])],
-      aliases: [reading, 'vfr'],
       member: { series: lowLevel, group: names, label },
       place: { id, kind: 'region', names },
       step: isSeries ? null : { along: prefix, label },
@@ -121,7 +120,6 @@ export const prefectureCharts = PREFECTURES.map(([figure, names, regional]): Cha
   panels: [plot('detail', both('Detail', '詳細版'), both('Low-level weather', '下層の悪天'), ['prefectureHazards'])],
   schedule: { kind: 'irregular' },
   topics: ['sigwx', 'visibility'],
-  aliases: ['vfr'],
   member: { series: detailed, label: names },
   place: { id: names.en.toLowerCase(), kind: 'prefecture', names },
   readWith: [regional, 'fbjp', 'radar'],

@@ -22,12 +22,12 @@ const RAIN: Plot = {
 const MOISTURE: Plot = {
   ...plot(
     '500',
-    both('700 moisture', '700hPa 湿数'),
+    both('500 temp.', '500hPa 気温'),
     both('500 hPa temperature, 700 hPa dew-point depression', '500hPa 気温、700hPa 湿数'),
     ['isotherms500', 'warmAndCold', 'moistHatch'],
     [700, 500],
   ),
-  label: both('500·700', '500・700'),
+  label: both('500', '500'),
 }
 
 const FAR_EAST = [
@@ -60,7 +60,7 @@ const farEast = (
       ...entry,
       ...coded(codes[kind]),
       names: both(`${entry.names.en}, ${lead.en}`, `${entry.names.ja}（${lead.ja}）`),
-      shortNames: both(`${entry.shortNames.en}, ${lead.en}`, `${entry.shortNames.ja} ${lead.ja}`),
+      shortNames: both(`${entry.shortNames.en} ${lead.en}`, `${entry.shortNames.ja} ${lead.ja}`),
       panels: atLeads(rows, leads),
       layout,
       // The first panel of the lower row.

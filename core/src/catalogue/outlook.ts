@@ -110,7 +110,7 @@ const longRange = (series: Series, range: Bilingual, schedule: Schedule, parts: 
     readWith: parts.flatMap((_, other) => (other === index ? [] : `${series.id}${other + 1}`)),
   }))
 
-const weekly = { pages: PAGES.numerical, aliases: ['week medium range'] }
+const weekly = { pages: PAGES.numerical }
 
 export const outlookCharts = defineFamily('outlook', [
   {

@@ -58,7 +58,7 @@ export const ASCENT: Plot = {
     ['isotherms850', 'warmAndCold', 'barbs', 'ascent'],
     [850, 700],
   ),
-  label: both('850·700', '850・700'),
+  label: both('850', '850'),
 }
 
 export const PRESSURE_AND_850: Plot = plot(

@@ -37,7 +37,6 @@ function forecasts(lead: 24 | 48, schedule: Schedule): ChartEntry[] {
     pages: PAGES.surface,
     overlayRole: 'forecast',
     schedule,
-    aliases: ['prog prognosis'],
   } satisfies Partial<ChartEntry>
   const model = lead === 24 ? 'fxfe502' : 'fxfe504'
   return [
@@ -88,7 +87,6 @@ export const surfaceCharts = defineFamily('surface', [
       hours(2, 10),
     ),
     topics: TOPICS,
-    aliases: ['速報天気図 そくほうてんきず'],
     step: { along: 'surface-japan', label: ANALYSIS_LABEL },
     readWith: ['asas', 'fsas24-japan', 'satellite', 'radar'],
   },
@@ -110,7 +108,6 @@ export const surfaceCharts = defineFamily('surface', [
     layout: LAYOUTS.asiaSurface,
     schedule: dailyRuns(everyHours(6), hours(2, 30)),
     topics: [...TOPICS, 'wind', 'seaWarning', 'fog'],
-    aliases: ['アジア地上解析'],
     step: { along: 'surface-asia', label: ANALYSIS_LABEL },
     readWith: ['aupq35', 'aupq78', 'axfe578', 'fsas24', 'satellite'],
   },

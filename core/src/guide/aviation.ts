@@ -224,8 +224,8 @@ export const AVIATION_KEY: Record<AviationElement, KeyEntry | null> = {
   tintedCells: {
     name: both('Tinted cells', 'セルの色'),
     text: both(
-      "Yellow: wind 25–33 kt, visibility 1,000–3,100 m or ceiling 200–900 ft. Pink: stronger, lower, or a thunderstorm. They are the sheet's own classes, not limits for a flight.",
-      '黄は風速25〜33ノット、視程1,000〜3,100m、シーリング200〜900ftです。桃色はそれより悪い値か雷です。図の表示区分であり、運航の基準ではありません。',
+      "Yellow: wind 25–33 kt, visibility 1,000–3,100 m, ceiling 200–900 ft or TS probability B. Pink: worse than that, or a thunderstorm. They are the sheet's own classes, not limits for a flight.",
+      '黄は風速25〜33ノット、視程1,000〜3,100m、シーリング200〜900ft、発雷確度Bです。桃色はそれより悪い値か雷です。図の表示区分であり、運航の基準ではありません。',
     ),
     swatch: pair('#ffff66', '#ffd9ff'),
     from: ['sheet'],

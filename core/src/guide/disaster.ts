@@ -2,19 +2,19 @@
 import type { DisasterElement } from '../catalogue/elements'
 import { DAILY_RAIN_SCALE, HOURLY_RAIN_SCALE, RAIN_COLOURS } from '../catalogue/rainScales'
 import { both } from '../language'
-import { BLACK, filled, line, oval, PROSE, RED, square, TABLE, text, type KeyEntry } from './key'
+import { BLACK, contours, filled, line, oval, PROSE, RED, square, TABLE, text, type KeyEntry } from './key'
 
 const RAIN_CELL = [1, 3, 4, 6].map((step, ring) =>
   filled(oval(32, 22, 27 - 7 * ring, 17 - 4.4 * ring), RAIN_COLOURS[step]!),
 )
 
-export const DISASTER_KEY: Record<DisasterElement, KeyEntry | null> = {
+export const DISASTER_KEY: Record<DisasterElement, KeyEntry> = {
   hourlyRain: {
     name: both('Rain in an hour', '1時間降水量'),
     text: both("Millimetres in the hour up to each map's time.", '各図の時刻までの1時間の降水量（mm）です。'),
     swatch: RAIN_CELL,
     scale: HOURLY_RAIN_SCALE,
-    from: ['sheet'],
+    from: ['printed', 'rainColours'],
   },
   dailyRain: {
     name: both('Rain in 24 hours', '24時間降水量'),
@@ -24,7 +24,7 @@ export const DISASTER_KEY: Record<DisasterElement, KeyEntry | null> = {
     ),
     swatch: RAIN_CELL,
     scale: DAILY_RAIN_SCALE,
-    from: ['sheet', 'analysedRain'],
+    from: ['printed', 'analysedRain'],
   },
   lightningLevels: {
     name: both('Activity', '活動度'),
@@ -89,5 +89,13 @@ export const DISASTER_KEY: Record<DisasterElement, KeyEntry | null> = {
     swatch: TABLE,
     from: ['dust'],
   },
-  seaTemperature: null,
+  seaTemperature: {
+    name: both('Sea surface temperature', '海面水温'),
+    text: both(
+      'The temperature of the water at the surface, in °C. Read it against the scale on the sheet.',
+      '海の表面の水温（℃）です。値は図に付いている目盛りで読みます。',
+    ),
+    swatch: contours('20'),
+    from: ['seaTemperature'],
+  },
 }

@@ -27,6 +27,15 @@ const WAVES = 'ds.data.jma.go.jp/gmd/kaiyou/db/wave/comment/chart'
 
 export const REFERENCES = {
   sheet: { name: both('The legends and labels of real sheets', '実際の図の凡例と表記'), address: null },
+  printed: {
+    name: both('The legend that this app prints under the map', 'このアプリが図の下に付ける凡例'),
+    address: null,
+  },
+  seaTemperature: agency(
+    'ds.data.jma.go.jp/kaiyou/data/db/kaikyo/knowledge/sst.html',
+    'sea surface temperature',
+    '海面水温',
+  ),
   asas: agency(
     'www.jma.go.jp/jma/kishou/know/kurashi/ASAS_kaisetu.html',
     'the Asia-Pacific analysis',
@@ -71,6 +80,12 @@ export const REFERENCES = {
   weekNotes: cukeplate('weekly', 'the weekly commentary', '週間天気予報解説資料の読み方'),
   analysedRain: harenote('analytical-rainfall', 'analysed rainfall', '解析雨量'),
   lightning: harenote('?p=1744', 'the lightning nowcast', '雷ナウキャスト'),
+  rainColours: elsewhere(
+    'wpcd.jp',
+    'https://www.wpcd.jp/2014/12/vol9.html',
+    'the colours of the rain forecast',
+    '今後の雨雲の動きをインターネットで見る',
+  ),
   rainUse: elsewhere(
     'tenki.jp',
     'https://tenki.jp/suppl/gureweather_46/2024/04/16/32436.html',

@@ -386,4 +386,12 @@ export const TIPS: Tip[] = [
     ),
     from: ['airAnalysis'],
   },
+  {
+    needs: ['seaTemperature'],
+    text: both(
+      'Currents show in the pattern: the warm Kuroshio south of Honshu, and the cold Oyashio to its east. A sharp change is where waters meet.',
+      '分布には海流が表れ、本州の南は黒潮で高く、東は親潮で低くなります。水温が急に変わる所は潮目の目安です。',
+    ),
+    from: ['seaTemperature'],
+  },
 ]

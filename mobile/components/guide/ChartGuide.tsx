@@ -10,6 +10,7 @@ import { Icon } from '@/components/ui/Icon'
 import { Row } from '@/components/ui/Row'
 import { Text } from '@/components/ui/Text'
 import { space } from '@/constants/theme'
+import { unbroken } from '@/lib/catalogue/unbroken'
 import { useWords } from '@/lib/i18n/language'
 import { togglePin } from '@/lib/pins/actions'
 import { useIsPinned } from '@/lib/pins/store'
@@ -55,13 +56,13 @@ export function ChartGuide({ chart, onChoose = ({ id }) => openGuide(id), onLeav
           </Text>
         )}
         <Text role="heading" aria-level={2} size="title" face="strong">
-          {chart.names[language]}
+          {unbroken(chart.names[language])}
         </Text>
         <Text size="caption" tone="quiet">
-          {chart.names[language === 'en' ? 'ja' : 'en']}
+          {unbroken(chart.names[language === 'en' ? 'ja' : 'en'])}
         </Text>
       </View>
-      <Text>{chart.purpose[language]}</Text>
+      <Text>{unbroken(chart.purpose[language])}</Text>
       <View style={styles.actions}>
         <Button
           icon={isPinned ? 'pin' : 'pin-outline'}
@@ -92,7 +93,7 @@ export function ChartGuide({ chart, onChoose = ({ id }) => openGuide(id), onLeav
               {tips.map((tip) => (
                 <View key={tip.en} style={styles.tip}>
                   <Icon name="eye-outline" size={18} />
-                  <Text style={styles.tipWords}>{tip[language]}</Text>
+                  <Text style={styles.tipWords}>{unbroken(tip[language])}</Text>
                 </View>
               ))}
             </Card>

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react'
 
 import { Card } from '@/components/ui/Card'
 import { Row } from '@/components/ui/Row'
+import { unbroken } from '@/lib/catalogue/unbroken'
 import { useWords } from '@/lib/i18n/language'
 
 import { ChartDiagram } from './ChartDiagram'
@@ -22,8 +23,8 @@ export function Companions({
       {charts.map((chart) => (
         <Row
           key={chart.id}
-          title={chartLabel(chart, language)}
-          subtitle={chart.subtitle[language]}
+          title={unbroken(chartLabel(chart, language))}
+          subtitle={unbroken(chart.subtitle[language])}
           trailing={<ChartDiagram chart={chart} size={44} />}
           testID={`guide-with-${chart.id}`}
           onPress={() => onChoose(chart)}

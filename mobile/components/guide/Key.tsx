@@ -8,6 +8,7 @@ import { Card } from '@/components/ui/Card'
 import { Text } from '@/components/ui/Text'
 import { fonts } from '@/constants/fonts'
 import { colors, radius, space } from '@/constants/theme'
+import { unbroken } from '@/lib/catalogue/unbroken'
 import { useWords } from '@/lib/i18n/language'
 
 const drawMark = (mark: Mark, index: number): ReactNode =>
@@ -44,7 +45,7 @@ function Entry({ entry: { name, text, swatch, scale } }: { entry: KeyEntry }): R
       </View>
       <View style={styles.words}>
         <Text face="strong">{name[language]}</Text>
-        <Text size="small">{text[language]}</Text>
+        <Text size="small">{unbroken(text[language])}</Text>
         {scale && (
           <View style={styles.scale}>
             {scale.map(({ colour, label }) => (

@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/Button'
 import { Card } from '@/components/ui/Card'
 import { Text } from '@/components/ui/Text'
 import { space } from '@/constants/theme'
+import { unbroken } from '@/lib/catalogue/unbroken'
 import { useWords } from '@/lib/i18n/language'
 
 import { ChartDiagram } from './ChartDiagram'
@@ -28,7 +29,7 @@ export function PanelList({ chart, groups, onOpen }: Props): ReactNode {
       <View style={[styles.groups, hasSeveral && styles.wide]}>
         {groups.map(({ title, panels }) => (
           <View key={title.en} style={styles.group}>
-            <Text>{title[language]}</Text>
+            <Text style={styles.title}>{unbroken(title[language])}</Text>
             {hasSeveral && chart.layout && (
               <View style={styles.buttons}>
                 {panels.map((panel) => (
@@ -58,6 +59,7 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'center', gap: space.lg },
   groups: { flexGrow: 1, flexShrink: 1, flexBasis: 140, gap: space.md },
   wide: { flexBasis: 220 },
-  group: { gap: space.sm },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  group: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  buttons: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
 })

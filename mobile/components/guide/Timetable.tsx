@@ -2,7 +2,7 @@
 import {
   DAY,
   formatClock,
-  formatTime,
+  formatInZone,
   formatWeekday,
   HOUR,
   MINUTE,
@@ -72,7 +72,7 @@ function Runs({ chart, runs }: { chart: ChartDef; runs: Run[] }): ReactNode {
           ))}
         </View>
       ))}
-      {next !== null && <Text size="small">{t('guide.next', { time: formatTime(next, language) })}</Text>}
+      {next !== null && <Text size="small">{t('guide.next', { time: formatInZone(next, zone, language) })}</Text>}
     </>
   )
 }

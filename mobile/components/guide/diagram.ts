@@ -5,9 +5,12 @@ import type { Box, ChartDef, Element, Panel, Point } from '@chart-viewer/core'
 type Motif = { lines: number[][]; accent: number[][] }
 
 const curve = (level: number, swing: number, phase = 0): number[] =>
-  Array.from({ length: 9 }, (_, step) => [step / 8, level + swing * Math.sin(phase + step * 0.6)]).flat()
+  Array.from({ length: 13 }, (_, step) => [step / 12, level + swing * Math.sin(phase + step * 0.4)]).flat()
 const ring = (x: number, y: number, size: number): number[] =>
-  Array.from({ length: 13 }, (_, step) => [x + size * Math.cos(step * 0.524), y + size * Math.sin(step * 0.524)]).flat()
+  Array.from({ length: 21 }, (_, step) => [
+    x + size * Math.cos(step * 0.3142),
+    y + size * Math.sin(step * 0.3142),
+  ]).flat()
 const hatch = (from: number, top: number, bottom: number): number[][] =>
   [0, 1, 2, 3].map((step) => [from + step * 0.13, top, from + step * 0.13, bottom])
 const rules = (...levels: number[]): number[][] => levels.map((y) => [0.12, y, 0.88, y])

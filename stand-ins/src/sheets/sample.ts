@@ -2,6 +2,7 @@
 import { crc32 } from 'node:zlib'
 
 import { findChart, HOUR, placedPanels, toIso } from '@chart-viewer/core'
+import { RAIN_COLOURS } from '@chart-viewer/core/catalogue/rainScales'
 
 import { barcode } from './barcode'
 import { INK, PAPER, rectangle, text, textWidth, type Drawing, type Shape } from './drawing'
@@ -11,7 +12,6 @@ import { coasts, contourPaths, crossingDots, graticule } from './map'
 const LAND = '#f1ecdc'
 const COAST = '#8a9a78'
 const SAMPLE_RED = '#b8452e'
-const RAIN_COLOURS = ['#F2F2FF', '#A0D2FF', '#218CFF', '#0041FF', '#FFF500', '#FF9900', '#FF2800', '#B40068']
 const ISOLINES = Array.from({ length: 17 }, (_, index) => index / 4 - 2)
 
 const seedOf = (id: string): number => crc32(id) % 97

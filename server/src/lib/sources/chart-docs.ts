@@ -22,7 +22,7 @@ No address has been tried against the live sites by this project. Each was seen 
 
 \`W\` is \`${WWW}\` and \`D\` is \`${DATA}\`.
 [The server](server.md#how-issue-times-are-learnt) explains the kinds of source. Times are UTC: runs, or publications
-where marked.
+where marked. [Panels and guides](guides.md) explains the last column, and how to add a chart.
 `
 
 function timesOf(schedule: Schedule): string {
@@ -37,7 +37,7 @@ function rowOf(chart: ChartDef): string {
   const { source, evidence, note } = addressOf(chart)
   const address = source.address.replace(WWW, 'W').replace(DATA, 'D')
   const cells = [`\`${chart.id}\``, `${chart.names.en}<br>${chart.names.ja}`, timesOf(chart.schedule), source.kind]
-  return `| ${[...cells, `\`${address}\``, note ? `${evidence} (${note})` : evidence].join(' | ')} |\n`
+  return `| ${[...cells, `\`${address}\``, note ? `${evidence} (${note})` : evidence, chart.layout?.evidence ?? 'none'].join(' | ')} |\n`
 }
 
 export function chartDocs(): string {
@@ -45,7 +45,7 @@ export function chartDocs(): string {
     const charts = CHARTS.filter((chart) => chart.family === family)
     if (!charts[0]) return ''
     const heading = `## ${FAMILY_NAMES[family].en}: ${charts.length}, ${charts[0].tier === 'free' ? 'free' : 'paid'}`
-    return `\n${heading}\n\n| id | name | times | kind | address | evidence |\n|---|---|---|---|---|---|\n${charts.map(rowOf).join('')}`
+    return `\n${heading}\n\n| id | name | times | kind | address | evidence | panel boxes |\n|---|---|---|---|---|---|---|\n${charts.map(rowOf).join('')}`
   })
   return INTRODUCTION + sections.join('')
 }
