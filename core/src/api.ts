@@ -44,6 +44,26 @@ export type LatestEntry = z.output<typeof latestEntrySchema>
 export const latestReplySchema = z.object({ ...serverState, charts: z.record(z.string(), latestEntrySchema) })
 export type LatestReply = z.output<typeof latestReplySchema>
 
+export interface ChartStatus {
+  /** The time of the newest issue on offer. */
+  newest: string | null
+  /** How long the source has been late; 0 while it is not. */
+  lateMinutes: number
+  /** The last check fell short. */
+  isFailing: boolean
+  lastSuccess: string | null
+  lastFailure: { at: string; code: ErrorCode; message: string } | null
+}
+
+export interface StatusReply {
+  ok: boolean
+  serverTime: string
+  demo: boolean
+  database: 'up' | 'down'
+  pausedHosts: { host: string; until: string }[]
+  charts: Record<string, ChartStatus>
+}
+
 export const MAX_LATEST_IDS = 200
 
 /** `full` is the PNG, `thumb` a small WebP, `small` a surface chart's 600 px index PNG. */

@@ -35,8 +35,11 @@ export const dailyReleases = (times: number[]): Schedule => ({
   runs: times.map((at) => ({ at, delay: 0 })),
 })
 
-const spacing = (schedule: Exclude<Schedule, { kind: 'irregular' }>): number =>
-  schedule.kind === 'interval' ? schedule.period : schedule.period / schedule.runs.length
+/** The average time from one issue to the next. */
+export function spacing(schedule: Schedule): number {
+  if (schedule.kind === 'irregular') return Infinity
+  return schedule.kind === 'interval' ? schedule.period : schedule.period / schedule.runs.length
+}
 
 const firstAfter = (time: number, offset: number, period: number): number =>
   (Math.floor((time - offset) / period) + 1) * period + offset
@@ -53,7 +56,7 @@ export function nextExpectedAt(schedule: Schedule, issueTime: Instant): number |
 /** A source is late once the next issue is overdue by a quarter of the spacing, kept between 1 and 12 hours. */
 export function lateAt(schedule: Schedule, issueTime: Instant): number | null {
   const expected = nextExpectedAt(schedule, issueTime)
-  if (expected === null || schedule.kind === 'irregular') return null
+  if (expected === null) return null
   return expected + Math.min(Math.max(spacing(schedule) / 4, HOUR), 12 * HOUR)
 }
 

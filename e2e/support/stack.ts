@@ -49,7 +49,8 @@ export function startServer(env: Environment, command = [process.execPath, LAUNC
   const child = spawn(command[0]!, command.slice(1), {
     cwd,
     env: { ...process.env, HOST: '127.0.0.1', PORT: '0', DATABASE_URL: '', CLOCK_START: '', ...env },
-    stdio: ['ignore', 'pipe', 'pipe'],
+    // The server stops when this channel closes, so it cannot outlive a test process that is killed.
+    stdio: ['ignore', 'pipe', 'pipe', 'ipc'],
   })
   const kill = (): boolean => child.kill('SIGKILL')
   process.once('exit', kill)
@@ -61,7 +62,7 @@ export function startServer(env: Environment, command = [process.execPath, LAUNC
   let output = ''
   return new Promise((resolve, reject) => {
     for (const stream of [child.stdout, child.stderr]) {
-      stream.setEncoding('utf8').on('data', (text: string) => {
+      stream!.setEncoding('utf8').on('data', (text: string) => {
         output += text
         const url = / is at (http:\S+)\n/.exec(output)?.[1]
         if (url) resolve({ url, process: child, output: () => output, stop })

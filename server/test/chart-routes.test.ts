@@ -1,16 +1,17 @@
 // What the chart routes do with bad, odd and simultaneous requests.
 import { ERROR_STATUS, errorReplySchema } from '@chart-viewer/core'
 import * as fc from 'fast-check'
-import { afterAll, expect, test } from 'vitest'
+import { describe, expect, test } from 'vitest'
 
 import { register } from '../../e2e/support/chart-client'
-import { march, openStack, refusal, SLOWLY } from './support/charts'
+import { march, refusal, SLOWLY, sharedStack, type Opened } from './support/charts'
 
-const { stack, agency, client } = await openStack({ env: { TRUSTED_PROXIES: '1' } })
-afterAll(stack.stop)
+let stack: Opened['stack']
+let agency: Opened['agency']
+let client: Opened['client']
+sharedStack((opened) => ({ stack, agency, client } = opened), { env: { TRUSTED_PROXIES: '1' } })
 
-const downloadsOf = (name: string) =>
-  agency.requests.filter(({ method, url }) => method === 'GET' && url.includes(name))
+const downloadsOf = (name: string) => agency.requests.filter(({ status, url }) => status === 200 && url.includes(name))
 
 test.each([
   ['/charts/nope/times', 'unknown_chart', 'nope'],
@@ -35,10 +36,12 @@ test.each([
 })
 
 test.each([
-  ['', 'missing'],
-  [`Bearer ${client.token.replace('v1.', 'v1.0')}`, 'not valid'],
+  [() => '', 'missing'],
+  [() => `Bearer ${client.token.replace('v1.', 'v1.0')}`, 'not valid'],
 ])('a token that is missing or altered is refused', async (authorization, words) => {
-  const reply = await refusal(fetch(`${stack.url}/api/charts/asas/times`, { headers: { authorization } }))
+  const reply = await refusal(
+    fetch(`${stack.url}/api/charts/asas/times`, { headers: { authorization: authorization() } }),
+  )
   expect(reply).toMatchObject({ status: 401, message: expect.stringContaining(words) })
 })
 
@@ -64,6 +67,71 @@ test("a picture's headers can be asked for alone, and its route needs a token to
   expect(await refusal(fetch(address))).toMatchObject({ status: 401, code: 'unauthorized' })
 })
 
+describe('a download that broke off', () => {
+  async function ask(headers: Record<string, string>, query = '') {
+    const reply = await fetch(`${stack.url}/api/charts/asas/image${query}`, {
+      headers: { authorization: `Bearer ${client.token}`, ...headers },
+    })
+    expect(reply.headers.get('x-chart-issue')).toContain(march('10T00:00'))
+    return {
+      status: reply.status,
+      range: reply.headers.get('content-range'),
+      bytes: Buffer.from(await reply.arrayBuffer()),
+    }
+  }
+
+  test('carries on from any byte', async () => {
+    const { bytes, headers } = await client.image('asas')
+    const { length } = bytes
+    expect([headers.get('accept-ranges'), headers.get('content-length')]).toEqual(['bytes', String(length)])
+    for (const [range, first, last] of [
+      ['1000-', 1000, length - 1],
+      ['0-0', 0, 0],
+      ['-10', length - 10, length - 1],
+      [`5-${length * 2}`, 5, length - 1],
+    ] as const) {
+      const part = await ask({ range: `bytes=${range}`, 'if-range': headers.get('etag')! })
+      expect([part.status, part.range]).toEqual([206, `bytes ${first}-${last}/${length}`])
+      expect(part.bytes.equals(bytes.subarray(first, last + 1))).toBe(true)
+    }
+    expect(await ask({ range: `bytes=${length}-` })).toMatchObject({ status: 416, range: `bytes */${length}` })
+    expect((await ask({ 'if-none-match': headers.get('etag')! })).status).toBe(304)
+  })
+
+  test('starts again where the picture is another, or the range makes no sense', async () => {
+    const { bytes } = await client.image('asas')
+    const other = (await client.image('asas', { size: 'thumb' })).headers.get('etag')!
+    for (const reply of [
+      await ask({ range: 'bytes=1000-', 'if-range': other }),
+      await ask({ range: 'bytes=1000-' }, '?revision=replaced'),
+      await ask({ range: 'bytes=5-2' }),
+      await ask({ range: 'bytes=0-1,5-9' }),
+    ]) {
+      expect([reply.status, reply.bytes.equals(bytes)]).toEqual([200, true])
+    }
+  })
+})
+
+test('the status names each asked chart with its last success and failure, and needs no token', async () => {
+  agency.setFault('qyya83', 'html')
+  await Promise.all([client.times('fefe19'), client.get('/charts/qyya83/times')])
+  expect(await (await fetch(`${stack.url}/api/status`)).json()).toMatchObject({
+    ok: false,
+    database: 'up',
+    pausedHosts: [],
+    charts: {
+      fefe19: {
+        newest: march('10T01:50'),
+        lateMinutes: 0,
+        isFailing: false,
+        lastSuccess: expect.any(String),
+        lastFailure: null,
+      },
+      qyya83: { newest: null, isFailing: true, lastSuccess: null, lastFailure: { code: 'source_invalid' } },
+    },
+  })
+})
+
 test('asking for the latest starts on its picture', async () => {
   await client.latest('fbjp')
   await expect.poll(() => downloadsOf('fbjp.png'), SLOWLY).toHaveLength(1)
@@ -71,7 +139,7 @@ test('asking for the latest starts on its picture', async () => {
 
 test("another origin may call the API and read a picture's headers", async () => {
   const preflight = await fetch(`${stack.url}/api/charts/asas/image`, { method: 'OPTIONS' })
-  expect(preflight.headers.get('access-control-allow-headers')).toContain('authorization')
+  expect(preflight.headers.get('access-control-allow-headers')).toContain('authorization, range, if-range')
   const { headers } = await client.image('asas')
   expect(['allow-origin', 'expose-headers'].map((name) => headers.get(`access-control-${name}`))).toEqual(['*', '*'])
 })

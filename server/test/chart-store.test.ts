@@ -9,7 +9,8 @@ import { findChart, HOUR } from '@chart-viewer/core'
 import { sql } from 'drizzle-orm'
 import { afterAll, expect, test } from 'vitest'
 
-import { Shelf } from '@/lib/charts/shelf'
+import { EMPTY_RECORD, withHeld } from '@/lib/charts/chart-record'
+import { ImageStore } from '@/lib/charts/image-store'
 import { ChartImages } from '@/lib/db/chart-images'
 import { openEmbedded } from '@/lib/db/embedded'
 import { isStoreFailure } from '@/lib/db/failure'
@@ -34,15 +35,26 @@ test.each([
   ['fbjp', 3],
 ])('%s keeps its newest %i issues', async (id, kept) => {
   const table = new ChartImages(db, false)
-  const issues = Array.from({ length: 40 }, (_, hour) => issueOf(hour * HOUR, hour * HOUR, ''))
-  for (const issue of issues) await new Shelf(table).write(findChart(id)!, issue, pictures)
-  expect(new Set(await table.issues(id))).toEqual(new Set(issues.slice(-kept)))
+  const chart = findChart(id)!
+  const issues = Array.from({ length: 40 }, (_, hour) => issueOf(chart, { time: hour * HOUR, identity: '' }))
+  let record = EMPTY_RECORD
+  for (const issue of issues) {
+    record = withHeld(chart, record, { issue })
+    await new ImageStore(table).write(
+      chart,
+      issue,
+      pictures,
+      record.held.map((one) => one.issue),
+    )
+  }
+  const revisions = (some: typeof issues) => new Set(some.map(({ revision }) => revision))
+  expect(revisions(await table.issues(id))).toEqual(revisions(issues.slice(-kept)))
   expect(await table.read(id, issues[0]!, 'thumb')).toBeUndefined()
 })
 
 test('a demo picture is never read as a real one', async () => {
   const [demo, real] = [new ChartImages(db, true), new ChartImages(db, false)]
-  const issue = issueOf(0, 0, '')
+  const issue = issueOf(findChart('spas')!, { time: 0, identity: '' })
   await demo.write('spas', issue, pictures)
   expect(await demo.read('spas', issue, 'full')).toEqual(pictures.full)
   expect([await real.issues('spas'), await real.read('spas', issue, 'full')]).toEqual([[], undefined])

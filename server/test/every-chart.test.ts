@@ -1,11 +1,12 @@
 // Every chart opens through the server, and its pixels give the time on its label.
 import { CHARTS, DEMO_HEADER, freshness, toMillis, timeFields, usualTimes, wholePngSize } from '@chart-viewer/core'
-import { afterAll, expect, test } from 'vitest'
+import { expect, test } from 'vitest'
 
-import { expectPicture, march, MORNING, openStack } from './support/charts'
+import { expectPicture, march, MORNING, sharedStack, type Opened } from './support/charts'
 
-const { stack, agency, client } = await openStack()
-afterAll(stack.stop)
+let agency: Opened['agency']
+let client: Opened['client']
+sharedStack((opened) => ({ agency, client } = opened))
 
 test.concurrent.each(CHARTS.map((chart) => [chart.id, chart] as const))('%s', async (id, chart) => {
   const issues = await client.times(id)
@@ -36,6 +37,7 @@ test.each(CHARTS.filter(({ family }) => family === 'surface').map(({ id }) => id
   },
 )
 
-test('the sources are told who is asking', () => {
+test('the sources are told who is asking, and are never asked by HEAD, which some refuse', () => {
+  expect(agency.requests.filter(({ method }) => method !== 'GET')).toEqual([])
   expect(agency.requests.filter(({ userAgent }) => !userAgent.startsWith('weather-chart-viewer/'))).toEqual([])
 })

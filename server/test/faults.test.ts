@@ -19,7 +19,7 @@ import { expectPicture, march, ownStack, SLOWLY } from './support/charts'
 
 const onLinux = process.platform === 'linux'
 const downloads = ({ agency }: Stack) =>
-  agency.requests.filter(({ method, url }) => method === 'GET' && !url.endsWith('.json')).length
+  agency.requests.filter(({ status, url }) => status === 200 && !url.endsWith('.json')).length
 
 function renderersOf({ server }: Stack) {
   const { pid } = server.process
@@ -121,15 +121,18 @@ describe.skipIf(!canRunPostgres)('on PostgreSQL', () => {
         CLOCK_START: toIso(agency.now()),
       })
       onTestFinished(() => other.stop())
-      const shared = await client.image('aupq35')
-      const fromOther = await fetch(`${other.url}/api/charts/aupq35/image`, {
-        headers: { authorization: `Bearer ${client.token}` },
-      })
+      const [shared, fromOther] = await Promise.all([
+        client.image('aupq35'),
+        fetch(`${other.url}/api/charts/aupq35/image`, {
+          headers: { authorization: `Bearer ${client.token}` },
+        }),
+      ])
       expect(shared.bytes.equals(Buffer.from(await fromOther.arrayBuffer()))).toBe(true)
       expect(downloads(stack)).toBe(1)
 
       await postgres.stop()
       await expectPicture(await (await register(stack.url)).image('aupq78'), 'aupq78', march('10T00:00'))
+      expect(await (await fetch(`${stack.url}/api/status`)).json()).toMatchObject({ ok: false, database: 'down' })
       await postgres.start()
       await client.image('fxfe502')
       await (await register(other.url)).image('fxfe502')

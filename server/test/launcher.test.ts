@@ -1,20 +1,21 @@
 // The command: what it says when it cannot start, the demo, and the check of the sources.
 import { execFile } from 'node:child_process'
-import { existsSync } from 'node:fs'
+import { existsSync, readFileSync } from 'node:fs'
 import { join } from 'node:path'
 import { promisify } from 'node:util'
 
-import { startAgency } from '@chart-viewer/stand-ins/agency'
-import { afterAll, describe, expect, onTestFinished, test } from 'vitest'
+import { sampleFile, startAgency } from '@chart-viewer/stand-ins/agency'
+import { describe, expect, onTestFinished, test } from 'vitest'
 
 import { WEB_APP } from '@/lib/paths'
 
 import { register } from '../../e2e/support/chart-client'
 import { LAUNCHER, RECORDING, startServer } from '../../e2e/support/stack'
-import { FBJP, march, MORNING, openStack, refusal, SLOWLY, WWW } from './support/charts'
+import { FBJP, march, MORNING, refusal, slot, SLOWLY, WWW, sharedStack, type Opened } from './support/charts'
 
-const { stack, agency } = await openStack()
-afterAll(stack.stop)
+let stack: Opened['stack']
+let agency: Opened['agency']
+sharedStack((opened) => ({ stack, agency } = opened))
 
 const run = (args: string[], settings: Record<string, string> = {}) => {
   const env = { PORT: '0', SOURCE_MIRROR: agency.url, DATA_DIR: stack.dataDir, ...settings }
@@ -25,7 +26,6 @@ const run = (args: string[], settings: Record<string, string> = {}) => {
 }
 
 test.concurrent.each([
-  [[], { PORT: new URL(stack.url).port }, /^Port \d+ is already in use/],
   [[], {}, /another server is using it/],
   [[], { PORT: 'eighty' }, /^PORT must be a number/],
   [[], { CLOCK_START: 'noon' }, /^CLOCK_START must be an ISO time/],
@@ -38,6 +38,13 @@ test.concurrent.each([
   const { code, said } = await run(args, settings)
   expect(said).toMatch(sentence)
   expect([code, said.trim().split('\n').length]).toEqual([1, 1])
+})
+
+test('a port that is taken is named', async () => {
+  expect(await run([], { PORT: new URL(stack.url).port })).toEqual({
+    code: 1,
+    said: expect.stringMatching(/^Port \d+ is already in use.*\n$/),
+  })
 })
 
 test('--help names every setting', async () => {
@@ -68,6 +75,15 @@ describe('--check-sources', () => {
     const { code, said } = await check('ASAS', 'aupq35', 'fbjp', 'awjp', 'lightning', 'ashfall-sakurajima')
     expect(said).toMatch(/^asas +yes +10 Mar 00:00 UTC +7.0 h, current +3309×2339, \d+ kB/m)
     expect([code, said.trim().split('\n').at(-1)]).toEqual([0, '6 of 6 charts are sound.'])
+  })
+
+  test('writes a page with each picture beside its label, and flags one that no longer fits its frame', async () => {
+    const body = await sampleFile('aupa20', march('10T00:00'), 'pdf')
+    agency.override(slot('aupa20_00'), { body, lastModified: march('10T03:30') })
+    const { code, said } = await check('fbos39', 'aupa20')
+    expect([code, said]).toEqual([1, expect.stringMatching(/^aupa20 +FRAME/m)])
+    const page = readFileSync(/picture: (.*)/.exec(said)![1]!, 'utf8')
+    expect(page).toMatch(/aupa20.*overlay frame.*<img.*\n.*fbos39.*Base 10 Mar 2026 03:00 UTC(.*?Valid){3}.*<img/)
   })
 
   test('fails on a moved address, a missing large version and a stalled feed', async () => {

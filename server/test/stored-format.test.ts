@@ -27,7 +27,7 @@ test('the database of migration 0002', async () => {
   agency.setFault('', 'notFound')
   const get = (path: string) => fetch(`${stack.url}/api${path}`, { headers })
   const chart = await get('/charts/fbjp/image')
-  expect(JSON.parse(chart.headers.get(ISSUE_HEADER)!)).toEqual(issue)
+  expect(JSON.parse(chart.headers.get(ISSUE_HEADER)!)).toEqual({ ...issue, basis: 'published' })
   expect(wholePngSize(new Uint8Array(await chart.arrayBuffer()))).toEqual({ width: 8, height: 8 })
   const { changes } = changesReplySchema.parse(await (await get('/reports')).json())
   expect(changes).toMatchObject([{ content: { id: reportId, title: '寒冷前線' } }])

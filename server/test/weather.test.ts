@@ -4,7 +4,7 @@ import { fileURLToPath } from 'node:url'
 import { summarySchema } from '@chart-viewer/core/weather'
 import { startAgency, type Agency } from '@chart-viewer/stand-ins/agency'
 import * as fc from 'fast-check'
-import { afterEach, beforeEach, describe, expect, test } from 'vitest'
+import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest'
 
 import { isApiError } from '@/lib/errors'
 import { Upstream } from '@/lib/upstream/upstream'
@@ -14,9 +14,11 @@ const BOSAI = 'https://www.jma.go.jp/bosai'
 const TOKYO = { lat: 35.69, lon: 139.75 }
 const MAP = 'amedas/data/map/20260121155000.json'
 
+vi.spyOn(console, 'error').mockImplementation(() => {})
+
 let agency: Agency
 let weather: Weather
-const newWeather = () => new Weather(new Upstream(agency.url), agency.now)
+const newWeather = () => new Weather(new Upstream({ mirror: agency.url, now: agency.now }), agency.now)
 beforeEach(async () => {
   agency = await startAgency({ clockStart: '2026-01-21T06:56Z' })
   weather = newWeather()
@@ -65,11 +67,23 @@ test('a feed that has stopped is an error, never an old reading', async () => {
   await expect(weather.summary(TOKYO)).rejects.toThrow('no reading since 2026-01-21T06:50')
 })
 
-test('a failure is not remembered', async () => {
+test('the reading is given while only the forecast fails, and a failure is not remembered', async () => {
   agency.setFault('/forecast/', 'html')
-  await expect(weather.summary(TOKYO)).rejects.toMatchObject({ code: 'source_invalid' })
+  const { condition, precipChance, ...reading } = await weather.summary(TOKYO)
+  expect([condition, precipChance, reading.asOf]).toEqual([undefined, undefined, '2026-01-21T06:50:00.000Z'])
   agency.setFault('/forecast/', null)
-  expect((await weather.summary(TOKYO)).asOf).toBe('2026-01-21T06:50:00.000Z')
+  expect(await weather.summary(TOKYO)).toMatchObject({ ...reading, condition: expect.any(String) })
+})
+
+test('a forecast that keeps failing is not asked for by every reader', async () => {
+  agency.setFault('/forecast/', 'notFound')
+  for (let reader = 0; reader < 20; reader++) await weather.summary(TOKYO)
+  expect(fetched('/forecast/').length).toBeLessThan(10)
+})
+
+test('readings that are announced but not there yet give way to those ten minutes earlier', async () => {
+  agency.setFault(MAP, 'notFound')
+  expect((await weather.summary(TOKYO)).asOf).toBe('2026-01-21T06:40:00.000Z')
 })
 
 test.each([
@@ -122,10 +136,10 @@ describe.skipIf(!existsSync(real))("the agency's real replies", () => {
     })
   })
 
-  test("after midnight skip yesterday's entries, and refuse a forecast that has run out", async () => {
+  test("after midnight skip yesterday's entries, and leave out a forecast that has run out", async () => {
     replayAt('2022-02-22T00:10:00', 'forecast-130000-20220222-0010.json')
     expect((await weather.summary(TOKYO)).precipPeriod?.from).toBe('2022-02-21T15:00:00.000Z')
     replayAt('2022-02-23T00:10:00', 'forecast-130000-20220222-0010.json')
-    await expect(newWeather().summary(TOKYO)).rejects.toThrow('no forecast for the present')
+    expect(await newWeather().summary(TOKYO)).not.toHaveProperty('condition')
   })
 })

@@ -19,13 +19,21 @@ import { weather } from './agency/weather'
 import { encode, type Format } from './sheets/encode'
 import { A4_LANDSCAPE } from './sheets/layouts'
 import { sampleSheet } from './sheets/sample'
+import { sketch } from './sheets/sketch'
 
 /**
  * `cutOff` drops the connection in mid-body; `half` sends half the file as if it were whole.
- * `oneEveryMs` is a thin link: the downloads that it matches arrive one after another.
+ * `oneEveryMs` is a thin link: the downloads that it matches arrive one after another. `status` refuses.
  */
 export type AgencyFault =
-  { delayMs: number } | { oneEveryMs: number } | 'hang' | 'notFound' | 'html' | 'cutOff' | 'half'
+  | { delayMs: number }
+  | { oneEveryMs: number }
+  | { status: number; retryAfter?: string }
+  | 'hang'
+  | 'notFound'
+  | 'html'
+  | 'cutOff'
+  | 'half'
 
 export interface AgencyReply {
   body: Uint8Array | string
@@ -40,17 +48,21 @@ export interface AgencyOptions {
   /** ISO. By default the present, or the whole hour after a recording's last file. */
   clockStart?: string
   port?: number
+  /** For simulations: the clock moves only when it is set, and sheets are sketches, which take no time to draw. */
+  isSimulated?: boolean
 }
 
 export interface Agency {
   url: string
   /** Each with the source's own address: `https://host/path`. */
-  requests: { method: string; url: string; userAgent: string }[]
+  requests: { method: string; url: string; userAgent: string; status?: number }[]
   now: () => number
   setClock: (iso: string) => void
   /** A string matches any address that contains it, so '' matches all. The latest match applies. */
   setFault: (match: string | RegExp, fault: AgencyFault | null) => void
   override: (url: string, reply: AgencyReply | null) => void
+  /** Gives every file that is there now a new `Last-Modified` and `ETag`, and leaves its bytes alone. */
+  redeploy: (iso?: string) => void
   close: () => Promise<void>
 }
 
@@ -77,8 +89,10 @@ type Served = Published & Pick<AgencyReply, 'status' | 'headers'>
 export async function startAgency(options: AgencyOptions = {}): Promise<Agency> {
   const recording = options.recording ? await openRecording(options.recording) : undefined
   const defaultStart = recording ? Math.ceil(recording.lastMoment / HOUR) * HOUR : Date.now()
-  let clockOffset = toMillis(options.clockStart ?? defaultStart) - Date.now()
-  const now = (): number => Date.now() + clockOffset
+  const running = (): number => (options.isSimulated ? 0 : Date.now())
+  let clockOffset = toMillis(options.clockStart ?? defaultStart) - running()
+  const now = (): number => running() + clockOffset
+  let redeployedAt = -Infinity
 
   const requests: Agency['requests'] = []
   const faults = new Map<string, { match: string | RegExp; fault: AgencyFault }>()
@@ -91,6 +105,8 @@ export async function startAgency(options: AgencyOptions = {}): Promise<Agency> 
     const file = SECTIONS.reduce<Published | undefined>((found, section) => found ?? section(url, now()), undefined)
     if (!file) return undefined
     const key = `${url} ${file.modified}`
+    const { stamp } = file
+    if (options.isSimulated && stamp !== undefined) return { ...file, bytes: () => sketch(key, stamp) }
     const bytes = (): Promise<Uint8Array> => {
       const drawing = drawn.get(key) ?? Promise.resolve(file.bytes())
       drawn.set(key, drawing)
@@ -100,27 +116,33 @@ export async function startAgency(options: AgencyOptions = {}): Promise<Agency> 
   }
 
   let link = Promise.resolve()
-  async function slowedBy(fault: Extract<AgencyFault, object>, method?: string): Promise<void> {
+  async function slowedBy(fault: Extract<AgencyFault, object>): Promise<void> {
     if ('delayMs' in fault) await pause(fault.delayMs)
-    else if (method === 'GET') await (link = link.then(() => pause(fault.oneEveryMs)))
+    else if ('oneEveryMs' in fault) await (link = link.then(() => pause(fault.oneEveryMs)))
   }
 
   async function answer(request: IncomingMessage, response: ServerResponse): Promise<unknown> {
     const url = `https:/${request.url}`
     if (requests.length >= MAX_LOGGED_REQUESTS) requests.shift()
-    requests.push({ method: request.method ?? '', url, userAgent: request.headers['user-agent'] ?? '' })
+    const logged = { method: request.method ?? '', url, userAgent: request.headers['user-agent'] ?? '' }
+    requests.push(logged)
+    response.on('finish', () => Object.assign(logged, { status: response.statusCode }))
     const fault = [...faults.values()].findLast(({ match }) =>
       typeof match === 'string' ? url.includes(match) : url.search(match) >= 0,
     )?.fault
     if (fault === 'hang') return undefined
-    if (typeof fault === 'object') await slowedBy(fault, request.method)
+    if (typeof fault === 'object' && 'status' in fault) {
+      return response.writeHead(fault.status, fault.retryAfter ? { 'retry-after': fault.retryAfter } : {}).end()
+    }
+    if (typeof fault === 'object') await slowedBy(fault)
 
     const file = fault === 'notFound' ? undefined : publishedAt(url)
-    if (file) response.setHeader('last-modified', new Date(file.modified).toUTCString())
+    const modified = Math.max(file?.modified ?? 0, redeployedAt)
+    if (file) response.setHeader('last-modified', new Date(modified).toUTCString())
     if (!file || fault === 'html') {
       return response.writeHead(fault === 'html' ? 200 : 404, { 'content-type': 'text/html' }).end(ERROR_PAGE)
     }
-    const etag = `"${createHash('md5').update(`${url} ${file.modified}`).digest('hex')}"`
+    const etag = `"${createHash('md5').update(`${url} ${modified}`).digest('hex')}"`
     const headers = { etag, 'content-type': CONTENT_TYPES[extname(url)] ?? 'text/html', ...file.headers }
     if (request.headers['if-none-match'] === headers.etag) return response.writeHead(304, headers).end()
     if (request.method === 'HEAD') return response.writeHead(file.status ?? 200, headers).end()
@@ -142,7 +164,10 @@ export async function startAgency(options: AgencyOptions = {}): Promise<Agency> 
     requests,
     now,
     setClock(iso) {
-      clockOffset = toMillis(iso) - Date.now()
+      clockOffset = toMillis(iso) - running()
+    },
+    redeploy(iso) {
+      redeployedAt = toMillis(iso ?? now())
     },
     setFault(match, fault) {
       faults.delete(String(match))

@@ -1,53 +1,51 @@
-// Routes /api, open to any origin: callers prove themselves by a header, never by a cookie.
-import type { IncomingMessage, RequestListener, ServerResponse } from 'node:http'
+// Hands /api to Next.js, open to any origin: callers prove themselves by a header, never by a cookie.
+import type { RequestListener } from 'node:http'
 
-import { ApiError } from '../lib/errors'
-import { asInstall } from '../lib/http/bearer'
-import { findBusyRoute, jsonReply, type Reply } from '../lib/http/busy-routes'
 import { stampClientAddress } from '../lib/http/client-address'
-import { errorBody, statusOf } from '../lib/http/refusal'
-import type { Services } from '../lib/services'
-import type { NextRoutes } from './next-routes'
+import type { ErrorBody } from '../lib/http/refusal'
+import { keepContentLength } from '../lib/http/resumable'
+import { logFailure } from '../lib/log'
+import { SERVER_ROOT } from '../lib/paths'
 
 const PREFLIGHT = {
   'access-control-allow-methods': 'GET, POST, PUT, DELETE',
-  'access-control-allow-headers': 'authorization, *',
+  'access-control-allow-headers': 'authorization, range, if-range, *',
   'access-control-max-age': '86400',
 }
+const MALFORMED: ErrorBody = { error: { code: 'bad_request', message: 'The path has a malformed percent escape.' } }
 
 /** Next.js would answer a malformed path with a page of its own. */
-function decoded(path: string): string {
+function isMalformed(path: string): boolean {
   try {
-    return decodeURIComponent(path)
+    return !decodeURIComponent(path)
   } catch {
-    throw new ApiError('bad_request', 'The path has a malformed percent escape.')
+    return true
   }
 }
 
-function send(response: ServerResponse, status: number, { headers, body }: Reply): void {
-  response.writeHead(status, { ...headers, 'content-length': Buffer.byteLength(body) }).end(body)
-}
-
-export function api(services: Services, nextRoutes: NextRoutes, trustedProxies: number): RequestListener {
-  async function answer(request: IncomingMessage, response: ServerResponse, path: string): Promise<void> {
-    const route = findBusyRoute(request.method, decoded(path))
-    if (route) {
-      const query = new URLSearchParams(request.url!.slice(path.length))
-      return send(response, 200, await asInstall(services, request.headers.authorization, () => route(services, query)))
-    }
-    stampClientAddress(request, trustedProxies)
-    return nextRoutes(request, response)
-  }
+/** With `isReloading`, the routes are compiled from their source as they are asked for. */
+export async function startApi(trustedProxies: number, isReloading: boolean): Promise<RequestListener> {
+  Object.assign(process.env, { NODE_ENV: isReloading ? 'development' : 'production', NEXT_TELEMETRY_DISABLED: '1' })
+  const { default: next } = await import('next')
+  const app = next({ dir: SERVER_ROOT, dev: isReloading, quiet: true })
+  // Even when quiet, Next.js reports how long its config took to load.
+  const { log } = console
+  console.log = (): void => {}
+  await app.prepare().finally(() => (console.log = log))
+  const handle = app.getRequestHandler()
 
   return (request, response) => {
     response.setHeader('access-control-allow-origin', '*')
     response.setHeader('access-control-expose-headers', '*')
     if (request.method === 'OPTIONS') return void response.writeHead(204, PREFLIGHT).end()
-    const path = request.url!.split('?', 1)[0]!
-    answer(request, response, path).catch((error: unknown) => {
-      const body = errorBody(error, `${request.method} ${path}`)
-      if (response.headersSent) return void response.destroy()
-      send(response, statusOf(body), jsonReply(body))
+    if (isMalformed(request.url!.split('?', 1)[0]!)) {
+      return void response.writeHead(400, { 'content-type': 'application/json' }).end(JSON.stringify(MALFORMED))
+    }
+    stampClientAddress(request, trustedProxies)
+    keepContentLength(response)
+    handle(request, response).catch((error: unknown) => {
+      logFailure('Next.js', error)
+      response.destroy()
     })
   }
 }

@@ -42,13 +42,14 @@ function readArguments(): { mode: string | undefined; operands: string[] } {
 
 function closeOnSignal(starting: Promise<Running>): void {
   let closing: Promise<never> | undefined
-  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
+  // A parent that holds a channel to the server, as the tests do, takes the server with it when it ends.
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP', 'disconnect']) {
     process.on(signal, () => (closing ??= starting.then(({ close }) => close()).then(() => process.exit(0), fail)))
   }
 }
 
 async function warnIfOutOfReach({ services }: Running): Promise<void> {
-  const failure = await services.upstream.head(SURFACE_INDEX).catch((error: unknown) => error)
+  const failure = await services.upstream.get(SURFACE_INDEX).catch((error: unknown) => error)
   if (!isApiError(failure)) return
   console.error(
     'The chart sources are out of reach, so only stored charts can be served; `npx pnpm@10 demo` (or --demo) works with no internet.',
@@ -70,7 +71,7 @@ async function main(): Promise<void> {
   }
   const settings =
     mode === 'demo' ? await (await import('./demo')).demoSettings(process.env, operands[0]) : readSettings(process.env)
-  const starting = serve(settings)
+  const starting = serve(settings, { isReloading: process.env.RELOAD_ROUTES === '1' })
   closeOnSignal(starting)
   const running = await starting
   console.log(`Weather Chart Viewer${running.services.isDemo ? ' (demo data)' : ''} is at ${running.url}`)

@@ -1,11 +1,14 @@
 // Builds what the routes work with, and takes it down again.
-import { refreshInBackground } from '../lib/charts/background'
-import { Charts } from '../lib/charts/charts'
-import { Shelf } from '../lib/charts/shelf'
+import { sql } from 'drizzle-orm'
+
+import { ChartService } from '../lib/charts/chart-service'
+import { ImageStore } from '../lib/charts/image-store'
 import { ChartImages } from '../lib/db/chart-images'
 import type { Database } from '../lib/db/database'
+import { leasesIn, withoutLease } from '../lib/db/leases'
 import { migrate } from '../lib/db/migrate'
 import { loadSecret } from '../lib/db/secrets'
+import { pauseTable, recordTable } from '../lib/db/source-tables'
 import { rootCause } from '../lib/errors'
 import { RateLimit } from '../lib/http/rate-limit'
 import { InstallTokens } from '../lib/install-tokens'
@@ -15,8 +18,12 @@ import { SyncAccess } from '../lib/sync/access'
 import { localPlanVerifier } from '../lib/sync/plan-verifier'
 import { SyncedReports } from '../lib/sync/synced-reports'
 import { Upstream } from '../lib/upstream/upstream'
+import { waitAtMost } from '../lib/wait'
 import { Weather } from '../lib/weather/weather'
 import type { Settings } from './settings'
+
+const LOOK_FOR_DUE_CHARTS = 1000
+const DATABASE_PATIENCE = 3000
 
 async function openDatabase({ databaseUrl, dataDir }: Settings): Promise<Database> {
   try {
@@ -35,25 +42,32 @@ export async function openServices(settings: Settings): Promise<{ services: Serv
   const { db, close: closeDatabase } = await openDatabase(settings)
   const { now, mirror } = settings
   const isDemo = mirror !== undefined
-  const upstream = new Upstream(mirror)
+  const upstream = new Upstream({ mirror, now, pauses: pauseTable(db, isDemo) })
   const renderer = new Renderer()
   const services: Services = {
     upstream,
     now,
     isDemo,
+    isDatabaseUp: async () => (await waitAtMost(DATABASE_PATIENCE, db.execute(sql`SELECT 1`))) !== undefined,
     tokens: new InstallTokens(await loadSecret(db, 'install-tokens')),
     limits: { installs: new RateLimit(1200, 'new installs'), failures: new RateLimit(3000, 'failed requests') },
-    charts: new Charts({ upstream, renderer, now, shelf: new Shelf(new ChartImages(db, isDemo)) }),
+    charts: new ChartService({
+      upstream,
+      renderer,
+      now,
+      images: new ImageStore(new ChartImages(db, isDemo)),
+      records: recordTable(db, isDemo),
+      withLease: settings.databaseUrl ? leasesIn(db) : withoutLease,
+    }),
     syncAccess: new SyncAccess(db, localPlanVerifier, now),
     reports: new SyncedReports(db),
     weather: new Weather(upstream, now),
   }
-  const stopping = new AbortController()
-  void refreshInBackground(services.charts, now, stopping.signal)
+  const checking = setInterval(() => void services.charts.checkDue(), LOOK_FOR_DUE_CHARTS).unref()
   return {
     services,
     async close() {
-      stopping.abort()
+      clearInterval(checking)
       renderer.close()
       await closeDatabase()
     },

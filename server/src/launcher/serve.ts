@@ -6,8 +6,7 @@ import { isIPv6, type AddressInfo } from 'node:net'
 import { rootCause } from '../lib/errors'
 import { provideServices, type Services } from '../lib/services'
 import { waitAtMost } from '../lib/wait'
-import { api } from './api'
-import { startNextRoutes } from './next-routes'
+import { startApi } from './api'
 import { openServices } from './open-services'
 import type { Settings } from './settings'
 import { webApp } from './web-app'
@@ -33,9 +32,9 @@ async function listen({ port, host }: Settings): Promise<Server> {
   return server
 }
 
-export async function serve(settings: Settings): Promise<Running> {
+export async function serve(settings: Settings, { isReloading = false } = {}): Promise<Running> {
   const server = await listen(settings)
-  const opening = Promise.all([openServices(settings), startNextRoutes()])
+  const opening = Promise.all([openServices(settings), startApi(settings.trustedProxies, isReloading)])
   const holdUntilOpen: RequestListener = (request, response) =>
     void opening.then(
       () => setImmediate(() => server.emit('request', request, response)),
@@ -43,8 +42,7 @@ export async function serve(settings: Settings): Promise<Running> {
     )
   server.on('request', holdUntilOpen)
 
-  const [{ services, close }, nextRoutes] = await opening
-  const serveApi = api(services, nextRoutes, settings.trustedProxies)
+  const [{ services, close }, serveApi] = await opening
   const serveWebApp = webApp()
   provideServices(services)
   server.off('request', holdUntilOpen).on('request', (request, response) => {

@@ -1,5 +1,5 @@
 // What the routes work with. The launcher builds it once; Next.js bundles the routes apart, so it travels on globalThis.
-import type { Charts } from './charts/charts'
+import type { ChartService } from './charts/chart-service'
 import type { RateLimit } from './http/rate-limit'
 import type { InstallTokens } from './install-tokens'
 import type { SyncAccess } from './sync/access'
@@ -12,9 +12,10 @@ export interface Services {
   /** The server's clock, in epoch milliseconds. */
   now: () => number
   isDemo: boolean
+  isDatabaseUp: () => Promise<boolean>
   tokens: InstallTokens
   limits: { installs: RateLimit; failures: RateLimit }
-  charts: Charts
+  charts: ChartService
   syncAccess: SyncAccess
   reports: SyncedReports
   weather: Weather

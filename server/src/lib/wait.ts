@@ -1,14 +1,14 @@
 // Waiting for work without being held by it.
 
-/** Resolves when the work has ended, well or badly, or when the time is up. The work carries on. */
-export function waitAtMost(milliseconds: number, work: Promise<unknown>): Promise<void> {
+/** The work's result, or undefined once it has failed or the time is up. The work carries on. */
+export function waitAtMost<Result>(milliseconds: number, work: Promise<Result>): Promise<Result | undefined> {
   return new Promise((resolve) => {
-    const timer = setTimeout(resolve, milliseconds)
-    const finish = (): void => {
+    const finish = (result?: Result): void => {
       clearTimeout(timer)
-      resolve()
+      resolve(result)
     }
-    work.then(finish, finish)
+    const timer = setTimeout(finish, milliseconds)
+    work.then(finish, () => finish())
   })
 }
 

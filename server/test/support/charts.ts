@@ -1,6 +1,6 @@
 // What the chart tests share: a stack that cleans up after itself, addresses, and readers of replies.
 import { readStamps } from '@chart-viewer/stand-ins/stamp'
-import { expect, onTestFinished } from 'vitest'
+import { beforeAll, expect, onTestFinished } from 'vitest'
 
 import { register } from '../../../e2e/support/chart-client'
 import { startStack, type StackOptions } from '../../../e2e/support/stack'
@@ -10,11 +10,24 @@ export const WWW = 'https://www.jma.go.jp'
 export const DATA = 'https://www.data.jma.go.jp'
 export const INDEX = `${WWW}/bosai/weather_map/data/list.json`
 export const FBJP = `${DATA}/airinfo/data/pict/fbjp/fbjp.png`
+export const slot = (name: string) => `${WWW}/bosai/numericmap/data/nwpmap/${name}.pdf`
+export const lowLevel = (id: string) => `${DATA}/airinfo/data/pict/low-level_sigwx/${id}.png`
 export const SLOWLY = { timeout: 60_000, interval: 200 }
 
 export async function openStack(options: StackOptions = {}) {
   const stack = await startStack({ clockStart: MORNING, ...options })
   return { stack, agency: stack.agency, client: await register(stack.url) }
+}
+
+export type Opened = Awaited<ReturnType<typeof openStack>>
+
+/** For a file or a suite. It is started only if one of their tests is to run. */
+export function sharedStack(take: (opened: Opened) => void, options?: StackOptions) {
+  beforeAll(async () => {
+    const opened = await openStack(options)
+    take(opened)
+    return opened.stack.stop
+  })
 }
 
 /** For one test. */
@@ -31,7 +44,11 @@ export const indexName = (published: string, time: string, tag = 'asas_JCP600x51
   `202603${published}00_0_Z__C_010000_202603${time}0000_MET_CHT_JCI${tag}_JRcolor_Tjmahp_image.png`
 
 /** The label and the pixels both give this chart and time. */
-export async function expectPicture(picture: { issue: { issueTimeUtc: string }; bytes: Buffer }, id: string, time: string) {
+export async function expectPicture(
+  picture: { issue: { issueTimeUtc: string }; bytes: Buffer },
+  id: string,
+  time: string,
+) {
   expect(picture.issue.issueTimeUtc).toBe(time)
   expect(await readStamps(picture.bytes)).toEqual([{ id, time }])
 }

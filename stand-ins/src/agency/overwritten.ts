@@ -55,7 +55,7 @@ slots('fbjp112', `${AVIATION}/nwp`, 'png', THREE_HOURLY, at(2, 15), SIGWX)
 slots('fxjp106', `${AVIATION}/nwp`, 'png', THREE_HOURLY, at(2, 15))
 for (const region of ['fbsp', 'fbsn', 'fbtk', 'fbos', 'fbkg', 'fbok']) {
   for (const id of ['03', '06', '09', '39'].map((step) => region + step)) {
-    fixed(id, `${AVIATION}/low-level_sigwx/${id}.png`, every(at(3), at(1, 30)))
+    fixed(id, `${AVIATION}/low-level_sigwx/${id}.png`, every(at(3), 0, at(1, 30)))
   }
 }
 fixed('qyya83', `${AVIATION}/ajpn_cmnt/qyya83.png`, every(at(12), at(7, 30)), SIGWX)

@@ -9,8 +9,8 @@ import { at, DATA, every, jsonFile, latestEdition, recentEditions, textFile, WWW
 
 const RAIN = `${WWW}/bosai/rain`
 const KINDS = {
-  ra: every(at(0, 30), 0, at(0, 15)),
-  srf: every(at(0, 30), 0, at(0, 15)),
+  ra: every(at(0, 10), 0, at(0, 15)),
+  srf: every(at(0, 10), 0, at(0, 15)),
   srf15: every(at(1), 0, at(0, 15)),
   thunder: every(at(0, 10), 0, at(0, 5)),
 }
@@ -23,8 +23,10 @@ const LAYERS = [
 ] as const
 
 export const rain: Section = (url, now) => {
-  if (url === `${RAIN}/const/map/map_a00.png`) return { modified: 0, bytes: () => encode('png', rainBackground()) }
-  if (url === `${RAIN}/const/map/border_a00.png`) return { modified: 0, bytes: () => encode('png', rainBorders()) }
+  if (url === `${RAIN}/const/map/map_a00.png`)
+    return { modified: 0, stamp: 0, bytes: () => encode('png', rainBackground()) }
+  if (url === `${RAIN}/const/map/border_a00.png`)
+    return { modified: 0, stamp: 0, bytes: () => encode('png', rainBorders()) }
   for (const { id, kind, element, leads } of LAYERS.filter((layer) => url.startsWith(`${RAIN}/data/${layer.kind}/`))) {
     const latest = latestEdition(KINDS[kind], now)
     if (url === `${RAIN}/data/${kind}/time.json`) {
@@ -33,7 +35,8 @@ export const rain: Section = (url, now) => {
     for (const { time, published } of recentEditions(KINDS[kind], now, at(6))) {
       const stem = `${RAIN}/data/${kind}/${toDigits(time)}/${element}_${toDigits(time)}`
       const lead = leads.find((hours) => url === `${stem}_f${String(hours).padStart(2, '0')}_a00.png`)
-      if (lead !== undefined) return { modified: published, bytes: () => encode('png', rainLayer(id, time, lead)) }
+      if (lead !== undefined)
+        return { modified: published, stamp: time, bytes: () => encode('png', rainLayer(id, time, lead)) }
     }
   }
   return undefined
@@ -51,12 +54,16 @@ export const yellowSand: Section = (url, now) => {
   }
   const frame = frames.find((valid) => url === `${SAND}/img/surf/jp/${valid}_kosafcst-s_jp_jp.png`)
   if (!frame) return undefined
-  return { modified: time, bytes: () => encode('png', sampleSheet('yellow-sand', time, SAND_FRAME, frame)) }
+  return {
+    modified: time,
+    stamp: time,
+    bytes: () => encode('png', sampleSheet('yellow-sand', time, SAND_FRAME, frame)),
+  }
 }
 
 export const weeklyCommentary: Section = (url, now) => {
   if (url !== `${DATA}/yoho/data/jishin/kaisetsu_shukan_latest.pdf`) return undefined
   const { time } = latestEdition(every(DAY, at(1)), now)
   const page = (number: number): Drawing => sampleSheet('commentary-week', time, A4, `P${number}`)
-  return { modified: time, bytes: () => encode('pdf', page(1), page(2), page(3)) }
+  return { modified: time, stamp: time, bytes: () => encode('pdf', page(1), page(2), page(3)) }
 }

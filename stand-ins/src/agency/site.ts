@@ -10,6 +10,8 @@ export const DATA = 'https://www.data.jma.go.jp'
 
 export interface Published {
   modified: number
+  /** The time that is stamped on a sheet. */
+  stamp?: number
   /** Drawn only for a GET. */
   bytes: () => Promise<Uint8Array> | Uint8Array
 }
@@ -58,6 +60,7 @@ export function recentEditions(timetable: Timetable, now: number, span: number):
 
 export const sheetFile = (url: string, id: string, { time, published }: Edition, layout: Layout): Published => ({
   modified: published,
+  stamp: time,
   bytes: () => encode(url.slice(-3) as Format, sampleSheet(id, time, layout)),
 })
 

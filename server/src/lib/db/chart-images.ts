@@ -1,6 +1,6 @@
 // The table of rendered pictures. Demo and real pictures never see each other.
 import { toIso, type ImageSize, type Issue } from '@chart-viewer/core'
-import { and, desc, eq, notInArray, sql, type SQL } from 'drizzle-orm'
+import { and, eq, notInArray, sql, type SQL } from 'drizzle-orm'
 import { boolean, pgTable, text, timestamp } from 'drizzle-orm/pg-core'
 
 import { bytea } from './columns'
@@ -64,14 +64,9 @@ export class ChartImages {
       })
   }
 
-  async keepNewest(chartId: string, count: number): Promise<void> {
-    const newest = this.db
-      .selectDistinct({ issueTime: images.issueTime })
-      .from(images)
-      .where(this.ofChart(chartId))
-      .orderBy(desc(images.issueTime))
-      .limit(count)
-    await this.db.delete(images).where(and(this.ofChart(chartId), notInArray(images.issueTime, newest)))
+  async keepOnly(chartId: string, issues: Issue[]): Promise<void> {
+    const times = issues.map(({ issueTimeUtc }) => new Date(issueTimeUtc))
+    await this.db.delete(images).where(and(this.ofChart(chartId), notInArray(images.issueTime, times)))
   }
 
   private ofChart(chartId: string): SQL | undefined {

@@ -6,10 +6,20 @@ import { ApiError } from '../errors'
 const quoted = (text: string): string => JSON.stringify(text.slice(0, 60))
 const cleaned = (text: string): string => text.normalize('NFKC').trim()
 
-export function readChart(id: string): ChartDef {
+export function findPictureChart(id: string): ChartDef | undefined {
   const chart = findChart(id)
-  if (!chart) throw new ApiError('unknown_chart', `There is no chart ${quoted(id)}.`)
-  if (chart.isExternalPage) throw new ApiError('unknown_chart', `${quoted(chart.id)} is a map page, not a chart.`)
+  return chart?.isExternalPage ? undefined : chart
+}
+
+export function unknownChart(id: string): ApiError {
+  const page = findChart(id)
+  const fault = page ? `${quoted(page.id)} is a map page, not a chart.` : `There is no chart ${quoted(id)}.`
+  return new ApiError('unknown_chart', fault)
+}
+
+export function readChart(id: string): ChartDef {
+  const chart = findPictureChart(id)
+  if (!chart) throw unknownChart(id)
   return chart
 }
 

@@ -1,6 +1,6 @@
 // Wraps a route handler with the token check, error replies and the default of no caching.
+import { ApiError } from '../errors'
 import { currentServices, type Services } from '../services'
-import { asInstall } from './bearer'
 import { errorBody, statusOf } from './refusal'
 
 export interface Call<Params> {
@@ -29,8 +29,25 @@ export function publicRoute<Params = unknown>(handle: Handler<Call<Params>>): Ne
   }
 }
 
+function installOf({ request, services }: Call<unknown>): string {
+  const token = /^Bearer +(\S+)$/i.exec(request.headers.get('authorization') ?? '')?.[1]
+  if (!token) throw new ApiError('unauthorized', 'The bearer token is missing. Get one from POST /api/installs.')
+  const installId = services.tokens.verify(token)
+  if (!installId) throw new ApiError('unauthorized', 'The token is not valid here. Get one from POST /api/installs.')
+  return installId
+}
+
+/** What succeeds is answered from a cache or bounded by a quota, so only an install's failures are counted. */
 export function route<Params = unknown>(handle: Handler<Call<Params> & { installId: string }>): NextHandler<Params> {
-  return publicRoute<Params>((call) =>
-    asInstall(call.services, call.request.headers.get('authorization'), (installId) => handle({ ...call, installId })),
-  )
+  return publicRoute<Params>(async (call) => {
+    const installId = installOf(call)
+    const { failures } = call.services.limits
+    await failures.check(installId)
+    try {
+      return await handle({ ...call, installId })
+    } catch (error) {
+      await failures.count(installId)
+      throw error
+    }
+  })
 }

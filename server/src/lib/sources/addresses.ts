@@ -1,11 +1,12 @@
 // The address table: where each chart comes from, and how well that address is attested.
-import { DAY, HOUR, toDigits, type ChartDef } from '@chart-viewer/core'
+import { DAY, hours, toDigits, toIso, type ChartDef } from '@chart-viewer/core'
 
 import { DATA, NOAA, WWW } from '../upstream/hosts'
 import { ashfall } from './ashfall'
-import { fixed, probe, slots } from './files'
 import { layered } from './layered'
-import type { Source } from './source'
+import { byTimetable, fixed, slots } from './overwritten'
+import { probe } from './probe'
+import { amended, type Source } from './source'
 import { datedPdf, overwrittenPdf, surface } from './surface'
 import { yellowSand } from './yellow-sand'
 
@@ -18,62 +19,98 @@ const AVIATION = `${DATA}/airinfo/data/pict`
 const COMMENTARY = `${DATA}/yoho/data/jishin`
 const SEA = `${DATA}/kaiyou/data/db/kaikyo/daily/image/HQ`
 
-const runHours = ({ schedule }: ChartDef): number[] =>
-  'runs' in schedule ? schedule.runs.map(({ at }) => at / HOUR) : []
+/** One address, dated by its publication. */
+const at =
+  (address: string) =>
+  (chart: ChartDef): Source =>
+    fixed(chart, address.replace('{id}', chart.id))
 
-const wave = (id: string, extension: string): Source =>
-  probe(`${DATA}/waveinf/data/chart/${id}{YYMMDDHH}.${extension}`, 12 * HOUR, (time) =>
-    ['', '/gmd'].map(
-      (prefix) => `${DATA}${prefix}/waveinf/data/chart/${id}${toDigits(time).slice(2, 10)}.${extension}`,
-    ),
-  )
+const model = (chart: ChartDef): Source =>
+  slots(chart, `${NUMERICAL}/${chart.id}_{HH}.pdf`, hours(2), `${NUMERICAL}/aupq35_00.pdf`)
 
-const seaTemperature = (): Source =>
-  probe(`${SEA}/{YYYY}/sstD_HQ{YYYYMMDD}.png`, DAY, (time) => [
-    `${SEA}/${toDigits(time).slice(0, 4)}/sstD_HQ${toDigits(time).slice(0, 8)}.png`,
-  ])
+const aviationRuns = (chart: ChartDef): Source => slots(chart, `${AVIATION}/nwp/${chart.id}_{HH}.png`, hours(1, 55))
 
-const aerodrome = ({ id }: ChartDef): Source => fixed(`${AVIATION}/taf/QMCD98_${id.slice(-4).toUpperCase()}.png`)
-const aviationRuns = (chart: ChartDef): Source => slots(`${AVIATION}/nwp/${chart.id}_{HH}.png`, runHours(chart))
+function lowLevel(chart: ChartDef): Source {
+  const dating = byTimetable(hours(3), [hours(1, 15), hours(1, 50)], (base) => ({ time: base }))
+  return fixed(chart, `${AVIATION}/low-level_sigwx/${chart.id}.png`, dating)
+}
+
+/** The sheet prints the time of its publication and its valid time, and no base time. */
+function fbjp(chart: ChartDef): Source {
+  const dating = byTimetable(hours(6), [hours(0, 10), hours(0, 50)], (base, written) => ({
+    time: written,
+    times: { basis: 'published', valid: [toIso(base + hours(6))] },
+  }))
+  return amended(fixed(chart, `${AVIATION}/fbjp/fbjp.png`, dating))
+}
+
+const aerodrome = (chart: ChartDef): Source =>
+  amended(fixed(chart, `${AVIATION}/taf/QMCD98_${chart.id.slice(-4).toUpperCase()}.png`))
+
+const wave =
+  (extension: string) =>
+  (chart: ChartDef): Source =>
+    probe(chart, {
+      address: `${DATA}/waveinf/data/chart/${chart.id}{YYMMDDHH}.${extension}`,
+      period: hours(12),
+      earliest: hours(4),
+      addressesAt(time) {
+        const stem = `waveinf/data/chart/${chart.id}${toDigits(time).slice(2, 10)}`
+        return [`${DATA}/${stem}.${extension}`, `${DATA}/${stem}_col.pdf`, `${DATA}/gmd/${stem}.${extension}`]
+      },
+    })
+
+const seaTemperature = (chart: ChartDef): Source =>
+  probe(chart, {
+    address: `${SEA}/{YYYY}/sstD_HQ{YYYYMMDD}.png`,
+    period: DAY,
+    earliest: DAY,
+    addressesAt: (time) => [`${SEA}/${toDigits(time).slice(0, 4)}/sstD_HQ${toDigits(time).slice(0, 8)}.png`],
+  })
 
 const OLD_PATH = 'seen once, in 2020, under /gmd'
 
 const ROWS: Row[] = [
-  ['spas', () => surface('near', 'now', datedPdf('SPAS')), 'fetched', 'large PDF: once'],
-  ['asas', () => surface('asia', 'now', datedPdf('ASAS')), 'fetched'],
-  ['fsas24-japan', () => surface('near', 'ft24'), 'fetched', '600 px only'],
-  ['fsas48-japan', () => surface('near', 'ft48'), 'fetched', '600 px only'],
-  ['fsas24', () => surface('asia', 'ft24', overwrittenPdf('FSAS24')), 'fetched', 'rule that dates the PDF: once'],
-  ['fsas48', () => surface('asia', 'ft48', overwrittenPdf('FSAS48')), 'fetched', 'large PDF: several'],
+  ['spas', (chart) => surface(chart, 'near.now', datedPdf('SPAS')), 'fetched', 'large PDF: once'],
+  ['asas', (chart) => surface(chart, 'asia.now', datedPdf('ASAS')), 'fetched'],
+  ['fsas24-japan', (chart) => surface(chart, 'near.ft24'), 'fetched', '600 px only'],
+  ['fsas48-japan', (chart) => surface(chart, 'near.ft48'), 'fetched', '600 px only'],
+  [
+    'fsas24',
+    (chart) => surface(chart, 'asia.ft24', overwrittenPdf('FSAS24')),
+    'fetched',
+    'rule that dates the PDF: once',
+  ],
+  ['fsas48', (chart) => surface(chart, 'asia.ft48', overwrittenPdf('FSAS48')), 'fetched', 'large PDF: several'],
 
-  ['upper|numerical', (chart) => slots(`${NUMERICAL}/${chart.id}_{HH}.pdf`, runHours(chart)), 'fetched'],
+  ['upper|numerical', model, 'fetched'],
 
-  ['awjp', ({ id }) => wave(id, 'pdf'), 'several'],
-  ['fwjp', ({ id }) => wave(id, 'pdf'), 'inferred', OLD_PATH],
-  ['awpn|fwpn', ({ id }) => wave(id, 'png'), 'inferred', OLD_PATH],
+  ['awjp', wave('pdf'), 'several'],
+  ['fwjp', wave('pdf'), 'once', 'seen as _col.pdf'],
+  ['awpn|fwpn', wave('png'), 'inferred', OLD_PATH],
 
-  ['fcvx\\d\\d', ({ id }) => fixed(`${DATA}/cpd/data/longfcst/fax/${id}_12.png`), 'fetched'],
-  ['fefe19|fzcx50|fxxn519', ({ id }) => fixed(`${NUMERICAL}/${id}.png`), 'fetched'],
+  ['fcvx\\d\\d', at(`${DATA}/cpd/data/longfcst/fax/{id}_12.png`), 'fetched'],
+  ['fefe19|fzcx50|fxxn519', at(`${NUMERICAL}/{id}.png`), 'fetched'],
 
-  ['fbjp', () => fixed(`${AVIATION}/fbjp/fbjp.png`), 'fetched'],
+  ['fbjp', fbjp, 'fetched'],
   ['fbjp112', aviationRuns, 'several'],
   ['fxjp106', aviationRuns, 'fetched'],
-  ['fb(sp|sn|tk|os|kg|ok)\\d\\d', ({ id }) => fixed(`${AVIATION}/low-level_sigwx/${id}.png`, 3 * HOUR), 'fetched'],
-  ['qyya83', () => fixed(`${AVIATION}/ajpn_cmnt/qyya83.png`), 'several'],
-  ['qgma98', () => fixed(`${AVIATION}/sigmet/QGMA98.png`), 'once'],
+  ['fb(sp|sn|tk|os|kg|ok)\\d\\d', lowLevel, 'fetched'],
+  ['qyya83', at(`${AVIATION}/ajpn_cmnt/qyya83.png`), 'several'],
+  ['qgma98', (chart) => amended(fixed(chart, `${AVIATION}/sigmet/QGMA98.png`)), 'once'],
   ['qmcd98-rjfk', aerodrome, 'fetched'],
   ['qmcd98-\\w{4}', aerodrome, 'inferred', 'the pattern was fetched for RJFK'],
-  ['sigwx-high-asia', () => fixed(`${NOAA}/data/products/fax/F24_sigwx_hi_e.gif`), 'several', 'has moved before'],
-  ['wind-fl340-asia', () => fixed(`${NOAA}/data/products/fax/F24_wind_340_e.gif`), 'several', 'the pattern only'],
+  ['sigwx-high-asia', at(`${NOAA}/data/products/fax/F24_sigwx_hi_e.gif`), 'several', 'has moved before'],
+  ['wind-fl340-asia', at(`${NOAA}/data/products/fax/F24_wind_340_e.gif`), 'several', 'the pattern only'],
 
   ['rain-past-1h', (chart) => layered(chart, 'ra', 'rain01'), 'several'],
   ['rain-past-24h', (chart) => layered(chart, 'ra', 'rain24'), 'once'],
   ['rain-next-6h', (chart) => layered(chart, 'srf', 'rain01'), 'several'],
   ['rain-next-15h', (chart) => layered(chart, 'srf15', 'rain01'), 'several'],
   ['lightning', (chart) => layered(chart, 'thunder', 'thunder'), 'once'],
-  ['commentary-short', () => fixed(`${COMMENTARY}/kaisetsu_tanki_latest.pdf`), 'fetched'],
-  ['commentary-week', () => fixed(`${COMMENTARY}/kaisetsu_shukan_latest.pdf`), 'several'],
-  ['ashfall-sakurajima', () => ashfall('506'), 'fetched', 'index to file name: inferred'],
+  ['commentary-short', at(`${COMMENTARY}/kaisetsu_tanki_latest.pdf`), 'fetched'],
+  ['commentary-week', at(`${COMMENTARY}/kaisetsu_shukan_latest.pdf`), 'several'],
+  ['ashfall-sakurajima', (chart) => ashfall(chart, '506'), 'fetched', 'index to file name: inferred'],
   ['yellow-sand', yellowSand, 'several'],
   ['sea-temperature', seaTemperature, 'several'],
 ]

@@ -1,30 +1,37 @@
 // A volcano's regular ashfall forecast, which is listed only while the volcano is active.
-import { isoTime, toDigits, toMillis } from '@chart-viewer/core'
+import { HOUR, isoTime, toDigits, toMillis, type ChartDef } from '@chart-viewer/core'
 import * as z from 'zod/mini'
 
 import { WWW } from '../upstream/hosts'
-import { issueOf, type Source } from './source'
+import { latestAt } from './overwritten'
+import { issueOf, type Listed, type Source } from './source'
 
 const FOLDER = `${WWW}/bosai/volcano/data/ashfall`
 const INDEX = `${FOLDER}/japan.json`
+const FIRST_OF_THE_DAY = 2 * HOUR
+const SPACING = 3 * HOUR
 
-export function ashfall(volcano: string): Source {
-  const indexSchema = z.object({ [volcano]: z.optional(z.object({ reportDatetime: isoTime })) })
+export function ashfall(chart: ChartDef, volcano: string): Source {
+  const reportSchema = z.object({ reportDatetime: isoTime, type: z.optional(z.string()) })
+  const indexSchema = z.object({ [volcano]: z.optional(reportSchema) })
   return {
     kind: 'index',
     address: `${INDEX} (${volcano})`,
-    async list({ upstream, errand }) {
-      const report = (await upstream.json(INDEX, indexSchema, errand))[volcano]
+    isAmended: true,
+    async list(reader, newest) {
+      const report = (await reader.json(INDEX, indexSchema))[volcano]
       if (!report) return []
-      const time = toMillis(report.reportDatetime)
-      const address = `${FOLDER}/pdf/Z__C_RJTD_${toDigits(time)}_EQV_CHT_JCIashfallr_JR${volcano}X_N1_image.pdf`
-      const issue = issueOf(time, time, address)
-      return [
-        {
-          issue,
-          fetch: async (visit) => ({ issue, job: { document: (await upstream.get(address, visit.errand)).bytes } }),
-        },
-      ]
+      const reported = toMillis(report.reportDatetime)
+      // The reports that follow an eruption have file names that are not known.
+      const isRegular = (report.type ?? 'regular') === 'regular'
+      const last = isRegular ? reported : latestAt(FIRST_OF_THE_DAY, SPACING, reader.now())
+      const times = [last, last - SPACING, last - 2 * SPACING, ...(newest ? [toMillis(newest.issueTimeUtc)] : [])]
+      return times.map((time): Listed => {
+        const address = `${FOLDER}/pdf/Z__C_RJTD_${toDigits(time)}_EQV_CHT_JCIashfallr_JR${volcano}X_N1_image.pdf`
+        const issue = issueOf(chart, { time, identity: address })
+        const isOvertaken = isRegular ? time < reported : time <= reported
+        return { issue: isOvertaken ? { ...issue, notice: 'newer_report' } : issue, files: { address } }
+      })
     },
   }
 }

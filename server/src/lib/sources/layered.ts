@@ -1,14 +1,28 @@
 // The rain and lightning maps: transparent layers stacked between a base map and its borders.
-import { formatTime, HOUR, isoTime, toDigits, toMillis, type ChartDef } from '@chart-viewer/core'
+import {
+  DAY,
+  formatTime,
+  HOUR,
+  isoTime,
+  spacing,
+  toDigits,
+  toMillis,
+  wholePngSize,
+  type ChartDef,
+} from '@chart-viewer/core'
 import * as z from 'zod/mini'
 
 import type { Frame, Legend } from '../render/job'
 import { WWW } from '../upstream/hosts'
+import { keptFor } from '../upstream/kept'
+import { invalidSource, parseJson } from '../upstream/upstream'
 import { composedSheet } from './composed'
-import { issueOf, type Source, type Visit } from './source'
+import { issueOf, type Listed, type Source } from './source'
+import type { SourceReader } from './source-reader'
 
 const RAIN = `${WWW}/bosai/rain`
 const RAIN_COLOURS = ['#F2F2FF', '#A0D2FF', '#218CFF', '#0041FF', '#FFF500', '#FF9900', '#FF2800', '#B40068']
+const LEAST_WIDTH = 200
 const timeSchema = z.object({ time: isoTime })
 
 const rainLegend = (title: string, steps: number[]): Legend => ({
@@ -30,40 +44,45 @@ const LEGENDS = {
   },
 }
 
+async function readLayer(address: string, reader: SourceReader): Promise<Buffer> {
+  const { bytes } = await reader.get(address)
+  if ((wholePngSize(bytes)?.width ?? 0) >= LEAST_WIDTH) return bytes
+  throw invalidSource(address, 'something other than a whole map layer')
+}
+
 export function layered(chart: ChartDef, kind: string, element: keyof typeof LEGENDS): Source {
   const index = `${RAIN}/data/${kind}/time.json`
   const leads = chart.leadHours.length > 0 ? chart.leadHours : [0]
+  const constantLayer = keptFor(DAY, 2, readLayer)
 
   /** Any missing layer fails the whole sheet: an empty map would read as "no danger". */
-  async function fetchFrames({ upstream, errand }: Visit, time: number): Promise<Frame[]> {
-    const layer = async (path: string): Promise<Buffer> => (await upstream.get(`${RAIN}/${path}_a00.png`, errand)).bytes
-    const stamp = toDigits(time)
-    const [map, border, ...fields] = await Promise.all([
-      layer('const/map/map'),
-      layer('const/map/border'),
-      ...leads.map((lead) => layer(`data/${kind}/${stamp}/${element}_${stamp}_f${String(lead).padStart(2, '0')}`)),
-    ])
-    return leads.map((lead, position) => ({
-      caption: `${lead > 0 ? `+${lead} h  ` : ''}Valid ${formatTime(time + lead * HOUR, 'en')}`,
-      layers: [map, fields[position]!, border],
-    }))
+  async function fetchFrames(reader: SourceReader, time: number): Promise<Frame[]> {
+    const stem = `${RAIN}/data/${kind}/${toDigits(time)}/${element}_${toDigits(time)}`
+    const map = await constantLayer(`${RAIN}/const/map/map_a00.png`, reader)
+    const border = await constantLayer(`${RAIN}/const/map/border_a00.png`, reader)
+    const frames: Frame[] = []
+    // From the last, which is the likeliest to be missing.
+    for (const lead of leads.toReversed()) {
+      frames.unshift({
+        caption: `${lead > 0 ? `+${lead} h  ` : ''}Valid ${formatTime(time + lead * HOUR, 'en')}`,
+        layers: [map, await readLayer(`${stem}_f${String(lead).padStart(2, '0')}_a00.png`, reader), border],
+      })
+    }
+    return frames
   }
 
   return {
     kind: 'index',
     address: `${index} (${element})`,
-    async list({ upstream, errand }) {
-      const time = toMillis((await upstream.json(index, timeSchema, errand)).time)
-      const issue = issueOf(time, time, chart.id)
-      return [
-        {
-          issue,
-          fetch: async (visit) => ({
-            issue,
-            job: composedSheet(chart, await fetchFrames(visit, time), LEGENDS[element]),
-          }),
-        },
-      ]
+    async list(reader) {
+      const file = await reader.get(index)
+      const named = toMillis(parseJson(index, file, timeSchema).time)
+      const published = Math.max(named, Math.min(file.lastModified ?? named, reader.now()))
+      // The index can name a time whose layers have not arrived.
+      return [0, spacing(chart.schedule)].map((back): Listed => ({
+        issue: issueOf(chart, { time: named - back, published: published - back, identity: chart.id }),
+        files: async () => composedSheet(chart, await fetchFrames(reader, named - back), LEGENDS[element]),
+      }))
     },
   }
 }

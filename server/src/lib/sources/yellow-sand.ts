@@ -1,13 +1,12 @@
 // The yellow sand forecast: the noon frames of one run, on one sheet.
 import { formatTime, HOUR, type ChartDef } from '@chart-viewer/core'
 
-import { ApiError } from '../errors'
 import type { Frame } from '../render/job'
 import { DATA } from '../upstream/hosts'
 import { invalidSource } from '../upstream/upstream'
 import { composedSheet } from './composed'
-import { modifiedTime } from './files'
-import { issueOf, type Source, type Visit } from './source'
+import { issueOf, type Source } from './source'
+import { writtenAt, type SourceFile, type SourceReader } from './source-reader'
 import { parseStamp } from './stamps'
 
 const FOLDER = `${DATA}/env/kosa/fcst`
@@ -20,7 +19,7 @@ interface FrameFile {
   address: string
   valid: number
 }
-type DatedFile = FrameFile & { modified: number }
+type DatedFile = FrameFile & SourceFile
 
 /** The index is a script. It is matched as text and never run. */
 export function noonFrames(script: string): FrameFile[] {
@@ -32,40 +31,25 @@ export function noonFrames(script: string): FrameFile[] {
   })
 }
 
-async function newestRun({ upstream, errand }: Visit): Promise<DatedFile[]> {
-  const frames = noonFrames(await upstream.text(INDEX, errand))
+async function newestRun(reader: SourceReader): Promise<DatedFile[]> {
+  const frames = noonFrames(await reader.text(INDEX))
   if (frames.length === 0) throw invalidSource(INDEX, 'a list without noon frames')
-  const files = await Promise.all(
-    frames.map(async (frame) => ({
-      ...frame,
-      modified: modifiedTime(frame.address, await upstream.head(frame.address, errand)),
-    })),
-  )
-  const newest = Math.max(...files.map(({ modified }) => modified))
-  return files.filter(({ modified }) => newest - modified < ONE_RUN)
+  const files = await Promise.all(frames.map(async (frame) => ({ ...frame, ...(await reader.look(frame.address)) })))
+  const newest = Math.max(...files.map(writtenAt))
+  return files.filter((file) => newest - writtenAt(file) < ONE_RUN)
 }
 
-async function fetchFrame({ upstream, errand }: Visit, { address, valid, modified }: DatedFile): Promise<Frame> {
-  const file = await upstream.get(address, errand)
-  if (file.lastModified !== modified) throw new ApiError('not_published', `The source is rewriting ${address}.`)
-  return { caption: `Valid ${formatTime(valid, 'en')}`, layers: [file.bytes] }
-}
+const frameOf = async ({ valid, bytes }: DatedFile): Promise<Frame> => ({
+  caption: `Valid ${formatTime(valid, 'en')}`,
+  layers: [await bytes()],
+})
 
 export const yellowSand = (chart: ChartDef): Source => ({
   kind: 'index',
   address: INDEX,
-  async list(listing) {
-    const files = await newestRun(listing)
-    const published = Math.min(...files.map(({ modified }) => modified))
-    const issue = issueOf(published, published, files)
-    return [
-      {
-        issue,
-        fetch: async (visit) => ({
-          issue,
-          job: composedSheet(chart, await Promise.all(files.map((file) => fetchFrame(visit, file)))),
-        }),
-      },
-    ]
+  async list(reader) {
+    const run = await newestRun(reader)
+    const issue = issueOf(chart, { time: Math.min(...run.map(writtenAt)), identity: run.map(({ digest }) => digest) })
+    return [{ issue, files: async () => composedSheet(chart, await Promise.all(run.map(frameOf))) }]
   },
 })

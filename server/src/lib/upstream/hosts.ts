@@ -1,6 +1,7 @@
 // The only hosts that the server fetches from, and how a mirror stands in for them.
 export const WWW = 'https://www.jma.go.jp'
 export const DATA = 'https://www.data.jma.go.jp'
+export const BOSAI = `${WWW}/bosai`
 export const NOAA = 'https://aviationweather.gov'
 
 export const isListed = (address: string): boolean =>

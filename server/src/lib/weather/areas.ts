@@ -5,9 +5,9 @@ import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon'
 import * as z from 'zod/mini'
 
 import { nullIfUnpublished } from '../errors'
-import type { Errand } from '../upstream/errand'
+import { BOSAI } from '../upstream/hosts'
+import { keptFor } from '../upstream/kept'
 import { invalidSource, type Upstream } from '../upstream/upstream'
-import { BOSAI, keptFor } from './agency-files'
 
 const COMMON = `${BOSAI}/common/const`
 
@@ -43,10 +43,10 @@ const centreOf = ({ ne, sw }: Town): Position => ({ lat: (ne[0] + sw[0]) / 2, lo
 export class Areas {
   constructor(private readonly upstream: Upstream) {}
 
-  private readonly towns = keptFor(7 * DAY, 1, async (folder, errand): Promise<Town[]> => {
+  private readonly towns = keptFor(7 * DAY, 1, async (folder): Promise<Town[]> => {
     const [boxes, tree] = await Promise.all([
-      this.upstream.json(`${folder}/class20relm.json`, boxesSchema, errand),
-      this.upstream.json(`${folder}/area.json`, treeSchema, errand),
+      this.upstream.json(`${folder}/class20relm.json`, boxesSchema),
+      this.upstream.json(`${folder}/area.json`, treeSchema),
     ])
     const towns = Object.entries(boxes).flatMap(([town, { ne, sw, parent }]) => {
       const area = tree.class15s[tree.class20s[town]?.parent ?? parent ?? '']?.parent
@@ -57,12 +57,12 @@ export class Areas {
     return towns
   })
 
-  private readonly settled = keptFor(7 * DAY, 2000, async (key, errand): Promise<Area> => {
+  private readonly settled = keptFor(7 * DAY, 2000, async (key): Promise<Area> => {
     const position: Position = JSON.parse(key)
-    const towns = await this.towns(COMMON, errand)
+    const towns = await this.towns(COMMON)
     const boxed = towns.filter((town) => isInBox(position, town))
     if (new Set(boxed.map(({ area }) => area)).size > 1) {
-      const holds = await Promise.all(boxed.map((town) => this.isInOutline(position, town, errand)))
+      const holds = await Promise.all(boxed.map((town) => this.isInOutline(position, town)))
       const town = boxed[holds.indexOf(true)]
       if (town) return town
     }
@@ -71,13 +71,13 @@ export class Areas {
     return (boxed.length > 0 ? boxed : towns).reduce((nearest, town) => (away(town) < away(nearest) ? town : nearest))
   })
 
-  of({ lat, lon }: Position, errand: Errand): Promise<Area> {
-    return this.settled(JSON.stringify({ lat, lon }), errand)
+  of({ lat, lon }: Position): Promise<Area> {
+    return this.settled(JSON.stringify({ lat, lon }))
   }
 
-  private async isInOutline({ lat, lon }: Position, town: Town, errand: Errand): Promise<boolean> {
+  private async isInOutline({ lat, lon }: Position, town: Town): Promise<boolean> {
     const address = `${COMMON}/geojson/class20s/${town.code}.json`
-    const outline = await this.upstream.json(address, outlineSchema, errand).catch(nullIfUnpublished)
+    const outline = await this.upstream.json(address, outlineSchema).catch(nullIfUnpublished)
     try {
       return outline?.features.some(({ geometry }) => booleanPointInPolygon([lon, lat], geometry)) ?? false
     } catch {

@@ -3,9 +3,9 @@ import { HOUR, isoTime, MINUTE, toDigits, toIso, toMillis } from '@chart-viewer/
 import type { Summary } from '@chart-viewer/core/weather'
 import * as z from 'zod/mini'
 
-import type { Errand } from '../upstream/errand'
+import { BOSAI } from '../upstream/hosts'
+import { keptFor } from '../upstream/kept'
 import { invalidSource, type Upstream } from '../upstream/upstream'
-import { BOSAI, keptFor } from './agency-files'
 import type { Area } from './areas'
 import { describeCode } from './weather-codes'
 
@@ -30,13 +30,11 @@ export class Forecasts {
     private readonly now: () => number,
   ) {}
 
-  private readonly files = keptFor(5 * MINUTE, 100, (address, errand) =>
-    this.upstream.json(address, fileSchema, errand),
-  )
+  private readonly files = keptFor(5 * MINUTE, 100, (address) => this.upstream.json(address, fileSchema))
 
-  async of({ area: code, office }: Area, errand: Errand): Promise<Forecast> {
+  async of({ area: code, office }: Area): Promise<Forecast> {
     const address = `${BOSAI}/forecast/data/forecast/${FILED_UNDER[office] ?? office}.json`
-    const [days, blocks] = (await this.files(address, errand))[0].timeSeries
+    const [days, blocks] = (await this.files(address))[0].timeSeries
     const now = this.now()
     // After midnight the first entries are yesterday's. A new forecast's first block starts up to an hour later.
     const day = days.timeDefines.findIndex((start) => dayInJapan(start) === dayInJapan(now))

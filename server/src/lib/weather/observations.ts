@@ -1,11 +1,12 @@
 // The AMeDAS stations and their latest readings.
-import { DAY, HOUR, isoTime, MINUTE, toDigits, toMillis } from '@chart-viewer/core'
+import { DAY, HOUR, isoTime, MINUTE, toDigits, toIso, toMillis } from '@chart-viewer/core'
 import type { Station } from '@chart-viewer/core/weather'
 import * as z from 'zod/mini'
 
-import type { Errand } from '../upstream/errand'
+import { nullIfUnpublished } from '../errors'
+import { BOSAI } from '../upstream/hosts'
+import { keptFor } from '../upstream/kept'
 import { invalidSource, type Upstream } from '../upstream/upstream'
-import { BOSAI, keptFor } from './agency-files'
 
 const TABLE = `${BOSAI}/amedas/const/amedastable.json`
 const LATEST_TIME = `${BOSAI}/amedas/data/latest_time.txt`
@@ -13,6 +14,7 @@ const LATEST_TIME = `${BOSAI}/amedas/data/latest_time.txt`
 const SUMMIT_METRES = 1500
 /** A retired feed can go on answering with its last data. */
 const OLDEST_READING = 3 * HOUR
+const BETWEEN_READINGS = 10 * MINUTE
 
 const degreesAndMinutes = z.tuple([z.number(), z.number()])
 const stationSchema = z.object({
@@ -58,8 +60,8 @@ export class Observations {
     private readonly now: () => number,
   ) {}
 
-  private readonly table = keptFor(DAY, 1, async (address, errand): Promise<Station[]> => {
-    const entries = await this.upstream.json(address, usable(stationSchema), errand)
+  private readonly table = keptFor(DAY, 1, async (address): Promise<Station[]> => {
+    const entries = await this.upstream.json(address, usable(stationSchema))
     if (entries.length === 0) throw invalidSource(address, 'no stations')
     return entries.map(([id, { lat, lon, kjName, enName }]) => ({
       id,
@@ -69,9 +71,9 @@ export class Observations {
     }))
   })
 
-  private readonly readingsAt = keptFor(HOUR, 1, async (asOf, errand) => {
+  private readonly readingsAt = keptFor(HOUR, 2, async (asOf) => {
     const address = `${BOSAI}/amedas/data/map/${toDigits(asOf, 'JST')}.json`
-    const entries = await this.upstream.json(address, usable(readingSchema), errand)
+    const entries = await this.upstream.json(address, usable(readingSchema))
     const readings = entries.map(([id, { temp, wind, windDirection }]): [string, Reading] => [
       id,
       // The directions are sixteenths of a turn, with 16 for north and 0 for calm.
@@ -80,19 +82,22 @@ export class Observations {
     return { asOf, byStation: new Map(readings) }
   })
 
-  private readonly latest = keptFor(MINUTE, 1, async (address, errand) => {
-    const asOf = isoTime.safeParse((await this.upstream.text(address, errand)).trim()).data
+  private readonly latest = keptFor(MINUTE, 1, async (address) => {
+    const asOf = isoTime.safeParse((await this.upstream.get(address)).bytes.toString().trim()).data
     if (!asOf) throw invalidSource(address, 'something other than a time')
-    return this.readingsAt(asOf, errand)
+    if (toMillis(asOf) > this.now() + BETWEEN_READINGS) throw invalidSource(address, 'a time in the future')
+    // The time can be announced before its map has arrived.
+    const announced = await this.readingsAt(asOf).catch(nullIfUnpublished)
+    return announced ?? this.readingsAt(toIso(toMillis(asOf) - BETWEEN_READINGS))
   })
 
   /** Those that measure temperature and wind, at their exact positions. */
-  stations(errand: Errand): Promise<Station[]> {
-    return this.table(TABLE, errand)
+  stations(): Promise<Station[]> {
+    return this.table(TABLE)
   }
 
-  async readings(errand: Errand): Promise<Map<string, Reading>> {
-    const { asOf, byStation } = await this.latest(LATEST_TIME, errand)
+  async readings(): Promise<Map<string, Reading>> {
+    const { asOf, byStation } = await this.latest(LATEST_TIME)
     if (this.now() - toMillis(asOf) > OLDEST_READING) throw invalidSource(LATEST_TIME, `no reading since ${asOf}`)
     return byStation
   }

@@ -2,12 +2,15 @@
 import { roundPosition, STATION_REACH_KM, stationsNear } from '@chart-viewer/core/weather'
 import type { Position, Station, Summary } from '@chart-viewer/core/weather'
 
-import { ApiError } from '../errors'
-import { Errand } from '../upstream/errand'
+import { ApiError, isApiError } from '../errors'
+import { logFailure } from '../log'
 import type { Upstream } from '../upstream/upstream'
+import { waitAtMost } from '../wait'
 import { Areas } from './areas'
-import { Forecasts } from './forecasts'
+import { Forecasts, type Forecast } from './forecasts'
 import { Observations } from './observations'
+
+const FORECAST_PATIENCE = 8000
 
 const asListed = (station: Station): Station => ({ ...station, ...roundPosition(station) })
 
@@ -23,22 +26,26 @@ export class Weather {
   }
 
   async stations(): Promise<Station[]> {
-    return (await this.observations.stations(new Errand())).map(asListed)
+    return (await this.observations.stations()).map(asListed)
   }
 
   async summary(position: Position): Promise<Summary> {
-    const errand = new Errand()
-    const near = stationsNear(await this.observations.stations(errand), position)
+    const near = stationsNear(await this.observations.stations(), position)
     if (!near[0]) {
       throw new ApiError('not_found', `No station is within ${STATION_REACH_KM} km: the summary covers Japan only.`)
     }
-    const [readings, forecast] = await Promise.all([
-      this.observations.readings(errand),
-      this.areas.of(near[0], errand).then((area) => this.forecasts.of(area, errand)),
-    ])
+    const [readings, forecast] = await Promise.all([this.observations.readings(), this.forecastAt(near[0])])
     const station = near.find(({ id }) => readings.has(id))
     const reading = readings.get(station?.id ?? '')
     if (!station || !reading) throw new ApiError('not_published', 'No station nearby has a usable reading just now.')
     return { ...reading, ...forecast, station: asListed(station) }
+  }
+
+  /** A forecast that fails or is slow does not hold the reading back. */
+  private forecastAt(station: Station): Promise<Forecast | undefined> {
+    const forecast = this.areas.of(station).then((area) => this.forecasts.of(area))
+    // The failure's address would say where the reader is.
+    forecast.catch((error: unknown) => logFailure('A weather forecast', isApiError(error) ? error.code : error))
+    return waitAtMost(FORECAST_PATIENCE, forecast)
   }
 }

@@ -1,0 +1,107 @@
+// What is known of one chart, as it is stored and shared between processes, and which issues follow from it.
+import { compareIssues, ERROR_STATUS, issueSchema, MINUTE, nextReleaseAfter, toMillis } from '@chart-viewer/core'
+import { timeFields, usualTimes, type ChartDef, type ErrorCode, type Issue } from '@chart-viewer/core'
+import * as z from 'zod/mini'
+
+import { documentSchema, newestFirst, type Source } from '../sources/source'
+import { CLOCK_SKEW, seenFileSchema } from '../sources/source-reader'
+
+const ON_TIME = 20 * MINUTE
+
+const heldSchema = z.object({
+  issue: issueSchema,
+  /** Of the document that it was drawn from. */
+  digest: z.optional(z.string()),
+  /** It was stored before records were kept, and stands only until the source gives a picture. */
+  isInherited: z.optional(z.boolean()),
+})
+export type Held = z.output<typeof heldSchema>
+
+const recordSchema = z.object({
+  version: z.literal(1),
+  /** Counts the saves, so that a process can tell whether another has been further. */
+  serial: z.int(),
+  /** The issues whose picture is stored, newest first. */
+  held: z.array(heldSchema),
+  /** The issues that can be fetched when a reader asks, newest first. */
+  listed: z.array(z.object({ issue: issueSchema, files: documentSchema })),
+  seen: z.array(seenFileSchema),
+  checkedAt: z.number(),
+  /** How many requests the last check made. */
+  requestCount: z.int(),
+  failuresInARow: z.int(),
+  succeededAt: z.nullable(z.number()),
+  lastFailure: z.nullable(
+    z.object({ at: z.number(), code: z.enum(Object.keys(ERROR_STATUS) as ErrorCode[]), message: z.string() }),
+  ),
+})
+export type ChartRecord = z.output<typeof recordSchema>
+
+export const EMPTY_RECORD: ChartRecord = {
+  version: 1,
+  serial: 0,
+  held: [],
+  listed: [],
+  seen: [],
+  checkedAt: 0,
+  requestCount: 0,
+  failuresInARow: 0,
+  succeededAt: null,
+  lastFailure: null,
+}
+
+export const parseRecord = (text: string): ChartRecord => recordSchema.parse(JSON.parse(text))
+
+/** The source lists 72 hours, which is 22 issues of the most frequent chart with past times. */
+export const issuesKept = (chart: ChartDef): number => (chart.supportsPast ? 32 : 3)
+
+/** A listed issue as it is known while its small index picture stands in for the large one. */
+export const asFallback = (issue: Issue): Issue => ({ ...issue, revision: `${issue.revision}-small` })
+export const asListed = (issue: Issue): Issue => ({ ...issue, revision: issue.revision.replace(/-small$/, '') })
+
+export const isFuture = ({ issueTimeUtc, publishedAt }: Issue, now: number): boolean =>
+  Math.max(toMillis(issueTimeUtc), toMillis(publishedAt)) > now + CLOCK_SKEW
+
+export const at = <Entry extends { issue: Issue }>(entries: Entry[], time: string): Entry | undefined =>
+  entries.find(({ issue }) => issue.issueTimeUtc === time)
+
+export function withHeld(chart: ChartDef, record: ChartRecord, entry: Held): ChartRecord {
+  const others = record.held.filter(
+    ({ issue, isInherited }) => issue.issueTimeUtc !== entry.issue.issueTimeUtc && (chart.supportsPast || !isInherited),
+  )
+  return { ...record, held: newestFirst([entry, ...others]).slice(0, issuesKept(chart)) }
+}
+
+/** Those whose pictures stay in the store. */
+export const keptIssues = ({ held, listed }: ChartRecord): Issue[] => [...held, ...listed].map(({ issue }) => issue)
+
+/** Newest first. The newest always has its picture in hand, so its bytes have been seen and found to be a chart. */
+export function offeredIssues(chart: ChartDef, { held, listed }: ChartRecord, now: number): Issue[] {
+  const newest = held.find(({ issue }) => !isFuture(issue, now))?.issue
+  if (!newest) return []
+  if (!chart.supportsPast) return [newest]
+  const past = listed.filter(({ issue }) => issue.issueTimeUtc < newest.issueTimeUtc)
+  const described = past.map(({ issue }) => {
+    const inHand = at(held, issue.issueTimeUtc)?.issue
+    return inHand && asListed(inHand).revision === issue.revision ? inHand : issue
+  })
+  return [newest, ...described].sort(compareIssues)
+}
+
+/**
+ * The record for pictures that were stored without one. Their labels came from headers that nothing checked, so such a
+ * label is kept only where the file was written when the timetable says.
+ */
+export function inheritedRecord(chart: ChartDef, source: Source, stored: Issue[], now: number): ChartRecord {
+  const isNamedByTime = chart.timeBasis === 'base' && (source.kind === 'index' || source.kind === 'probe')
+  const isOnTime = ({ publishedAt }: Issue): boolean =>
+    (nextReleaseAfter(chart.schedule, toMillis(publishedAt) - ON_TIME) ?? Infinity) <= toMillis(publishedAt) + ON_TIME
+  const held = stored
+    .filter((issue) => !isFuture(issue, now) && (isNamedByTime || isOnTime(issue)))
+    .map((issue): Held => {
+      const times =
+        source.kind === 'fixed' ? { basis: 'published' as const } : timeFields(usualTimes(chart, issue.issueTimeUtc))
+      return { issue: { ...issue, ...times }, isInherited: true }
+    })
+  return { ...EMPTY_RECORD, held: newestFirst(held) }
+}
