@@ -61,8 +61,8 @@ test('quick taps on Next all count', async () => {
   const page = await suite.open('/', { pins: ['asas', 'spas', 'fsas24'] })
   await page.getByTestId('pin-tile-asas').click()
   const tap = await tapper(page, 'finger')
-  for (const place of ['2 / 3', '3 / 3']) {
+  for (const code of ['SPAS', 'FSAS24']) {
     await tap(await centreOf(page.getByTestId('pin-next')))
-    await page.getByTestId('pin-place').getByText(place).waitFor()
+    await page.getByRole('radio', { checked: true }).getByText(code).waitFor()
   }
 })

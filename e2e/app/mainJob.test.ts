@@ -1,4 +1,5 @@
 import { readStamp } from '@chart-viewer/stand-ins/stamp'
+import { findChart, WHOLE_BOX } from '@chart-viewer/core'
 import sharp from 'sharp'
 import { describe, expect, test } from 'vitest'
 
@@ -33,7 +34,7 @@ describe.each(sources)('on $name', ({ recording }) => {
     await picturesLoaded(page, 1)
     await setOffline(page, true)
     await page.reload()
-    await page.getByTestId('pin-tile-asas').filter({ hasText: 'Offline copy' }).tap()
+    await page.getByRole('button', { name: /^ASAS.*Offline copy/ }).tap()
     await page.getByText('Cached — issued 00:00 UTC, 21 Jan').waitFor()
     await expect.poll(async () => (await pictureIn(page, 'chart-image')).equals(sheet)).toBe(true)
     await page.goto('/chart/spas')
@@ -42,19 +43,21 @@ describe.each(sources)('on $name', ({ recording }) => {
 
   test('a new run reaches Home marked New, with its own picture and every tile in place', async () => {
     const pins = ['fxfe502', 'aupq35', 'asas']
-    const page = await open('/', { pro: true, pins })
-    const text = (id) => page.getByTestId(`pin-tile-${id}`).textContent()
+    // The whole sheet, whose stamp says which issue it is.
+    const views = { aupq35: { page: findChart('aupq35').layout.page, box: WHOLE_BOX } }
+    const page = await open('/', { pro: true, pins, values: { 'tile-views': views } })
+    const text = (id) => page.getByTestId(`pin-tile-${id}`).getAttribute('aria-label')
     for (const id of ['aupq35', 'asas']) {
       await page.getByTestId(`pin-tile-${id}`).tap()
       await page.getByTestId('chart-image').waitFor()
       await page.goBack()
     }
-    await expect.poll(() => text('aupq35')).toMatch(/^AUPQ35(?!New).*20 Jan 12:00 UTC/)
+    await expect.poll(() => text('aupq35')).toMatch(/^AUPQ35(?!.*New).*20 Jan 12:00 UTC/)
     const before = await pictureIn(page, 'pin-tile-aupq35')
 
     await stack().restart({ clockStart: '2026-01-21T07:00:00Z' })
     await page.reload()
-    await expect.poll(() => text('aupq35')).toMatch(/^AUPQ35New.*Current.*21 Jan 00:00 UTC/)
+    await expect.poll(() => text('aupq35')).toMatch(/^AUPQ35.*21 Jan 00:00 UTC, New, Current/)
     const after = await pictureIn(page, 'pin-tile-aupq35')
     expect(after.equals(before)).toBe(false)
     if (!recording) expect(await readStamp(after)).toEqual({ id: 'aupq35', time: '2026-01-21T00:00:00.000Z' })

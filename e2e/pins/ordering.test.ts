@@ -57,7 +57,7 @@ test('a long press alone enters edit mode, where the keys move a tile and say so
     await page.keyboard.press(key)
     await expectOrder(page, order)
   }
-  expect(await page.locator('#announcements').textContent()).toMatch(/is now 2 of 4/)
+  expect(await page.locator('#announcements').textContent()).toMatch(/to 2 of 4/)
   await page.getByTestId('pins-done').click()
   await tile(page, B).press('Enter')
   expect(await page.getByTestId(`pin-step-${B}`).isChecked()).toBe(true)

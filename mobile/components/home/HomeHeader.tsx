@@ -1,76 +1,128 @@
-// Home's title, the pin count, and the buttons that act on all pins.
+// What stands over Home's tiles: the title with the pin count and the tools, and the notice of a plan that has ended.
 import { FREE_PIN_LIMIT } from '@chart-viewer/core'
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { Button } from '@/components/ui/Button'
-import { DemoPill } from '@/components/ui/DemoPill'
+import { Card } from '@/components/ui/Card'
 import { IconButton } from '@/components/ui/IconButton'
 import { Text } from '@/components/ui/Text'
-import { space, TOUCH_TARGET } from '@/constants/theme'
+import { colors, space, TOUCH_TARGET } from '@/constants/theme'
 import { useIsDemo } from '@/lib/charts/serverState'
 import { useWords } from '@/lib/i18n/language'
-import { selectPin } from '@/lib/pins/editing'
+import { unpinEverywhere } from '@/lib/pins/actions'
+import { selectPins } from '@/lib/pins/editing'
+import { useReadableSet } from '@/lib/pins/readable'
+import { usePinnedIds, useShownIds } from '@/lib/pins/store'
+import { isLocked } from '@/lib/plan/access'
 import { useIsPro } from '@/lib/plan/entitlement'
 
 interface Props {
-  pinCount: number
-  hasCharts: boolean
   isRefreshing: boolean
   onRefresh: () => void
+  onArrange: () => void
 }
 
-export function HomeHeader({ pinCount, hasCharts, isRefreshing, onRefresh }: Props): ReactNode {
+export function HomeHeader({ isRefreshing, onRefresh, onArrange }: Props): ReactNode {
   const { t } = useWords()
   const isPro = useIsPro()
   const isDemo = useIsDemo()
+  const pinned = usePinnedIds().length
+  const hasCharts = useReadableSet().length > 0
+  const isEmpty = useShownIds().length === 0
   return (
     <View style={styles.header}>
       <View style={styles.titles}>
-        <Text role="heading" size="display" face="strong">
+        <Text role="heading" size="title" face="strong">
           {t('pins.heading')}
         </Text>
-        {pinCount > 0 && (
+        {pinned > 0 && (
           <View style={styles.facts}>
-            <Text size="small" tone="quiet" testID="pin-count">
-              {isPro
-                ? t('pins.count', { pinned: pinCount })
-                : t('pins.countOfLimit', { pinned: pinCount, limit: FREE_PIN_LIMIT })}
+            <Text size="caption" tone="quiet" testID="pin-count">
+              {isPro || pinned > FREE_PIN_LIMIT
+                ? t('pins.count', { pinned })
+                : t('pins.countOfLimit', { pinned, limit: FREE_PIN_LIMIT })}
             </Text>
-            {isDemo && <DemoPill />}
+            {isDemo && (
+              <Text size="caption" face="strong" tone="accent">
+                {t('charts.demo')}
+              </Text>
+            )}
           </View>
         )}
       </View>
-      <View style={styles.buttons}>
+      <View style={styles.tools}>
         {hasCharts && (
-          <IconButton
-            icon="refresh"
-            label={t('pins.refresh')}
-            testID="pins-refresh"
-            disabled={isRefreshing}
-            onPress={onRefresh}
-          />
+          <>
+            <IconButton
+              icon="refresh"
+              label={t('pins.refresh')}
+              testID="pins-refresh"
+              disabled={isRefreshing}
+              onPress={onRefresh}
+            />
+            <IconButton
+              icon="share-outline"
+              label={t('pins.export')}
+              testID="pins-export"
+              repeats={false}
+              onPress={() => router.push('/export')}
+            />
+          </>
         )}
-        {hasCharts && (
-          <IconButton
-            icon="share-outline"
-            label={t('pins.export')}
-            testID="pins-export"
-            onPress={() => router.push('/export')}
-          />
-        )}
-        {pinCount > 0 && (
-          <Button kind="plain" label={t('pins.edit')} testID="pins-edit" onPress={() => selectPin(null)} />
-        )}
+        <IconButton
+          icon="grid-outline"
+          label={t('pins.sets.arrange')}
+          testID="pins-arrange"
+          repeats={false}
+          onPress={onArrange}
+        />
+        {!isEmpty && <Button kind="plain" label={t('pins.edit')} testID="pins-edit" onPress={() => selectPins([])} />}
       </View>
     </View>
   )
 }
 
+/** Only Pro can have pinned a paid chart or a fifth one. */
+export function LapseNotice(): ReactNode {
+  const { t } = useWords()
+  const isPro = useIsPro()
+  const chartIds = usePinnedIds()
+  const locked = chartIds.filter(isLocked)
+  const isOverLimit = chartIds.length > FREE_PIN_LIMIT
+  if (isPro || (locked.length === 0 && !isOverLimit)) return null
+  const facts = [
+    t('pins.lapse.kept'),
+    locked.length > 0 && t('pins.lapse.locked', { total: locked.length }),
+    isOverLimit && t('pins.lapse.limit', { limit: FREE_PIN_LIMIT }),
+  ]
+  return (
+    <Card testID="lapse-notice" style={styles.lapse}>
+      <Text face="strong">{t('pins.lapse.title')}</Text>
+      <Text size="small" tone="quiet">
+        {facts.filter(Boolean).join(t('pins.lapse.gap'))}
+      </Text>
+      <View style={styles.choices}>
+        <Button
+          kind="primary"
+          label={t('pins.lapse.renew')}
+          testID="lapse-renew"
+          onPress={() => router.navigate('/paywall')}
+        />
+        {locked.length > 0 && (
+          <Button label={t('pins.lapse.unpin')} testID="lapse-unpin" onPress={() => unpinEverywhere(locked)} />
+        )}
+      </View>
+    </Card>
+  )
+}
+
 const styles = StyleSheet.create({
   header: { minHeight: TOUCH_TARGET, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
-  titles: { flexGrow: 1, gap: 2 },
-  buttons: { flexDirection: 'row', alignItems: 'center', marginLeft: 'auto' },
-  facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  titles: { flexGrow: 1, paddingLeft: space.xs },
+  facts: { flexDirection: 'row', gap: space.sm },
+  tools: { flexDirection: 'row', alignItems: 'center', marginLeft: 'auto', marginRight: -space.sm },
+  lapse: { gap: space.xs, padding: space.md, borderTopWidth: 2, borderTopColor: colors.accent },
+  choices: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, marginTop: space.xs },
 })

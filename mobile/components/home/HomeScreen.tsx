@@ -1,70 +1,105 @@
 // Home. It paints from disk before any request, so offline every tile keeps its last picture and date.
+import { BlurView } from 'expo-blur'
+import { LinearGradient } from 'expo-linear-gradient'
 import { router, Stack, useIsFocused } from 'expo-router'
-import { useEffect, useState, type ReactNode } from 'react'
-import { RefreshControl, StyleSheet } from 'react-native'
+import { memo, useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from 'react'
+import { RefreshControl, StyleSheet, useWindowDimensions, View } from 'react-native'
 import Animated, { useAnimatedRef } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useStore } from 'zustand'
 
-import { EditBar } from '@/components/pins/EditBar'
-import { PinGrid } from '@/components/pins/PinGrid'
-import { SaveAll } from '@/components/pins/SaveAll'
-import { StarterSets } from '@/components/pins/StarterSets'
+import { SavedLine } from '@/components/offline/SavedLine'
+import { SetTabs } from '@/components/pins/SetTabs'
 import { Button } from '@/components/ui/Button'
 import { Card } from '@/components/ui/Card'
+import { Icon } from '@/components/ui/Icon'
 import { Notice } from '@/components/ui/Notice'
 import { Row } from '@/components/ui/Row'
 import { Screen } from '@/components/ui/Screen'
+import { Text } from '@/components/ui/Text'
 import { colors, space } from '@/constants/theme'
-import { useThumbnails } from '@/lib/charts/useThumbnails'
 import { useWords } from '@/lib/i18n/language'
+import { refreshPins, refreshPinsIfStale } from '@/lib/offline/refresh'
 import { stopEditing } from '@/lib/pins/editing'
-import { useReadablePins } from '@/lib/pins/readable'
-import { usePinnedIds } from '@/lib/pins/store'
+import { chartsIn } from '@/lib/pins/sets'
+import type { Starter } from '@/lib/pins/starterSets'
+import { homeView, pinnedIds, showSet, useSets, useShownSet } from '@/lib/pins/store'
 import { lightHaptic } from '@/lib/platform/haptics'
+import { useIsTablet } from '@/lib/platform/window'
 
-import { Banner } from './Banner'
-import { HomeHeader } from './HomeHeader'
-import { StatusBarVeil } from './StatusBarVeil'
+import { EditBar } from './EditBar'
+import { gridLayout, MARGIN, type GridLayout } from './gridLayout'
+import { HomeHeader, LapseNotice } from './HomeHeader'
+import { PinGrid } from './PinGrid'
+import { SetsDialog } from './SetsDialog'
+import { StarterList } from './StarterSets'
 
 const HEADERLESS = { headerShown: false }
+
+function useGridLayout(): GridLayout {
+  const window = useWindowDimensions()
+  const insets = useSafeAreaInsets()
+  const width = window.width - insets.left - insets.right
+  const height = window.height - insets.top - insets.bottom
+  const fontScale = Math.min(window.fontScale, 2)
+  const hasTabs = useSets().length > 1
+  const isCompact = useStore(homeView, (view) => view.isCompact)
+  return useMemo(
+    () => gridLayout({ width, height, fontScale, hasTabs, isCompact }),
+    [width, height, fontScale, hasTabs, isCompact],
+  )
+}
 
 export function HomeScreen(): ReactNode {
   const { t } = useWords()
   const { top } = useSafeAreaInsets()
-  const scroller = useAnimatedRef<Animated.ScrollView>()
-  const chartIds = usePinnedIds()
-  const charts = useReadablePins()
   const isFocused = useIsFocused()
-  const thumbnails = useThumbnails(charts, isFocused)
-  const [isRefreshing, setRefreshing] = useState(false)
+  const set = useShownSet()
+  const chartIds = useMemo(() => chartsIn(set), [set])
   const isEmpty = chartIds.length === 0
+  const layout = useGridLayout()
+  const isWide = useIsTablet()
+  const [isRefreshing, setRefreshing] = useState(false)
+  const [dialog, setDialog] = useState<{ opensOn: Starter | null }>()
 
-  // Edit mode ends on leaving Home, and with the last pin.
+  const scroller = useAnimatedRef<Animated.ScrollView>()
+  const place = useRef({ offset: 0, height: 0, headHeight: 0 })
+  const [hasScrolled, setScrolled] = useState(false)
+  const reveal = useCallback(
+    (from: number, to: number): void => {
+      const { offset, height, headHeight } = place.current
+      const highest = headHeight + from - top - MARGIN
+      const y = Math.min(Math.max(offset, headHeight + to + MARGIN - height), highest)
+      if (y !== offset) scroller.current?.scrollTo({ y: from === 0 && y < offset ? 0 : y })
+    },
+    [scroller, top],
+  )
+
+  // Edit mode ends on leaving Home, and with a set's last pin.
   useEffect(() => stopEditing, [isFocused, isEmpty])
+  useEffect(() => {
+    if (isFocused) refreshPinsIfStale()
+  }, [isFocused])
 
   function refresh(): void {
-    if (charts.length === 0) return
     lightHaptic()
     setRefreshing(true)
-    void thumbnails.refresh().finally(() => setRefreshing(false))
+    void refreshPins().finally(() => setRefreshing(false))
   }
 
-  const browse = (
-    <Button
-      kind={isEmpty ? 'primary' : 'secondary'}
-      icon="albums-outline"
-      label={t('pins.browse')}
-      testID="browse-charts"
-      onPress={() => router.navigate('/catalogue')}
-    />
-  )
   return (
     <Screen title={t('pins.home')} footer={<EditBar />}>
       <Stack.Screen options={HEADERLESS} />
       <Animated.ScrollView
         ref={scroller}
         testID="home-scroll"
-        contentContainerStyle={[styles.content, { paddingTop: top + space.lg }]}
+        contentContainerStyle={styles.content}
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent }) => {
+          place.current.offset = nativeEvent.contentOffset.y
+          setScrolled(true)
+        }}
+        onLayout={({ nativeEvent }) => (place.current.height = nativeEvent.layout.height)}
         refreshControl={
           <RefreshControl
             refreshing={isRefreshing}
@@ -74,45 +109,103 @@ export function HomeScreen(): ReactNode {
           />
         }
       >
-        <HomeHeader
-          pinCount={chartIds.length}
-          hasCharts={charts.length > 0}
-          isRefreshing={isRefreshing}
-          onRefresh={refresh}
-        />
-        {isEmpty ? (
-          <>
-            <Card flush>
-              <Notice icon="pin-outline" title={t('pins.empty')} testID="home-empty">
-                {browse}
-              </Notice>
-            </Card>
-            <StarterSets />
-          </>
-        ) : (
-          <>
-            {charts.length > 0 && <SaveAll charts={charts} />}
-            <PinGrid chartIds={chartIds} thumbnails={thumbnails} scroller={scroller} />
-            {thumbnails.failure && (
-              <Banner icon="cloud-offline" message={t(`charts.failure.${thumbnails.failure}`)} testID="home-failure" />
-            )}
-            {browse}
-          </>
-        )}
-        <Card flush>
-          <Row
-            icon="partly-sunny"
-            title={t('pins.weather')}
-            subtitle={t('pins.weatherHint')}
-            testID="weather-card"
-            onPress={() => router.push('/weather')}
+        <View
+          style={[styles.head, { paddingTop: top + space.xs }]}
+          onLayout={({ nativeEvent }) => (place.current.headHeight = nativeEvent.layout.height)}
+        >
+          <HomeHeader isRefreshing={isRefreshing} onRefresh={refresh} onArrange={() => setDialog({ opensOn: null })} />
+          <LapseNotice />
+          <View style={isWide ? styles.beside : styles.stacked}>
+            <SetTabs chosenId={set.id} onChoose={showSet} />
+            <View style={isWide && styles.line}>
+              <SavedLine chartIds={chartIds} />
+            </View>
+          </View>
+        </View>
+        {!isEmpty && (
+          <PinGrid
+            key={set.id}
+            chartIds={chartIds}
+            layout={layout}
+            scroller={scroller}
+            hasScrolled={hasScrolled}
+            reveal={reveal}
           />
-        </Card>
-        <Banner icon="alert-circle" message={t('common.disclaimer.banner')} testID="disclaimer-banner" />
+        )}
+        <Cards
+          emptyMessage={isEmpty ? t(pinnedIds().length > 0 ? 'pins.sets.empty' : 'pins.empty') : undefined}
+          onStarter={useCallback((opensOn) => setDialog({ opensOn }), [])}
+        />
       </Animated.ScrollView>
-      <StatusBarVeil height={top} />
+      {top > 0 && (
+        <View style={styles.veil}>
+          <BlurView tint="dark" intensity={80} style={{ height: top }} />
+          <LinearGradient colors={[colors.screenVeil, colors.clear]} style={styles.fade} />
+        </View>
+      )}
+      {dialog && <SetsDialog opensOn={dialog.opensOn} onClose={() => setDialog(undefined)} />}
     </Screen>
   )
 }
 
-const styles = StyleSheet.create({ content: { padding: space.lg, gap: space.md } })
+interface CardsProps {
+  emptyMessage: string | undefined
+  onStarter: (starter: Starter) => void
+}
+
+/** What follows the tiles, or stands in their place. */
+const Cards = memo(function Cards({ emptyMessage, onStarter }: CardsProps): ReactNode {
+  const { t } = useWords()
+  const browse = (
+    <Button
+      kind={emptyMessage ? 'primary' : 'secondary'}
+      icon="albums-outline"
+      label={t('pins.browse')}
+      testID="browse-charts"
+      onPress={() => router.navigate('/catalogue')}
+    />
+  )
+  return (
+    <View style={[styles.cards, !emptyMessage && styles.afterTiles]}>
+      {emptyMessage ? (
+        <Card flush>
+          <Notice icon="pin-outline" title={emptyMessage} testID="home-empty">
+            {browse}
+          </Notice>
+        </Card>
+      ) : (
+        browse
+      )}
+      <Card flush>
+        <Row
+          icon="partly-sunny"
+          title={t('pins.weather')}
+          subtitle={t('pins.weatherHint')}
+          testID="weather-card"
+          onPress={() => router.push('/weather')}
+        />
+      </Card>
+      {emptyMessage && <StarterList heading={t('pins.starter.heading')} onOpen={onStarter} />}
+      <Card testID="disclaimer-banner" style={styles.banner}>
+        <Icon name="alert-circle" size={18} tone="warning" />
+        <Text size="caption" tone="quiet" style={styles.advice}>
+          {t('common.disclaimer.banner')}
+        </Text>
+      </Card>
+    </View>
+  )
+})
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: MARGIN, paddingBottom: space.lg },
+  head: { gap: space.xs, paddingBottom: space.sm },
+  stacked: { gap: 6 },
+  beside: { flexDirection: 'row', gap: space.sm },
+  line: { flexGrow: 1, flexShrink: 0, flexBasis: '45%' },
+  cards: { gap: space.md },
+  afterTiles: { marginTop: space.md },
+  banner: { flexDirection: 'row', alignItems: 'center', paddingVertical: space.md },
+  advice: { flex: 1 },
+  veil: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
+  fade: { height: space.sm },
+})

@@ -1,8 +1,9 @@
 // The shown set's charts in one row, between previous and next, in a viewer opened from Home.
 import type { ReactNode } from 'react'
-import { Pressable, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { IconButton } from '@/components/ui/IconButton'
+import { Pressable } from '@/components/ui/Pressable'
 import { Text } from '@/components/ui/Text'
 import { colors, space, TOUCH_TARGET } from '@/constants/theme'
 import { labelOf } from '@/lib/charts/wording'

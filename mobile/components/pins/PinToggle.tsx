@@ -1,11 +1,12 @@
-// The pin switch, the same wherever a chart appears.
+// The pin switch, the same wherever a chart appears. It acts on the set that Home last showed.
 import type { ReactNode } from 'react'
 
 import { IconButton } from '@/components/ui/IconButton'
-import { useWords } from '@/lib/i18n/language'
 import { labelOf } from '@/lib/charts/wording'
+import { useWords } from '@/lib/i18n/language'
 import { togglePin } from '@/lib/pins/actions'
-import { useIsPinned } from '@/lib/pins/store'
+import { holds } from '@/lib/pins/sets'
+import { nameOf, pins, shownSet, usePins } from '@/lib/pins/store'
 
 interface Props {
   chartId: string
@@ -14,13 +15,20 @@ interface Props {
 }
 
 export function PinToggle({ chartId, testID, captioned }: Props): ReactNode {
-  const { t } = useWords()
-  const isPinned = useIsPinned(chartId)
+  const words = useWords()
+  const { t } = words
+  const { isPinned, isInAnySet, set } = usePins(() => ({
+    isPinned: holds(shownSet(), chartId),
+    isInAnySet: pins.getState().some((one) => holds(one, chartId)),
+    set: pins.getState().length > 1 ? nameOf(shownSet(), words) : null,
+  }))
+  const chart = labelOf(chartId)
+  const label = set ? t(isInAnySet && !isPinned ? 'pins.toggleAlsoIn' : 'pins.toggleIn', { chart, set }) : null
   return (
     <IconButton
-      icon={isPinned ? 'pin' : 'pin-outline'}
-      tone={isPinned || captioned ? 'accent' : 'quiet'}
-      label={t('pins.toggle', { chart: labelOf(chartId) })}
+      icon={isInAnySet ? 'pin' : 'pin-outline'}
+      tone={isInAnySet || captioned ? 'accent' : 'quiet'}
+      label={label ?? t('pins.toggle', { chart })}
       caption={captioned ? t(isPinned ? 'pins.pinned' : 'pins.pin') : undefined}
       checked={isPinned}
       testID={testID}

@@ -82,6 +82,14 @@ function briefValidTime(instant: Instant, zone: Zone, language: Language): strin
   return `${date}日(${weekday}) ${clock}${zone === 'JST' ? '' : ` ${zone}`}`
 }
 
+/** `22 Jan 00Z`, `1/22 9時`. */
+function terseTime(instant: Instant, zone: Zone, language: Language): string {
+  const day = formatDay(instant, zone, language).replace('月', '/').replace('日', '')
+  const hour = formatClock(instant, zone).replace(/:00$/, '')
+  if (zone === 'UTC') return `${day} ${hour}Z`
+  return `${day} ${language === 'ja' ? briefClock(instant, zone, language) : `${hour} ${zone}`}`
+}
+
 export interface BriefTimes {
   issue: string
   valid: string | null
@@ -94,15 +102,20 @@ export function briefTimes(
   { t, language }: Words,
   zone: Zone,
   leadHours?: number,
+  /** For a compact tile. */
+  isTerse = false,
 ): BriefTimes {
   const kind = kindOf(chart, issue)
   const at = issue.issueTimeUtc
   const time =
     kind === 'day'
       ? formatDay(at, 'UTC', language)
-      : `${formatDay(at, zone, language)} ${briefClock(at, zone, language)} ${zone}`
+      : isTerse
+        ? terseTime(at, zone, language)
+        : `${formatDay(at, zone, language)} ${briefClock(at, zone, language)} ${zone}`
   const [first, ...later] = validTimesOf(chart, issue, leadHours)
-  const valid = first === undefined ? null : t('charts.brief.valid', { time: briefValidTime(first, zone, language) })
+  const validTime = isTerse ? terseTime : briefValidTime
+  const valid = first === undefined ? null : t('charts.brief.valid', { time: validTime(first, zone, language) })
   return {
     issue: t(`charts.brief.${kind}`, { time }),
     valid: later.length > 0 ? t('charts.brief.moreValid', { valid, more: later.length }) : valid,

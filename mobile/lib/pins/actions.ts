@@ -16,8 +16,13 @@ export const subject = (chartIds: string[]): string =>
 
 const without = (set: PinSet, chartIds: string[]): string[] => chartsIn(set).filter((id) => !chartIds.includes(id))
 
+export interface Parcel {
+  chartIds: string[]
+  fromSetId: string
+}
+
 /** Pins that the user is finding another set for. The app's root asks which. */
-export const awaitingSet = createStore<{ chartIds: string[]; fromSetId: string; canCopy: boolean } | null>(() => null)
+export const awaitingSet = createStore<Parcel | null>(() => null)
 
 /** A chart that was in the set earlier gets its old place back. */
 export const pin = (chartId: string): void =>
@@ -29,7 +34,7 @@ export const pin = (chartId: string): void =>
     const sets = arranged(set.id, inserted(ids, [chartId], placeAmong(ids, chartId, earlierOrders(set.id))))
     const chart = labelOf(chartId)
     if (sets.length === 1) return { sets, message: t('pins.added', { chart }) }
-    const run = (): void => awaitingSet.setState({ chartIds: [chartId], fromSetId: set.id, canCopy: false }, true)
+    const run = (): void => awaitingSet.setState({ chartIds: [chartId], fromSetId: set.id }, true)
     return {
       sets,
       message: t('pins.addedTo', { chart, set: nameOf(set, words()) }),

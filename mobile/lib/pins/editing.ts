@@ -1,14 +1,32 @@
-// Home's edit mode, and the tile that its move buttons act on.
+// Home's edit mode, and the tiles that its buttons act on.
 import { createStore, useStore } from 'zustand'
+
+import { holds } from './sets'
+import { onPinsChange, shownSet } from './store'
 
 interface Editing {
   isEditing: boolean
-  selectedId: string | null
+  /** Always pins of the shown set. */
+  selectedIds: string[]
 }
 
-export const editing = createStore<Editing>(() => ({ isEditing: false, selectedId: null }))
+export const editing = createStore<Editing>(() => ({ isEditing: false, selectedIds: [] }))
 
 export const useEditing = <T>(select: (state: Editing) => T): T => useStore(editing, select)
 
-export const selectPin = (selectedId: string | null): void => editing.setState({ isEditing: true, selectedId })
-export const stopEditing = (): void => editing.setState({ isEditing: false, selectedId: null })
+export const selectPins = (selectedIds: string[]): void => editing.setState({ isEditing: true, selectedIds })
+export const stopEditing = (): void => editing.setState({ isEditing: false, selectedIds: [] })
+
+export function toggleSelected(chartId: string): void {
+  const { selectedIds } = editing.getState()
+  selectPins(selectedIds.includes(chartId) ? selectedIds.filter((id) => id !== chartId) : [...selectedIds, chartId])
+}
+
+let editedSetId: string | undefined
+editing.subscribe(() => (editedSetId = shownSet().id))
+onPinsChange(() => {
+  const set = shownSet()
+  const { selectedIds } = editing.getState()
+  const kept = selectedIds.filter((id) => set.id === editedSetId && holds(set, id))
+  if (kept.length < selectedIds.length) editing.setState({ selectedIds: kept })
+})

@@ -5,7 +5,7 @@ import { words } from '@/lib/i18n/language'
 
 import { reach, subject, type Destination } from './actions'
 import { admitted, arranged, change } from './changes'
-import { chartsIn, isSameName, mergedInOrder, SET_LIMIT, unusedName } from './sets'
+import { chartsIn, isSameName, mergedInOrder, SET_LIMIT, unusedName, type PinSet } from './sets'
 import { nameOf, pinnedIds, pins, shownSet } from './store'
 
 /** The places that the air set asks for, and the catalogue series that holds each one's charts. */
@@ -22,8 +22,8 @@ const STARTERS = {
 export type Starter = keyof typeof STARTERS
 export const STARTER_NAMES = Object.keys(STARTERS) as Starter[]
 
-/** The chart chosen for each place, or null where the user wants none. */
-export type Places = Partial<Record<Place, string | null>>
+/** The chart chosen for each place. */
+export type Places = Partial<Record<Place, string>>
 
 const isPlace = (entry: string): entry is Place => entry in PLACE_SERIES
 
@@ -32,25 +32,14 @@ export const placesAskedBy = (starter: Starter): Place[] => STARTERS[starter].sp
 export const chartsOf = (starter: Starter, places: Places = {}): string[] =>
   STARTERS[starter].split(' ').flatMap((entry) => (isPlace(entry) ? (places[entry] ?? []) : entry))
 
-export interface PlaceChoice {
-  chartId: string
-  name: Bilingual
-  group?: Bilingual
-}
-
 /** Every aerodrome; and for each region, the chart that covers the most hours. */
-export function choicesFor(place: Place): PlaceChoice[] {
+export function choicesFor(place: Place): { chartId: string; name: Bilingual }[] {
   const members = CHARTS.filter(({ member }) => member?.series.id === PLACE_SERIES[place])
   const isFullest = (chart: ChartDef): boolean =>
-    !members.some(
-      (other) => other.member?.group?.en === chart.member?.group?.en && other.leadHours.length > chart.leadHours.length,
-    )
-  return members.flatMap((chart) => {
-    const { id: chartId, member } = chart
-    if (!member) return []
-    if (place === 'airport') return { chartId, name: member.label, group: member.group }
-    return isFullest(chart) ? { chartId, name: member.group ?? member.label } : []
-  })
+    !members.some((other) => other.place?.id === chart.place?.id && other.leadHours.length > chart.leadHours.length)
+  return members
+    .filter(isFullest)
+    .flatMap((chart) => (chart.place ? { chartId: chart.id, name: chart.place.names } : []))
 }
 
 const titleOf = (starter: Starter): string => words().t(`pins.starter.${starter}`)
@@ -61,12 +50,10 @@ export function newSetFor(starter: Starter): { name: string } | undefined {
   return names.length < SET_LIMIT ? { name: unusedName(titleOf(starter), names) } : undefined
 }
 
-/** The set that this starter made earlier, so that an upgrade completes it; else an empty one in view; else a new one. */
-export function likelyDestination(starter: Starter): Destination {
+/** The set that this starter made earlier, so that an upgrade completes it; else an empty one in view; else none yet. */
+export function likelySet(starter: Starter): PinSet | undefined {
   const own = pins.getState().find(({ name }) => name !== null && isSameName(name, titleOf(starter)))
-  const shown = { setId: shownSet().id }
-  if (own) return { setId: own.id }
-  return shownSet().pins.length === 0 ? shown : (newSetFor(starter) ?? shown)
+  return own ?? (shownSet().pins.length === 0 || !newSetFor(starter) ? shownSet() : undefined)
 }
 
 /** Those of the charts that the plan allows now. */

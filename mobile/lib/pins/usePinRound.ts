@@ -3,10 +3,12 @@ import type { ChartDef } from '@chart-viewer/core'
 import { router } from 'expo-router'
 import { useEffect, useMemo } from 'react'
 
-import { ensureListedSheet } from '@/lib/charts/useIssues'
+import { isThin } from '@/lib/api/network'
+import { ensureListedSheet } from '@/lib/charts/issues'
 import { lightHaptic } from '@/lib/platform/haptics'
 
 import { useReadableSet } from './readable'
+import { warmSheet } from './tilePictures'
 
 export interface PinRound {
   charts: ChartDef[]
@@ -23,9 +25,17 @@ export function usePinRound(chartId: string, enabled: boolean, isShown: boolean)
   const next = index >= 0 ? charts[index + 1] : undefined
 
   useEffect(() => {
+    if (!isShown || isThin()) return
+    const leaving = new AbortController()
+    const wish = { urgency: 'ahead', signal: leaving.signal } as const
     // A neighbour that fails now reports it when it is opened.
-    for (const neighbour of isShown ? [next, previous] : [])
-      if (neighbour) ensureListedSheet(neighbour).catch(() => undefined)
+    for (const neighbour of [next, previous])
+      if (neighbour)
+        ensureListedSheet(neighbour, undefined, wish).then(
+          () => warmSheet(neighbour.id),
+          () => undefined,
+        )
+    return () => leaving.abort()
   }, [isShown, next, previous])
 
   return useMemo(() => {

@@ -1,0 +1,111 @@
+// Edit mode's bar: moves, sends and removes the selected tiles, takes changes back, and ends the mode.
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { Button } from '@/components/ui/Button'
+import type { IconName } from '@/components/ui/Icon'
+import { IconButton } from '@/components/ui/IconButton'
+import { Text } from '@/components/ui/Text'
+import { colors, space } from '@/constants/theme'
+import { useWords } from '@/lib/i18n/language'
+import { awaitingSet, movePins, subject, unpin } from '@/lib/pins/actions'
+import { undo, useLastChange } from '@/lib/pins/changes'
+import { stopEditing, useEditing } from '@/lib/pins/editing'
+import { canMove, MOVES, type Move } from '@/lib/pins/sets'
+import { shownSet, useShownIds } from '@/lib/pins/store'
+
+const ICONS: Record<Move, IconName> = {
+  first: 'play-skip-back',
+  earlier: 'arrow-back',
+  later: 'arrow-forward',
+  last: 'play-skip-forward',
+}
+
+export function UndoButton({ testID }: { testID: string }): ReactNode {
+  const { t } = useWords()
+  const change = useLastChange()
+  return (
+    <Button
+      repeats
+      kind="plain"
+      icon="arrow-undo"
+      label={t('common.undo')}
+      spokenLabel={change && t('pins.undo', { change })}
+      testID={testID}
+      disabled={!change}
+      onPress={undo}
+    />
+  )
+}
+
+export const EditBar = (): ReactNode => useEditing((state) => state.isEditing) && <Tools />
+
+/** Two rows on a phone held upright, and one in any wider window. */
+function Tools(): ReactNode {
+  const { t } = useWords()
+  const ids = useShownIds()
+  const chartIds = useEditing((state) => state.selectedIds)
+  const [only, another] = chartIds
+  const place = only && !another ? ` · ${ids.indexOf(only) + 1} / ${ids.length}` : ''
+  return (
+    <View testID="edit-bar" style={styles.bar}>
+      <View style={styles.group}>
+        {MOVES.map((move) => (
+          <IconButton
+            key={move}
+            icon={ICONS[move]}
+            label={t(`pins.move.${move}`)}
+            caption={t(`pins.moveCaption.${move}`)}
+            testID={`pin-move-${move}`}
+            disabled={!canMove(ids, chartIds, move)}
+            onPress={() => movePins(chartIds, move)}
+            style={styles.tool}
+          />
+        ))}
+        <IconButton
+          icon="albums"
+          label={t('pins.sets.send')}
+          caption={t('pins.sets.sendCaption')}
+          testID="pins-send"
+          repeats={false}
+          disabled={!only}
+          onPress={() => awaitingSet.setState({ chartIds, fromSetId: shownSet().id }, true)}
+          style={styles.tool}
+        />
+        <IconButton
+          icon="remove-circle"
+          tone="danger"
+          label={t('pins.unpin')}
+          caption={t('pins.unpinCaption')}
+          testID="pins-unpin"
+          disabled={!only}
+          onPress={() => unpin(chartIds)}
+          style={styles.tool}
+        />
+      </View>
+      <View style={styles.group}>
+        <Text size="caption" tone="quiet" maxFontSizeMultiplier={1.3} testID="edit-selection" style={styles.selection}>
+          {only ? subject(chartIds) + place : t('pins.editHint')}
+        </Text>
+        <UndoButton testID="pins-undo" />
+        <Button kind="primary" label={t('common.done')} testID="pins-done" onPress={stopEditing} />
+      </View>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap-reverse',
+    columnGap: space.md,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    borderTopWidth: 2,
+    borderTopColor: colors.accent,
+    backgroundColor: colors.bar,
+  },
+  group: { flexGrow: 1, flexShrink: 1, flexBasis: 300, flexDirection: 'row', alignItems: 'center', paddingVertical: 2 },
+  tool: { flex: 1 },
+  selection: { flex: 1 },
+})

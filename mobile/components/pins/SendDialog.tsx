@@ -1,0 +1,66 @@
+// Asks which set some pins should go to. It stands at the app's root, since a toast on any screen can open it.
+import { useState, type ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { useStore } from 'zustand'
+
+import { Card } from '@/components/ui/Card'
+import { Chip } from '@/components/ui/Chip'
+import { Dialog } from '@/components/ui/Dialog'
+import { Row } from '@/components/ui/Row'
+import { space } from '@/constants/theme'
+import { useWords } from '@/lib/i18n/language'
+import { awaitingSet, sendPins, subject, type Destination, type Parcel } from '@/lib/pins/actions'
+import { nameOf, useSets } from '@/lib/pins/store'
+
+import { NewSetRow } from './SetNameForm'
+
+const close = (): void => awaitingSet.setState(null, true)
+
+export function SendDialog(): ReactNode {
+  const parcel = useStore(awaitingSet)
+  return parcel && <Destinations {...parcel} />
+}
+
+function Destinations({ chartIds, fromSetId }: Parcel): ReactNode {
+  const words = useWords()
+  const { t } = words
+  const sets = useSets()
+  const [how, setHow] = useState<'move' | 'copy'>('move')
+  function send(to: Destination): void {
+    close()
+    sendPins(chartIds, fromSetId, to, how)
+  }
+  return (
+    <Dialog title={subject(chartIds)} onClose={close} testID="send-dialog">
+      <View role="radiogroup" aria-label={t('pins.sets.send')} style={styles.ways}>
+        {(['move', 'copy'] as const).map((way) => (
+          <Chip
+            key={way}
+            label={t(`pins.sets.way.${way}`)}
+            chosen={way === how}
+            testID={`send-${way}`}
+            onPress={() => setHow(way)}
+          />
+        ))}
+      </View>
+      <Card flush>
+        {sets.map(
+          (set, index) =>
+            set.id !== fromSetId && (
+              <Row
+                key={set.id}
+                icon="albums"
+                title={nameOf(set, words)}
+                subtitle={t('pins.count', { pinned: set.pins.length })}
+                testID={`send-to-${index}`}
+                onPress={() => send({ setId: set.id })}
+              />
+            ),
+        )}
+        <NewSetRow onSave={(name) => send({ name })} />
+      </Card>
+    </Dialog>
+  )
+}
+
+const styles = StyleSheet.create({ ways: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm } })
