@@ -12,7 +12,8 @@ const address = process.env.EXPO_PUBLIC_API_URL ?? ''
 config.cacheVersion += address
 
 function checkAddress({ dev }, platform) {
-  if (dev || platform === 'web' || (address.startsWith('https://') && URL.canParse(address))) return
+  const isForPhone = platform === 'ios' || platform === 'android'
+  if (dev || !isForPhone || (address.startsWith('https://') && URL.canParse(address))) return
   throw new Error(`A release build needs the backend's https address in EXPO_PUBLIC_API_URL, which is "${address}".`)
 }
 
