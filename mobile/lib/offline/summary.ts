@@ -4,14 +4,12 @@ import { useSyncExternalStore } from 'react'
 import { useShallow } from 'zustand/react/shallow'
 
 import { isUnanswered, type FailureKind } from '@/lib/api/failure'
-import { networkHint } from '@/lib/api/network'
 import { checkOf } from '@/lib/charts/checks'
 import { downloadProgress, pictureKey } from '@/lib/charts/downloads'
 import { useZone } from '@/lib/charts/zone'
 import { useWords, type Words } from '@/lib/i18n/language'
 
-import { savingChoice } from './allowance'
-import { holdOn, saving, type Hold } from './saving'
+import { saving, type Hold } from './saving'
 import { chartStateOf, onChartStateChange, type ChartState } from './useChartState'
 
 export interface Summary {
@@ -65,7 +63,7 @@ function describe(states: Kept[], words: Words, zone: Zone): Pick<Summary, 'kind
   }
   const failed = trouble(states, ({ failure }) => failure, words)
   if (failed) return { kind: 'failed', detail: failed }
-  const held = trouble(states, ({ chart, isUpToDate }) => (isUpToDate ? null : holdOn(chart)), words)
+  const held = trouble(states, ({ hold }) => hold, words)
   if (held) return { kind: 'held', detail: held }
   if (states.some(({ status }) => status === 'checking')) return { kind: 'checking', detail: t('offline.checking') }
   if (states.some(({ isUpToDate }) => !isUpToDate)) return { kind: 'checking', detail: t('offline.waiting') }
@@ -87,8 +85,7 @@ function summaryOf(chartIds: readonly string[], words: Words, zone: Zone): Summa
 }
 
 function onSummaryChange(listener: () => void): () => void {
-  const stores = [saving, downloadProgress, savingChoice, networkHint]
-  const stops = [onChartStateChange(listener), ...stores.map((store) => store.subscribe(listener))]
+  const stops = [onChartStateChange(listener), downloadProgress.subscribe(listener)]
   return () => stops.forEach((stop) => stop())
 }
 

@@ -3,6 +3,7 @@ import { findChart, nextExpectedAt, type ChartDef } from '@chart-viewer/core'
 import { useSyncExternalStore } from 'react'
 import { useShallow } from 'zustand/react/shallow'
 
+import { networkHint } from '@/lib/api/network'
 import { cacheIndex } from '@/lib/charts/cacheIndex'
 import { heldOf, statusOf, type Held, type PictureStatus } from '@/lib/charts/chartState'
 import { checkOf, checks } from '@/lib/charts/checks'
@@ -14,6 +15,9 @@ import { isLocked } from '@/lib/plan/access'
 import { onPlanChange } from '@/lib/plan/entitlement'
 import { clock } from '@/lib/platform/clock'
 
+import { savingChoice } from './allowance'
+import { holdOn, saving, type Hold } from './saving'
+
 export type ChartStatus = PictureStatus | 'locked' | 'mapPage' | 'retired'
 
 export interface ChartState extends Held {
@@ -21,6 +25,8 @@ export interface ChartState extends Held {
   status: ChartStatus
   /** Whether the issue named opens in full with no network. */
   isSaved: boolean
+  /** Why the latest sheet, which is not here, is not on its way either. */
+  hold: Hold | null
   isNew: boolean
   /** When the next issue is expected, while this one is current. */
   nextAt: number | null
@@ -33,6 +39,7 @@ const NOTHING = {
   failure: null,
   isUpToDate: false,
   isSaved: false,
+  hold: null,
   isNew: false,
   nextAt: null,
 }
@@ -50,13 +57,14 @@ export function chartStateOf(chartId: string): ChartState {
     chart,
     status,
     isSaved: held.sheet !== undefined,
+    hold: held.isUpToDate ? null : holdOn(chart),
     isNew: issue !== undefined && isUnread(chartId, issue, serverState.getState().demo),
     nextAt: issue && status === 'current' ? nextExpectedAt(chart.schedule, issue.issueTimeUtc) : null,
   }
 }
 
 export function onChartStateChange(listener: () => void): () => void {
-  const stores = [cacheIndex, checks, downloadFailures, history, serverState, clock]
+  const stores = [cacheIndex, checks, downloadFailures, history, serverState, clock, saving, savingChoice, networkHint]
   const stops = [onPlanChange(listener), ...stores.map((store) => store.subscribe(listener))]
   return () => stops.forEach((stop) => stop())
 }
