@@ -84,7 +84,7 @@ describe('saving', () => {
   })
 
   test('pins that were never opened can be compared and overlaid offline', async () => {
-    await start({ pro: true, pins: ['spas', 'fsas24-japan', 'asas'] })
+    await start({ pro: true, pins: ['spas', 'asas'] })
     await settle(1000)
     api.setFault('unreachable')
     await launch('/compare/asas')

@@ -65,11 +65,12 @@ async function ask<T extends { serverTime: string; demo: boolean }>(
   call: () => Promise<T>,
   entryOf: (reply: T, chartId: string) => LatestEntry | undefined,
 ): Promise<T> {
-  const [askedAt, askedIn] = [Date.now(), launch]
+  const [askedAt, askedIn, before] = [Date.now(), launch, checks.getState()]
   // An older question's silence says nothing against a newer one's answer.
-  const since = serverNow()
+  const isAnswered = ({ heardAt }: Check, chartId: string): boolean =>
+    heardAt !== undefined && heardAt !== before[chartId]?.heardAt
   const unlessHeard = (next: (known: Check) => Check): void => {
-    if (askedIn === launch) change(chartIds, (known) => ((known.heardAt ?? 0) > since ? known : next(known)))
+    if (askedIn === launch) change(chartIds, (known, chartId) => (isAnswered(known, chartId) ? known : next(known)))
   }
   const timer = setTimeout(() => unlessHeard((known) => ({ ...known, waiting: 'overdue' })), OVERDUE_AFTER)
   try {

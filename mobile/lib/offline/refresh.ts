@@ -106,7 +106,7 @@ const FRESH_FOR = MINUTE
 /** For when Home comes into view. It asks nothing if every pin was heard of a moment ago. */
 export function refreshPinsIfStale(): void {
   const isFresh = (chartId: string): boolean =>
-    !checkOf(chartId).failure && serverNow() - (checkOf(chartId).heardAt ?? 0) < FRESH_FOR
+    !checkOf(chartId).failure && Math.abs(serverNow() - (checkOf(chartId).heardAt ?? 0)) < FRESH_FOR
   forgive()
   void (keptIds().every(isFresh) ? save() : refresh())
 }

@@ -115,36 +115,55 @@ async function fetchThumbnails(): Promise<void> {
   await Promise.all([...thumbnailsUnderWay.values()].map(({ done }) => done))
 }
 
-const isOverlaidSmall = (chart: ChartDef): boolean =>
-  overlaySize(baseFor(chart) ?? chart, layersFor(chart)[0] ?? chart) === 'small'
+/** By pin and chart: the chart's list, asked for once for each issue of the pin. */
+const lists = new Map<string, { askedFor: string; issues: Issue[] }>()
 
-/** Each chart's list, asked for once for each latest issue. */
-const lists = new Map<string, Issue[]>()
-
-async function listOf(latest: Picture): Promise<Issue[]> {
-  const { chartId, issue } = latest
-  const key = `${pictureKey(latest)} list`
-  if (lists.get(chartId)?.[0]?.issueTimeUtc !== issue.issueTimeUtc && !tried.has(key)) {
-    tried.add(key)
+async function listOf(chartId: string, pin: Picture): Promise<Issue[]> {
+  const key = `${pin.chartId} ${chartId}`
+  const askedFor = `${pictureKey(pin)} ${chartId}`
+  if (lists.get(key)?.askedFor !== askedFor && !tried.has(askedFor)) {
+    tried.add(askedFor)
     await askTimes(chartId).then(
-      (issues) => lists.set(chartId, issues),
+      (issues) => lists.set(key, { askedFor, issues }),
       () => (hasFailed = true),
     )
   }
-  return lists.get(chartId) ?? []
+  const list = lists.get(key)
+  return list?.askedFor === askedFor ? list.issues : []
 }
 
-/** For Compare, the issue before. For Overlay, the small picture, and a base at the time of each pinned layer. */
-async function companionsOf(chart: ChartDef): Promise<Picture[]> {
-  const [latest] = latestPicture(chart, 'full')
-  if (!latest || !isCached(latest)) return []
+/** For Compare, the issue before; for Overlay, a base at the time of each pinned upper-air chart. */
+async function earlierSheets(chart: ChartDef, pin: Picture): Promise<Picture[]> {
+  if (!chart.supportsPast) return []
   const layers = layersFor(chart).filter((layer) => layer.overlayRole === 'upper' && keptCharts().includes(layer))
   const layerTimes = layers.map(({ id }) => checkOf(id).latest?.issueTimeUtc)
-  const earlier = (chart.supportsPast ? await listOf(latest) : []).filter(
-    ({ issueTimeUtc }, place) => place === 1 || layerTimes.includes(issueTimeUtc),
+  return (await listOf(chart.id, pin))
+    .filter(({ issueTimeUtc }, place) => place === 1 || layerTimes.includes(issueTimeUtc))
+    .map((issue) => ({ ...pin, issue }))
+}
+
+/** The charts near Japan are overlaid on their small pictures: the pin's own, and those of the charts that go with it. */
+async function smallPictures(chart: ChartDef, pin: Picture): Promise<Picture[]> {
+  const base = baseFor(chart)
+  const partners = (base ? [base] : layersFor(chart)).filter(
+    (partner) => (base ? overlaySize(base, chart) : overlaySize(chart, partner)) === 'small',
   )
-  const small = isOverlaidSmall(chart) ? latestPicture(chart, 'small') : []
-  return [...small, ...earlier.map((issue) => ({ ...latest, issue }))]
+  const pictures: Picture[] = partners.length > 0 ? [{ ...pin, size: 'small' }] : []
+  for (const partner of partners) {
+    const issue = keptCharts().includes(partner) ? checkOf(partner.id).latest : (await listOf(partner.id, pin))[0]
+    if (issue) pictures.push({ chartId: partner.id, issue, size: 'small' })
+  }
+  return pictures
+}
+
+// Any revision will do: these are listed once, and a list's revision can be behind its picture's.
+const hasTimeOf = ({ chartId, issue, size }: Picture): boolean =>
+  imagesOf(chartId).some((image) => image.size === size && image.issue.issueTimeUtc === issue.issueTimeUtc)
+
+async function companionsOf(chart: ChartDef): Promise<Picture[]> {
+  const [pin] = latestPicture(chart, 'full')
+  if (!pin || !isCached(pin)) return []
+  return [...(await smallPictures(chart, pin)), ...(await earlierSheets(chart, pin))].filter((one) => !hasTimeOf(one))
 }
 
 interface Round {
