@@ -1,5 +1,5 @@
 // Asking the server which issues there are: what it last said of each chart, and when to ask again.
-import { findChart, HOUR, MINUTE, nextExpectedAt, type Issue, type LatestEntry } from '@chart-viewer/core'
+import { DAY, findChart, HOUR, MINUTE, nextExpectedAt, type Issue, type LatestEntry } from '@chart-viewer/core'
 import { createStore } from 'zustand'
 
 import { getLatest, getTimes } from '@/lib/api/endpoints'
@@ -23,6 +23,8 @@ export interface Check {
   waiting?: 'asked' | 'overdue'
   /** How many times running it has failed, or been told that the answer is not ready. */
   misses?: number
+  /** By the server's clock, when it last did. */
+  missedAt?: number
 }
 
 export const checks = createStore<Record<string, Check | undefined>>(() => ({}))
@@ -33,7 +35,7 @@ export const checkOf = (chartId: string): Check => checks.getState()[chartId] ??
 const change = (chartIds: readonly string[], next: (known: Check, chartId: string) => Check): void =>
   checks.setState(Object.fromEntries(chartIds.map((chartId) => [chartId, next(checkOf(chartId), chartId)])))
 
-const missed = ({ waiting: _over, misses = 0, ...known }: Check): Check => ({ ...known, misses: misses + 1 })
+const missed = ({ waiting: _over, misses = 0, ...known }: Check): Check => ({ ...known, misses: misses + 1, missedAt: serverNow() })
 
 function heard(known: Check, entry: LatestEntry | undefined): Check {
   if (entry && 'pending' in entry) return { ...missed(known), failure: undefined, heardAt: undefined }
@@ -133,16 +135,21 @@ const LONGEST_WAIT = HOUR / 4
 /** The wait before another try, after this many failures running. */
 export const backOff = (failures: number): number => Math.min(1000 * 2 ** failures, LONGEST_WAIT)
 
-function waitFor(chartId: string): number {
-  const { latest, failure, misses } = checkOf(chartId)
-  if (misses) return failure ? backOff(misses) : Math.min(200 * 1.5 ** misses, MINUTE)
+const SHORTEST_WAIT = 200
+
+function nextAskAt(chartId: string, now: number): number {
+  const { latest, failure, misses, missedAt = now, heardAt = now } = checkOf(chartId)
+  if (misses) return Math.min(missedAt, now) + (failure ? backOff(misses) : Math.min(SHORTEST_WAIT * 1.5 ** misses, MINUTE))
   const schedule = findChart(chartId)?.schedule
   const expected = schedule && latest ? nextExpectedAt(schedule, latest.issueTimeUtc) : null
-  if (expected === null) return HOUR
-  const untilDue = expected - serverNow()
+  if (expected === null) return heardAt + HOUR
+  if (expected > heardAt) return expected + 1000
   // The longer an issue is overdue, the less likely it is in the next minute.
-  return untilDue > 0 ? untilDue + 1000 : Math.min(Math.max(-untilDue / 4, MINUTE), LONGEST_WAIT)
+  return heardAt + Math.min(Math.max((heardAt - expected) / 4, MINUTE), LONGEST_WAIT)
 }
 
 /** Until the first of these charts falls due, or should be tried again. */
-export const waitBeforeAsking = (chartIds: readonly string[]): number => Math.min(24 * HOUR, ...chartIds.map(waitFor))
+export function waitBeforeAsking(chartIds: readonly string[]): number {
+  const now = serverNow()
+  return Math.max(SHORTEST_WAIT, Math.min(DAY, ...chartIds.map((chartId) => nextAskAt(chartId, now) - now)))
+}

@@ -29,6 +29,7 @@ let nextCheck: Timer
 let nextTry: Timer
 let nextLook: Timer
 let failedTries = 0
+let lastWish = ''
 let asking: { chartIds: string[]; done: Promise<unknown> } | undefined
 
 const keptIds = (): string[] =>
@@ -111,7 +112,12 @@ export function refreshPinsIfStale(): void {
   void (keptIds().every(isFresh) ? save() : refresh())
 }
 
+/** The plan speaks at every tick of the clock, and Home at every change of its look, mostly to no effect here. */
+const describeWish = (): string => [savingChoice.getState(), ...keptIds()].join()
+
 function followPins(): void {
+  if (describeWish() === lastWish) return
+  lastWish = describeWish()
   // A set is pinned one chart at a time, and is one question.
   nextLook ??= setTimeout(() => {
     nextLook = undefined
@@ -133,6 +139,7 @@ function followNetwork(): void {
 
 export function keepPinsFresh(): () => void {
   isOpen = true
+  lastWish = describeWish()
   planBackgroundRefresh()
   void refresh()
   const foreground = AppState.addEventListener('change', (state) => state === 'active' && void refreshAfresh())
