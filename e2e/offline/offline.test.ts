@@ -40,7 +40,9 @@ test('a download that the link breaks asks only for the rest, and gives the same
   await page.goBack()
   const setUp = await throttle(page, whole.length * 8 * 0.05)
   await page.getByTestId('chart-row-asas').click()
-  await expect.poll(async () => Number(await page.getByTestId('chart-progress').getAttribute('aria-valuenow'))).toBeGreaterThan(10)
+  await expect
+    .poll(async () => Number(await page.getByTestId('chart-progress').getAttribute('aria-valuenow')))
+    .toBeGreaterThan(10)
   await setUp(false)
   await page.getByTestId('chart-failure').waitFor()
   await page.getByTestId('chart-preview').waitFor()

@@ -79,9 +79,10 @@ describe('without a connection', () => {
     await launch('/chart/asas')
     expect(await shownPicture()).toContain(MIDNIGHT)
     await settle(14_000)
-    expect(screen.queryByText(CACHED)).toBeNull()
-    await settle(1500)
     expect(screen.getByText(CACHED)).toBeTruthy()
+    expect(screen.queryByText('Our server does not answer.')).toBeNull()
+    await settle(1500)
+    expect(screen.getByText('Our server does not answer.')).toBeTruthy()
   })
 })
 
@@ -246,7 +247,7 @@ describe('storage', () => {
     expect(screen.getByText('Cached charts: 0.0 MB')).toBeTruthy()
     expect(new Directory(Paths.document, 'charts').list()).toEqual([])
     await launch()
-    expect(screen.getByTestId('pin-tile-asas')).toHaveTextContent(/Never fetched/)
+    expect(screen.getByTestId('pin-tile-asas')).toHaveTextContent(/Our server does not answer/)
   })
 })
 

@@ -8,7 +8,17 @@ import { fetchInParts } from '@/lib/api/fetchInParts'
 import { imagesOf } from '@/lib/charts/cacheIndex'
 
 import { api, picturesIn, press, settle, start } from './support/app'
-import { EIGHT, goBack, line, openTile, pictureCalls, REAL_WEIGHTS, secondsUntil, shownSheet, UNSAVED } from './support/offline'
+import {
+  EIGHT,
+  goBack,
+  line,
+  openTile,
+  pictureCalls,
+  REAL_WEIGHTS,
+  secondsUntil,
+  shownSheet,
+  UNSAVED,
+} from './support/offline'
 
 const mockFetch = jest.fn()
 jest.mock('expo/fetch', () => ({ fetch: (...call) => mockFetch(...call) }))
@@ -108,7 +118,10 @@ test('a link that stalls midway is called slow, the preview stays, and Retry res
 describe('a transfer', () => {
   const fetchSheet = async (onProgress = () => {}) => {
     const transfer = pictureTransfer('asas', api.issuesOf('asas')[0], 'full')
-    const outcome = transfer(new AbortController().signal, onProgress).then(({ bytes }) => Buffer.from(bytes), (failure) => failure.kind)
+    const outcome = transfer(new AbortController().signal, onProgress).then(
+      ({ bytes }) => Buffer.from(bytes),
+      (failure) => failure.kind,
+    )
     await settle(100_000)
     return outcome
   }

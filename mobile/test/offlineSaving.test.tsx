@@ -146,24 +146,31 @@ describe('the choice and the limits', () => {
     expect(line()).toHaveTextContent(/1 of 1 saved/)
   })
 
-  test.each([900_000, 3_500_000])('a metered link gives 10 MB unasked, restarts included (sheets of %d)', async (full) => {
-    const pins = CHARTS.filter(({ family }) => family === 'numerical').map(({ id }) => id).slice(0, full > 1e6 ? 4 : 12)
-    api.setPadding({ full })
-    api.link.setQuality({ bitsPerSecond: 16e6 })
-    await start({ pro: true, pins })
-    await settle(10_000)
-    await launch()
-    await settle(5000)
-    expect(api.link.traffic.bytes).toBeGreaterThan(7e6)
-    expect(api.link.traffic.bytes).toBeLessThan(10e6)
-    expect(line()).toHaveTextContent(/Paused to spare mobile data/)
-    await press('save-all')
-    await settle(5000)
-    expect(line()).toHaveTextContent(new RegExp(`${pins.length} of ${pins.length} saved`))
-  })
+  test.each([900_000, 3_500_000])(
+    'a metered link gives 10 MB unasked, restarts included (sheets of %d)',
+    async (full) => {
+      const pins = CHARTS.filter(({ family }) => family === 'numerical')
+        .map(({ id }) => id)
+        .slice(0, full > 1e6 ? 4 : 12)
+      api.setPadding({ full })
+      api.link.setQuality({ bitsPerSecond: 16e6 })
+      await start({ pro: true, pins })
+      await settle(10_000)
+      await launch()
+      await settle(5000)
+      expect(api.link.traffic.bytes).toBeGreaterThan(7e6)
+      expect(api.link.traffic.bytes).toBeLessThan(10e6)
+      expect(line()).toHaveTextContent(/Paused to spare mobile data/)
+      await press('save-all')
+      await settle(5000)
+      expect(line()).toHaveTextContent(new RegExp(`${pins.length} of ${pins.length} saved`))
+    },
+  )
 
   test('a chart that renews every few minutes is saved unasked once an hour', async () => {
-    const { id } = CHARTS.find(({ schedule, isExternalPage }) => !isExternalPage && schedule.kind === 'interval' && schedule.period < HOUR)
+    const { id } = CHARTS.find(
+      ({ schedule, isExternalPage }) => !isExternalPage && schedule.kind === 'interval' && schedule.period < HOUR,
+    )
     await start({ pro: true, pins: [id] })
     await settle(45 * MINUTE)
     expect(sheetCalls()).toHaveLength(1)
@@ -204,7 +211,9 @@ describe('asking', () => {
 
   test('it asks on return to the foreground and when the link comes back, whatever the device believes', async () => {
     await start({ pins: ['fsas24'] })
-    act(() => AppState.addEventListener.mock.calls.forEach(([event, listener]) => event === 'change' && listener('active')))
+    act(() =>
+      AppState.addEventListener.mock.calls.forEach(([event, listener]) => event === 'change' && listener('active')),
+    )
     await settle()
     expect(latestCalls()).toHaveLength(2)
     await airplaneMode()

@@ -226,7 +226,21 @@ test('through refreshes, outages, new runs and evictions, whatever a tile names 
   const wrapper = ({ children }) => <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
   const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms))
   const step = fc.tuple(
-    fc.constantFrom('refresh', 'refresh', 'wait', 'run', 'run', 'correct', 'outage', 'mend', 'evict', 'choose', 'restart', 'tap', 'tap'),
+    fc.constantFrom(
+      'refresh',
+      'refresh',
+      'wait',
+      'run',
+      'run',
+      'correct',
+      'outage',
+      'mend',
+      'evict',
+      'choose',
+      'restart',
+      'tap',
+      'tap',
+    ),
     fc.constantFrom(...pins),
     fc.nat(11),
   )
@@ -252,7 +266,9 @@ test('through refreshes, outages, new runs and evictions, whatever a tile names 
       expect([shown?.issue.issueTimeUtc, image !== undefined]).toEqual([issue?.issueTimeUtc, isSaved])
       if (shown) expect(labelOf(await files.read(shown.localUri))).toContain(`${id} ${issue.issueTimeUtc}`)
     }
-    opened.add(isSaved ? 'sheet' : viewer.result.current.earlier ? 'preview over a sheet' : issue ? 'preview' : 'nothing')
+    opened.add(
+      isSaved ? 'sheet' : viewer.result.current.earlier ? 'preview over a sheet' : issue ? 'preview' : 'nothing',
+    )
     viewer.unmount()
     api.setFault(null)
     await setLinkType('wifi')
@@ -270,7 +286,11 @@ test('through refreshes, outages, new runs and evictions, whatever a tile names 
         if (action === 'wait') jest.setSystemTime(Date.now() + number * HOUR)
         if (action === 'run') api.publish(id, toIso(Date.now()))
         if (action === 'correct') api.publish(id, api.issuesOf(id)[0].issueTimeUtc)
-        if (action === 'outage') api.setFault(['unreachable', 'hang', 'halfPng', { delayMs: MINUTE / 10 }][number % 4], ['', '/image', `/${id}/image`][number % 3])
+        if (action === 'outage')
+          api.setFault(
+            ['unreachable', 'hang', 'halfPng', { delayMs: MINUTE / 10 }][number % 4],
+            ['', '/image', `/${id}/image`][number % 3],
+          )
         if (action === 'mend') api.setFault(null)
         if (action === 'evict') await forgetImage(allImages()[number % allImages().length]?.localUri)
         if (action === 'choose') await savingChoice.save(number % 3 ? 'off' : 'always')

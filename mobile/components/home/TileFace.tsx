@@ -12,7 +12,6 @@ import { colors, radius, space, type Tone } from '@/constants/theme'
 import { briefTimes, labelOf, type BriefTimes } from '@/lib/charts/wording'
 import { useZone } from '@/lib/charts/zone'
 import { useWords } from '@/lib/i18n/language'
-import { holdOn } from '@/lib/offline/saving'
 import { stateWords, statusWords, useChartState, type ChartState, type ChartStatus } from '@/lib/offline/useChartState'
 import { useTilePicture, type Part, type TilePicture } from '@/lib/pins/tilePictures'
 
@@ -60,7 +59,7 @@ const BLANKS: Partial<Record<ChartStatus, IconName>> = { locked: 'lock-closed', 
 /** One at most, the gravest. */
 function Badge({ state }: { state: ChartState }): ReactNode {
   const words = useWords()
-  const { chart, status, isSaved, isNew } = state
+  const { status, isSaved, isNew, hold } = state
   const exception = EXCEPTIONS[status]
   const notSaved = <Pill label={words.t('offline.notSaved')} icon="cloud-offline" tone="warning" />
   if (status === 'previewOnly') return notSaved
@@ -71,7 +70,7 @@ function Badge({ state }: { state: ChartState }): ReactNode {
         {words.t('offline.new')}
       </Text>
     )
-  return chart && !isSaved && holdOn(chart) && notSaved
+  return !isSaved && hold && notSaved
 }
 
 const percent = (fraction: number): DimensionValue => `${100 * fraction}%`

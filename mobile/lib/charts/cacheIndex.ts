@@ -47,16 +47,5 @@ export const issueKey = (issue: Issue): string => `${issue.issueTimeUtc} ${issue
 export const findImage = (images: ChartImage[], issue: Issue, size: ImageSize): ChartImage | undefined =>
   images.find((image) => image.size === size && issueKey(image.issue) === issueKey(issue))
 
-/** The newest issue's picture for a tile: its thumbnail where there is one, since a sheet decodes to 31 MB. */
-export function newestPreview(images: ChartImage[]): ChartImage | undefined {
-  const newest = images.find(({ size }) => size !== 'small')
-  return newest && (findImage(images, newest.issue, 'thumb') ?? newest)
-}
-
-export function isNewestSaved(images: ChartImage[]): boolean {
-  const newest = newestPreview(images)
-  return newest !== undefined && findImage(images, newest.issue, 'full') !== undefined
-}
-
 export const useCacheBytes = (): number =>
   useStore(cacheIndex, (index) => allImages(index).reduce((sum, { bytes }) => sum + bytes, 0))

@@ -35,7 +35,11 @@ export const checkOf = (chartId: string): Check => checks.getState()[chartId] ??
 const change = (chartIds: readonly string[], next: (known: Check, chartId: string) => Check): void =>
   checks.setState(Object.fromEntries(chartIds.map((chartId) => [chartId, next(checkOf(chartId), chartId)])))
 
-const missed = ({ waiting: _over, misses = 0, ...known }: Check): Check => ({ ...known, misses: misses + 1, missedAt: serverNow() })
+const missed = ({ waiting: _over, misses = 0, ...known }: Check): Check => ({
+  ...known,
+  misses: misses + 1,
+  missedAt: serverNow(),
+})
 
 function heard(known: Check, entry: LatestEntry | undefined): Check {
   if (entry && 'pending' in entry) return { ...missed(known), failure: undefined, heardAt: undefined }
@@ -139,7 +143,8 @@ const SHORTEST_WAIT = 200
 
 function nextAskAt(chartId: string, now: number): number {
   const { latest, failure, misses, missedAt = now, heardAt = now } = checkOf(chartId)
-  if (misses) return Math.min(missedAt, now) + (failure ? backOff(misses) : Math.min(SHORTEST_WAIT * 1.5 ** misses, MINUTE))
+  if (misses)
+    return Math.min(missedAt, now) + (failure ? backOff(misses) : Math.min(SHORTEST_WAIT * 1.5 ** misses, MINUTE))
   const schedule = findChart(chartId)?.schedule
   const expected = schedule && latest ? nextExpectedAt(schedule, latest.issueTimeUtc) : null
   if (expected === null) return heardAt + HOUR

@@ -29,7 +29,6 @@ export const charts = {
     due: 'Newer one due',
     late: 'Source late',
     offlineCopy: 'Offline copy',
-    neverFetched: 'Never fetched',
     updating: 'Updating',
     newerReport: 'Newer report exists',
     previewOnly: 'Preview only',

@@ -31,7 +31,6 @@ export const charts: typeof english = {
     due: '更新待ち',
     late: '配信遅延',
     offlineCopy: 'オフライン',
-    neverFetched: '未取得',
     updating: '更新中',
     newerReport: '新しい情報あり',
     previewOnly: 'プレビューのみ',

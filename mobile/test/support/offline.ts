@@ -15,7 +15,9 @@ export const line = () => screen.getByTestId('save-all')
 
 /** `id size` for each picture asked for, in order. */
 export const pictureCalls = () =>
-  api.calls.filter(({ path }) => path.endsWith('/image')).map(({ path, query }) => `${path.split('/')[2]} ${query.size ?? 'full'}`)
+  api.calls
+    .filter(({ path }) => path.endsWith('/image'))
+    .map(({ path, query }) => `${path.split('/')[2]} ${query.size ?? 'full'}`)
 
 export const latestCalls = () => api.calls.filter(({ path }) => path === '/charts/latest')
 

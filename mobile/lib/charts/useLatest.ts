@@ -1,1 +1,0 @@
-export { issueOf, useLatest, type Latest } from './issues'
