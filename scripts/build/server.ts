@@ -47,13 +47,8 @@ async function packEmptyDatabase(): Promise<void> {
   rmSync(folder, { recursive: true })
 }
 
-export const serverSteps: Step[] = [
-  {
-    name: 'API routes',
-    inputs: [...SHARED_INPUTS, 'server/src/app', 'server/next.config.js'],
-    output: join(SERVER_ROOT, '.next', 'BUILD_ID'),
-    build: () => runTool('server', 'next', ['build'], { NEXT_TELEMETRY_DISABLED: '1', NODE_ENV: 'production' }),
-  },
+/** All that the server needs but its routes. */
+export const launcherSteps: Step[] = [
   {
     name: 'launcher',
     inputs: [...SHARED_INPUTS, 'server/src/launcher', 'stand-ins/src', 'package.json'],
@@ -66,4 +61,14 @@ export const serverSteps: Step[] = [
     output: EMPTY_DATABASE,
     build: packEmptyDatabase,
   },
+]
+
+export const serverSteps: Step[] = [
+  {
+    name: 'API routes',
+    inputs: [...SHARED_INPUTS, 'server/src/app', 'server/next.config.js'],
+    output: join(SERVER_ROOT, '.next', 'BUILD_ID'),
+    build: () => runTool('server', 'next', ['build'], { NEXT_TELEMETRY_DISABLED: '1', NODE_ENV: 'production' }),
+  },
+  ...launcherSteps,
 ]

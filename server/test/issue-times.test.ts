@@ -150,6 +150,18 @@ describe.skipIf(!RECORDING)('on the recording', () => {
     expect(night.bytes.equals(morning.bytes)).toBe(false)
   })
 
+  test('every recorded chart has the time that is printed on it', async () => {
+    const { client } = await ownStack({ recording: true, clockStart: '2026-01-21T07:00:00Z' })
+    const rows = readFileSync(join(RECORDING!, 'manifest.tsv'), 'utf8').trim().split('\n').slice(1).sort()
+    const printed = new Map(
+      rows
+        .map((row) => row.split('\t'))
+        .flatMap(([, , file, time]) => (time ? [[/files\/(.*)-\d+\./.exec(file!)![1]!, time] as const] : [])),
+    )
+    expect(printed.size).toBeGreaterThan(10)
+    for (const [id, time] of printed) expect([id, (await client.image(id)).issue.issueTimeUtc]).toEqual([id, time])
+  })
+
   test('the real sheets come out at the size of their map frames', async () => {
     const { client } = await ownStack({ recording: true, clockStart: '2026-01-21T07:00:00Z' })
     const sizes = ['asas', 'fsas24', 'aupq35'].map(async (id) => wholePngSize((await client.image(id)).bytes))

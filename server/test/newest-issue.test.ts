@@ -1,5 +1,5 @@
 // The newest issue that can be had, where a source's index runs ahead of its files or its addresses vary.
-import { findChart, MINUTE, toMillis } from '@chart-viewer/core'
+import { DAY, findChart, HOUR, MINUTE, toMillis } from '@chart-viewer/core'
 import { sketch } from '@chart-viewer/stand-ins/sheets/sketch'
 import { expect, onTestFinished, test, vi } from 'vitest'
 
@@ -58,6 +58,16 @@ test.each([
   agency.setFault(/go\.jp\/waveinf.*\d\.p/, 'notFound')
   agency.override(`${DATA}/${path}`, { body: sketch(id, toMillis(march('09T12:00'))) })
   expect(await open(server, id)).toMatchObject(sheetOf('09T12:00'))
+})
+
+test('a wave analysis lists the last three days, however long it has been watched', async () => {
+  const { server, pass } = await site('10T07:00')
+  const times = async () => (await server.times(findChart('awjp')!)).map(({ issueTimeUtc }) => issueTimeUtc)
+  await times()
+  await pass(DAY, HOUR, [server])
+  expect(await times()).toEqual(
+    ['11T00', '10T12', '10T00', '09T12', '09T00', '08T12', '08T00'].map((run) => march(`${run}:00`)),
+  )
 })
 
 test('sea temperature has a date and no hour', async () => {

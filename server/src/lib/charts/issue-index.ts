@@ -1,5 +1,5 @@
 // Which issues one chart has. Its record changes only here, under a lease, so each file is fetched by one process.
-import { compareIssues, HOUR, MINUTE, type ChartDef, type Issue } from '@chart-viewer/core'
+import { compareIssues, HOUR, MINUTE, toIso, toMillis, type ChartDef, type Issue } from '@chart-viewer/core'
 import pLimit from 'p-limit'
 
 import { despiteDatabase } from '../db/failure'
@@ -8,6 +8,7 @@ import type { RecordTable } from '../db/source-tables'
 import { ApiError, isApiError } from '../errors'
 import { logFailure } from '../log'
 import { addressOf } from '../sources/addresses'
+import { PROBED_SPAN } from '../sources/probe'
 import { newestFirst, type Listed, type Source } from '../sources/source'
 import { CLOCK_SKEW, SourceReader } from '../sources/source-reader'
 import type { Upstream } from '../upstream/upstream'
@@ -149,7 +150,9 @@ export class IssueIndex {
     }
     const documents = listed.flatMap(({ issue, files }) => (typeof files === 'function' ? [] : [{ issue, files }]))
     // An index names every issue that it still has. A probe finds only the new ones.
-    const earlier = this.source.kind === 'probe' ? this.record.listed : []
+    const since = toIso(toMillis(listed[0]?.issue.issueTimeUtc ?? 0) - PROBED_SPAN)
+    const earlier =
+      this.source.kind === 'probe' ? this.record.listed.filter(({ issue }) => issue.issueTimeUtc >= since) : []
     const all = newestFirst([...documents, ...earlier]).slice(0, issuesKept(this.chart))
     if (listed.length > 0) this.record = { ...this.record, listed: all }
     return listed

@@ -10,9 +10,10 @@ import {
   wholePngSize,
   type ChartDef,
 } from '@chart-viewer/core'
+import { DAILY_RAIN_SCALE, HOURLY_RAIN_SCALE } from '@chart-viewer/core/catalogue/rainScales'
 import * as z from 'zod/mini'
 
-import type { Frame, Legend } from '../render/job'
+import type { Frame } from '../render/job'
 import { WWW } from '../upstream/hosts'
 import { keptFor } from '../upstream/kept'
 import { invalidSource, parseJson } from '../upstream/upstream'
@@ -21,21 +22,12 @@ import { issueOf, type Listed, type Source } from './source'
 import type { SourceReader } from './source-reader'
 
 const RAIN = `${WWW}/bosai/rain`
-const RAIN_COLOURS = ['#F2F2FF', '#A0D2FF', '#218CFF', '#0041FF', '#FFF500', '#FF9900', '#FF2800', '#B40068']
 const LEAST_WIDTH = 200
 const timeSchema = z.object({ time: isoTime })
 
-const rainLegend = (title: string, steps: number[]): Legend => ({
-  title,
-  swatches: RAIN_COLOURS.map((colour, index) => ({ colour, label: `${steps[index]}–${steps[index + 1] ?? ''}` })),
-})
-
 const LEGENDS = {
-  rain01: rainLegend('mm in the hour to the valid time / 前1時間降水量 (mm)', [0, 1, 5, 10, 20, 30, 50, 80]),
-  rain24: rainLegend(
-    'mm in the 24 hours to the valid time / 前24時間降水量 (mm)',
-    [0, 50, 80, 100, 150, 200, 250, 300],
-  ),
+  rain01: { title: 'mm in the hour to the valid time / 前1時間降水量 (mm)', swatches: HOURLY_RAIN_SCALE },
+  rain24: { title: 'mm in the 24 hours to the valid time / 前24時間降水量 (mm)', swatches: DAILY_RAIN_SCALE },
   // The colours of the levels are not established, so they are not drawn.
   thunder: {
     title:

@@ -6,7 +6,7 @@ import { latestAt } from './overwritten'
 import { issueOf, type Listed, type Source } from './source'
 import type { SourceFile, SourceReader } from './source-reader'
 
-const PROBED_SPAN = 72 * HOUR
+export const PROBED_SPAN = 72 * HOUR
 
 interface Probe {
   /** For the docs. */
