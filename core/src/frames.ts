@@ -79,6 +79,14 @@ export function overlaySize(base: ChartDef, layer: ChartDef): 'full' | 'small' |
   return base.id in MAP_FRAMES && layer.id in MAP_FRAMES ? 'full' : null
 }
 
+/** Whether either chart's frame is taken on trust, and has not been measured on a real sheet. */
+export const isAssumedPair = (baseId: string, layerId: string): boolean =>
+  [baseId, layerId].some((id) => id === 'fsas48' || NEAR_JAPAN.includes(id))
+
+/** In hPa, for an upper-air layer. Of a sheet with two levels, the layer is the upper one. */
+export const layerLevel = ({ overlayRole, levels }: ChartDef): number | undefined =>
+  overlayRole === 'upper' ? Math.min(...levels.map(Number)) : undefined
+
 export const layersFor = (base: ChartDef): ChartDef[] => CHARTS.filter((layer) => overlaySize(base, layer))
 export const baseFor = (layer: ChartDef): ChartDef | undefined => CHARTS.find((base) => overlaySize(base, layer))
 

@@ -46,7 +46,10 @@ export const replaces = (later: Lineage, earlier: Lineage): boolean => later.anc
 
 export const syncedReportSchema = z
   .extend(lineageSchema, {
-    content: reportContentSchema,
+    content: z.extend(reportContentSchema, {
+      /** The losing copy of a conflict, which nobody has edited or renamed since. */
+      isConflictCopy: z.optional(z.boolean()),
+    }),
     files: z.object({
       strokes: digestSchema,
       render: digestSchema,

@@ -10,15 +10,19 @@ declare const TextDecoder: new () => { decode(bytes: Uint8Array): string }
 const MAX_MARKS = 9 * POINT_LIMIT + 1
 const [COMMA, BRACKET, BRACE] = [44, 91, 123]
 
-export function holdsStrokes(bytes: Uint8Array): boolean {
+function readJson(bytes: Uint8Array): unknown {
   let marks = 0
   for (let index = 0; index < bytes.length; index++) {
     const byte = bytes[index]
-    if ((byte === COMMA || byte === BRACKET || byte === BRACE) && ++marks > MAX_MARKS) return false
+    if ((byte === COMMA || byte === BRACKET || byte === BRACE) && ++marks > MAX_MARKS) return undefined
   }
   try {
-    return z.validate(strokesSchema, JSON.parse(new TextDecoder().decode(bytes)))
+    return JSON.parse(new TextDecoder().decode(bytes))
   } catch {
-    return false
+    return undefined
   }
 }
+
+export const holdsJson = (bytes: Uint8Array): boolean => readJson(bytes) !== undefined
+
+export const holdsStrokes = (bytes: Uint8Array): boolean => z.validate(strokesSchema, readJson(bytes))

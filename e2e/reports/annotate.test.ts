@@ -6,19 +6,12 @@ import { seriousFaults } from '../support/axe'
 import { pictureIn, setOffline } from '../support/browser'
 import { browserSuite } from '../support/suite'
 import { centreOf, fingersOn } from '../support/touch'
-import { readPdf } from './pdf'
+import { colourAt, readPdf, RED } from './pdf'
 import { countLines, download, draw, onScreen, openAnnotate, saveAs } from './steps'
 
 const { open } = browserSuite()
 
-const RED = [220, 38, 38]
 const BLUE = [29, 78, 216]
-
-async function colourAt(png, x, y) {
-  const { width, height } = await sharp(png).metadata()
-  const spot = { left: Math.round(x * width), top: Math.round(y * height), width: 1, height: 1 }
-  return [...(await sharp(png).extract(spot).removeAlpha().raw().toBuffer())]
-}
 
 async function savedPicture(page) {
   await page.getByTestId('toast-action').click()
@@ -57,6 +50,7 @@ test('saved while zoomed in, a report is the whole chart at full size with its i
   const render = await savedPicture(page)
   const { width, height } = await sharp(chart).metadata()
   expect(await sharp(render).metadata()).toMatchObject({ width, height })
+  expect(chart.length + render.length).toBeLessThan(1.4e6)
   expect(await readStamp(render)).toEqual(await readStamp(chart))
   expect(await colourAt(render, 0.25, 0.75)).toEqual(BLUE)
   for (const [x, y] of [
@@ -73,7 +67,6 @@ test('saved while zoomed in, a report is the whole chart at full size with its i
 
 test.each([false, true])('an overlay is flattened with its layer registered (swapped: %s)', async (isSwapped) => {
   const page = await open('/overlay?chart=asas', { pro: true })
-  await page.getByTestId('layer-aupq35').click()
   await page.getByTestId('overlay-layer').getByText('AUPQ35').waitFor()
   if (isSwapped) await page.getByTestId('overlay-swap').click()
   await openAnnotate(page)
@@ -98,7 +91,7 @@ test('a drawing outlives the page, is offered in Reports, and leaving it asks fi
   await page.goto('/reports')
   await page.getByTestId('unsaved-drawing').click()
   await expect.poll(() => countLines(page)).toBe(1)
-  const back = page.getByLabel(/back/i).locator('visible=true')
+  const back = page.getByTestId('ink-back')
   await back.click()
   await page.getByTestId('confirm-no').click()
   expect(await countLines(page)).toBe(1)
@@ -137,4 +130,77 @@ test('a hostile title is text in the PDF and safe in file names; a swipe then de
   await fingers.up()
   await page.getByTestId('confirm-yes').click()
   await page.getByTestId('reports-empty').waitFor()
+})
+
+test('zoomed in, ink is drawn unscaled in the pane, and the pen and the eraser stop at its edge', async () => {
+  const page = await open('/chart/asas')
+  await openAnnotate(page)
+  await draw(page, [0.5, 0.02], [0.5, 0.98])
+  const pane = page.getByTestId('zoom-pane').locator('visible=true')
+  const [box, { x, y }] = [await pane.boundingBox(), await centreOf(pane)]
+  const fingers = await fingersOn(page)
+  await fingers.down({ x: x - 30, y }, { x: x + 30, y })
+  await fingers.moveTo([
+    { x: x - 150, y },
+    { x: x + 150, y },
+  ])
+  await fingers.up()
+  const paths = page.getByTestId('ink-lines').locator('path')
+  // A path's own box, without its width, on screen.
+  const reach = (index) =>
+    paths.nth(index).evaluate((path: SVGPathElement) => {
+      const [{ y, height }, { d, f }] = [path.getBBox(), path.getScreenCTM()]
+      return { top: y * d + f, bottom: (y + height) * d + f }
+    })
+  const edge = box.y + box.height
+  await expect.poll(async () => (await reach(0)).bottom).toBeGreaterThan(edge + 100)
+  expect(await page.getByTestId('ink-lines').boundingBox()).toEqual(box)
+
+  async function dragOverToolbar(fromX) {
+    await fingers.down({ x: fromX, y })
+    await fingers.moveTo([{ x: fromX, y: edge + 80 }], 5)
+    await fingers.up()
+  }
+  await dragOverToolbar(x + 100)
+  await expect.poll(() => countLines(page)).toBe(2)
+  expect(Math.abs((await reach(1)).bottom - edge)).toBeLessThan(1)
+  await page.getByTestId('ink-eraser').click()
+  await dragOverToolbar(x)
+  await expect.poll(() => countLines(page)).toBe(3)
+  // What is left begins at the edge, but for its own round end.
+  expect(Math.abs((await reach(1)).top - edge)).toBeLessThan(5)
+})
+
+test('a stylus line is whole while a palm rests and slides, and the palm neither marks nor moves the chart', async () => {
+  const page = await open('/chart/asas')
+  await openAnnotate(page)
+  const [from, to, palm] = await onScreen(page, [0.1, 0.3], [0.6, 0.3], [0.8, 0.8])
+  const before = await page.getByTestId('ink-canvas').boundingBox()
+  const [fingers, session] = [await fingersOn(page), await page.context().newCDPSession(page)]
+  const stylus = (type, point) =>
+    session.send('Input.dispatchMouseEvent', {
+      type,
+      ...point,
+      button: 'left',
+      buttons: type === 'mouseReleased' ? 0 : 1,
+      pointerType: 'pen',
+    })
+  await fingers.down(palm)
+  await fingers.moveTo([{ x: palm.x - 30, y: palm.y }])
+  await stylus('mousePressed', from)
+  for (let step = 1; step <= 5; step++) {
+    await stylus('mouseMoved', { x: from.x + ((to.x - from.x) * step) / 5, y: from.y })
+    await fingers.moveTo([{ x: palm.x - 30 + 10 * step, y: palm.y }], 1)
+  }
+  await stylus('mouseReleased', to)
+  await fingers.moveTo([{ x: palm.x, y: palm.y - 40 }])
+  await fingers.up()
+  await draw(page, [0.2, 0.6], [0.7, 0.6])
+  await page.getByTestId('ink-fingers').click()
+  expect(await countLines(page)).toBe(1)
+  const line = await page.getByTestId('ink-lines').locator('path').boundingBox()
+  expect(Math.abs(line.width - (to.x - from.x))).toBeLessThan(6)
+  expect(await page.getByTestId('ink-canvas').boundingBox()).toEqual(before)
+  await draw(page, [0.2, 0.6], [0.7, 0.6])
+  await expect.poll(() => countLines(page)).toBe(2)
 })

@@ -2,16 +2,15 @@
 import { randomBytes, randomUUID } from 'node:crypto'
 
 import { toIso, type Entitlement, type ReportContent, type Stroke } from '@chart-viewer/core'
+import { filesOf, type Report } from '@chart-viewer/core/reportRecord'
 import { ENTITLEMENT_HEADER, SYNC_KEY_HEADER } from '@chart-viewer/core/sync'
+import { cloudOver, type Send } from '@chart-viewer/core/syncEngine/cloud'
+import type { Device, Entry } from '@chart-viewer/core/syncEngine/ledger'
+import { syncRound, type RoundResult } from '@chart-viewer/core/syncEngine/round'
+import { CloudError } from '@chart-viewer/core/syncEngine/trouble'
 import { SYNC_KEY_LENGTH, syncKeyFrom } from '@chart-viewer/core/syncKey'
 import { labelledPng } from '@chart-viewer/stand-ins/fake-api'
 import { create, type AxiosError, type CreateAxiosDefaults } from 'axios'
-
-import type { Report } from '../../mobile/lib/reports/record'
-import { CloudError, cloudOver, type Send } from '../../mobile/lib/sync/engine/cloud'
-import { filesOf, type Device } from '../../mobile/lib/sync/engine/device'
-import type { Entry } from '../../mobile/lib/sync/engine/ledger'
-import { syncRound, type RoundResult } from '../../mobile/lib/sync/engine/round'
 
 const TIME = '2026-01-21T00:00:00.000Z'
 export const PRO: Entitlement = { pro: true, source: 'lifetime', expiresAt: null, lastCheckedAt: TIME }
@@ -64,7 +63,8 @@ function sender(connection: CreateAxiosDefaults, key: string): Send {
 }
 
 export interface TestDevice extends Device {
-  records: Record<string, Report>
+  key: string
+  reports: Record<string, Report>
   disk: Map<string, Uint8Array>
   editing: Set<string>
   /** Runs before each step that touches storage or the network. One that throws is a kill. */
@@ -100,15 +100,17 @@ export function createDevice(connection: CreateAxiosDefaults, key: string): Test
   }
 
   const device: TestDevice = {
-    records,
+    key,
+    reports: records,
     disk,
+    arrived: new Map(),
+    isBeingEdited: (id) => device.editing.has(id),
     editing: new Set(),
     beforeStep: () => undefined,
     cloud: cloudOver(step(sender(connection, key))),
-    reports: {
+    records: {
       getState: () => records,
       swap: step((expected, next) => records[next.id] === expected && Boolean((records[next.id] = next))),
-      isBeingEdited: (id) => device.editing.has(id),
     },
     files: {
       read: step((path) => disk.get(path) ?? Promise.reject(new Error(`There is no file ${path}`))),

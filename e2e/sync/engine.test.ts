@@ -1,4 +1,5 @@
 import { characterCount } from '@chart-viewer/core'
+import { troubleOf } from '@chart-viewer/core/syncEngine/trouble'
 import { createFakeApi, labelOf } from '@chart-viewer/stand-ins/fake-api'
 import { expect, test } from 'vitest'
 
@@ -52,7 +53,7 @@ test('edits in turn make no copy, though a clock is a year behind and a reply is
     b.save({ id, note: `edit ${edit}`, updatedAt: '2020-01-01T00:00:00.000Z' })
     await b.sync().catch(() => undefined)
   }
-  expect(b.records[id].syncState).toBe('pending')
+  expect(b.reports[id].syncState).toBe('pending')
   fake.setFault(null)
   await settle()
   expect(shown(a)).toEqual(['Front: edit 149'])
@@ -73,7 +74,7 @@ test('a rename sends one record and no file, and an idle round makes one call', 
   const { fake, a, id, settle } = await twoDevices()
   await a.sync()
   expect(fake.calls).toHaveLength(1)
-  a.records[id] = { ...a.records[id], title: 'Renamed', syncState: 'local' }
+  a.reports[id] = { ...a.reports[id], title: 'Renamed', syncState: 'local' }
   await settle()
   expect(fake.calls.filter(({ path }) => path !== '/reports').map(({ path }) => path)).toEqual([`/reports/${id}`])
 })
@@ -98,14 +99,14 @@ test('a download that fails part way, or whose record is refused, leaves no file
   await expect(b.sync()).rejects.toMatchObject({ code: 'unreachable' })
   expect(b.disk).toEqual(before)
   fake.setFault(null)
-  b.reports.swap = () => Promise.reject(new Error('The disk is full'))
+  b.records.swap = () => Promise.reject(new Error('The disk is full'))
   await b.sync().catch(() => undefined)
   expect([b.disk, shown(b)]).toEqual([before, ['Front: first']])
 })
 
 test('a record lost from the device comes back, and is not taken for a deletion', async () => {
   const { a, id } = await twoDevices()
-  delete a.records[id]
+  delete a.reports[id]
   await a.sync()
   expect(shown(a)).toEqual(['Front: first'])
 })
@@ -116,7 +117,7 @@ test('a report that the server refuses stays pending, and the others still sync'
   a.save({ note: 'good' })
   expect((await a.sync()).failures.get(bad)).toMatchObject({ code: 'not_an_image' })
   await b.sync()
-  expect([a.records[bad].syncState, shown(b)]).toEqual(['pending', ['Cold front: good', 'Front: first']])
+  expect([a.reports[bad].syncState, shown(b)]).toEqual(['pending', ['Cold front: good', 'Front: first']])
 })
 
 test("an overlay's layer travels with its report, and with a conflict copy", async () => {
@@ -127,12 +128,79 @@ test("an overlay's layer travels with its report, and with a conflict copy", asy
     radians: -0.02,
     shift: { x: 1, y: 2 },
   }
-  const layer = { ...a.records[id].base, placement }
+  const layer = { ...a.reports[id].base, placement }
   a.disk.set('layer', picture('layer'))
-  a.records[id] = { ...a.records[id], overlayChartDefId: 'aupq35', layer, layerUri: 'layer', syncState: 'local' }
+  a.reports[id] = { ...a.reports[id], overlayChartDefId: 'aupq35', layer, layerUri: 'layer', syncState: 'local' }
   await settle()
-  for (const one of [a, b]) one.records[id] = { ...one.records[id], title: one === a ? 'A' : 'B', syncState: 'local' }
+  for (const one of [a, b]) one.reports[id] = { ...one.reports[id], title: one === a ? 'A' : 'B', syncState: 'local' }
   await settle()
   const layers = [a, b].flatMap((one) => one.live().map((each) => [each.layer, labelOf(one.disk.get(each.layerUri!)!)]))
   expect(layers).toEqual(Array(4).fill([layer, 'layer']))
+})
+
+test('a conflict copy is marked on both devices, until either renames it', async () => {
+  const { a, b, id, settle } = await twoDevices()
+  for (const one of [a, b]) one.save({ id, note: one === a ? 'a' : 'b' })
+  await settle()
+  const copy = a.live().find((report) => report.id !== id)!
+  expect([copy.syncState, b.reports[copy.id].syncState]).toEqual(['conflict', 'conflict'])
+  a.reports[copy.id] = { ...copy, title: 'Mine', syncState: 'local' }
+  await settle()
+  expect(b.reports[copy.id]).toMatchObject({ title: 'Mine', syncState: 'synced' })
+})
+
+test("a conflict's loser reaches the server before the winner replaces it", async () => {
+  const { fake, a, b, id } = await twoDevices()
+  a.save({ id, note: 'a', updatedAt: '2026-02-02T00:00:00.000Z' })
+  await a.sync()
+  b.save({ id, note: 'b', updatedAt: '2026-02-03T00:00:00.000Z' })
+  fake.setFault('unreachable', new RegExp(`PUT /reports/(?!${id})[^/]+$`))
+  await expect(b.sync()).rejects.toMatchObject({ code: 'unreachable' })
+  expect((await a.cloud.read(id)).change).toMatchObject({ content: { note: 'a' } })
+})
+
+test('the loser of a conflict is not given up until its copy is stored', async () => {
+  const { a, b, id } = await twoDevices()
+  b.save({ id, note: 'b', updatedAt: '2026-02-02T00:00:00.000Z' })
+  a.save({ id, note: 'a', updatedAt: '2026-02-03T00:00:00.000Z' })
+  await a.sync()
+  const { swap } = b.records
+  b.records.swap = async (expected, next) => next.id === id && swap(expected, next)
+  await b.sync()
+  expect(shown(b)).toEqual(['Front: b'])
+})
+
+test('a record that a later release wrote waits, and the others arrive', async () => {
+  const { fake, a } = await twoDevices()
+  const later = a.save({ note: 'later' })
+  await a.sync()
+  async function adapter(config) {
+    const reply = await fake.adapter(config)
+    if (config.responseType) return reply
+    const data = typeof reply.data === 'string' ? JSON.parse(reply.data) : structuredClone(reply.data)
+    for (const { content } of data.changes ?? [data]) if (content?.id === later) content.overlayOpacity = 'auto'
+    return { ...reply, data }
+  }
+  const reader = createDevice({ baseURL: '/api', adapter }, a.key)
+  for (let round = 0; round < 2; round++)
+    expect(troubleOf((await reader.sync()).failures.get(later))).toBe('needsUpdate')
+  expect(shown(reader)).toEqual(['Front: first'])
+})
+
+test('on a link that drops, each file is sent once and fetched once', async () => {
+  const { fake, a, b } = await twoDevices()
+  const id = a.save({ note: 'heavy' })
+  for (const one of [a, b]) {
+    fake.calls.length = 0
+    for (const part of ['render', 'thumb', 'base']) {
+      fake.setFault('unreachable', `/${part}`)
+      await expect(one.sync()).rejects.toMatchObject({ code: 'unreachable' })
+      fake.setFault(null)
+    }
+    await one.sync()
+    const tries = (part) => fake.calls.filter(({ path }) => path === `/reports/${id}/${part}`).length
+    // Each but the first had one try that the link dropped.
+    expect(['strokes', 'render', 'thumb', 'base'].map(tries)).toEqual([1, 2, 2, 2])
+  }
+  expect([shown(b), b.arrived.size]).toEqual([shown(a), 0])
 })

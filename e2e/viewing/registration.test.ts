@@ -17,9 +17,13 @@ async function shotAt(page, opacity: number) {
 }
 
 async function chooseLayer(page, id: string) {
+  await page.getByTestId('overlay-charts').click()
+  const offered = await page.getByTestId(/^layer-/).count()
   await page.getByTestId(`layer-${id}`).click()
+  await page.getByTestId('pair-dialog').waitFor({ state: 'detached' })
   await page.getByText('(on top)').waitFor()
   await chartsShown(page, 2)
+  return offered
 }
 
 describe('on sample sheets', () => {
@@ -32,8 +36,7 @@ describe('on sample sheets', () => {
     const page = await open(`/overlay?chart=${base}`, { viewport })
     const crossingsIn = (shot) =>
       Promise.all(Object.keys(CROSSINGS).map((name) => findCrossing(shot, name as Crossing)))
-    await chooseLayer(page, layers[0]!)
-    expect(await page.getByRole('radio').count()).toBe(layers.length)
+    expect(await chooseLayer(page, layers[0]!)).toBe(layers.length)
     const baseShot = await shotAt(page, 0)
     expect((await sharp(baseShot).metadata()).width).toBe(viewport.width)
     const onBase = await crossingsIn(baseShot)

@@ -12,10 +12,11 @@ import { http } from '@/lib/api/client'
 import { queryClient } from '@/lib/api/queryClient'
 import { billing, entitlement, isPro } from '@/lib/plan/entitlement'
 import { files } from '@/lib/platform/files'
-import { reports } from '@/lib/reports/store'
+import { livingReports, reports } from '@/lib/reports/store'
 
 import { createDevice, newKey, picture, reportContent, strokesFile } from '../../e2e/support/syncDevice'
-import { api, launch, NOW, press, setNetworkHint, settle, start } from './support/app'
+import { api, launch, NOW, press, quit, seed, setNetworkHint, settle, start } from './support/app'
+import { edit, save } from './support/drawing'
 
 jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), openSettings: jest.fn(async () => {}) }))
 jest.mock('expo-location', () => ({
@@ -51,6 +52,28 @@ describe('current location weather', () => {
     expect(callsTo('/weather/summary').map(({ query }) => query)).toEqual([{ lat: '35.69', lon: '139.75' }])
     await settle(5000)
     expect(await everythingStored()).not.toMatch(/35\.7|139\.|Tokyo|temperature/)
+  })
+
+  test('it gives the distance, and Refresh after moving finds the new station', async () => {
+    Location.getLastKnownPositionAsync.mockResolvedValue({ coords: { latitude: 36.56, longitude: 139.75 } })
+    await start({}, '/weather')
+    expect(await screen.findByTestId('weather-summary')).toHaveTextContent(/Tokyo.*About 97 km from you/)
+    Location.getCurrentPositionAsync.mockResolvedValue({ coords: { latitude: 43.06, longitude: 141.4 } })
+    fireEvent.press(screen.getByLabelText('Refresh the weather'))
+    await settle()
+    expect(screen.getByTestId('weather-summary')).toHaveTextContent(/Sapporo.*About 6 km/)
+    expect(Location.getCurrentPositionAsync.mock.calls[0][0].maximumAge).toBe(0)
+  })
+
+  test('without the forecast, the reading still shows', async () => {
+    const reading = { temperatureC: 3.5, windSpeedMs: 1, windDirDeg: 90, asOf: NOW }
+    http.defaults.adapter = async (config) => ({
+      ...(await api.adapter(config)),
+      ...(config.url === '/weather/summary' && { data: reading }),
+    })
+    await start({}, '/weather')
+    expect(await screen.findByText('3.5 °C')).toBeTruthy()
+    expect(screen.getByTestId('weather-summary')).toHaveTextContent(/Today's forecastNot available just now/)
   })
 
   test('denied, it reads no location, explains, links to Settings, and does not ask again by itself', async () => {
@@ -220,6 +243,109 @@ describe('cloud sync', () => {
     await other.sync()
     await settle(61_000)
     expect(reports.getState()[id].note).toBe('changed')
+  })
+
+  test('a double tap on Join joins once', async () => {
+    const key = newKey()
+    await otherDevice(key).sync()
+    await start({ pro: true }, '/settings')
+    await press('sync-join')
+    fireEvent.changeText(screen.getByTestId('sync-join-code'), key)
+    api.calls.length = 0
+    const { onSubmitEditing } = screen.getByTestId('sync-join-code').props
+    act(() => void [onSubmitEditing(), onSubmitEditing()])
+    await settle()
+    const joins = callsTo('/sync').map(({ body }) => JSON.parse(Buffer.from(body).toString()))
+    expect(joins.filter(({ create }) => !create)).toHaveLength(1)
+  })
+
+  test('deleting a report warns of the other devices, with sync on, paused or off since', async () => {
+    await startSyncing()
+    const id = await saveReport('shared')
+    async function question() {
+      await launch(`/report/${id}`)
+      await press('report-delete')
+      const asked = screen.getByText(/will be deleted\./).props.children
+      await press('confirm-no')
+      return asked
+    }
+    expect(await question()).toMatch(/Sync will delete it from your other devices too/)
+    await quit()
+    await seed({ pro: NOW })
+    expect(await question()).toMatch(/Sync will delete it from your other devices too/)
+    await launch('/settings')
+    await press('sync-toggle')
+    expect(await question()).toMatch(/If you turn sync on again/)
+  })
+
+  test('with sync off a report is not called synced, nor once it is on again, until the server says so', async () => {
+    await startSyncing()
+    await saveReport('mine')
+    const shown = async () => (await launch('/reports'), screen.getByTestId('report-sync'))
+    expect(await shown()).toHaveTextContent(/Synced/)
+    await launch('/settings')
+    await press('sync-toggle')
+    await otherDevice().cloud.erase()
+    expect(await shown()).toHaveTextContent(/On this device/)
+    await launch('/settings')
+    api.setFault('unreachable')
+    await press('sync-toggle')
+    expect(await shown()).toHaveTextContent(/Waiting to sync/)
+  })
+
+  test('Save with no change leaves a rename from another device standing', async () => {
+    await startSyncing()
+    const id = await saveReport('mine')
+    const other = otherDevice()
+    await other.sync()
+    await edit({ id })
+    other.reports[id] = { ...other.reports[id], title: 'Renamed', updatedAt: NOW, syncState: 'local' }
+    await other.sync()
+    await settle(61_000)
+    await save()
+    await settle(1000)
+    await other.sync()
+    expect([livingReports(), other.live()]).toMatchObject([[{ title: 'Renamed' }], [{ title: 'Renamed' }]])
+  })
+
+  test('a report with a pen colour from a later release waits, and says why, while the others sync', async () => {
+    await startSyncing()
+    const other = otherDevice()
+    const later = other.save({ note: 'later' })
+    other.save({ note: 'plain' })
+    await other.sync()
+    const purple = Buffer.from(strokesFile(2)).toString().replace('red', 'purple')
+    http.defaults.adapter = async (config) => ({
+      ...(await api.adapter(config)),
+      ...(config.url === `/reports/${later}/strokes` && { data: new TextEncoder().encode(purple).buffer }),
+    })
+    const mine = await saveReport('mine')
+    expect([
+      livingReports()
+        .map(({ note }) => note)
+        .sort(),
+      stateOf(mine),
+    ]).toEqual([['mine', 'plain'], 'synced'])
+    expect(screen.queryByText('Waiting for the server')).toBeNull()
+    await launch('/reports')
+    expect(screen.getByTestId('report-list')).toHaveTextContent(/This app needs updating/)
+  })
+
+  test('records restored without their files say so, and the recovery code brings the files back', async () => {
+    await startSyncing()
+    const id = await saveReport('mine')
+    const key = SecureStore.kept.get('sync-key')
+    await quit()
+    SecureStore.kept.delete('sync-key')
+    await Promise.all((await files.list('reports')).map(files.remove))
+    await launch(`/report/${id}`)
+    expect(screen.getByTestId('report-missing')).toBeTruthy()
+    await launch('/settings')
+    await press('sync-join')
+    fireEvent.changeText(screen.getByTestId('sync-join-code'), key)
+    await press('sync-join-confirm')
+    expect(labelOf(await files.read(reports.getState()[id].renderUri))).toBe('mine')
+    expect(await files.list('reports')).toHaveLength(4)
   })
 
   test('deleting the cloud copy empties the server and keeps the reports here', async () => {

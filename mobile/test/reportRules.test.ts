@@ -1,17 +1,30 @@
 import * as fc from 'fast-check'
 
-import { fileStem } from '@/lib/export/fileName'
-import { lineOf } from '@/lib/ink/geometry'
-import { inkTracer } from '@/lib/ink/tracer'
+import { fileStem } from '@/lib/export/figure'
+import { layOutCaption } from '@/lib/ink/captureJob'
+import { inkTracer, lineOf } from '@/lib/ink/lines'
 import { share } from '@/lib/platform/share.web'
 
 const SEEDED = { seed: 20260121, numRuns: 200 }
 
 test('any title gives a short file name of safe characters', () => {
-  const picture = { chartDefId: 'asas', issue: { issueTimeUtc: '2026-01-21T00:00:00.000Z' }, demo: false }
+  const scene = { base: { chartDefId: 'asas', issue: { issueTimeUtc: '2026-01-21T00:00:00.000Z' } }, demo: false }
   fc.assert(
     fc.property(fc.string({ unit: 'binary', maxLength: 60, size: 'max' }), (title) => {
-      expect(fileStem(picture, title)).toMatch(/^ASAS_20260121T0000Z(_[\p{L}\p{N}-]{1,40})?$/u)
+      expect(fileStem(scene, title)).toMatch(/^ASAS_20260121T0000Z(_[\p{L}\p{N}-]{1,40})?$/u)
+    }),
+    SEEDED,
+  )
+})
+
+test('a caption is cut into rows with every character kept', () => {
+  const piece = fc.oneof(fc.string({ unit: 'binary' }), fc.constantFrom('台風、', 'front ', 'W'.repeat(70), '👩‍✈️'))
+  fc.assert(
+    fc.property(fc.array(piece), (pieces) => {
+      const text = pieces.join('').replaceAll('\n', '')
+      const { rows } = layOutCaption([{ text }], 600, 12)
+      expect(rows.map((row) => row.text).join('')).toBe(text)
+      expect(rows.some((row) => /W{67}/.test(row.text))).toBe(false)
     }),
     SEEDED,
   )

@@ -16,6 +16,7 @@ import {
   PHONE,
   picturesIn,
   press,
+  quit,
   setNetworkHint,
   settle,
   setWindow,
@@ -146,12 +147,53 @@ describe('the viewer', () => {
 })
 
 describe('Overlay', () => {
+  async function chooseLayer(id: string) {
+    await press('overlay-charts')
+    await press(`layer-${id}`)
+  }
+
+  test('a free try is announced, and one begun on SPAS can reach an upper-air layer', async () => {
+    await start({}, '/overlay?chart=spas')
+    expect(screen.getByTestId('trial-remark')).toHaveTextContent(/your one free try/)
+    expect(usedTrials()).toEqual(['overlay'])
+    await press('overlay-charts')
+    await press('base-asas')
+    await press('layer-aupa25')
+    expect(await drawn()).toEqual([`asas ${LATEST}`, `aupa25 ${LATEST}`])
+    await launch('/compare/asas')
+    expect(screen.getByTestId('trial-remark')).toBeTruthy()
+    await quit()
+    await start({ pro: true }, '/overlay')
+    expect(screen.queryByTestId('trial-remark')).toBeNull()
+  })
+
+  test('two analyses of different times are warned of, and can be matched', async () => {
+    await start({ pro: true }, `/overlay?chart=asas&time=${TWELVE_BEFORE}`)
+    expect(screen.getByTestId('times-differ')).toHaveTextContent(/The times differ by 12 h/)
+    await chooseLayer('fsas24')
+    expect(screen.queryByTestId('times-differ')).toBeNull()
+    await chooseLayer('aupq35')
+    await press('times-match')
+    expect(await drawn()).toEqual([`asas ${LATEST}`, `aupq35 ${LATEST}`])
+    expect(screen.queryByTestId('times-differ')).toBeNull()
+  })
+
+  test.each([
+    ['fsas48', 1],
+    ['fsas24-japan', 1],
+    ['fsas24', 0],
+  ])('an alignment that is only assumed says so: %s', async (id, count) => {
+    await start({ pro: true }, `/overlay?chart=${id}`)
+    expect(await drawn()).toHaveLength(2)
+    expect(screen.queryAllByTestId('alignment-assumed')).toHaveLength(count)
+  })
+
   test('a free user has one visit, with every layer, and the next attempt opens the Paywall', async () => {
     await start({}, '/chart/asas')
     await press('action-overlay')
     expect(await drawn()).toEqual([`asas ${LATEST}`, `aupq35 ${LATEST}`])
     expect(usedTrials()).toEqual(['overlay'])
-    await press('layer-aupa20')
+    await chooseLayer('aupa20')
     setWindow({ width: PHONE.height, height: PHONE.width })
     await press('action-annotate')
     expect(await drawn('ink-canvas')).toEqual([`asas ${LATEST}`, `aupa20 ${LATEST}`])
@@ -183,18 +225,19 @@ describe('Overlay', () => {
     await start({ pro: true }, '/chart/aupq35')
     await press('action-overlay')
     expect(await drawn()).toEqual([`asas ${LATEST}`, `aupq35 ${LATEST}`])
-    await press('layer-fsas24')
+    await chooseLayer('fsas24')
     expect(await drawn()).toEqual(['asas 2026-01-21T06:00:00.000Z', `fsas24 ${LATEST}`])
     expect(inside('overlay-base').getByTestId('chart-time')).toHaveTextContent('21 Jan 06:00 UTC (15:00 JST)')
     expect(screen.getByTestId('overlay-layer')).toHaveTextContent(/Run 21 Jan 00:00 UTC.*Valid 22 Jan 00:00 UTC/)
     await pick(SIX_BEFORE)
-    await press('layer-aupq35')
+    await chooseLayer('aupq35')
     expect(await drawn()).toEqual([`asas ${SIX_BEFORE}`, `aupq35 ${LATEST}`])
   })
 
   test('SPAS takes only the forecasts near Japan, on the index pictures', async () => {
     await start({}, '/overlay?chart=SPAS')
     await layOutPanes()
+    await press('overlay-charts')
     expect(idsOf(/^layer-/)).toEqual(['fsas24-japan', 'fsas48-japan'])
     expect(picturesIn(screen.getByTestId('chart-image'))).toEqual([
       expect.stringMatching(/^spas .* small$/),
@@ -270,6 +313,18 @@ describe('Compare', () => {
     expect(await bothPanes()).toEqual([`asas ${LATEST}`, `asas ${SIX_BEFORE}`])
   })
 
+  test('picking an earlier time leaves the divider where it was', async () => {
+    await start({ pro: true }, '/compare/asas')
+    await press('compare-mode')
+    await layOutPanes()
+    fireEvent(screen.getByTestId('compare-divider'), 'accessibilityAction', {
+      nativeEvent: { actionName: 'increment' },
+    })
+    await pick(TWELVE_BEFORE)
+    expect(await drawn()).toEqual([`asas ${LATEST}`, `asas ${TWELVE_BEFORE}`])
+    expect(screen.getByTestId('compare-divider').props['aria-valuenow']).toBe(60)
+  })
+
   test('offline it pairs the two newest cached charts', async () => {
     await start({}, '/chart/asas')
     await pick(TWELVE_BEFORE)
@@ -318,6 +373,9 @@ describe('Split View', () => {
     await press('split-right-choose')
     fireEvent.changeText(screen.getByTestId('chooser-search'), ' ＦＸＦＥ５０２ ')
     await press('choose-fxfe502')
+    await press('split-left-choose')
+    fireEvent.changeText(screen.getByTestId('chooser-search'), 'ASAS')
+    await press('choose-asas')
     expect(await drawn('split')).toEqual([`asas ${SIX_BEFORE}`, `fxfe502 ${LATEST}`])
   })
 })

@@ -3,16 +3,16 @@ import { chartLabel, hasProportions, type ChartDef } from '@chart-viewer/core'
 import { router } from 'expo-router'
 import { useState, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { useSharedValue } from 'react-native-reanimated'
 
 import { Notice } from '@/components/ui/Notice'
-import { Text } from '@/components/ui/Text'
 import { Action } from '@/components/viewer/ActionBar'
 import { ChartCaption } from '@/components/viewer/ChartCaption'
 import { ChartLayout } from '@/components/viewer/ChartLayout'
 import { ChartPicture } from '@/components/viewer/ChartPicture'
 import { Credit } from '@/components/viewer/Credit'
+import { Remark, TrialRemark } from '@/components/viewer/Remark'
 import { TimePicker } from '@/components/viewer/TimePicker'
-import { space } from '@/constants/theme'
 import { useComparison } from '@/lib/compare/useComparison'
 import { useWords } from '@/lib/i18n/language'
 import { useSpendTrial } from '@/lib/viewer/trialVisit'
@@ -27,6 +27,8 @@ export function Compare({ chart, time }: { chart: ChartDef; time: string | undef
   const [wantsDivider, setWantsDivider] = useState(false)
   const [isPicking, setIsPicking] = useState(false)
   const zoom = useZoom()
+  // Held here, since the divided view goes while another earlier chart loads.
+  const divider = useSharedValue(0.5)
   const { latest, earlier, choices, latestTime, earlierTime } = useComparison(chart, time)
   const both = latest.image && earlier.image && { latest: latest.image, earlier: earlier.image }
   useSpendTrial('compare', both !== undefined)
@@ -76,15 +78,12 @@ export function Compare({ chart, time }: { chart: ChartDef; time: string | undef
         </>
       }
     >
-      {isMisfit && (
-        <Text role="alert" size="small" tone="warning" testID="compare-misfit" style={styles.misfit}>
-          {t('compare.misfit')}
-        </Text>
-      )}
+      <TrialRemark />
+      {isMisfit && <Remark testID="compare-misfit" text={t('compare.misfit')} />}
       {wantsDivider && both && !isMisfit ? (
         <>
           <SideBySide>{captions}</SideBySide>
-          <DividedCharts chart={chart} {...both} zoom={zoom} />
+          <DividedCharts chart={chart} {...both} zoom={zoom} position={divider} />
         </>
       ) : (
         <Panes captions={captions} pictures={pictures} />
@@ -105,5 +104,4 @@ export function Compare({ chart, time }: { chart: ChartDef; time: string | undef
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  misfit: { paddingHorizontal: space.lg, paddingVertical: space.xs },
 })

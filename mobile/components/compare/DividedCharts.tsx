@@ -2,7 +2,7 @@
 import type { ChartDef } from '@chart-viewer/core'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
-import Animated, { useAnimatedStyle, useSharedValue, type SharedValue } from 'react-native-reanimated'
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated'
 
 import { StoredImage } from '@/components/viewer/StoredImage'
 import { ZoomSurface } from '@/components/viewer/ZoomSurface'
@@ -20,11 +20,12 @@ interface Props {
   latest: ChartImage
   earlier: ChartImage
   zoom: Zoom
+  /** The divider's, as a fraction of the pane's width. */
+  position: SharedValue<number>
 }
 
-export function DividedCharts({ chart, latest, earlier, zoom }: Props): ReactNode {
+export function DividedCharts({ chart, latest, earlier, zoom, position }: Props): ReactNode {
   const words = useWords()
-  const position = useSharedValue(0.5)
   return (
     <ZoomSurface
       zoom={zoom}

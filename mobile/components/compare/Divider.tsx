@@ -19,7 +19,7 @@ interface Props {
 
 export function Divider({ position, width }: Props): ReactNode {
   const { t } = useWords()
-  const [resting, setResting] = useState(0.5)
+  const [resting, setResting] = useState(() => position.get())
   const grabbedAt = useSharedValue(0)
   const drag = useMemo(
     () =>

@@ -1,8 +1,8 @@
 // Two captioned pictures, stacked or side by side. The pictures get equal room whatever their captions need.
 import type { ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
-import { Band } from '@/components/viewer/ChartLayout'
+import { Band, LEAST_SHARE } from '@/components/viewer/ChartLayout'
 import { space } from '@/constants/theme'
 import { useIsShort, useIsTablet } from '@/lib/platform/window'
 
@@ -12,14 +12,15 @@ export function Panes({ captions, pictures }: { captions: Two; pictures: Two }):
   const isTablet = useIsTablet()
   const isShort = useIsShort()
   const isAcross = isTablet || isShort
+  const room = [styles.fill, { minHeight: (useWindowDimensions().height * LEAST_SHARE) / (isAcross ? 1 : 2) }]
   return (
     <View testID={isAcross ? 'panes-across' : 'panes-stacked'} style={styles.fill}>
       {isAcross && <SideBySide>{captions}</SideBySide>}
       <View style={[styles.fill, isAcross && styles.row]}>
         {!isAcross && <Band>{captions[0]}</Band>}
-        {pictures[0]}
+        <View style={room}>{pictures[0]}</View>
         {!isAcross && <Band>{captions[1]}</Band>}
-        {pictures[1]}
+        <View style={room}>{pictures[1]}</View>
       </View>
     </View>
   )

@@ -1,5 +1,5 @@
 // One chart that can go into an export.
-import { chartLabel, formatTime } from '@chart-viewer/core'
+import { chartLabel, formatTime, type Issue } from '@chart-viewer/core'
 import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 
@@ -7,17 +7,32 @@ import { Icon } from '@/components/ui/Icon'
 import { Pressable } from '@/components/ui/Pressable'
 import { Row } from '@/components/ui/Row'
 import { colors } from '@/constants/theme'
+import { useImagesOf } from '@/lib/charts/cacheIndex'
+import { cachedWords, issueWords } from '@/lib/charts/wording'
 import type { Choice } from '@/lib/export/gather'
 import { useWords } from '@/lib/i18n/language'
 
 interface Props {
   choice: Choice
+  /** What the server lists now, if it has said. */
+  latest?: Issue
   isChosen: boolean
   onToggle: () => void
 }
 
-export function ChoiceRow({ choice: { chart, time }, isChosen, onToggle }: Props): ReactNode {
-  const { t, language } = useWords()
+export function ChoiceRow({ choice: { chart, time }, latest, isChosen, onToggle }: Props): ReactNode {
+  const words = useWords()
+  const { t, language } = words
+  const cached = useImagesOf(chart.id).find(
+    ({ size, issue }) => size === 'full' && (!time || issue.issueTimeUtc === time),
+  )
+
+  function timeWords(): string {
+    if (time) return cached ? issueWords(chart, cached.issue, words) : formatTime(time, language)
+    if (latest) return issueWords(chart, latest, words)
+    return cached ? cachedWords(cached.issue, words) : t('exporting.latest')
+  }
+
   return (
     <Pressable
       role="checkbox"
@@ -28,7 +43,7 @@ export function ChoiceRow({ choice: { chart, time }, isChosen, onToggle }: Props
     >
       <Row
         title={chartLabel(chart, language)}
-        subtitle={time ? formatTime(time, language) : t('exporting.latest')}
+        subtitle={timeWords()}
         trailing={
           <Icon name={isChosen ? 'checkbox' : 'square-outline'} size={24} tone={isChosen ? 'accent' : 'quiet'} />
         }

@@ -5,6 +5,7 @@ import { useState, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { CaptureStage } from '@/components/ink/CaptureStage'
+import { SetTabs } from '@/components/pins/SetTabs'
 import { Gate } from '@/components/plan/Gate'
 import { NotFound } from '@/components/shell/NotFound'
 import { Button } from '@/components/ui/Button'
@@ -14,10 +15,12 @@ import { Heading } from '@/components/ui/Heading'
 import { Notice } from '@/components/ui/Notice'
 import { Screen } from '@/components/ui/Screen'
 import { READING_WIDTH, space } from '@/constants/theme'
+import { issueOf, useLatest } from '@/lib/charts/issues'
 import type { Choice } from '@/lib/export/gather'
-import { useExport } from '@/lib/export/useExport'
+import { useExporter, withoutMissing } from '@/lib/export/exporter'
 import { useWords } from '@/lib/i18n/language'
-import { useReadablePins } from '@/lib/pins/readable'
+import { useReadablePins, useReadableSet } from '@/lib/pins/readable'
+import { shownSet } from '@/lib/pins/store'
 import type { ExportFormat } from '@/lib/platform/shareTypes'
 
 import { ChoiceRow } from './ChoiceRow'
@@ -39,18 +42,27 @@ export function ExportScreen(): ReactNode {
 
 function ExportForm({ current }: { current?: Choice }): ReactNode {
   const { t } = useWords()
-  const pinned = useReadablePins().map((chart): Choice => (chart === current?.chart ? current : { chart }))
+  const [setId, setSetId] = useState(() => shownSet().id)
+  const hasPins = useReadablePins().length > 0
+  const pinned = useReadableSet(setId).map((chart): Choice => (chart === current?.chart ? current : { chart }))
   const choices = current && !pinned.includes(current) ? [current, ...pinned] : pinned
   const idsOf = (some: Choice[]): string[] => some.map(({ chart }) => chart.id)
-  const [chosenIds, setChosenIds] = useState(idsOf(current ? [current] : choices))
+  const [tickedIds, setChosenIds] = useState<string[]>()
+  const chosenIds = tickedIds ?? idsOf(current ? [current] : choices)
+  const latest = useLatest(idsOf(choices))
   const [format, setFormat] = useState<ExportFormat>('pdf')
-  const exporter = useExport()
+  const exporter = useExporter()
   const chosen = choices.filter(({ chart }) => chosenIds.includes(chart.id))
   const isAllChosen = chosen.length === choices.length
   const toggle = (id: string): void =>
-    setChosenIds((ids) => (ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id]))
+    setChosenIds(chosenIds.includes(id) ? chosenIds.filter((other) => other !== id) : [...chosenIds, id])
+  const rest = withoutMissing(chosen, exporter.state)
+  function showSet(id: string): void {
+    setSetId(id)
+    setChosenIds(undefined)
+  }
 
-  if (choices.length === 0) {
+  if (!current && !hasPins) {
     return (
       <Screen title={t('exporting.title')}>
         <Notice icon="share-outline" title={t('exporting.empty')} message={t('exporting.emptyHint')}>
@@ -63,7 +75,15 @@ function ExportForm({ current }: { current?: Choice }): ReactNode {
   const footer = (
     <View style={styles.footer}>
       <CaptureStage />
-      <ExportStatus exporter={exporter} />
+      <ExportStatus exporter={exporter}>
+        {rest.length > 0 && (
+          <Button
+            label={t('exporting.withoutThem', { number: rest.length })}
+            testID="export-rest"
+            onPress={() => exporter.exportCharts(rest, format)}
+          />
+        )}
+      </ExportStatus>
       <Button
         kind="primary"
         icon="share-outline"
@@ -98,11 +118,13 @@ function ExportForm({ current }: { current?: Choice }): ReactNode {
           onPress={() => setChosenIds(isAllChosen ? [] : idsOf(choices))}
         />
       </View>
+      <SetTabs chosenId={setId} onChoose={showSet} />
       <Card flush>
         {choices.map((choice) => (
           <ChoiceRow
             key={choice.chart.id}
             choice={choice}
+            latest={latest.isError ? undefined : issueOf(latest.data?.[choice.chart.id])}
             isChosen={chosen.includes(choice)}
             onToggle={() => toggle(choice.chart.id)}
           />

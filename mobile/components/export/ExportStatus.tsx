@@ -7,33 +7,32 @@ import { Button } from '@/components/ui/Button'
 import { Text } from '@/components/ui/Text'
 import { colors, space } from '@/constants/theme'
 import { cachedWords } from '@/lib/charts/wording'
-import type { Exporter } from '@/lib/export/useExport'
+import type { Exporter } from '@/lib/export/exporter'
 import { useWords } from '@/lib/i18n/language'
 
-export function ExportStatus({ exporter: { state, cancel, exportFound } }: { exporter: Exporter }): ReactNode {
+interface Props {
+  exporter: Exporter
+  /** The way on without the charts that are missing. */
+  children?: ReactNode
+}
+
+export function ExportStatus({ exporter: { state, cancel }, children }: Props): ReactNode {
   const words = useWords()
   const { t, language } = words
   if (!state) return null
 
   if (state.step === 'missing') {
-    const { missing, found, format } = state
     return (
       <Account
         testID="export-missing"
         headline={t('exporting.missing')}
         isProblem
-        details={missing.map(
+        details={state.missing.map(
           ({ chart, reason }) =>
             `${chartLabel(chart, language)}: ${t(reason === 'locked' ? 'exporting.locked' : `charts.failure.${reason}`)}`,
         )}
       >
-        {found.length > 0 && (
-          <Button
-            label={t('exporting.withoutThem', { number: found.length })}
-            testID="export-rest"
-            onPress={() => exportFound(found, format)}
-          />
-        )}
+        {children}
       </Account>
     )
   }

@@ -1,28 +1,30 @@
 // Annotate. It draws on the draft's own copy of the chart, so it works whole offline.
-import { router, Stack, useLocalSearchParams } from 'expo-router'
+import { router, useLocalSearchParams } from 'expo-router'
 import { useMemo, useState, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { SceneCaption, SceneCredit } from '@/components/reports/SceneCaption'
 import { Button } from '@/components/ui/Button'
+import { DemoPill } from '@/components/ui/DemoPill'
 import { Notice } from '@/components/ui/Notice'
 import { Screen } from '@/components/ui/Screen'
 import { Skeleton } from '@/components/ui/Skeleton'
+import { ChartLayout } from '@/components/viewer/ChartLayout'
 import { space } from '@/constants/theme'
+import { confirm } from '@/lib/feedback/confirm'
 import { useWords } from '@/lib/i18n/language'
-import { discardDraft, drafts, type Draft } from '@/lib/reports/drafts'
-import type { Editor } from '@/lib/ink/editor'
-import { confirmDiscard, useLeaveGuard } from '@/lib/ink/leaving'
-import { useEditor } from '@/lib/ink/useEditor'
+import { useEditor, type Editor } from '@/lib/ink/editor'
 import { verdictOn, withAccess } from '@/lib/plan/access'
+import { discardDraft, drafts, type Draft } from '@/lib/reports/drafts'
 import { sceneOf } from '@/lib/reports/scene'
 import { goBack } from '@/lib/shell/navigation'
 import { noteFailedWrite } from '@/lib/storage/disk'
 
 import { CaptureStage } from './CaptureStage'
 import { InkCanvas } from './InkCanvas'
-import { InkTools } from './InkTools'
-import { SaveSheet } from './SaveSheet'
+import { InkActions, PenOptions } from './InkTools'
+import { LeaveGuard } from './LeaveGuard'
+import { SaveDialog } from './SaveDialog'
 
 export function AnnotateScreen(): ReactNode {
   const { t } = useWords()
@@ -44,7 +46,8 @@ function OpenDraft({ draft }: { draft: Draft }): ReactNode {
   const editor = useEditor(draft)
   if (typeof editor === 'object') return <Workspace editor={editor} />
   const discard = async (): Promise<void> => {
-    if (await confirmDiscard()) await discardDraft(draft.id).then(goBack, noteFailedWrite)
+    const question = { title: t('ink.discardTitle'), message: t('ink.discardMessage'), confirmLabel: t('ink.discard') }
+    if (await confirm(question)) await discardDraft(draft.id).then(goBack, noteFailedWrite)
   }
   return (
     <Screen title={t('ink.annotate')}>
@@ -63,7 +66,6 @@ function Workspace({ editor }: { editor: Editor }): ReactNode {
   const { t } = useWords()
   const scene = useMemo(() => sceneOf(editor.draft), [editor])
   const [isNaming, setIsNaming] = useState(false)
-  useLeaveGuard(editor)
 
   /** Shows the form if the plan has room, and otherwise the Paywall. A report that exists needs no room. */
   function askToSave(): boolean {
@@ -74,21 +76,27 @@ function Workspace({ editor }: { editor: Editor }): ReactNode {
   }
 
   return (
-    <Screen title={t('ink.annotate')} footer={<InkTools editor={editor} onSave={askToSave} />}>
-      {/* A stroke from the screen's edge must not be taken for the swipe that goes back. */}
-      <Stack.Screen options={{ gestureEnabled: false }} />
+    <ChartLayout
+      title={t('ink.annotate')}
+      caption={
+        <View style={styles.caption}>
+          <SceneCaption scene={scene} />
+          {scene.demo && <DemoPill />}
+        </View>
+      }
+      credit={<SceneCredit scene={scene} />}
+      controls={<PenOptions />}
+      actions={<InkActions editor={editor} onSave={askToSave} />}
+    >
+      <LeaveGuard editor={editor} />
       <CaptureStage />
-      <View style={styles.caption}>
-        <SceneCaption scene={scene} />
-      </View>
       <InkCanvas editor={editor} scene={scene} />
-      <SceneCredit scene={scene} />
-      {isNaming && <SaveSheet editor={editor} checkAccess={askToSave} onClose={() => setIsNaming(false)} />}
-    </Screen>
+      {isNaming && <SaveDialog editor={editor} checkAccess={askToSave} onClose={() => setIsNaming(false)} />}
+    </ChartLayout>
   )
 }
 
 const styles = StyleSheet.create({
   skeleton: { flex: 1 },
-  caption: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+  caption: { gap: 2, paddingLeft: space.md, paddingVertical: space.xs },
 })

@@ -1,4 +1,5 @@
 // Draws what `capture` is waiting on, out of sight, with one screen pixel for each of the picture's.
+import { inPlace } from '@chart-viewer/core'
 import { useIsFocused } from 'expo-router'
 import { useEffect, useRef, useState, type ReactNode } from 'react'
 import { PixelRatio, StyleSheet, Text, View } from 'react-native'
@@ -8,7 +9,7 @@ import { SceneView } from '@/components/viewer/SceneView'
 import { CAPTION_COLOR } from '@/constants/ink'
 import { colors } from '@/constants/theme'
 import { staging, type Staging } from '@/lib/ink/capture'
-import { captionMetrics } from '@/lib/ink/captureJob'
+import { sizeOfJob, type Caption } from '@/lib/ink/captureJob'
 
 import { InkLayer } from './InkLayer'
 
@@ -18,40 +19,57 @@ export function CaptureStage(): ReactNode {
   return staged && isFocused && <Staged key={staged.serial} {...staged} />
 }
 
-function Staged({ job: { scene, lines = [], caption = [] }, onReady }: Staging): ReactNode {
+const toPoints = (pixels: number): number => pixels / PixelRatio.get()
+
+function Staged({ job, onReady }: Staging): ReactNode {
+  const { scene, lines = [], caption } = job
   const view = useRef<View>(null)
-  const [shown, setShown] = useState({ base: false, layer: scene.layer === null })
+  const [shown, setShown] = useState({ base: !scene, layer: !scene?.layer })
   useEffect(() => {
     if (!shown.base || !shown.layer) return
-    const frame = requestAnimationFrame(() => view.current && onReady(view.current))
+    // Two frames, since Android mounts a view on the frame after React has committed it.
+    let frame = requestAnimationFrame(
+      () => (frame = requestAnimationFrame(() => view.current && onReady(view.current))),
+    )
     return () => cancelAnimationFrame(frame)
   }, [shown, onReady])
 
-  const toPoints = (pixels: number): number => pixels / PixelRatio.get()
-  const width = toPoints(scene.base.width)
-  const { fontSize, lineHeight, margin } = captionMetrics(scene.base.width)
-  const type = { fontSize: toPoints(fontSize), lineHeight: toPoints(lineHeight), color: CAPTION_COLOR }
+  const width = toPoints(sizeOfJob(job).width)
   return (
     <View aria-hidden style={[styles.wings, { width, left: -2 * width }]}>
       <View ref={view} collapsable={false} testID="capture-stage" style={styles.paper}>
-        <View>
-          <SceneView
-            scene={scene}
-            width={width}
-            onDisplay={(which) => setShown((before) => ({ ...before, [which]: true }))}
-          />
-          {lines.length > 0 && <InkLayer picture={scene.base} lines={lines} />}
-        </View>
-        {caption.length > 0 && (
-          <View style={{ padding: toPoints(margin) }}>
-            {caption.map(({ text, isStrong }, index) => (
-              <Text key={index} allowFontScaling={false} style={[type, isStrong && styles.strong]}>
-                {text}
-              </Text>
-            ))}
+        {scene && (
+          <View>
+            <SceneView
+              scene={scene}
+              width={width}
+              onDisplay={(which) => setShown((before) => ({ ...before, [which]: true }))}
+            />
+            {lines.length > 0 && <InkLayer box={inPlace(scene.base).crop} lines={lines} />}
           </View>
         )}
+        {caption && <CaptionRows {...caption} />}
       </View>
+    </View>
+  )
+}
+
+function CaptionRows({ rows, fontSize, lineHeight }: Caption): ReactNode {
+  const type = { fontSize: toPoints(fontSize), color: CAPTION_COLOR }
+  return (
+    <View style={{ padding: toPoints(fontSize) }}>
+      {rows.map(({ text, isStrong }, index) => (
+        <View key={index} style={[styles.row, { height: toPoints(lineHeight) }]}>
+          <Text
+            allowFontScaling={false}
+            adjustsFontSizeToFit
+            numberOfLines={1}
+            style={[type, isStrong && styles.strong]}
+          >
+            {text}
+          </Text>
+        </View>
+      ))}
     </View>
   )
 }
@@ -59,5 +77,6 @@ function Staged({ job: { scene, lines = [], caption = [] }, onReady }: Staging):
 const styles = StyleSheet.create({
   wings: { position: 'absolute', top: 0, pointerEvents: 'none' },
   paper: { backgroundColor: colors.paper },
+  row: { justifyContent: 'center' },
   strong: { fontWeight: 'bold' },
 })

@@ -1,15 +1,16 @@
-// Lines of ink over a picture that fills the parent.
-import type { Size } from '@chart-viewer/core'
+// Lines of ink over the part of a picture that fills the parent.
+import type { Box } from '@chart-viewer/core'
 import { memo, type ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 import Svg, { Path } from 'react-native-svg'
 
 import { inkColors } from '@/constants/ink'
-import { pathOf, type Line } from '@/lib/ink/geometry'
+import { pathOf, type InkLine } from '@/lib/ink/lines'
 
 interface Props {
-  picture: Size
-  lines: Line[]
+  /** In the picture's pixels. */
+  box: Box
+  lines: InkLine[]
   /** In place of each line's own. */
   color?: string
   testID?: string
@@ -19,7 +20,7 @@ const InkPath = memo(function InkPath({
   line,
   color = inkColors[line.color],
 }: {
-  line: Line
+  line: InkLine
   color?: string
 }): ReactNode {
   return (
@@ -34,13 +35,13 @@ const InkPath = memo(function InkPath({
   )
 })
 
-export function InkLayer({ picture, lines, color, testID }: Props): ReactNode {
+export function InkLayer({ box: { left, top, right, bottom }, lines, color, testID }: Props): ReactNode {
   return (
     <Svg
       testID={testID}
       width="100%"
       height="100%"
-      viewBox={`0 0 ${picture.width} ${picture.height}`}
+      viewBox={`${left} ${top} ${right - left} ${bottom - top}`}
       preserveAspectRatio="none"
       style={styles.layer}
     >

@@ -5,20 +5,18 @@ import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 
 import { Button } from '@/components/ui/Button'
-import { IconButton } from '@/components/ui/IconButton'
 import { Pressable } from '@/components/ui/Pressable'
 import { Text } from '@/components/ui/Text'
+import { Action } from '@/components/viewer/ActionBar'
 import { inkColors } from '@/constants/ink'
 import { colors, radius, space, TOUCH_TARGET } from '@/constants/theme'
 import { useWords } from '@/lib/i18n/language'
 import type { Editor } from '@/lib/ink/editor'
-import { pen } from '@/lib/ink/pen'
+import { pen, stylus } from '@/lib/ink/pen'
 
-export function InkTools({ editor, onSave }: { editor: Editor; onSave: () => void }): ReactNode {
+export function PenOptions(): ReactNode {
   const { t } = useWords()
   const held = useStore(pen)
-  const canUndo = useStore(editor, ({ strokes }) => strokes.length > 0)
-  const canRedo = useStore(editor, ({ undone }) => undone.length > 0)
   const isErasing = held.tool === 'eraser'
   return (
     <View style={styles.bar}>
@@ -51,32 +49,39 @@ export function InkTools({ editor, onSave }: { editor: Editor; onSave: () => voi
           </Option>
         ))}
       </View>
-      <View style={styles.group}>
-        <IconButton
-          icon="backspace-outline"
-          label={t('ink.eraser')}
-          caption={t('ink.eraser')}
-          testID="ink-eraser"
-          checked={isErasing}
-          onPress={() => pen.setState({ tool: isErasing ? 'pen' : 'eraser' })}
-        />
-        <IconButton
-          icon="arrow-undo"
-          label={t('common.undo')}
-          testID="ink-undo"
-          disabled={!canUndo}
-          onPress={editor.undo}
-        />
-        <IconButton
-          icon="arrow-redo"
-          label={t('ink.redo')}
-          testID="ink-redo"
-          disabled={!canRedo}
-          onPress={editor.redo}
-        />
-      </View>
-      <Button kind="primary" label={t('ink.save')} testID="ink-save" onPress={onSave} style={styles.save} />
     </View>
+  )
+}
+
+export function InkActions({ editor, onSave }: { editor: Editor; onSave: () => void }): ReactNode {
+  const { t } = useWords()
+  const isErasing = useStore(pen, ({ tool }) => tool === 'eraser')
+  const { wasUsed, fingersDraw } = useStore(stylus)
+  const canUndo = useStore(editor, ({ strokes }) => strokes.length > 0)
+  const canRedo = useStore(editor, ({ undone }) => undone.length > 0)
+  return (
+    <>
+      <Action
+        icon="backspace-outline"
+        label={t('ink.eraser')}
+        testID="ink-eraser"
+        checked={isErasing}
+        onPress={() => pen.setState({ tool: isErasing ? 'pen' : 'eraser' })}
+      />
+      {wasUsed && (
+        <Action
+          icon="hand-left-outline"
+          label={t('ink.fingersDraw')}
+          caption={t('ink.finger')}
+          testID="ink-fingers"
+          checked={fingersDraw}
+          onPress={() => stylus.setState({ fingersDraw: !fingersDraw })}
+        />
+      )}
+      <Action icon="arrow-undo" label={t('common.undo')} testID="ink-undo" disabled={!canUndo} onPress={editor.undo} />
+      <Action icon="arrow-redo" label={t('ink.redo')} testID="ink-redo" disabled={!canRedo} onPress={editor.redo} />
+      <Button kind="primary" label={t('ink.save')} testID="ink-save" onPress={onSave} style={styles.save} />
+    </>
   )
 }
 
@@ -104,11 +109,8 @@ const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'center',
-    rowGap: space.xs,
-    columnGap: space.md,
-    paddingHorizontal: space.md,
-    paddingVertical: space.sm,
+    justifyContent: 'space-evenly',
+    paddingTop: space.xs,
     backgroundColor: colors.bar,
   },
   group: { flexDirection: 'row', alignItems: 'center' },
@@ -126,5 +128,5 @@ const styles = StyleSheet.create({
   chosen: { borderColor: colors.accent, backgroundColor: colors.raised },
   swatch: { width: 26, height: 26, borderRadius: 13, borderWidth: 2, borderColor: colors.paper },
   sample: { width: 22, marginVertical: space.xs, borderRadius: 2, backgroundColor: colors.text },
-  save: { minWidth: 96, marginLeft: 'auto' },
+  save: { minWidth: 72 },
 })

@@ -1,10 +1,9 @@
 // Overlay: one layer on a surface analysis. Offline it works from cached pictures.
-import { chartLabel } from '@chart-viewer/core'
+import type { ChartDef } from '@chart-viewer/core'
 import { useState, type ReactNode } from 'react'
 
 import { Action } from '@/components/viewer/ActionBar'
 import { AnnotateAction } from '@/components/viewer/AnnotateAction'
-import { ChartCaption } from '@/components/viewer/ChartCaption'
 import { ChartLayout } from '@/components/viewer/ChartLayout'
 import { ChartPicture } from '@/components/viewer/ChartPicture'
 import { Credit } from '@/components/viewer/Credit'
@@ -12,60 +11,60 @@ import { SceneView } from '@/components/viewer/SceneView'
 import { TimePicker } from '@/components/viewer/TimePicker'
 import { ZoomSurface } from '@/components/viewer/ZoomSurface'
 import { useWords } from '@/lib/i18n/language'
-import type { Pair } from '@/lib/overlay/pairs'
-import { useOverlay } from '@/lib/overlay/useOverlay'
-import { layerWords } from '@/lib/overlay/wording'
+import { firstPair, useOverlay, type Pair } from '@/lib/overlay/overlay'
 import { FIRST_OPACITY, plainScene } from '@/lib/viewer/scene'
 import { useSpendTrial } from '@/lib/viewer/trialVisit'
 import { useZoom } from '@/lib/viewer/useZoom'
 import { pictureWords } from '@/lib/viewer/wording'
+import { WHOLE_VIEW } from '@/lib/viewer/zoomMath'
 
-import { LayerCaption } from './LayerCaption'
-import { LayerChips } from './LayerChips'
 import { OpacityControl } from './OpacityControl'
+import { OverlayCaption } from './OverlayCaption'
+import { PairDialog } from './PairDialog'
 
 export function Overlay({ first, firstTime }: { first: Pair; firstTime: string | undefined }): ReactNode {
   const words = useWords()
-  const { t, language } = words
+  const { t } = words
   const [pair, setPair] = useState(first)
   const [time, setTime] = useState(firstTime)
   const [opacity, setOpacity] = useState(FIRST_OPACITY)
   const [swapped, setSwapped] = useState(false)
-  const [isPicking, setIsPicking] = useState(false)
+  const [dialog, setDialog] = useState<'pair' | 'time' | null>(null)
   const zoom = useZoom()
   const state = useOverlay(pair, time)
   const { base, placed } = state
   useSpendTrial('overlay', placed !== null)
 
   const scene = base.image && { ...plainScene(base.image), layer: placed, opacity, swapped }
-  const named = (name: string, isOnTop: boolean): string => (isOnTop && placed ? t('overlay.onTop', { name }) : name)
-  const baseName = named(chartLabel(pair.base, language), swapped)
+
+  function changeBase(chart: ChartDef): void {
+    if (chart === pair.base) return
+    setPair(firstPair(chart) ?? pair)
+    setTime(undefined)
+    zoom.set(WHOLE_VIEW)
+  }
 
   return (
     <ChartLayout
       testID="overlay"
       isBusy
       title={t('overlay.title')}
-      caption={
-        <>
-          <ChartCaption chart={pair.base} state={base} name={baseName} testID="overlay-base" />
-          <LayerCaption pair={pair} state={state} name={named(layerWords(pair.layer, words), !swapped)} />
-        </>
-      }
-      controls={
-        <>
-          <OpacityControl value={opacity} onChange={setOpacity} />
-          <LayerChips pair={pair} onChoose={(layer) => setPair({ ...pair, layer })} />
-        </>
-      }
+      caption={<OverlayCaption pair={pair} state={state} swapped={swapped} onMatch={() => setTime(undefined)} />}
+      controls={<OpacityControl value={opacity} onChange={setOpacity} />}
       credit={<Credit chart={pair.base} edited />}
       actions={
         <>
           <Action
+            icon="layers-outline"
+            label={t('overlay.charts')}
+            testID="overlay-charts"
+            onPress={() => setDialog('pair')}
+          />
+          <Action
             icon="time-outline"
             label={t('viewer.times')}
             testID="action-times"
-            onPress={() => setIsPicking(true)}
+            onPress={() => setDialog('time')}
           />
           <Action
             icon="swap-vertical"
@@ -74,7 +73,7 @@ export function Overlay({ first, firstTime }: { first: Pair; firstTime: string |
             checked={swapped}
             onPress={() => setSwapped(!swapped)}
           />
-          <AnnotateAction scene={placed ? scene : undefined} />
+          <AnnotateAction scene={placed ? scene : undefined} zoom={zoom} />
         </>
       }
     >
@@ -95,13 +94,21 @@ export function Overlay({ first, firstTime }: { first: Pair; firstTime: string |
       ) : (
         <ChartPicture chart={pair.base} state={base} zoom={zoom} />
       )}
-      {isPicking && (
+      {dialog === 'pair' && (
+        <PairDialog
+          pair={pair}
+          onBase={changeBase}
+          onLayer={(layer) => setPair({ ...pair, layer })}
+          onClose={() => setDialog(null)}
+        />
+      )}
+      {dialog === 'time' && (
         <TimePicker
           title={t('overlay.baseTime')}
           choices={state.baseChoices}
           chosen={base.image?.issue.issueTimeUtc ?? time}
           onChoose={setTime}
-          onClose={() => setIsPicking(false)}
+          onClose={() => setDialog(null)}
         />
       )}
     </ChartLayout>

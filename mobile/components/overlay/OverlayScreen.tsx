@@ -7,7 +7,7 @@ import { Gate } from '@/components/plan/Gate'
 import { NotFound } from '@/components/shell/NotFound'
 import { NotOffered } from '@/components/viewer/NotOffered'
 import { useWords } from '@/lib/i18n/language'
-import { firstPair } from '@/lib/overlay/pairs'
+import { firstPair } from '@/lib/overlay/overlay'
 import { useTrialVisit } from '@/lib/viewer/trialVisit'
 
 import { Overlay } from './Overlay'

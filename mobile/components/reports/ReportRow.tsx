@@ -4,32 +4,35 @@ import { memo, useRef, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable'
 
-import { DemoPill } from '@/components/ui/DemoPill'
 import { Icon } from '@/components/ui/Icon'
 import { Pressable } from '@/components/ui/Pressable'
 import { Text } from '@/components/ui/Text'
 import { StoredImage } from '@/components/viewer/StoredImage'
 import { colors, radius, space } from '@/constants/theme'
 import { useWords } from '@/lib/i18n/language'
-import { labelOf } from '@/lib/charts/wording'
 import { askToDelete, openReport } from '@/lib/reports/actions'
-import type { Report } from '@/lib/reports/record'
+import { sceneOf } from '@/lib/reports/scene'
+import { sceneSummary } from '@/lib/reports/wording'
+import { reachOfDeleting } from '@/lib/sync/actions'
+import type { Report } from '@chart-viewer/core/reportRecord'
 
-import { SyncPill } from './SyncPill'
+import { ReportPills } from './ReportPills'
 
 export const ReportRow = memo(function ReportRow({ report }: { report: Report }): ReactNode {
-  const { t, language } = useWords()
+  const words = useWords()
+  const { t, language } = words
   const swipeable = useRef<SwipeableMethods>(null)
   // A mouse that lets go of a swipe also clicks the row.
   const isSwiped = useRef(false)
-  const charts = [report.chartDefId, report.overlayChartDefId].flatMap((id) => (id ? labelOf(id) : []))
+  const { name, time } = sceneSummary(sceneOf(report), words)
+  const remove = (): Promise<boolean> => askToDelete(report, reachOfDeleting(report))
   return (
     <Swipeable
       ref={swipeable}
       containerStyle={styles.frame}
       overshootRight={false}
       onSwipeableOpenStartDrag={() => (isSwiped.current = true)}
-      onSwipeableWillOpen={() => void askToDelete(report).then(() => swipeable.current?.close())}
+      onSwipeableWillOpen={() => void remove().then(() => swipeable.current?.close())}
       onSwipeableClose={() => (isSwiped.current = false)}
       renderRightActions={() => (
         <View aria-hidden style={styles.behind}>
@@ -41,7 +44,7 @@ export const ReportRow = memo(function ReportRow({ report }: { report: Report })
         role="button"
         testID={`report-row-${report.id}`}
         accessibilityActions={[{ name: 'delete', label: t('reports.delete') }]}
-        onAccessibilityAction={() => void askToDelete(report)}
+        onAccessibilityAction={() => void remove()}
         onPress={() => isSwiped.current || openReport(report.id)}
         style={({ pressed }) => [styles.row, pressed && styles.pressed]}
       >
@@ -52,16 +55,12 @@ export const ReportRow = memo(function ReportRow({ report }: { report: Report })
           <Text face="strong" numberOfLines={2}>
             {report.title}
           </Text>
-          <Text size="caption" tone="quiet">
-            {charts.join(' + ')}
-          </Text>
-          <Text size="caption" tone="quiet">
+          <Text size="caption">{name}</Text>
+          <Text size="caption">{time}</Text>
+          <Text size="micro" tone="quiet">
             {t('reports.created', { time: formatTimeWithYear(report.createdAt, language) })}
           </Text>
-          <View style={styles.pills}>
-            <SyncPill state={report.syncState} />
-            {report.demo && <DemoPill />}
-          </View>
+          <ReportPills report={report} />
         </View>
       </Pressable>
     </Swipeable>
@@ -75,5 +74,4 @@ const styles = StyleSheet.create({
   behind: { width: 96, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.danger },
   thumb: { width: 88, height: 66, borderRadius: radius.badge, overflow: 'hidden', backgroundColor: colors.paper },
   words: { flex: 1, gap: 2 },
-  pills: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs, marginTop: 2 },
 })

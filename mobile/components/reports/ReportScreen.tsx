@@ -1,33 +1,37 @@
 // Report Detail. It shows the report's own files, so it works whole offline and on any plan.
 import { formatTimeWithYear } from '@chart-viewer/core'
 import { router, useLocalSearchParams } from 'expo-router'
-import { useState, type ReactNode } from 'react'
-import { ScrollView, StyleSheet, View } from 'react-native'
+import { useEffect, useState, type ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 
 import { ExportStatus } from '@/components/export/ExportStatus'
 import { CaptureStage } from '@/components/ink/CaptureStage'
 import { Button } from '@/components/ui/Button'
-import { IconButton } from '@/components/ui/IconButton'
 import { Notice } from '@/components/ui/Notice'
 import { Screen } from '@/components/ui/Screen'
 import { Text } from '@/components/ui/Text'
+import { Action } from '@/components/viewer/ActionBar'
+import { ChartLayout } from '@/components/viewer/ChartLayout'
 import { StoredImage } from '@/components/viewer/StoredImage'
 import { ZoomSurface } from '@/components/viewer/ZoomSurface'
-import { colors, space } from '@/constants/theme'
-import { useExport } from '@/lib/export/useExport'
+import { space } from '@/constants/theme'
+import { useExporter } from '@/lib/export/exporter'
 import { useWords } from '@/lib/i18n/language'
 import { editReport } from '@/lib/ink/start'
+import { files } from '@/lib/platform/files'
 import { askToDelete } from '@/lib/reports/actions'
 import { sceneOf } from '@/lib/reports/scene'
-import type { Report } from '@/lib/reports/record'
+import type { Report } from '@chart-viewer/core/reportRecord'
 import { reports } from '@/lib/reports/store'
 import { goBack } from '@/lib/shell/navigation'
+import { reachOfDeleting } from '@/lib/sync/actions'
+import { syncStatus } from '@/lib/sync/runner'
 import { useZoom } from '@/lib/viewer/useZoom'
 
-import { RenameSheet } from './RenameSheet'
+import { RenameDialog } from './RenameDialog'
+import { ReportPills } from './ReportPills'
 import { SceneCaption, SceneCredit } from './SceneCaption'
-import { SyncPill } from './SyncPill'
 
 export function ReportScreen(): ReactNode {
   const { t } = useWords()
@@ -43,30 +47,45 @@ export function ReportScreen(): ReactNode {
   )
 }
 
+/** A backup may bring a record without its files. Sync may then bring them, so each round's end looks again. */
+function useIsMissing(path: string): boolean {
+  const [missingPath, setMissingPath] = useState<string>()
+  const isSyncing = useStore(syncStatus, ({ isRunning }) => isRunning)
+  useEffect(() => {
+    files.exists(path).then(
+      (isThere) => setMissingPath(isThere ? undefined : path),
+      () => setMissingPath(path),
+    )
+  }, [path, isSyncing])
+  return missingPath === path
+}
+
 function ReportDetail({ report }: { report: Report }): ReactNode {
   const { t, language } = useWords()
   const zoom = useZoom()
-  const exporter = useExport()
+  const exporter = useExporter()
   const [isRenaming, setIsRenaming] = useState(false)
   const scene = sceneOf(report)
-  const captioned = (label: string): { label: string; caption: string } => ({ label, caption: label })
+  const isMissing = useIsMissing(report.renderUri)
 
   const actions = (
-    <View style={styles.actions}>
-      <IconButton
+    <>
+      <Action
         icon="brush-outline"
-        {...captioned(t('reports.edit'))}
+        label={t('reports.edit')}
+        repeats={false}
         testID="report-edit"
         onPress={() => editReport(report)}
       />
-      <IconButton
+      <Action
         icon="text-outline"
-        {...captioned(t('reports.rename'))}
+        label={t('reports.rename')}
+        repeats={false}
         testID="report-rename"
         onPress={() => setIsRenaming(true)}
       />
       {(['pdf', 'png'] as const).map((format) => (
-        <IconButton
+        <Action
           key={format}
           icon={format === 'pdf' ? 'document-outline' : 'image-outline'}
           label={t('exporting.asFormat', { format: format.toUpperCase() })}
@@ -76,54 +95,66 @@ function ReportDetail({ report }: { report: Report }): ReactNode {
           onPress={() => exporter.exportReport(report, format)}
         />
       ))}
-      <IconButton
+      <Action
         icon="trash-outline"
         tone="danger"
-        {...captioned(t('reports.delete'))}
+        label={t('reports.delete')}
+        repeats={false}
         testID="report-delete"
-        onPress={async () => (await askToDelete(report)) && goBack()}
+        onPress={async () => (await askToDelete(report, reachOfDeleting(report))) && goBack()}
       />
-    </View>
+    </>
   )
 
   return (
-    <Screen title={t('reports.report')} footer={actions}>
-      <CaptureStage />
-      <ScrollView tabIndex={0} style={styles.words} contentContainerStyle={styles.wordsContent}>
-        <Text role="heading" size="title" face="strong" testID="report-heading">
-          {report.title}
-        </Text>
-        <SceneCaption scene={scene} />
-        <View style={styles.facts}>
-          <SyncPill state={report.syncState} />
-          <Text size="caption" tone="quiet">
-            {t('reports.created', { time: formatTimeWithYear(report.createdAt, language) })}
+    <ChartLayout
+      title={t('reports.report')}
+      caption={
+        <View style={styles.caption}>
+          <Text role="heading" face="strong" testID="report-heading">
+            {report.title}
           </Text>
+          <SceneCaption scene={scene} />
         </View>
-        {report.note !== '' && (
-          <Text selectable testID="report-note-text">
-            {report.note}
-          </Text>
-        )}
-      </ScrollView>
-      <ZoomSurface zoom={zoom} picture={report.base} label={report.title} testID="report-image">
-        {() => <StoredImage path={report.renderUri} />}
-      </ZoomSurface>
-      <SceneCredit scene={scene} />
-      <ExportStatus exporter={exporter} />
-      <RenameSheet report={report} isOpen={isRenaming} onClose={() => setIsRenaming(false)} />
-    </Screen>
+      }
+      credit={<SceneCredit scene={scene} />}
+      controls={
+        <>
+          <ExportStatus exporter={exporter} />
+          <View style={styles.facts}>
+            <ReportPills report={report} />
+            {report.note !== '' && (
+              <Text selectable testID="report-note-text">
+                {report.note}
+              </Text>
+            )}
+            <Text size="micro" tone="quiet">
+              {t('reports.created', { time: formatTimeWithYear(report.createdAt, language) })}
+            </Text>
+          </View>
+        </>
+      }
+      actions={actions}
+    >
+      <CaptureStage />
+      {isMissing ? (
+        <Notice
+          testID="report-missing"
+          icon="image-outline"
+          title={t('reports.noPicture')}
+          message={t('reports.noPictureHint')}
+        />
+      ) : (
+        <ZoomSurface zoom={zoom} picture={report.base} label={report.title} testID="report-image">
+          {() => <StoredImage path={report.renderUri} />}
+        </ZoomSurface>
+      )}
+      {isRenaming && <RenameDialog report={report} onClose={() => setIsRenaming(false)} />}
+    </ChartLayout>
   )
 }
 
 const styles = StyleSheet.create({
-  words: { flexGrow: 0, maxHeight: '40%' },
-  wordsContent: { padding: space.lg, paddingTop: space.sm, gap: space.sm },
-  facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
-  actions: {
-    flexDirection: 'row',
-    justifyContent: 'space-evenly',
-    paddingVertical: space.xs,
-    backgroundColor: colors.bar,
-  },
+  caption: { paddingLeft: space.md, paddingVertical: space.xs },
+  facts: { gap: space.xs, paddingHorizontal: space.md, paddingVertical: space.xs },
 })

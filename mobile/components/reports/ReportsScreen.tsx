@@ -4,15 +4,21 @@ import { useMemo, type ReactNode } from 'react'
 import { FlatList, StyleSheet } from 'react-native'
 import { useStore } from 'zustand'
 
+import { SyncStatusRow } from '@/components/sync/SyncStatusRow'
+import { Card } from '@/components/ui/Card'
 import { Notice } from '@/components/ui/Notice'
+import { Row } from '@/components/ui/Row'
 import { Screen } from '@/components/ui/Screen'
 import { READING_WIDTH, space } from '@/constants/theme'
 import { useWords } from '@/lib/i18n/language'
+import { resumeDraft } from '@/lib/ink/start'
+import { caughtUp, drafts, unsavedDrafts } from '@/lib/reports/drafts'
+import { sceneOf } from '@/lib/reports/scene'
 import { livingReports, reports } from '@/lib/reports/store'
-import { requestSync } from '@/lib/sync/runner'
+import { sceneSummary } from '@/lib/reports/wording'
+import { requestSync, syncStatus } from '@/lib/sync/runner'
 
 import { ReportRow } from './ReportRow'
-import { UnsavedDrawings } from './UnsavedDrawings'
 
 export function ReportsScreen(): ReactNode {
   const { t } = useWords()
@@ -31,13 +37,40 @@ export function ReportsScreen(): ReactNode {
         initialNumToRender={8}
         windowSize={5}
         contentContainerStyle={styles.column}
-        ListHeaderComponent={UnsavedDrawings}
+        ListHeaderComponent={<Waiting />}
         ListEmptyComponent={<Notice testID="reports-empty" icon="document-text-outline" title={t('reports.empty')} />}
       />
     </Screen>
   )
 }
 
+/** What is not in the list yet: drawings that were left unsaved, and reports that need a later release. */
+function Waiting(): ReactNode {
+  const words = useWords()
+  const unsaved = unsavedDrafts(useStore(drafts)).map(caughtUp)
+  const needsUpdate = useStore(syncStatus, ({ outcome }) => outcome === 'needsUpdate')
+  if (unsaved.length === 0 && !needsUpdate) return null
+  return (
+    <Card flush style={styles.waiting}>
+      {needsUpdate && <SyncStatusRow state="needsUpdate" />}
+      {unsaved.map((draft) => {
+        const { name, time } = sceneSummary(sceneOf(draft), words)
+        return (
+          <Row
+            key={draft.id}
+            icon="brush"
+            testID="unsaved-drawing"
+            title={draft.basedOn ? words.t('ink.unsavedEdit', { title: draft.title }) : words.t('ink.unsaved')}
+            subtitle={`${name}\n${time}`}
+            onPress={() => resumeDraft(draft.id)}
+          />
+        )
+      })}
+    </Card>
+  )
+}
+
 const styles = StyleSheet.create({
+  waiting: { marginBottom: space.md },
   column: { flexGrow: 1, width: '100%', maxWidth: READING_WIDTH, alignSelf: 'center', padding: space.lg },
 })

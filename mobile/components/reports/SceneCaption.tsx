@@ -2,7 +2,6 @@
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 
-import { DemoPill } from '@/components/ui/DemoPill'
 import { Text } from '@/components/ui/Text'
 import { Credit } from '@/components/viewer/Credit'
 import { useWords } from '@/lib/i18n/language'
@@ -14,15 +13,14 @@ export function SceneCaption({ scene }: { scene: Scene }): ReactNode {
   const words = useWords()
   return (
     <View testID="scene-caption">
-      {sceneWords(scene, words).map(({ name, time }) => (
-        <Text key={name} size="caption" tone="quiet" maxFontSizeMultiplier={1.3}>
-          <Text size="caption" face="strong" maxFontSizeMultiplier={1.3}>
-            {name}
+      {sceneWords(scene, words).map(({ name, time, details }, index) => (
+        <Text key={name} size="micro" tone="quiet" maxFontSizeMultiplier={1.3}>
+          <Text size="micro" face="strong" maxFontSizeMultiplier={1.3}>
+            {index === 0 ? name : words.t('reports.layer', { chart: name })}
           </Text>
-          {`  ${time}`}
+          {`  ${[time, ...details].join(' · ')}`}
         </Text>
       ))}
-      {scene.demo && <DemoPill />}
     </View>
   )
 }

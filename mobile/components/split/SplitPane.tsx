@@ -46,7 +46,13 @@ export function SplitPane({ chart, time, onChange, testID }: Props): ReactNode {
       <Credit chart={chart} />
       <ActionBar>{actionsWith(zoom)}</ActionBar>
       {timePicker}
-      {isChoosing && <ChartChooser chosen={chart} onChoose={onChange} onClose={() => setIsChoosing(false)} />}
+      {isChoosing && (
+        <ChartChooser
+          chosen={chart}
+          onChoose={(id) => id !== chart.id && onChange(id)}
+          onClose={() => setIsChoosing(false)}
+        />
+      )}
     </View>
   )
 }

@@ -8,12 +8,11 @@ import { confirm } from '@/lib/feedback/confirm'
 import { showToast } from '@/lib/feedback/toast'
 import { useWords } from '@/lib/i18n/language'
 import { withAccess } from '@/lib/plan/access'
-import { deleteCloudCopy, turnSyncOff, turnSyncOn, type SyncProblem } from '@/lib/sync/actions'
-import { syncIsOn } from '@/lib/sync/stored'
-import { useRecoveryCode } from '@/lib/sync/useRecoveryCode'
+import { deleteCloudCopy, turnSyncOff, turnSyncOn, useRecoveryCode, type SyncProblem } from '@/lib/sync/actions'
+import { syncIsOn } from '@/lib/sync/device'
 
-import { JoinSheet } from './JoinSheet'
-import { RecoveryCodeSheet } from './RecoveryCodeSheet'
+import { JoinDialog } from './JoinDialog'
+import { RecoveryCodeDialog } from './RecoveryCodeDialog'
 import { SyncStatusRow } from './SyncStatusRow'
 import { SyncSwitchRow } from './SyncSwitchRow'
 
@@ -21,7 +20,7 @@ export function SyncSettings(): ReactNode {
   const { t } = useWords()
   const isOn = useStore(syncIsOn)
   const [code, rereadCode] = useRecoveryCode()
-  const [sheet, setSheet] = useState<'code' | 'join' | null>(null)
+  const [dialog, setDialog] = useState<'code' | 'join' | null>(null)
 
   async function run(action: () => Promise<SyncProblem | null>, onSuccess?: () => void): Promise<void> {
     const problem = await action()
@@ -30,7 +29,7 @@ export function SyncSettings(): ReactNode {
     else onSuccess?.()
   }
   // A new code is shown at once: it is the only way back to the reports.
-  const turnOn = (): void => void run(turnSyncOn, () => code ?? setSheet('code'))
+  const turnOn = (): void => void run(turnSyncOn, () => code ?? setDialog('code'))
   async function askToDelete(): Promise<void> {
     const question = { title: t('sync.erase.title'), message: t('sync.erase.message') }
     if (!(await confirm({ ...question, confirmLabel: t('sync.erase.confirm') }))) return
@@ -48,7 +47,7 @@ export function SyncSettings(): ReactNode {
             title={t('sync.code.title')}
             subtitle={t('sync.code.hint')}
             testID="sync-show-code"
-            onPress={() => setSheet('code')}
+            onPress={() => setDialog('code')}
           />
         )}
         <Row
@@ -56,7 +55,7 @@ export function SyncSettings(): ReactNode {
           title={t('sync.join.title')}
           subtitle={t('sync.join.hint')}
           testID="sync-join"
-          onPress={() => withAccess({ action: 'sync' }, () => setSheet('join'))}
+          onPress={() => withAccess({ action: 'sync' }, () => setDialog('join'))}
         />
         {code && (
           <Row
@@ -68,9 +67,9 @@ export function SyncSettings(): ReactNode {
           />
         )}
       </Card>
-      {sheet === 'code' && code && <RecoveryCodeSheet code={code} onClose={() => setSheet(null)} />}
-      {sheet === 'join' && (
-        <JoinSheet replacesCode={code !== null} onJoined={rereadCode} onClose={() => setSheet(null)} />
+      {dialog === 'code' && code && <RecoveryCodeDialog code={code} onClose={() => setDialog(null)} />}
+      {dialog === 'join' && (
+        <JoinDialog replacesCode={code !== null} onJoined={rereadCode} onClose={() => setDialog(null)} />
       )}
     </>
   )

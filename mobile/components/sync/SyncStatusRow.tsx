@@ -15,14 +15,17 @@ const LOOKS: Record<Outcome | 'running', [IconName, Tone]> = {
   unreachable: ['cloud-offline', 'warning'],
   paused: ['pause-circle', 'warning'],
   full: ['alert-circle', 'danger'],
+  serverFull: ['alert-circle', 'danger'],
+  needsUpdate: ['arrow-up-circle', 'warning'],
   refused: ['alert-circle', 'danger'],
   deviceFailed: ['alert-circle', 'danger'],
 }
 
-export function SyncStatusRow(): ReactNode {
+/** Given a `state`, it holds still while a round runs. */
+export function SyncStatusRow({ state: given }: { state?: Outcome }): ReactNode {
   const { t, language } = useWords()
   const { isRunning, outcome, syncedAt } = useStore(syncStatus)
-  const state = isRunning || !outcome ? 'running' : outcome
+  const state = given ?? (isRunning || !outcome ? 'running' : outcome)
   const [icon, tone] = LOOKS[state]
   return (
     <Row

@@ -8,7 +8,7 @@ import { Row } from '@/components/ui/Row'
 import { colors } from '@/constants/theme'
 import { useWords } from '@/lib/i18n/language'
 import { useIsPro } from '@/lib/plan/entitlement'
-import { syncIsOn } from '@/lib/sync/stored'
+import { syncIsOn } from '@/lib/sync/device'
 
 export function SyncSwitchRow({ onPress }: { onPress: () => void }): ReactNode {
   const { t } = useWords()

@@ -9,7 +9,7 @@ import { useIsShort } from '@/lib/platform/window'
 import { ActionBar } from './ActionBar'
 
 /** Of the window's height. Words and controls scroll before the chart has less. */
-const LEAST_SHARE = 0.55
+export const LEAST_SHARE = 0.55
 
 interface Props {
   title: string

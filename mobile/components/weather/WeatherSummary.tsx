@@ -17,13 +17,15 @@ import { FigureTile } from './FigureTile'
 interface Props {
   summary: Summary
   station: Station
+  /** From the user to the station. */
+  km: number
   isLoading: boolean
   onReload: () => void
 }
 
 const SKY_ICONS: Record<Sky, IconName> = { clear: 'sunny', cloudy: 'cloudy', rain: 'rainy', snow: 'snow' }
 
-export function WeatherSummary({ summary, station, isLoading, onReload }: Props): ReactNode {
+export function WeatherSummary({ summary, station, km, isLoading, onReload }: Props): ReactNode {
   const { t, language } = useWords()
   const { temperatureC, condition, conditionJa, sky, windSpeedMs, windDirDeg, precipChance, precipPeriod } = summary
   const point = t('weather.compass').split(' ')[Math.round(windDirDeg / 22.5) % 16]
@@ -36,6 +38,7 @@ export function WeatherSummary({ summary, station, isLoading, onReload }: Props)
             <Text role="heading" aria-level={2} size="display" face="strong">
               {station.names[language]}
             </Text>
+            <Text size="small">{t('weather.distance', { km: Math.max(1, Math.round(km)) })}</Text>
             <Text size="small" tone="quiet">
               {t('weather.readAt', { time: formatTime(summary.asOf, language) })}
             </Text>
@@ -44,12 +47,12 @@ export function WeatherSummary({ summary, station, isLoading, onReload }: Props)
         </View>
         {summary.demo && <DemoPill />}
         <View style={styles.line}>
-          <Icon name={sky ? SKY_ICONS[sky] : 'partly-sunny'} size={36} />
+          <Icon name={sky ? SKY_ICONS[sky] : condition ? 'partly-sunny' : 'help-circle-outline'} size={36} />
           <View style={styles.words}>
             <Text size="caption" tone="quiet">
               {t('weather.today')}
             </Text>
-            <Text size="title">{(language === 'ja' && conditionJa) || condition}</Text>
+            <Text size="title">{(language === 'ja' && conditionJa) || condition || t('weather.noForecast')}</Text>
           </View>
         </View>
       </Card>

@@ -2,9 +2,9 @@
 import type { ChartDef } from '@chart-viewer/core'
 import pLimit from 'p-limit'
 
-import { isDisconnected, toFailure, type FailureKind } from '@/lib/api/failure'
+import { isUnanswered, toFailure, type FailureKind } from '@/lib/api/failure'
 import { imagesOf, type ChartImage } from '@/lib/charts/cacheIndex'
-import { ensureListedSheet } from '@/lib/charts/useIssues'
+import { ensureListedSheet } from '@/lib/charts/issues'
 import { verdictOn } from '@/lib/plan/access'
 import { files } from '@/lib/platform/files'
 
@@ -24,7 +24,7 @@ export interface Missing extends Choice {
   reason: FailureKind | 'locked'
 }
 
-// Few enough that each download fits the time limit on a weak link.
+/** So that a server that does not answer is waited for once, and not for every chart. */
 const AT_ONCE = 3
 
 async function cachedSheet({ chart, time }: Choice): Promise<ChartImage | undefined> {
@@ -32,22 +32,23 @@ async function cachedSheet({ chart, time }: Choice): Promise<ChartImage | undefi
   return image && (await files.exists(image.localUri)) ? image : undefined
 }
 
-/** In the order chosen. */
+/** In the order chosen. A choice that has been found already is not sought again. */
 export function gather(choices: Choice[], onEach: () => void, signal: AbortSignal): Promise<(Found | Missing)[]> {
   const inTurn = pLimit(AT_ONCE)
   // Once the server has failed to answer, a chart that is cached does not wait for it again.
   let isServerSilent = false
 
-  async function find(choice: Choice): Promise<Found | Missing> {
+  async function find(choice: Choice | Found): Promise<Found | Missing> {
+    if ('image' in choice) return choice
     if (signal.aborted) throw new Error('The export was cancelled')
     if (!verdictOn({ action: 'export', chartId: choice.chart.id }).allowed) return { ...choice, reason: 'locked' }
     const cached = await cachedSheet(choice)
     if (cached && (choice.time || isServerSilent)) return { ...choice, image: cached, isUnchecked: !choice.time }
     try {
-      return { ...choice, image: await ensureListedSheet(choice.chart, choice.time), isUnchecked: false }
+      return { ...choice, image: await ensureListedSheet(choice.chart, choice.time, { signal }), isUnchecked: false }
     } catch (error) {
-      const { kind, reply } = toFailure(error)
-      isServerSilent ||= isDisconnected(kind) || (kind === 'server' && !reply)
+      const { kind } = toFailure(error)
+      isServerSilent ||= isUnanswered(kind)
       return cached ? { ...choice, image: cached, isUnchecked: true } : { ...choice, reason: kind }
     }
   }

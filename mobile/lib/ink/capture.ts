@@ -2,11 +2,11 @@
 import { wholePngSize } from '@chart-viewer/core'
 import { File } from 'expo-file-system'
 import pLimit from 'p-limit'
-import { PixelRatio, Platform, type View } from 'react-native'
-import { captureRef, releaseCapture, type CaptureOptions } from 'react-native-view-shot'
+import type { View } from 'react-native'
+import { captureRef, releaseCapture } from 'react-native-view-shot'
 import { createStore } from 'zustand'
 
-import type { Captured, CaptureJob } from './captureJob'
+import { JPEG_QUALITY, type CaptureJob } from './captureJob'
 
 const LOAD_LIMIT = 15_000
 
@@ -32,28 +32,22 @@ const stage = (job: CaptureJob): Promise<View> =>
     staging.setState({ job, serial: ++serial, onReady }, true)
   })
 
-async function photograph(view: View, size?: Pick<CaptureOptions, 'width' | 'height'>): Promise<Uint8Array> {
+async function photograph(view: View, { format = 'png' }: CaptureJob): Promise<Uint8Array> {
   // The default method on iOS leaves a view blank if it is larger than the screen.
-  const uri = await captureRef(view, { format: 'png', result: 'tmpfile', useRenderInContext: true, ...size })
+  const uri = await captureRef(view, { format, quality: JPEG_QUALITY, result: 'tmpfile', useRenderInContext: true })
   try {
     const bytes = await new File(uri.startsWith('/') ? `file://${uri}` : uri).bytes()
-    if (!wholePngSize(bytes)) throw new Error('The capture is not a whole picture')
+    if (format === 'png' && !wholePngSize(bytes)) throw new Error('The capture is not a whole picture')
     return bytes
   } finally {
     releaseCapture(uri)
   }
 }
 
-export const capture = (job: CaptureJob): Promise<Captured> =>
+export const capture = (job: CaptureJob): Promise<Uint8Array> =>
   inTurn(async () => {
     try {
-      const view = await stage(job)
-      const picture = await photograph(view)
-      if (!job.thumbWidth) return { picture }
-      // iOS takes this size in points, and Android in pixels.
-      const width = Math.round(job.thumbWidth / (Platform.OS === 'ios' ? PixelRatio.get() : 1))
-      const height = Math.round((width * job.scene.base.height) / job.scene.base.width)
-      return { picture, thumb: await photograph(view, { width, height }) }
+      return await photograph(await stage(job), job)
     } finally {
       staging.setState(null, true)
     }

@@ -1,39 +1,33 @@
 // Flattens a job on a canvas: a browser's view capture has only the screen's pixels.
-import { inkColors } from '@/constants/ink'
-import { pathOf, type Line } from './geometry'
-import type { Scene, ScenePicture } from '@/lib/viewer/scene'
+import { compactPng } from '@chart-viewer/core/png'
 
-import { blankPaper, decodePicture, drawCaption, layOutCaption, type Paper } from './canvas'
-import type { Captured, CaptureJob } from './captureJob'
+import { CAPTION_COLOR, inkColors } from '@/constants/ink'
+import { colors } from '@/constants/theme'
+import { files } from '@/lib/platform/files'
+import { stackOf, type Stacked } from '@/lib/reports/scene'
 
-async function drawPicture(
-  paper: Paper,
-  picture: ScenePicture | NonNullable<Scene['layer']>,
-  alpha: number,
-): Promise<void> {
-  const bitmap = await decodePicture(picture.localUri)
+import { JPEG_QUALITY, placedRows, sizeOfJob, type Caption, type CaptureJob } from './captureJob'
+import { pathOf, type InkLine } from './lines'
+
+type Paper = OffscreenCanvasRenderingContext2D
+
+async function drawPicture(paper: Paper, { picture, placement, opacity }: Stacked): Promise<void> {
+  const bitmap = await createImageBitmap(new Blob([(await files.read(picture.localUri)) as Uint8Array<ArrayBuffer>]))
+  const { crop, scale, radians, shift } = placement
   paper.save()
-  paper.globalAlpha = alpha
-  if ('placement' in picture) {
-    const { crop, scale, radians, shift } = picture.placement
-    paper.translate(shift.x, shift.y)
-    paper.rotate(radians)
-    paper.scale(scale, scale)
-    paper.beginPath()
-    paper.rect(crop.left, crop.top, crop.right - crop.left, crop.bottom - crop.top)
-    paper.clip()
-  }
+  paper.globalAlpha = opacity
+  paper.translate(shift.x, shift.y)
+  paper.rotate(radians)
+  paper.scale(scale, scale)
+  paper.beginPath()
+  paper.rect(crop.left, crop.top, crop.right - crop.left, crop.bottom - crop.top)
+  paper.clip()
   paper.drawImage(bitmap, 0, 0, picture.width, picture.height)
   paper.restore()
   bitmap.close()
 }
 
-async function drawScene(paper: Paper, { base, layer, opacity, swapped }: Scene): Promise<void> {
-  await drawPicture(paper, layer && swapped ? layer : base, 1)
-  if (layer) await drawPicture(paper, swapped ? base : layer, opacity / 100)
-}
-
-function drawInk(paper: Paper, lines: Line[]): void {
+function drawInk(paper: Paper, lines: InkLine[]): void {
   paper.lineCap = 'round'
   paper.lineJoin = 'round'
   for (const line of lines) {
@@ -43,19 +37,30 @@ function drawInk(paper: Paper, lines: Line[]): void {
   }
 }
 
-const toPng = async ({ canvas }: Paper): Promise<Uint8Array> =>
-  new Uint8Array(await (await canvas.convertToBlob({ type: 'image/png' })).arrayBuffer())
+function drawCaption(paper: Paper, caption: Caption): void {
+  const { width, height, fontSize } = caption
+  const top = paper.canvas.height - height
+  paper.fillStyle = CAPTION_COLOR
+  for (const { text, isStrong, x, y } of placedRows(caption)) {
+    paper.font = `${isStrong ? 'bold ' : ''}${fontSize}px sans-serif`
+    paper.fillText(text, x, top + y, width - 2 * fontSize)
+  }
+}
 
-export async function capture({ scene, lines = [], caption = [], thumbWidth }: CaptureJob): Promise<Captured> {
-  const { width, height } = scene.base
-  const layout = layOutCaption(caption, width)
-  const paper = blankPaper({ width, height: height + layout.height })
-  await drawScene(paper, scene)
+export async function capture(job: CaptureJob): Promise<Uint8Array> {
+  const { scene, lines = [], caption, format = 'png' } = job
+  const { width, height } = sizeOfJob(job)
+  // It is read back once and never shown, so it is kept off the graphics card.
+  const paper = new OffscreenCanvas(width, height).getContext('2d', { willReadFrequently: true })
+  if (!paper) throw new Error('The browser has no room for a canvas')
+  paper.fillStyle = colors.paper
+  paper.fillRect(0, 0, width, height)
+  paper.imageSmoothingQuality = 'high'
+  for (const stacked of scene ? stackOf(scene) : []) await drawPicture(paper, stacked)
   drawInk(paper, lines)
-  drawCaption(paper, layout, height)
-  const picture = await toPng(paper)
-  if (!thumbWidth) return { picture }
-  const small = blankPaper({ width: thumbWidth, height: Math.round((thumbWidth * height) / width) })
-  small.drawImage(paper.canvas, 0, 0, small.canvas.width, small.canvas.height)
-  return { picture, thumb: await toPng(small) }
+  if (caption) drawCaption(paper, caption)
+  const type = format === 'png' ? 'image/png' : 'image/jpeg'
+  const bytes = new Uint8Array(await (await paper.canvas.convertToBlob({ type, quality: JPEG_QUALITY })).arrayBuffer())
+  // A picture with no caption is a report's render, which is kept. A phone leaves this slow step to sync.
+  return caption ? bytes : compactPng(bytes)
 }

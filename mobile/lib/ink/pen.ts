@@ -1,14 +1,17 @@
-// The pen in hand, and the gesture that turns one finger's path into strokes.
-import type { Point, Stroke } from '@chart-viewer/core'
-import { Gesture, type GestureType } from 'react-native-gesture-handler'
+// The pen in hand, and how the path of a finger or a stylus becomes strokes.
+import type { Box, Point, Stroke } from '@chart-viewer/core'
+import { Gesture, PointerType, State, type GestureType } from 'react-native-gesture-handler'
 import { createStore, type StoreApi } from 'zustand'
 
 import type { Zoom } from '@/lib/viewer/useZoom'
 import { pictureAt, type Stage } from '@/lib/viewer/zoomMath'
 
-import { POINTS_ACROSS } from './geometry'
+import { POINTS_ACROSS } from './lines'
 
 export const pen = createStore<Omit<Stroke, 'points'>>(() => ({ color: 'red', width: 2, tool: 'pen' }))
+
+/** Once a stylus has been used, fingers only zoom and pan, until the user lets them draw again. */
+export const stylus = createStore(() => ({ wasUsed: false, fingersDraw: true }))
 
 /** On screen, whatever the zoom. */
 const ERASER_SIZE = 20
@@ -16,74 +19,125 @@ const WIDEST_STROKE = 100
 /** A second finger this early in a stroke is the start of a pinch. */
 const PINCH_POINTS = 10
 
-const toFraction = (value: number): number => Math.round(Math.min(Math.max(value, 0), 1) * 1e4) / 1e4
+const within = (value: number, low: number, high: number): number => Math.min(Math.max(value, low), high)
+const toFraction = (value: number): number => Math.round(within(value, 0, 1) * 1e4) / 1e4
+const heldIn = (box: Box, { x, y }: Point): Point => ({
+  x: within(x, box.left, box.right),
+  y: within(y, box.top, box.bottom),
+})
 
-type Touch = Point & { numberOfPointers: number }
-
-interface Hand {
-  begin: (touch: Touch) => void
-  land: (touches: { numberOfTouches: number }) => void
-  move: (touch: Touch) => void
-  lift: () => void
+/** Where the way from a point inside the box to one outside crosses its edge. */
+function exitFrom(box: Box, inside: Point, outside: Point): Point {
+  const edge = heldIn(box, outside)
+  const shareOf = (axis: 'x' | 'y'): number =>
+    edge[axis] === outside[axis] ? 1 : (edge[axis] - inside[axis]) / (outside[axis] - inside[axis])
+  const share = Math.min(shareOf('x'), shareOf('y'))
+  return { x: inside.x + share * (outside.x - inside.x), y: inside.y + share * (outside.y - inside.y) }
 }
 
-/** `live` holds the stroke under the finger. */
-export function drawingHand(
-  zoom: Zoom,
-  stage: Stage,
-  live: StoreApi<Stroke | null>,
-  onStroke: (stroke: Stroke) => void,
-): Hand {
-  let isDrawing = false
+/** In the pane's points. */
+export type Touch = Point & { numberOfPointers: number; pointerType: PointerType; state?: State }
+
+export interface Hand {
+  /** The gesture for a pane of this size. */
+  gestureOn: (stage: Stage) => GestureType
+  begin: (touch: Touch) => void
+  move: (touch: Touch) => void
+  lift: (touch: Touch) => void
+}
+
+/** `live` holds the stroke being drawn. */
+export function drawingHand(zoom: Zoom, live: StoreApi<Stroke | null>, onStroke: (stroke: Stroke) => void): Hand {
+  let stage: Stage
+  let holder: 'stylus' | 'finger' | null = null
+  let last: Point
+
+  const kindOf = ({ pointerType }: Touch): typeof holder => (pointerType === PointerType.STYLUS ? 'stylus' : 'finger')
+
+  /** The part of the picture that shows in the pane, less a margin in points. */
+  function inView(margin: number): Box {
+    const from = pictureAt(zoom.get(), stage, { x: margin, y: margin })
+    const to = pictureAt(zoom.get(), stage, { x: stage.pane.width - margin, y: stage.pane.height - margin })
+    return { left: Math.max(from.x, 0), top: Math.max(from.y, 0), right: Math.min(to.x, 1), bottom: Math.min(to.y, 1) }
+  }
 
   function newStroke(): Stroke {
     const held = pen.getState()
     const eraserWidth = (ERASER_SIZE * POINTS_ACROSS) / (stage.fitted.width * zoom.get().scale)
-    return { ...held, width: held.tool === 'pen' ? held.width : Math.min(eraserWidth, WIDEST_STROKE), points: [] }
+    const width = held.tool === 'pen' ? held.width : Math.min(eraserWidth, WIDEST_STROKE)
+    return { color: held.color, width, tool: held.tool, points: [] }
   }
 
-  function lift(): void {
+  function endStroke(isKept = true): void {
     const stroke = live.getState()
     live.setState(null, true)
-    if (stroke) onStroke(stroke)
+    if (stroke && isKept) onStroke(stroke)
   }
 
   function reach(touch: Point): void {
-    if (!isDrawing) return
-    const { x, y } = pictureAt(zoom.get(), stage, touch)
-    const isOnChart = x >= 0 && x <= 1 && y >= 0 && y <= 1
-    const stroke = live.getState() ?? (isOnChart ? newStroke() : null)
+    const at = pictureAt(zoom.get(), stage, touch)
+    const box = inView(0)
+    const isInView = at.x >= box.left && at.x <= box.right && at.y >= box.top && at.y <= box.bottom
+    const stroke = live.getState() ?? (isInView ? newStroke() : null)
     if (!stroke) return
+    last = isInView ? at : exitFrom(box, last, at)
+    // The eraser's rim stops at the edge, and not its middle: ink that cannot be seen is never cut.
+    const { x, y } = stroke.tool === 'eraser' ? heldIn(inView(ERASER_SIZE / 2), last) : last
     const point: [number, number] = [toFraction(x), toFraction(y)]
     if (String(point) !== String(stroke.points.at(-1)))
       live.setState({ ...stroke, points: [...stroke.points, point] }, true)
-    if (!isOnChart) lift()
+    if (!isInView) endStroke()
   }
 
   function yieldToPinch(): void {
-    if ((live.getState()?.points.length ?? 0) < PINCH_POINTS) live.setState(null, true)
-    isDrawing = false
-    lift()
+    endStroke((live.getState()?.points.length ?? 0) >= PINCH_POINTS)
+    holder = null
   }
 
+  function begin(touch: Touch): void {
+    if (kindOf(touch) === 'stylus') {
+      // Whatever was already on the glass is a palm.
+      endStroke(false)
+      stylus.setState({ wasUsed: true, fingersDraw: stylus.getState().wasUsed && stylus.getState().fingersDraw })
+    } else {
+      const mayDraw = stylus.getState().fingersDraw || touch.pointerType === PointerType.MOUSE
+      if (holder === 'stylus' || !mayDraw || touch.numberOfPointers > 1) return
+    }
+    holder = kindOf(touch)
+    reach(touch)
+  }
+
+  function move(touch: Touch): void {
+    if (kindOf(touch) !== holder) return
+    if (touch.numberOfPointers > 1) yieldToPinch()
+    else reach(touch)
+  }
+
+  function lift(touch: Touch): void {
+    if (kindOf(touch) !== holder) return
+    // A system cancels the touch that it takes for a palm.
+    endStroke(holder === 'stylus' || touch.state !== State.CANCELLED)
+    holder = null
+  }
+
+  function land({ numberOfTouches }: { numberOfTouches: number }): void {
+    if (holder === 'finger' && numberOfTouches > 1) yieldToPinch()
+  }
+
+  const listeners = { begin, move, lift, land }
   return {
-    begin(touch) {
-      isDrawing = touch.numberOfPointers <= 1
-      reach(touch)
+    ...listeners,
+    gestureOn(given) {
+      stage = given
+      // Callbacks written in place here would be compiled to worklets, each with its own copy of the hand's state.
+      return Gesture.Pan()
+        .withTestId('ink-pan')
+        .runOnJS(true)
+        .minDistance(0)
+        .onBegin(listeners.begin)
+        .onTouchesDown(listeners.land)
+        .onUpdate(listeners.move)
+        .onFinalize(listeners.lift)
     },
-    land: ({ numberOfTouches }) => numberOfTouches > 1 && yieldToPinch(),
-    move: (touch) => (touch.numberOfPointers > 1 ? yieldToPinch() : reach(touch)),
-    lift,
   }
 }
-
-// Callbacks written in place here would be compiled to worklets, each with its own copy of the hand's state.
-export const inkGesture = (hand: Hand): GestureType =>
-  Gesture.Pan()
-    .withTestId('ink-pan')
-    .runOnJS(true)
-    .minDistance(0)
-    .onBegin(hand.begin)
-    .onTouchesDown(hand.land)
-    .onUpdate(hand.move)
-    .onFinalize(hand.lift)

@@ -3,12 +3,11 @@ import { DAY, toMillis } from '@chart-viewer/core'
 
 import { dismissToast, showToast, toastStore } from '@/lib/feedback/toast'
 import { words } from '@/lib/i18n/language'
-import { isBeingEdited } from '@/lib/reports/editing'
-import { reports } from '@/lib/reports/store'
-import { sweep } from '@/lib/reports/sweep'
+import { discardDraft, drafts, unsavedDrafts } from '@/lib/reports/drafts'
+import { sweep } from '@/lib/reports/files'
+import { isBeingEdited, reports } from '@/lib/reports/store'
 import { noteFailedWrite } from '@/lib/storage/disk'
 
-import { discardDraft, drafts, unsavedDrafts } from '@/lib/reports/drafts'
 import { resumeDraft } from './start'
 
 export function offerDraft(id: string): void {

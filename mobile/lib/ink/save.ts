@@ -1,26 +1,26 @@
 // Turns a drawing into a report: new files first, then the record, so that a failure changes nothing.
 import { toIso } from '@chart-viewer/core'
+import { conflictTitle, replaceReport, type Report } from '@chart-viewer/core/reportRecord'
 import { randomUUID } from 'expo-crypto'
 
 import { words } from '@/lib/i18n/language'
-import { capture } from './capture'
-import type { Captured } from './captureJob'
-import { files } from '@/lib/platform/files'
-import { copyCharts, newPath, pathsOf, removeFiles, writeStrokes } from '@/lib/reports/files'
-import { conflictTitle, type Report } from '@/lib/reports/record'
-import { fieldsOf, sceneOf } from '@/lib/reports/scene'
-import { changedNow, reports, swapReport } from '@/lib/reports/store'
-import { cleanText } from '@/lib/reports/text'
+import { shrinkPicture } from '@/lib/platform/pictures'
+import { caughtUp, type Draft } from '@/lib/reports/drafts'
+import { newPath, readStrokes, strokesFile } from '@/lib/reports/files'
+import { chartFile, fieldsOf, sceneOf } from '@/lib/reports/scene'
+import { changedNow, reports, reportStore } from '@/lib/reports/store'
+import { cleanText } from '@/lib/reports/wording'
 
-import type { Draft } from '@/lib/reports/drafts'
+import { capture } from './capture'
 import type { Drawing } from './editor'
-import { inkTracer } from './tracer'
+import { inkTracer } from './lines'
 
 const THUMB_WIDTH = 200
 
 export type SaveOutcome = { report: Report } | { failure: 'notDrawn' | 'notStored' }
 
-async function store(draft: Draft, drawing: Drawing, { picture, thumb }: Required<Captured>): Promise<Report> {
+async function store(opened: Draft, drawing: Drawing, render: Uint8Array): Promise<Report> {
+  const draft = caughtUp({ ...opened, ...cleanText(drawing), updatedAt: toIso(Date.now()) })
   const current = reports.getState()[draft.id]
   // The report changed under the editor, so both versions are kept.
   const isCopy = current?.deleted === false && current.updatedAt !== draft.basedOn
@@ -29,14 +29,13 @@ async function store(draft: Draft, drawing: Drawing, { picture, thumb }: Require
   const id = isCopy ? randomUUID() : draft.id
   const path = (name: string): string => newPath('reports', `${id}-${name}`)
   const scene = sceneOf(draft)
-  const { title, note } = cleanText(drawing)
   const report: Report = {
     ...fieldsOf(scene),
     ...changedNow(previous),
     ...(isCopy && { syncState: 'conflict' }),
     id,
-    title: isCopy ? conflictTitle(title, words().t('reports.conflictSuffix')) : title,
-    note,
+    title: isCopy ? conflictTitle(draft.title, words().t('reports.conflictSuffix')) : draft.title,
+    note: draft.note,
     createdAt: draft.basedOn ? draft.createdAt : toIso(Date.now()),
     strokesUri: path('strokes.json'),
     renderUri: path('render.png'),
@@ -45,29 +44,32 @@ async function store(draft: Draft, drawing: Drawing, { picture, thumb }: Require
     layerUri: replaced ? replaced.layerUri : scene.layer && path('layer.png'),
     deleted: false,
   }
-  let isStored = false
-  try {
-    await writeStrokes(report.strokesUri, drawing.strokes)
-    await files.write(report.renderUri, picture)
-    await files.write(report.thumbUri, thumb)
-    if (!replaced) await copyCharts(scene, report)
-    isStored = await swapReport(previous, report)
-  } finally {
-    const [before, after] = [pathsOf(replaced ?? {}), pathsOf(report)]
-    const [dropped, kept] = isStored ? [before, after] : [after, before]
-    await removeFiles(dropped.filter((path) => !kept.includes(path)))
-  }
-  return isStored ? report : store(draft, drawing, { picture, thumb })
+  const isStored = await replaceReport(reportStore, previous, report, async (part) => {
+    if (part === 'strokes') return strokesFile(drawing.strokes)
+    if (part === 'render') return render
+    // From the render, which has just been written: iOS crops a capture that is asked to be smaller.
+    if (part === 'thumb') return shrinkPicture({ ...scene.base, localUri: report.renderUri }, THUMB_WIDTH)
+    return chartFile(scene, part)
+  })
+  return isStored ? report : store(opened, drawing, render)
+}
+
+/** The report, if it is this very drawing already. A new revision would undo whatever another device did meanwhile. */
+async function savedAlready(draft: Draft, drawing: Drawing): Promise<Report | undefined> {
+  const { title, note } = caughtUp({ ...draft, ...cleanText(drawing), updatedAt: toIso(Date.now()) })
+  const report = reports.getState()[draft.id]
+  if (report?.deleted !== false || report.title !== title || report.note !== note) return undefined
+  const strokes = await readStrokes(report.strokesUri).catch(() => null)
+  return JSON.stringify(strokes) === JSON.stringify(drawing.strokes) ? report : undefined
 }
 
 export async function saveDrawing(draft: Draft, drawing: Drawing): Promise<SaveOutcome> {
+  const same = await savedAlready(draft, drawing)
+  if (same) return { report: same }
   const scene = sceneOf(draft)
-  const lines = inkTracer(scene.base)(drawing.strokes)
-  const { picture, thumb } = await capture({ scene, lines, thumbWidth: THUMB_WIDTH }).catch(
-    (): Partial<Captured> => ({}),
-  )
-  if (!picture || !thumb) return { failure: 'notDrawn' }
-  return store(draft, drawing, { picture, thumb }).then(
+  const render = await capture({ scene, lines: inkTracer(scene.base)(drawing.strokes) }).catch(() => null)
+  if (!render) return { failure: 'notDrawn' }
+  return store(draft, drawing, render).then(
     (report) => ({ report }),
     () => ({ failure: 'notStored' }),
   )

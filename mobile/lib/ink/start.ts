@@ -1,15 +1,15 @@
 // The ways into Annotate: a scene on screen, a saved report, or a drawing that was left unsaved.
+import type { Report } from '@chart-viewer/core/reportRecord'
 import { randomUUID } from 'expo-crypto'
 import { router } from 'expo-router'
 
 import { showToast } from '@/lib/feedback/toast'
 import { words } from '@/lib/i18n/language'
+import { basisIn, createDraft, draftOn, drafts } from '@/lib/reports/drafts'
 import { readStrokes } from '@/lib/reports/files'
 import { sceneOf } from '@/lib/reports/scene'
-import type { Report } from '@/lib/reports/record'
+import { offeredTitle } from '@/lib/reports/wording'
 import type { Scene } from '@/lib/viewer/scene'
-
-import { createDraft, draftOn, drafts } from '@/lib/reports/drafts'
 
 export const resumeDraft = (id: string): void => router.navigate({ pathname: '/annotate', params: { draft: id } })
 
@@ -29,14 +29,14 @@ function open(id: string, create: () => Promise<void>): void {
 
 export function startAnnotation(scene: Scene): void {
   const id = draftOn(scene)?.id ?? randomUUID()
-  open(id, () => createDraft({ id, title: '', note: '', basedOn: null }, scene, []))
+  open(id, () => createDraft({ id, title: offeredTitle(scene, words()), note: '', basedOn: null }, scene, []))
 }
 
 export function editReport(report: Report): void {
-  const { id, title, note, createdAt, updatedAt } = report
+  const { id, title, note, createdAt } = report
   open(id, async () =>
     createDraft(
-      { id, title, note, createdAt, basedOn: updatedAt },
+      { id, title, note, createdAt, ...basisIn(report) },
       sceneOf(report),
       await readStrokes(report.strokesUri),
     ),

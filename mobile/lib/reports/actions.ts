@@ -1,15 +1,14 @@
 // Opening, renaming and deleting a report.
+import { asDeleted, replaceReport, type Report } from '@chart-viewer/core/reportRecord'
 import { router } from 'expo-router'
 
 import { confirm } from '@/lib/feedback/confirm'
 import { showToast } from '@/lib/feedback/toast'
 import { words } from '@/lib/i18n/language'
-import { discardDraft } from './drafts'
 import { noteFailedWrite } from '@/lib/storage/disk'
 
-import { pathsOf, removeFiles } from './files'
-import { asDeleted, type Report } from './record'
-import { changedNow, reports } from './store'
+import { discardDraft } from './drafts'
+import { changedNow, reports, reportStore } from './store'
 
 export const openReport = (id: string): void => router.navigate({ pathname: '/report/[id]', params: { id } })
 
@@ -21,22 +20,21 @@ export async function renameReport(id: string, title: string): Promise<void> {
 }
 
 async function deleteReport(id: string): Promise<void> {
-  let paths: string[] = []
-  await reports.update(id, (report) => {
-    if (!report || report.deleted) return undefined
-    paths = pathsOf(report)
-    return { ...asDeleted(report), ...changedNow(report) }
-  })
-  await removeFiles(paths)
+  const report = reports.getState()[id]
+  if (!report || report.deleted) return
+  const marker = { ...asDeleted(report), ...changedNow(report) }
+  if (!(await replaceReport(reportStore, report, marker))) return deleteReport(id)
   await discardDraft(id)
 }
 
-/** Asks first, and resolves to whether the report went. */
-export async function askToDelete({ id, title }: Report): Promise<boolean> {
+/** Asks first, and resolves to whether the report went. `reach` says that sync will carry the deletion further. */
+export async function askToDelete({ id, title }: Report, reach?: 'syncing' | 'syncOff'): Promise<boolean> {
   const { t } = words()
   const question = {
     title: t('reports.deleteTitle'),
-    message: t('reports.deleteMessage', { title }),
+    message: [t('reports.deleteMessage', { title }), reach && t(`reports.deleteReach.${reach}`)]
+      .filter(Boolean)
+      .join('\n'),
     confirmLabel: t('reports.delete'),
   }
   if (!(await confirm(question))) return false

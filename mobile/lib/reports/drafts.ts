@@ -1,11 +1,14 @@
 // Drawings in progress. Each has its own copy of its chart, so that it outlives a kill and the cache.
 import { isoTime, reportContentSchema, toIso, type Stroke } from '@chart-viewer/core'
+import { pathsOf, replaceReport, type Report } from '@chart-viewer/core/reportRecord'
 import * as z from 'zod/mini'
 
-import { copyCharts, newPath, pathsOf, removeFiles, writeStrokes } from './files'
-import { fieldsOf, sceneOf } from './scene'
 import { storedCollection } from '@/lib/storage/storedCollection'
 import type { Scene } from '@/lib/viewer/scene'
+
+import { newPath, removeFiles, storeOver, strokesFile } from './files'
+import { chartFile, fieldsOf, sceneOf } from './scene'
+import { reports } from './store'
 
 /** Its id is its report's. The words may be past their limits until Save. */
 const draftSchema = z.extend(reportContentSchema, {
@@ -16,6 +19,8 @@ const draftSchema = z.extend(reportContentSchema, {
   layerUri: z.nullable(z.string()),
   /** The `updatedAt` of the report that it edits, or null for a new drawing. */
   basedOn: z.nullable(isoTime),
+  /** That report as it then was, which tells a rename from a rival edit. */
+  origin: z.optional(z.object({ title: z.string(), note: z.string(), strokesUri: z.string() })),
   isUnsaved: z.boolean(),
 })
 export type Draft = z.output<typeof draftSchema>
@@ -38,6 +43,23 @@ const lookOf = (scene: Scene): string => {
 export const draftOn = (scene: Scene): Draft | undefined =>
   unsavedDrafts().find((draft) => draft.basedOn === null && lookOf(sceneOf(draft)) === lookOf(scene))
 
+export const basisIn = ({ title, note, strokesUri, updatedAt }: Report): Pick<Draft, 'basedOn' | 'origin'> => ({
+  basedOn: updatedAt,
+  origin: { title, note, strokesUri },
+})
+
+/** Takes in what has happened to the report's words meanwhile. New ink, or two new notes, are left for Save to keep both. */
+export function caughtUp(draft: Draft): Draft {
+  const { origin } = draft
+  const report = reports.getState()[draft.id]
+  if (!origin || report?.deleted !== false || report.strokesUri !== origin.strokesUri) return draft
+  if (new Set([origin.note, draft.note, report.note]).size === 3) return draft
+  const isRenamed =
+    report.title !== origin.title && (draft.title === origin.title || report.updatedAt > draft.updatedAt)
+  const note = draft.note === origin.note ? report.note : draft.note
+  return { ...draft, ...basisIn(report), title: isRenamed ? report.title : draft.title, note }
+}
+
 export async function discardDraft(id: string): Promise<void> {
   const draft = drafts.getState()[id]
   if (!draft) return
@@ -45,7 +67,7 @@ export async function discardDraft(id: string): Promise<void> {
   await removeFiles(pathsOf(draft))
 }
 
-type Beginning = Pick<Draft, 'id' | 'title' | 'note' | 'basedOn'> & { createdAt?: string }
+type Beginning = Pick<Draft, 'id' | 'title' | 'note' | 'basedOn' | 'origin'> & { createdAt?: string }
 
 export async function createDraft(beginning: Beginning, scene: Scene, strokes: Stroke[]): Promise<void> {
   const { id } = beginning
@@ -62,12 +84,7 @@ export async function createDraft(beginning: Beginning, scene: Scene, strokes: S
     isUnsaved: false,
   }
   await discardDraft(id)
-  try {
-    await copyCharts(scene, draft)
-    await writeStrokes(draft.strokesUri, strokes)
-    await drafts.put(id, draft)
-  } catch (error) {
-    await removeFiles(pathsOf(draft))
-    throw error
-  }
+  await replaceReport(storeOver(drafts), undefined, draft, async (part) =>
+    part === 'strokes' ? strokesFile(strokes) : chartFile(scene, part),
+  )
 }

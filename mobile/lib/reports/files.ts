@@ -1,40 +1,54 @@
-// Naming, reading, writing and removing the files of reports and drafts.
-import { strokesSchema, type Stroke } from '@chart-viewer/core'
-import { REPORT_PARTS, type ReportPart } from '@chart-viewer/core/sync'
+// The files of reports and drafts: their names, their strokes, and the sweep of those that a kill left behind.
+import { DAY, strokesSchema, type Stroke } from '@chart-viewer/core'
+import { pathsOf, type FileOwner, type ReportStore } from '@chart-viewer/core/reportRecord'
+import AsyncStorage from '@react-native-async-storage/async-storage'
 import { randomUUID } from 'expo-crypto'
 
 import { files } from '@/lib/platform/files'
-import type { Scene } from '@/lib/viewer/scene'
+import { PREFIX } from '@/lib/storage/disk'
+import type { Records, StoredCollection } from '@/lib/storage/storedCollection'
 
 /** Apart from the chart cache, so that eviction and clearing never reach them. */
-export type Folder = 'reports' | 'drafts'
+type Folder = 'reports' | 'drafts'
 
 /** A path that is never given twice. It says when it was given, since the file store keeps no dates. */
 export const newPath = (folder: Folder, name: string): string =>
   `${folder}/${Date.now()}_${randomUUID().slice(0, 8)}_${name}`
 
-export const timeOfPath = (path: string): number => Number(/\/(\d+)_/.exec(path)?.[1] ?? 0)
+const timeOfPath = (path: string): number => Number(/\/(\d+)_/.exec(path)?.[1] ?? 0)
 
-export type FileOwner = Partial<Record<`${ReportPart}Uri`, string | null>>
+export const storeOver = <T extends { id: string }>({ getState, update }: StoredCollection<T>): ReportStore<T> => ({
+  files,
+  records: {
+    getState,
+    swap: (expected, next) => update(next.id, (current) => (current === expected ? next : undefined)),
+  },
+})
 
-export const pathsOf = (owner: FileOwner): string[] => REPORT_PARTS.flatMap((part) => owner[`${part}Uri`] ?? [])
-
-export const writeStrokes = (path: string, strokes: readonly Stroke[]): Promise<void> =>
-  files.write(path, new TextEncoder().encode(JSON.stringify(strokes)))
+export const strokesFile = (strokes: readonly Stroke[]): Uint8Array => new TextEncoder().encode(JSON.stringify(strokes))
 
 export const readStrokes = async (path: string): Promise<Stroke[]> =>
   strokesSchema.parse(JSON.parse(new TextDecoder().decode(await files.read(path))))
 
-const copyFile = async (from: string, to: string): Promise<void> => files.write(to, await files.read(from))
-
-export async function copyCharts(
-  { base, layer }: Scene,
-  to: { baseUri: string; layerUri: string | null },
-): Promise<void> {
-  await copyFile(base.localUri, to.baseUri)
-  if (layer && to.layerUri) await copyFile(layer.localUri, to.layerUri)
-}
-
 /** For files that no record names any more. One that cannot be removed is left to the sweep. */
 export const removeFiles = async (paths: string[]): Promise<void> =>
   void (await Promise.allSettled(paths.map((path) => files.remove(path))))
+
+/** False while a record is damaged, of a later version or new in another browser tab: it may name any file. */
+async function areAllRead(kind: string, owners: Records<FileOwner>): Promise<boolean> {
+  const read = new Set(Object.keys(owners).map((id) => `${PREFIX}${kind}/${id}`))
+  return (await AsyncStorage.getAllKeys()).every((key) => read.has(key) || !key.includes(`/${kind}/`))
+}
+
+/** For the launch, when `owners`, the records stored under `kind`, have just been read. */
+export async function sweep(folder: Folder, kind: 'report' | 'draft', owners: Records<FileOwner>): Promise<void> {
+  // Even a deleted report leaves a record. With none at all, a backup has brought the files without their records.
+  if (kind === 'report' && Object.keys(owners).length === 0) return
+  // A younger file may belong to a save or a sync that has yet to write its record, here or in another tab.
+  const cutoff = Date.now() - DAY
+  const named = new Set(Object.values(owners).flatMap(pathsOf))
+  const loose = (await files.list(folder)).filter((path) => !named.has(path) && timeOfPath(path) < cutoff)
+  // While a draft's strokes are being rewritten, the new file's name begins with the old one's.
+  const orphans = loose.filter((path) => ![...named].some((kept) => path.startsWith(kept)))
+  if (orphans.length > 0 && (await areAllRead(kind, owners))) await removeFiles(orphans)
+}

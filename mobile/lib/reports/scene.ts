@@ -1,9 +1,10 @@
-// Between a scene and the fields that a report keeps of it.
-import { findChart, type ChartDef, type ReportContent } from '@chart-viewer/core'
+// Between a scene and what a report keeps of it: fields, files and a stack of pictures.
+import { findChart, inPlace, type ChartDef, type Placement, type ReportContent } from '@chart-viewer/core'
+import type { Report } from '@chart-viewer/core/reportRecord'
+import type { ReportPart } from '@chart-viewer/core/sync'
 
-import type { Scene } from '@/lib/viewer/scene'
-
-import type { Report } from './record'
+import { files } from '@/lib/platform/files'
+import type { Scene, ScenePicture } from '@/lib/viewer/scene'
 
 type SceneFields = Omit<ReportContent, 'id' | 'title' | 'note' | 'createdAt' | 'updatedAt'>
 
@@ -32,3 +33,23 @@ export const fieldsOf = ({ base, layer, opacity, swapped, demo }: Scene): SceneF
 /** A report may outlive its chart's place in the catalogue. */
 export const chartsIn = ({ base, layer }: Scene): ChartDef[] =>
   [base, layer].flatMap((picture) => (picture && findChart(picture.chartDefId)) ?? [])
+
+export const chartFile = ({ base, layer }: Scene, part: ReportPart): Promise<Uint8Array> =>
+  files.read((part === 'layer' && layer ? layer : base).localUri)
+
+export interface Stacked {
+  picture: ScenePicture
+  placement: Placement
+  /** From 0 to 1. */
+  opacity: number
+}
+
+/** The scene's pictures in the order that they are drawn. */
+export function stackOf({ base, layer, opacity, swapped }: Scene): Stacked[] {
+  const placed = [{ ...base, placement: inPlace(base) }, ...(layer ? [layer] : [])]
+  return (swapped ? placed.reverse() : placed).map((picture, index) => ({
+    picture,
+    placement: picture.placement,
+    opacity: index === 0 ? 1 : opacity / 100,
+  }))
+}

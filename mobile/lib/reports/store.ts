@@ -1,23 +1,34 @@
-// The report records. Strokes and pictures are files that never change: an edit writes new ones, then swaps the record.
+// The report records, and which are open in the editor. Their files never change: an edit writes new ones.
 import { toIso, toMillis } from '@chart-viewer/core'
+import { reportSchema, type Report } from '@chart-viewer/core/reportRecord'
+import { createStore } from 'zustand'
 
 import { storedCollection } from '@/lib/storage/storedCollection'
 
-import { reportSchema, type Report } from './record'
+import { storeOver } from './files'
 
 export const reports = storedCollection('report', { version: 1, schema: reportSchema })
+
+export const reportStore = storeOver(reports)
 
 export const livingReports = (all = reports.getState()): Report[] =>
   Object.values(all).filter(({ deleted }) => !deleted)
 
 export const countReports = (): number => livingReports().length
 
-/** Writes `next` only if its record is still `expected`, and says whether it did. */
-export const swapReport = (expected: Report | undefined, next: Report): Promise<boolean> =>
-  reports.update(next.id, (current) => (current === expected ? next : undefined))
-
 /** Marks a user's change. Its time is always later than the last one's, whatever the clock does. */
 export const changedNow = (previous?: Report): Pick<Report, 'updatedAt' | 'syncState'> => ({
   updatedAt: toIso(Math.max(Date.now(), previous ? toMillis(previous.updatedAt) + 1 : 0)),
   syncState: 'local',
 })
+
+/** Sync leaves these alone meanwhile. */
+export const openForEditing = createStore<readonly string[]>(() => [])
+
+export const isBeingEdited = (id: string): boolean => openForEditing.getState().includes(id)
+
+/** Holds until the returned function is called. */
+export function holdForEditing(id: string): () => void {
+  openForEditing.setState((ids) => [...ids, id], true)
+  return () => openForEditing.setState((ids) => ids.filter((held) => held !== id), true)
+}

@@ -1,32 +1,27 @@
-// What the user can do to sync. None of it removes a report from this device.
+// What the user can do to sync, and what it means for one report. None of it removes a report from this device.
+import type { Report } from '@chart-viewer/core/reportRecord'
+import { troubleOf, type Trouble } from '@chart-viewer/core/syncEngine/trouble'
 import { readRecoveryCode, SYNC_KEY_LENGTH, syncKeyFrom, toRecoveryCode } from '@chart-viewer/core/syncKey'
 import { getRandomBytes } from 'expo-crypto'
+import { useCallback, useEffect, useState } from 'react'
+import { useStore } from 'zustand'
 
+import { useIsPro } from '@/lib/plan/entitlement'
 import { secrets } from '@/lib/platform/secrets'
-import type { Report } from '@/lib/reports/record'
 import { reports } from '@/lib/reports/store'
 
-import { cloudFor, cursor } from './appDevice'
-import { codeOf } from './engine/cloud'
+import { cloudFor, cursor, syncIsOn, syncLedger } from './device'
 import { betweenRounds, syncStatus } from './runner'
-import { syncIsOn } from './stored'
 
-export type SyncProblem = 'malformed' | 'unknownCode' | 'tooManyTries' | 'planRequired' | 'unreachable' | 'deviceFailed'
+const OWN_WORDS = ['missing', 'tooManyTries', 'paused', 'serverFull', 'deviceFailed'] as const satisfies Trouble[]
 
-const PROBLEM_OF_CODE: Record<string, SyncProblem> = {
-  not_found: 'unknownCode',
-  rate_limited: 'tooManyTries',
-  plan_required: 'planRequired',
-}
+export type SyncProblem = (typeof OWN_WORDS)[number] | 'unreachable' | 'malformed'
 
 /** Resolves to what went wrong, or null. */
 const attempt = (change: () => Promise<unknown>): Promise<SyncProblem | null> =>
   betweenRounds(change).then(
     () => null,
-    (error: unknown) => {
-      const code = codeOf(error)
-      return code ? (PROBLEM_OF_CODE[code] ?? 'unreachable') : 'deviceFailed'
-    },
+    (error: unknown) => OWN_WORDS.find((trouble) => trouble === troubleOf(error)) ?? 'unreachable',
   )
 
 async function adoptKey(key: string): Promise<void> {
@@ -37,6 +32,8 @@ async function adoptKey(key: string): Promise<void> {
 
 async function switchOff(noLongerTrue: Report['syncState'][]): Promise<void> {
   await syncIsOn.save(false)
+  // Anything may happen to the cloud copy from here on, so the next round starts from the whole list.
+  await cursor.write(null)
   syncStatus.setState({ isRunning: false }, true)
   for (const id of Object.keys(reports.getState())) {
     await reports.update(id, (report) =>
@@ -45,9 +42,24 @@ async function switchOff(noLongerTrue: Report['syncState'][]): Promise<void> {
   }
 }
 
-export async function readCode(): Promise<string | null> {
-  const key = await secrets.read('sync-key')
-  return key && toRecoveryCode(key)
+/** The code that this device holds, or null. Secure storage has no events, so it is read again on demand. */
+export function useRecoveryCode(): [code: string | null, reread: () => void] {
+  const [key, setKey] = useState<string | null>(null)
+  const reread = useCallback(() => void secrets.read('sync-key').then(setKey, () => setKey(null)), [])
+  useEffect(reread, [reread])
+  return [key && toRecoveryCode(key), reread]
+}
+
+/** With sync off or paused, a device cannot know what the cloud still holds. */
+export function useSyncState({ syncState }: Report): Report['syncState'] {
+  const [isOn, isPro] = [useStore(syncIsOn), useIsPro()]
+  return (isOn && isPro) || syncState === 'conflict' ? syncState : 'local'
+}
+
+/** Whether deleting this report will delete it on other devices too: by sync, or once sync is turned on again. */
+export function reachOfDeleting({ id }: Report): 'syncing' | 'syncOff' | undefined {
+  if (syncIsOn.getState()) return 'syncing'
+  return syncLedger.getState()[id]?.remote ? 'syncOff' : undefined
 }
 
 /** Keeps the key that the device has had before, if any. Works offline. */
@@ -76,4 +88,6 @@ export const deleteCloudCopy = (): Promise<SyncProblem | null> =>
     if (key) await cloudFor(key).erase()
     await switchOff(['pending', 'synced'])
     await secrets.remove('sync-key')
+    for (const [id, entry] of Object.entries(syncLedger.getState()))
+      await syncLedger.put(id, { ...entry, remote: null })
   })

@@ -1,22 +1,34 @@
 // Decides when a round of sync runs, one at a time, and keeps its outcome for Settings.
 import { MINUTE } from '@chart-viewer/core'
+import { syncRound } from '@chart-viewer/core/syncEngine/round'
+import { restoreFiles } from '@chart-viewer/core/syncEngine/transfer'
+import { troubleOf, type Trouble } from '@chart-viewer/core/syncEngine/trouble'
 import pLimit from 'p-limit'
 import { AppState } from 'react-native'
 import { createStore } from 'zustand'
 
 import { onReconnect } from '@/lib/api/network'
 import { checkEntitlement, entitlement, isPro, onPlanChange } from '@/lib/plan/entitlement'
+import { files } from '@/lib/platform/files'
 import { secrets } from '@/lib/platform/secrets'
-import { openForEditing } from '@/lib/reports/editing'
-import { reports } from '@/lib/reports/store'
+import { openForEditing, reports } from '@/lib/reports/store'
 
-import { appDevice, cloudFor } from './appDevice'
-import { codeOf } from './engine/cloud'
-import { syncRound } from './engine/round'
-import { syncIsOn } from './stored'
+import { appDevice, cloudFor, syncIsOn } from './device'
+
+/** What will not mend by itself is tried seldom, since each try may send a whole picture. */
+const NEXT_ROUND = {
+  synced: MINUTE,
+  needsUpdate: MINUTE,
+  unreachable: MINUTE / 2,
+  paused: 15 * MINUTE,
+  full: 15 * MINUTE,
+  serverFull: 15 * MINUTE,
+  refused: 15 * MINUTE,
+  deviceFailed: 15 * MINUTE,
+} satisfies Partial<Record<Trouble | 'synced', number>>
 
 /** How the last round ended. */
-export type Outcome = 'synced' | 'unreachable' | 'paused' | 'full' | 'refused' | 'deviceFailed'
+export type Outcome = keyof typeof NEXT_ROUND
 
 export interface SyncStatus {
   isRunning: boolean
@@ -27,26 +39,11 @@ export const syncStatus = createStore<SyncStatus>(() => ({ isRunning: false }))
 
 /** Lets the first screen have the device to itself. */
 const AFTER_LAUNCH = 2000
-/** What will not mend by itself is tried seldom, since each try may send a whole picture. */
-const NEXT_ROUND: Record<Outcome, number> = {
-  synced: MINUTE,
-  unreachable: MINUTE / 2,
-  paused: 15 * MINUTE,
-  full: 15 * MINUTE,
-  refused: 15 * MINUTE,
-  deviceFailed: 15 * MINUTE,
-}
-const OUTCOME_OF_CODE: Record<string, Outcome> = {
-  plan_required: 'paused',
-  quota_exceeded: 'full',
-  too_large: 'refused',
-  not_an_image: 'refused',
-  bad_request: 'refused',
-}
 
+/** Any other trouble passes, as an outage does. */
 function outcomeOf(error: unknown): Outcome {
-  const code = codeOf(error)
-  return code ? (OUTCOME_OF_CODE[code] ?? 'unreachable') : 'deviceFailed'
+  const trouble = troubleOf(error)
+  return trouble in NEXT_ROUND ? (trouble as Outcome) : 'unreachable'
 }
 
 const inTurn = pLimit(1)
@@ -54,6 +51,8 @@ let timer: ReturnType<typeof setTimeout> | undefined
 let round = new AbortController()
 let isStarted = false
 let isQueued = false
+/** The key for which every report's files have been found on disk, or fetched again, since launch. */
+let checkedKey: string | undefined
 
 function scheduleRound(delay: number): void {
   clearTimeout(timer)
@@ -65,7 +64,10 @@ async function attempt(signal: AbortSignal): Promise<Outcome | undefined> {
   const key = await secrets.read('sync-key')
   // A phone restored from a backup has the switch but not the key.
   if (!key) return void (await syncIsOn.save(false))
-  const { failures, isAtRest } = await syncRound(appDevice(cloudFor(key, signal)))
+  const device = appDevice(cloudFor(key, signal))
+  const { failures, isAtRest } = await syncRound(device)
+  if (checkedKey !== key) await restoreFiles(device, new Set(await files.list('reports')))
+  checkedKey = key
   if (failures.size > 0) return outcomeOf([...failures.values()][0])
   return isAtRest ? 'synced' : 'unreachable'
 }
@@ -108,6 +110,7 @@ function onPlanTerms(listener: () => void): () => void {
 
 export function startSync(): () => void {
   isStarted = true
+  checkedKey = undefined
   scheduleRound(AFTER_LAUNCH)
   const appState = AppState.addEventListener('change', (state) => state === 'active' && requestSync())
   const stops = [

@@ -1,6 +1,6 @@
 // The weather at the nearest station, held in memory only while its screen is open.
 import { DAY } from '@chart-viewer/core'
-import { roundPosition, stationsNear } from '@chart-viewer/core/weather'
+import { distanceKm, roundPosition, stationsNear } from '@chart-viewer/core/weather'
 import type { Station, Summary } from '@chart-viewer/core/weather'
 import { useQuery } from '@tanstack/react-query'
 import { useRef } from 'react'
@@ -12,7 +12,7 @@ import { queryClient } from '@/lib/api/queryClient'
 import { isLocationAllowed, readPosition } from './position'
 
 export type LocalWeather =
-  | { kind: 'summary'; summary: Summary; station: Station }
+  | { kind: 'summary'; summary: Summary; station: Station; km: number }
   | { kind: 'denied' | 'noPosition' | 'outsideJapan' }
   | { kind: 'failed'; cause: FailureKind }
 
@@ -24,24 +24,27 @@ const loadStations = (): Promise<{ stations: Station[] }> =>
     gcTime: DAY,
   })
 
-async function loadWeather(): Promise<LocalWeather> {
-  const [position, { stations }] = await Promise.all([readPosition().catch(() => null), loadStations()])
+async function loadWeather(isFresh: boolean): Promise<LocalWeather> {
+  const [position, { stations }] = await Promise.all([readPosition(isFresh).catch(() => null), loadStations()])
   if (!position) return { kind: 'noPosition' }
   const [nearest] = stationsNear(stations, position)
   if (!nearest) return { kind: 'outsideJapan' }
   const summary = await getSummary(roundPosition(nearest))
-  return { kind: 'summary', summary, station: summary.station ?? nearest }
+  const station = summary.station ?? nearest
+  return { kind: 'summary', summary, station, km: distanceKm(position, station) }
 }
 
 export function useLocalWeather(): { weather: LocalWeather | undefined; isLoading: boolean; reload: () => void } {
   // Closing the system's question brings the app to the front, which reloads. That must not ask again.
   const mayAsk = useRef(true)
+  // After the first reading, the user may have moved.
+  const loads = useRef(0)
   const { data, error, isFetching, refetch } = useQuery({
     queryKey: ['local-weather'],
     async queryFn(): Promise<LocalWeather> {
       const isAllowed = await isLocationAllowed(mayAsk.current).catch(() => null)
       mayAsk.current = isAllowed === true
-      return isAllowed ? loadWeather() : { kind: isAllowed === null ? 'noPosition' : 'denied' }
+      return isAllowed ? loadWeather(loads.current++ > 0) : { kind: isAllowed === null ? 'noPosition' : 'denied' }
     },
     gcTime: 0,
   })

@@ -1,5 +1,12 @@
 export const overlay = {
   title: 'Overlay',
+  charts: 'Charts',
+  base: 'Surface analysis',
+  trial: 'This is your one free try. It ends when you leave.',
+  apart: 'The times differ by {{hours}} h.',
+  apartForGood: 'The times differ by {{hours}} h. No analysis of the layer’s time is at hand.',
+  match: 'Match',
+  assumed: 'This pair’s alignment is assumed. Check the coasts.',
   layer: 'Layer',
   upperLayer: '{{level}} hPa {{code}}',
   forecastLayer: '{{hours}} h forecast',

@@ -1,5 +1,7 @@
 export const weather = {
   readAt: 'Observed {{time}}',
+  distance: 'About {{km}} km from you',
+  noForecast: 'Not available just now',
   refresh: 'Refresh the weather',
   today: "Today's forecast",
   temperature: 'Temperature',

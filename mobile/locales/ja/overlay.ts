@@ -2,6 +2,13 @@ import type { overlay as english } from '../en/overlay'
 
 export const overlay: typeof english = {
   title: '重ね合わせ',
+  charts: '図を選ぶ',
+  base: '実況天気図',
+  trial: '1回限りの無料お試し中です。戻ると終了します。',
+  apart: '2枚の時刻が{{hours}}時間ずれています。',
+  apartForGood: '2枚の時刻が{{hours}}時間ずれています。重ねる図と同じ時刻の実況天気図がありません。',
+  match: '合わせる',
+  assumed: '位置合わせは推定です。海岸線を確認してください。',
   layer: '重ねる図',
   upperLayer: '{{level}}hPa {{code}}',
   forecastLayer: '{{hours}}時間予想',

@@ -4,6 +4,9 @@ export const reports: typeof english = {
   empty: 'レポートはまだありません — 天気図に書き込むと作成できます。',
   report: 'レポート',
   gone: 'このレポートはこの端末にありません。',
+  noPicture: '画像がこの端末にありません。',
+  noPictureHint:
+    'バックアップには画像が含まれないことがあります。同期していた場合は、「設定」で復元コードを入力してください。',
   title: 'タイトル',
   note: 'メモ（任意）',
   titleMissing: 'タイトルを入力してください。',
@@ -15,6 +18,12 @@ export const reports: typeof english = {
   delete: '削除',
   deleteTitle: 'レポートを削除しますか？',
   deleteMessage: '「{{title}}」を削除します。元には戻せません。',
+  deleteReach: {
+    syncing: '同期により、ほかの端末からも削除されます。同期が一時停止中の場合は、再開したときに削除されます。',
+    syncOff: '同期を再びオンにすると、ほかの端末からも削除されます。',
+  },
+  level: '{{code}} · {{level}}hPa',
+  editWaiting: '未保存の編集あり',
   deleted: 'レポートを削除しました。',
   conflictSuffix: '（競合コピー）',
   syncState: { local: 'この端末に保存', pending: '同期待ち', synced: '同期済み', conflict: '競合コピー' },

@@ -2,6 +2,8 @@ import type { weather as english } from '../en/weather'
 
 export const weather: typeof english = {
   readAt: '{{time}} 観測',
+  distance: '現在地から約{{km}}km',
+  noForecast: '現在取得できません',
   refresh: '天気を更新',
   today: '今日の予報',
   temperature: '気温',

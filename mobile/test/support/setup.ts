@@ -7,6 +7,8 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 )
 jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'))
 jest.mock('react-native-webview', () => ({ WebView: require('react-native').View }))
+jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn(), releaseCapture: jest.fn() }))
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }))
 jest.mock('expo-crypto', () => {
   const crypto = require('node:crypto')
   return { randomUUID: crypto.randomUUID, getRandomBytes: (count) => new Uint8Array(crypto.randomBytes(count)) }

@@ -1,0 +1,63 @@
+import { expect, test } from 'vitest'
+
+import { seriousFaults } from '../support/axe'
+import { browserSuite } from '../support/suite'
+import { draw, openAnnotate } from './steps'
+
+const { open } = browserSuite()
+
+const WINDOWS = [
+  { width: 320, height: 568 },
+  { width: 360, height: 640 },
+  { width: 390, height: 844 },
+  { width: 844, height: 390 },
+]
+
+test.each(['en', 'ja'] as const)(
+  'the chart has 55%% of the height, and its controls are in view: %s',
+  async (language) => {
+    const page = await open('/compare/asas', { language })
+    async function measure(name, paneCount, ...controls) {
+      const panes = page.getByTestId('zoom-pane').locator('visible=true')
+      await expect.poll(() => panes.count()).toBe(paneCount)
+      for (const window of WINDOWS) {
+        await page.setViewportSize(window)
+        async function faults() {
+          const boxes = await Promise.all((await panes.all()).map((pane) => pane.boundingBox()))
+          const rows = new Map(boxes.map(({ y, height }) => [y, Math.min(height, window.height - y)]))
+          const share = [...rows.values()].reduce((sum, height) => sum + height) / window.height
+          const hidden = []
+          for (const id of controls) {
+            const isOnTop = await page
+              .getByTestId(id)
+              .locator('visible=true')
+              .evaluate((control) => {
+                const { x, width, bottom } = control.getBoundingClientRect()
+                return control.contains(document.elementFromPoint(x + width / 2, bottom - 6))
+              })
+            if (!isOnTop) hidden.push(id)
+          }
+          return share < 0.549 ? [`only ${share}`, ...hidden] : hidden
+        }
+        await expect.poll(faults, { message: `${name} at ${window.width}` }).toEqual([])
+        if (process.env.SHOTS)
+          await page.screenshot({ path: `${process.env.SHOTS}/${language}-${window.width}-${name}.png` })
+      }
+      expect(await seriousFaults(page)).toEqual([])
+    }
+
+    await measure('compare', 2, 'compare-mode', 'trial-remark')
+    await page.goto('/overlay?chart=fsas48')
+    await page.getByTestId('alignment-assumed').waitFor({ state: 'attached' })
+    await measure('overlay', 1, 'overlay-opacity', 'overlay-swap', 'trial-remark', 'alignment-assumed')
+    await openAnnotate(page)
+    await draw(page, [0.2, 0.4], [0.7, 0.6])
+    await measure('annotate', 1, 'ink-color-red', 'ink-width-4', 'ink-save')
+    await page.getByTestId('ink-save').click()
+    await page.getByTestId('report-note').fill('前線 front '.repeat(100))
+    await page.getByTestId('report-save').click()
+    await page.getByTestId('toast-action').click()
+    await page.getByTestId('report-image').waitFor()
+    await measure('report', 1, 'report-edit', 'report-delete')
+  },
+)

@@ -1,0 +1,35 @@
+// Where a report stands: with the cloud, and with an edit that has not been saved.
+import type { Report } from '@chart-viewer/core/reportRecord'
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { useStore } from 'zustand'
+
+import { DemoPill } from '@/components/ui/DemoPill'
+import type { IconName } from '@/components/ui/Icon'
+import { Pill } from '@/components/ui/Pill'
+import { space, type Tone } from '@/constants/theme'
+import { useWords } from '@/lib/i18n/language'
+import { drafts } from '@/lib/reports/drafts'
+import { useSyncState } from '@/lib/sync/actions'
+
+const LOOKS: Record<Report['syncState'], { icon: IconName; tone: Tone }> = {
+  local: { icon: 'phone-portrait-outline', tone: 'quiet' },
+  pending: { icon: 'cloud-upload-outline', tone: 'warning' },
+  synced: { icon: 'cloud-done-outline', tone: 'good' },
+  conflict: { icon: 'git-branch-outline', tone: 'warning' },
+}
+
+export function ReportPills({ report }: { report: Report }): ReactNode {
+  const { t } = useWords()
+  const state = useSyncState(report)
+  const hasEdit = useStore(drafts, (all) => all[report.id]?.isUnsaved)
+  return (
+    <View style={styles.pills}>
+      <Pill testID="report-sync" label={t(`reports.syncState.${state}`)} {...LOOKS[state]} />
+      {hasEdit && <Pill testID="report-edit-waiting" icon="brush" tone="warning" label={t('reports.editWaiting')} />}
+      {report.demo && <DemoPill />}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({ pills: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs, marginTop: 2 } })
