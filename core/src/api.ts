@@ -25,6 +25,7 @@ export const ERROR_STATUS = {
   source_unreachable: 502,
   store_unavailable: 503,
   source_timeout: 504,
+  server_full: 507,
 } as const
 export type ErrorCode = keyof typeof ERROR_STATUS
 

@@ -36,7 +36,7 @@ test('the key is stored only as a hash', async () => {
 })
 
 test('past the report quota a new report is refused, but edits and deletions pass and make room', async () => {
-  const [reports, space] = [new SyncedReports(db, { ...SYNC_LIMITS, reportsPerKey: 1 }), await newSpace()]
+  const [reports, space] = [new SyncedReports(db, Infinity, { ...SYNC_LIMITS, reportsPerKey: 1 }), await newSpace()]
   const first = report('a')
   await reports.store(space, first)
   await expect(reports.store(space, report('b'))).rejects.toMatchObject({ code: 'quota_exceeded' })
@@ -47,7 +47,7 @@ test('past the report quota a new report is refused, but edits and deletions pas
 })
 
 test('past the byte quota an upload is refused, until an abandoned one has been dropped', async () => {
-  const reports = new SyncedReports(db, { ...SYNC_LIMITS, bytesPerKey: png('a').length + 10 })
+  const reports = new SyncedReports(db, Infinity, { ...SYNC_LIMITS, bytesPerKey: png('a').length + 10 })
   const owner = { space: await newSpace(), report: 'a' }
   await reports.upload(owner, 'render', png('a'))
   await expect(reports.upload(owner, 'render', png('b'))).rejects.toMatchObject({ code: 'quota_exceeded' })
@@ -56,7 +56,7 @@ test('past the byte quota an upload is refused, until an abandoned one has been 
 })
 
 test('history is pruned, and an old report and an old cursor still list', async () => {
-  const [reports, space] = [new SyncedReports(db), await newSpace()]
+  const [reports, space] = [new SyncedReports(db, Infinity), await newSpace()]
   const [old, busy] = [report('old'), report('busy')]
   await reports.store(space, old)
   await reports.store(space, busy)

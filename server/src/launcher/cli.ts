@@ -24,6 +24,7 @@ Settings, from the environment:
   DATA_DIR         the folder of the embedded database; by default in the user's data folder
   DATABASE_URL     a PostgreSQL server to use instead
   TRUSTED_PROXIES  how many proxies stand in front and add to X-Forwarded-For; 0
+  SYNC_STORAGE_MB  the most that everyone's synced reports may take together; 5120
   SOURCE_MIRROR    fetch https://host/path as $SOURCE_MIRROR/host/path, and mark it as demo data
   CLOCK_START      with a mirror only: start the server's clock at this ISO time`
 

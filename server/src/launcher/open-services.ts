@@ -16,6 +16,7 @@ import { Renderer } from '../lib/render/renderer'
 import type { Services } from '../lib/services'
 import { SyncAccess } from '../lib/sync/access'
 import { localPlanVerifier } from '../lib/sync/plan-verifier'
+import { startSweeping } from '../lib/sync/storage'
 import { SyncedReports } from '../lib/sync/synced-reports'
 import { Upstream } from '../lib/upstream/upstream'
 import { waitAtMost } from '../lib/wait'
@@ -59,15 +60,17 @@ export async function openServices(settings: Settings): Promise<{ services: Serv
       records: recordTable(db, isDemo),
       withLease: settings.databaseUrl ? leasesIn(db) : withoutLease,
     }),
-    syncAccess: new SyncAccess(db, localPlanVerifier, now),
-    reports: new SyncedReports(db),
+    syncAccess: new SyncAccess(db, localPlanVerifier, now, settings.syncStorage),
+    reports: new SyncedReports(db, settings.syncStorage),
     weather: new Weather(upstream, now),
   }
   const checking = setInterval(() => void services.charts.checkDue(), LOOK_FOR_DUE_CHARTS).unref()
+  const stopSweeping = startSweeping(db)
   return {
     services,
     async close() {
       clearInterval(checking)
+      stopSweeping()
       renderer.close()
       await closeDatabase()
     },

@@ -12,6 +12,8 @@ export interface Settings {
   databaseUrl?: string
   mirror?: string
   trustedProxies: number
+  /** In bytes, for all keys together. */
+  syncStorage: number
   now: () => number
 }
 
@@ -43,6 +45,7 @@ export function readSettings(environment: Environment): Settings {
     databaseUrl: read('DATABASE_URL', z.string().check(z.regex(/^postgres(ql)?:\/\//)), 'a postgres:// address'),
     mirror: mirror?.replace(/\/+$/, ''),
     trustedProxies: read('TRUSTED_PROXIES', wholeNumber(9), 'a number from 0 to 9') ?? 0,
+    syncStorage: 2 ** 20 * (read('SYNC_STORAGE_MB', wholeNumber(1e9), 'a whole number of megabytes') ?? 5120),
     now: () => Date.now() + clockOffset,
   }
 }

@@ -21,12 +21,18 @@ export interface Owner {
 
 const ownedBy = ({ space, report }: Owner): SQL | undefined => and(eq(files.space, space), eq(files.report, report))
 
-export async function readFile(db: Db, owner: Owner, name: string): Promise<Buffer | undefined> {
-  const [row] = await db
-    .select({ bytes: files.bytes })
-    .from(files)
-    .where(and(ownedBy(owner), eq(files.name, name)))
-  return row?.bytes
+const named = (owner: Owner, name: string): SQL | undefined => and(ownedBy(owner), eq(files.name, name))
+
+/** The column is stored uncompressed, so a slice is read without the rest. `size` is the whole file's. */
+export async function readSlice(
+  db: Db,
+  owner: Owner,
+  name: string,
+  [start, length]: [number, number],
+): Promise<{ size: number; bytes: Buffer } | undefined> {
+  const slice = sql`substr(${files.bytes}, ${start + 1}, ${length})`.mapWith(files.bytes)
+  const [row] = await db.select({ size: files.size, bytes: slice }).from(files).where(named(owner, name))
+  return row
 }
 
 export async function fileNames(db: Db, owner: Owner): Promise<string[]> {
@@ -55,6 +61,12 @@ export async function keepFiles(db: Db, owner: Owner, names: string[]): Promise<
 }
 
 /** Uploads that no report came to name. */
+const isAbandoned = lt(files.looseSince, sql`now() - interval '1 day'`)
+
+export async function spacesWithAbandonedFiles(db: Db): Promise<string[]> {
+  return (await db.selectDistinct({ space: files.space }).from(files).where(isAbandoned)).map(({ space }) => space)
+}
+
 export async function dropAbandonedFiles(db: Db, space: string): Promise<void> {
-  await db.delete(files).where(and(eq(files.space, space), lt(files.looseSince, sql`now() - interval '1 day'`)))
+  await db.delete(files).where(and(eq(files.space, space), isAbandoned))
 }

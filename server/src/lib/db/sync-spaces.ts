@@ -1,8 +1,8 @@
 // The tables of sync keys, each of which owns a space of reports, and of the installs that have joined them.
 import { createHash, randomUUID } from 'node:crypto'
 
-import { and, desc, eq, notInArray, sql } from 'drizzle-orm'
-import { integer, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core'
+import { and, desc, eq, notInArray, sql, sum } from 'drizzle-orm'
+import { bigint, integer, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core'
 
 import { bytea } from './columns'
 import type { Db } from './database'
@@ -11,6 +11,8 @@ const spaces = pgTable('sync_spaces', {
   id: uuid().primaryKey(),
   keyHash: bytea('key_hash').notNull(),
   position: integer().notNull().default(0),
+  /** Kept by triggers: see the migration that adds it. */
+  bytes: bigint({ mode: 'number' }),
 })
 
 const members = pgTable('sync_members', {
@@ -72,6 +74,13 @@ export async function deleteSpace(db: Db, key: string): Promise<void> {
 export async function lockSpace(transaction: Db, space: string): Promise<boolean> {
   const rows = await transaction.select({ id: spaces.id }).from(spaces).where(eq(spaces.id, space)).for('update')
   return rows.length > 0
+}
+
+/** What all spaces count for. Whoever asks next, in any process, waits until this transaction has ended. */
+export async function lockAllBytes(transaction: Db): Promise<number> {
+  await transaction.execute(sql`SELECT pg_advisory_xact_lock(hashtext('sync storage'))`)
+  const [row] = await transaction.select({ total: sum(spaces.bytes) }).from(spaces)
+  return Number(row?.total ?? 0)
 }
 
 /** Taken under the lock, so positions commit in order whichever process takes them. */

@@ -7,6 +7,7 @@ import { deleteSpace, findJoinedSpace, findSpace, joinSpace } from '../db/sync-s
 import { ApiError } from '../errors'
 import { RateLimit } from '../http/rate-limit'
 import type { PlanVerifier } from './plan-verifier'
+import { checkServerRoom } from './storage'
 
 export interface Caller {
   key: string
@@ -24,6 +25,8 @@ export class SyncAccess {
     private readonly db: Db,
     private readonly verifier: PlanVerifier,
     private readonly now: () => number,
+    /** The bytes that all keys together may hold. */
+    private readonly cap: number,
   ) {}
 
   /** The caller's space. The refusal is the same whether or not the key exists. */
@@ -43,6 +46,7 @@ export class SyncAccess {
     if (!exists) {
       await Promise.all([this.installGuesses.count(caller.installId), this.addressGuesses.count(caller.address)])
       if (!create) throw new ApiError('not_found', 'No cloud copy has that key.')
+      await checkServerRoom(this.db, this.cap, 1)
     }
     await joinSpace(this.db, caller.key, caller.installId)
   }

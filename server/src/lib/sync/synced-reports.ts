@@ -9,9 +9,11 @@ import * as files from '../db/report-files'
 import { changesAfter, countRecords, isInHistory, readChange, writeChange, type Cursor } from '../db/reports'
 import { lockSpace, nextPosition } from '../db/sync-spaces'
 import { ApiError } from '../errors'
+import { checkServerRoom } from './storage'
 import { checkUpload } from './uploads'
 
 const BEGINNING = '0'
+const SLICE = 2 ** 20
 
 const fileName = (part: string, digest: string | undefined): string => `${part}/${digest}`
 const noSuchReport = (): ApiError => new ApiError('not_found', 'There is no such report.')
@@ -23,9 +25,16 @@ function readCursor(text: string | null): Cursor | null {
   return { position: Number(position), tag }
 }
 
+export interface Download {
+  size: number
+  body: ReadableStream<Uint8Array>
+}
+
 export class SyncedReports {
   constructor(
     private readonly db: Db,
+    /** The bytes that all keys together may hold. */
+    private readonly cap: number,
     private readonly limits = SYNC_LIMITS,
   ) {}
 
@@ -79,24 +88,37 @@ export class SyncedReports {
       if ((await files.bytesStored(db, owner.space)) + bytes.length > this.limits.bytesPerKey) {
         throw new ApiError('quota_exceeded', `A key holds at most ${this.limits.bytesPerKey / 2 ** 30} GB of files.`)
       }
+      await checkServerRoom(db, this.cap, bytes.length)
       await files.writeFile(db, owner, fileName(part, digest), bytes)
     })
     return digest
   }
 
-  /** With no digest, the file of the report as it now stands. */
-  async download(owner: files.Owner, part: ReportPart, digest: string | undefined): Promise<Buffer> {
+  /** With no digest, the file of the report as it now stands. It is read a slice at a time, as the caller takes it. */
+  async download(owner: files.Owner, part: ReportPart, digest: string | undefined): Promise<Download> {
     const current = digest ? undefined : await this.read(owner.space, owner.report)
     const wanted = current && 'files' in current ? current.files[part] : digest
-    const bytes = await files.readFile(this.db, owner, fileName(part, wanted))
-    if (bytes) return bytes
-    throw new ApiError('not_found', `The report has no such ${part}.`)
+    const sliceAt = async (start: number): Promise<{ size: number; bytes: Buffer }> => {
+      const slice = await files.readSlice(this.db, owner, fileName(part, wanted), [start, SLICE])
+      if (slice) return slice
+      throw new ApiError('not_found', `The report has no such ${part}.`)
+    }
+    const { size, bytes: first } = await sliceAt(0)
+    let start = 0
+    const body = new ReadableStream<Uint8Array>({
+      async pull(output) {
+        output.enqueue(start === 0 ? first : (await sliceAt(start)).bytes)
+        start += SLICE
+        if (start >= size) output.close()
+      },
+    })
+    return { size, body }
   }
 
   private async checkRoomForReport(db: Db, space: string): Promise<void> {
-    const { reportsPerKey, recordsPerKey } = this.limits
+    const { reportsPerKey, recordsPerKey, recordBytes } = this.limits
     const { live, all } = await countRecords(db, space)
-    if (live < reportsPerKey && all < recordsPerKey) return
+    if (live < reportsPerKey && all < recordsPerKey) return checkServerRoom(db, this.cap, recordBytes)
     throw new ApiError(
       'quota_exceeded',
       `A key holds ${reportsPerKey} reports, or ${recordsPerKey} with those deleted.`,

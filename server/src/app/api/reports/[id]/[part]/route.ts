@@ -1,9 +1,10 @@
 // Uploads or downloads one of a report's files: strokes, render, thumb, base or layer.
-import { digestSchema, mediaTypeOf, SYNC_LIMITS } from '@chart-viewer/core/sync'
+import { digestSchema, mediaTypeOf } from '@chart-viewer/core/sync'
 import * as z from 'zod/mini'
 
-import { checked, readBytes } from '@/lib/http/body'
+import { checked } from '@/lib/http/body'
 import { readPart, readReportId, syncRoute } from '@/lib/http/sync-route'
+import { withUpload } from '@/lib/sync/bodies'
 
 type Params = { id: string; part: string }
 
@@ -12,12 +13,12 @@ const querySchema = z.object({ digest: z.optional(digestSchema) })
 export const GET = syncRoute<Params>(async ({ services, space, params, query }) => {
   const part = readPart(params.part)
   const { digest } = checked(Object.fromEntries(query), querySchema)
-  const bytes = await services.reports.download({ space, report: readReportId(params.id) }, part, digest)
-  return new Response(bytes as Uint8Array<ArrayBuffer>, { headers: { 'content-type': mediaTypeOf(part) } })
+  const { size, body } = await services.reports.download({ space, report: readReportId(params.id) }, part, digest)
+  return new Response(body, { headers: { 'content-type': mediaTypeOf(part), 'content-length': String(size) } })
 })
 
 export const PUT = syncRoute<Params>(async ({ services, space, params, request }) => {
   const [report, part] = [readReportId(params.id), readPart(params.part)]
-  const bytes = await readBytes(request, SYNC_LIMITS.fileBytes)
-  return Response.json({ digest: await services.reports.upload({ space, report }, part, bytes) })
+  const digest = await withUpload(request, (bytes) => services.reports.upload({ space, report }, part, bytes))
+  return Response.json({ digest })
 })
