@@ -3,12 +3,10 @@ import { readFileSync } from 'node:fs'
 import { describe, expect, test } from 'vitest'
 
 import { CATALOGUE, CHARTS, findChart } from '../src'
-import { aviationCharts } from '../src/catalogue/aviation'
 import { guideTo, KEY } from '../src/guide'
 import { REFERENCES } from '../src/guide/references'
 import { TIPS } from '../src/guide/tips'
 
-const ENTRIES = [...new Set([...CATALOGUE, ...aviationCharts])]
 const keyOf = (id) =>
   guideTo(findChart(id)).key.map(({ title, entries }) => [title?.en, entries.map(({ name }) => name.en)])
 const said = [...Object.values(KEY).flatMap((entry) => entry ?? []), ...TIPS]
@@ -18,7 +16,7 @@ describe('a guide', () => {
     const without = (part) =>
       [
         ...new Set(
-          ENTRIES.filter((chart) => !chart.isExternalPage && guideTo(chart)[part].length === 0).map(
+          CATALOGUE.filter((chart) => !chart.isExternalPage && guideTo(chart)[part].length === 0).map(
             ({ id, member }) => member?.series.id ?? id,
           ),
         ),
@@ -28,8 +26,8 @@ describe('a guide', () => {
   })
 
   test('names other entries to read with it', () => {
-    const ids = ENTRIES.map(({ id }) => id)
-    for (const { id, readWith } of ENTRIES) {
+    const ids = CATALOGUE.map(({ id }) => id)
+    for (const { id, readWith } of CATALOGUE) {
       expect(readWith.length, id).toBeGreaterThan(0)
       expect(
         readWith.filter((other) => other === id || !ids.includes(other)),
@@ -71,7 +69,7 @@ describe('what the guides say', () => {
   })
 
   test('all reaches some chart', () => {
-    const guides = ENTRIES.map(guideTo)
+    const guides = CATALOGUE.map(guideTo)
     const shown = new Set(
       guides.flatMap(({ key, tips }) => [...tips, ...key.flatMap(({ entries }) => entries.map(({ text }) => text))]),
     )
@@ -86,9 +84,9 @@ describe('what the guides say', () => {
 
 describe('the entries', () => {
   test.each(['en', 'ja'])('have short names of their own, and subtitles that do not repeat them, in %s', (language) => {
-    const labels = ENTRIES.map(({ code, shortNames }) => `${code} ${shortNames[language]}`)
-    expect(new Set(labels).size).toBe(ENTRIES.length)
-    for (const { id, shortNames, subtitle } of ENTRIES) {
+    const labels = CATALOGUE.map(({ code, shortNames }) => `${code} ${shortNames[language]}`)
+    expect(new Set(labels).size).toBe(CATALOGUE.length)
+    for (const { id, shortNames, subtitle } of CATALOGUE) {
       const words = (text) =>
         text
           .toLowerCase()

@@ -9,7 +9,7 @@ const { open } = browserSuite()
 const FREE_CHARTS =
   `spas asas fsas24-japan fsas24 fsas48-japan fsas48 rain-past-1h rain-past-24h rain-next-6h rain-next-15h lightning
   commentary-short commentary-week ashfall-sakurajima yellow-sand sea-temperature`.split(/\s+/)
-const MAP_PAGES = ['satellite', 'radar', 'risk-map', 'typhoon', 'warnings']
+const MAP_PAGES = ['satellite', 'radar', 'risk-map', 'typhoon', 'warnings', 'sea-warnings', 'sea-forecast', 'sea-ice']
 
 async function tapRow(page, chart) {
   await page.getByTestId('catalogue-search').fill(chart.code ?? chart.names.en)
@@ -52,7 +52,7 @@ test.each(['row', 'link'])(
     }
     expect(opened['chart-image']).toEqual(FREE_CHARTS)
     expect(opened['map-page']).toEqual(MAP_PAGES)
-    expect(opened.paywall).toHaveLength(86)
+    expect(opened.paywall).toHaveLength(CATALOGUE.length - FREE_CHARTS.length - MAP_PAGES.length)
     expect([...fetched].filter(Boolean)).toEqual(FREE_CHARTS)
   },
 )

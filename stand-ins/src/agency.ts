@@ -9,6 +9,7 @@ import { setTimeout as sleep } from 'node:timers/promises'
 import { HOUR, toMillis } from '@chart-viewer/core'
 import { LRUCache } from 'lru-cache'
 
+import { airAnalysis } from './agency/air-analysis'
 import { dated } from './agency/dated'
 import { overwritten } from './agency/overwritten'
 import { rain, weeklyCommentary, yellowSand } from './agency/parts'
@@ -66,7 +67,7 @@ export interface Agency {
   close: () => Promise<void>
 }
 
-const SECTIONS = [overwritten, surface, rain, yellowSand, weeklyCommentary, dated, weather]
+const SECTIONS = [overwritten, surface, rain, yellowSand, weeklyCommentary, dated, airAnalysis, weather]
 const CONTENT_TYPES: Record<string, string> = {
   '.pdf': 'application/pdf',
   '.png': 'image/png',
@@ -101,7 +102,8 @@ export async function startAgency(options: AgencyOptions = {}): Promise<Agency> 
 
   function publishedAt(url: string): Served | undefined {
     if (overrides.has(url)) return overrides.get(url)
-    if (recording?.has(url)) return recording.section(url, now())
+    // A sample must not be taken for Part 2 of a recorded aerodrome forecast.
+    if (recording?.has(url) || recording?.has(url.replace('QMCJ98', 'QMCD98'))) return recording.section(url, now())
     const file = SECTIONS.reduce<Published | undefined>((found, section) => found ?? section(url, now()), undefined)
     if (!file) return undefined
     const key = `${url} ${file.modified}`
@@ -143,7 +145,7 @@ export async function startAgency(options: AgencyOptions = {}): Promise<Agency> 
       return response.writeHead(fault === 'html' ? 200 : 404, { 'content-type': 'text/html' }).end(ERROR_PAGE)
     }
     const etag = `"${createHash('md5').update(`${url} ${modified}`).digest('hex')}"`
-    const headers = { etag, 'content-type': CONTENT_TYPES[extname(url)] ?? 'text/html', ...file.headers }
+    const headers = { etag, 'content-type': CONTENT_TYPES[extname(url).toLowerCase()] ?? 'text/html', ...file.headers }
     if (request.headers['if-none-match'] === headers.etag) return response.writeHead(304, headers).end()
     if (request.method === 'HEAD') return response.writeHead(file.status ?? 200, headers).end()
 

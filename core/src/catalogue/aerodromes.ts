@@ -48,6 +48,7 @@ export const aerodromeCharts = AERODROMES.map(([icao, names, regional]): ChartEn
   ),
   pages: PAGES.aviation,
   panels: PARTS,
+  isComposed: true,
   layout: icao === 'RJFK' ? LAYOUTS.aerodrome : inferredFrom(LAYOUTS.aerodrome),
   schedule: dailyReleases(everyHours(6, hours(5, 5))),
   topics: ['wind', 'visibility', 'thunder'],

@@ -10,16 +10,13 @@ import { surfaceCharts } from './surface'
 import { upperCharts } from './upper'
 import { waveCharts } from './wave'
 
-// Entries that still wait for their addresses.
-const UNLISTED = /^(qyya8[26]|lsigp-|wanl|qmcd98-rjs)/
-
 export const CATALOGUE: readonly ChartDef[] = [
   ...surfaceCharts,
   ...upperCharts,
   ...waveCharts,
   ...numericalCharts,
   ...outlookCharts,
-  ...aviationCharts.filter(({ id }) => !UNLISTED.test(id)),
+  ...aviationCharts,
   ...disasterCharts,
   ...externalMaps,
 ]

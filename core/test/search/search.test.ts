@@ -2,7 +2,6 @@ import * as fc from 'fast-check'
 import { expect, test } from 'vitest'
 
 import { CATALOGUE } from '../../src'
-import { aviationCharts } from '../../src/catalogue/aviation'
 import { createSearch } from '../../src/search'
 import { PLACES } from '../../src/search/places'
 import { weighByTargets } from '../../src/search/meaning'
@@ -157,7 +156,7 @@ test('every place finds its region, and every place with a chart of its own find
 test('every subject of the vocabulary has a chart', () => {
   for (const [name, , , charts] of [...SUBJECTS, ...PERIODS, ...HINTS]) {
     for (const target of charts.split(' '))
-      expect([...CATALOGUE, ...aviationCharts].some(weighByTargets(target)), `${name}: ${target}`).toBe(true)
+      expect(CATALOGUE.some(weighByTargets(target)), `${name}: ${target}`).toBe(true)
   }
 })
 

@@ -2,14 +2,14 @@
 import { DAY } from '@chart-viewer/core'
 
 import { A4, layoutOf, plainLayout, type Layout } from '../sheets/layouts'
-import { at, daily, DATA, every, latestEdition, sheetFile, WWW, type Section, type Timetable } from './site'
+import { at, daily, DATA, every, idsFrom, latestEdition, sheetFile, WWW, type Section, type Timetable } from './site'
 
 const MODEL = `${WWW}/bosai/numericmap/data/nwpmap`
 const LONG_RANGE = `${DATA}/cpd/data/longfcst/fax`
 const AVIATION = `${DATA}/airinfo/data/pict`
 const NOAA = 'https://aviationweather.gov/data/products/fax'
 
-const addresses = new Map<string, { id: string; timetable: Timetable; layout: Layout }>()
+const addresses = new Map<string, { id: string; timetable: Timetable; layout: Layout; note?: string }>()
 
 function fixed(id: string, url: string, timetable: Timetable, unmeasured?: Layout): void {
   addresses.set(url, { id, timetable, layout: layoutOf(id, unmeasured) })
@@ -58,11 +58,23 @@ for (const region of ['fbsp', 'fbsn', 'fbtk', 'fbos', 'fbkg', 'fbok']) {
     fixed(id, `${AVIATION}/low-level_sigwx/${id}.png`, every(at(3), 0, at(1, 30)))
   }
 }
+fixed('qyya82', `${AVIATION}/ajpn_cmnt/qyya82.png`, every(at(12), at(7, 30)), SIGWX)
+fixed('qyya86', `${AVIATION}/ajpn_cmnt/qyya86-0.png`, every(at(12), at(7)), SIGWX)
 fixed('qyya83', `${AVIATION}/ajpn_cmnt/qyya83.png`, every(at(12), at(7, 30)), SIGWX)
 fixed('qgma98', `${AVIATION}/sigmet/QGMA98.png`, every(at(4, 47)), plainLayout(1000, 734))
-for (const icao of ['RJCC', 'RJAA', 'RJTT', 'RJGG', 'RJBB', 'RJFF', 'RJFK', 'ROAH']) {
-  const part = { id: `qmcd98-${icao.toLowerCase()}`, timetable: every(at(6), at(5, 5)), layout: AERODROME }
-  addresses.set(`${AVIATION}/taf/QMCD98_${icao}.png`, part)
+for (const id of idsFrom('lsigp-')) {
+  fixed(
+    id,
+    `${AVIATION}/low-level_sigwx_p/Lsigp_Fig${id.slice(-3)}.png`,
+    every(at(3), at(1, 30)),
+    plainLayout(1000, 734),
+  )
+}
+for (const id of idsFrom('qmcd98-')) {
+  for (const [index, code] of ['QMCD98', 'QMCJ98'].entries()) {
+    const part = { id, timetable: every(at(6), at(5, 5)), layout: AERODROME, note: `PART ${index + 1}` }
+    addresses.set(`${AVIATION}/taf/${code}_${id.slice(-4).toUpperCase()}.png`, part)
+  }
 }
 fixed('sigwx-high-asia', `${NOAA}/F24_sigwx_hi_e.gif`, every(at(6), at(1)), SIGWX)
 fixed('wind-fl340-asia', `${NOAA}/F24_wind_340_e.gif`, every(at(6), at(4, 10)), SIGWX)
@@ -71,5 +83,5 @@ fixed('commentary-short', `${DATA}/yoho/data/jishin/kaisetsu_tanki_latest.pdf`, 
 
 export const overwritten: Section = (url, now) => {
   const chart = addresses.get(url)
-  return chart && sheetFile(url, chart.id, latestEdition(chart.timetable, now), chart.layout)
+  return chart && sheetFile(url, chart.id, latestEdition(chart.timetable, now), chart.layout, chart.note)
 }

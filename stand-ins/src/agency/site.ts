@@ -1,5 +1,5 @@
 // What the stand-in's parts share: the hosts, a published file, and publication timetables.
-import { DAY, HOUR, MINUTE } from '@chart-viewer/core'
+import { CHARTS, DAY, HOUR, MINUTE } from '@chart-viewer/core'
 
 import { encode, type Format } from '../sheets/encode'
 import type { Layout } from '../sheets/layouts'
@@ -58,10 +58,18 @@ export function recentEditions(timetable: Timetable, now: number, span: number):
   return editions
 }
 
-export const sheetFile = (url: string, id: string, { time, published }: Edition, layout: Layout): Published => ({
+export const idsFrom = (prefix: string): string[] => CHARTS.map(({ id }) => id).filter((id) => id.startsWith(prefix))
+
+export const sheetFile = (
+  url: string,
+  id: string,
+  { time, published }: Edition,
+  layout: Layout,
+  note = '',
+): Published => ({
   modified: published,
   stamp: time,
-  bytes: () => encode(url.slice(-3) as Format, sampleSheet(id, time, layout)),
+  bytes: () => encode(url.slice(-3).toLowerCase() as Format, sampleSheet(id, time, layout, note)),
 })
 
 export const textFile = (modified: number, content: string): Published => ({

@@ -1,7 +1,9 @@
 // The address table: where each chart comes from, and how well that address is attested.
 import { DAY, hours, toDigits, toIso, type ChartDef } from '@chart-viewer/core'
 
-import { DATA, NOAA, WWW } from '../upstream/hosts'
+import { AVIATION, DATA, NOAA, WWW } from '../upstream/hosts'
+import { aerodrome } from './aerodrome'
+import { airAnalysis } from './air-analysis'
 import { ashfall } from './ashfall'
 import { layered } from './layered'
 import { byTimetable, fixed, slots } from './overwritten'
@@ -15,7 +17,6 @@ export type Evidence = 'fetched' | 'several' | 'once' | 'inferred'
 type Row = [pattern: string, source: (chart: ChartDef) => Source, evidence: Evidence, note?: string]
 
 const NUMERICAL = `${WWW}/bosai/numericmap/data/nwpmap`
-const AVIATION = `${DATA}/airinfo/data/pict`
 const COMMENTARY = `${DATA}/yoho/data/jishin`
 const SEA = `${DATA}/kaiyou/data/db/kaikyo/daily/image/HQ`
 
@@ -44,8 +45,11 @@ function fbjp(chart: ChartDef): Source {
   return amended(fixed(chart, `${AVIATION}/fbjp/fbjp.png`, dating))
 }
 
-const aerodrome = (chart: ChartDef): Source =>
-  amended(fixed(chart, `${AVIATION}/taf/QMCD98_${chart.id.slice(-4).toUpperCase()}.png`))
+/** With no timetable known, it is checked as often as a chart that can be amended. */
+const unscheduled = (chart: ChartDef, path: string): Source => amended(fixed(chart, `${AVIATION}/${path}`))
+
+const prefecture = (chart: ChartDef): Source =>
+  unscheduled(chart, `low-level_sigwx_p/Lsigp_Fig${chart.id.slice(-3)}.png`)
 
 const wave =
   (extension: string) =>
@@ -96,10 +100,18 @@ const ROWS: Row[] = [
   ['fbjp112', aviationRuns, 'several'],
   ['fxjp106', aviationRuns, 'fetched'],
   ['fb(sp|sn|tk|os|kg|ok)\\d\\d', lowLevel, 'fetched'],
+  ['lsigp-\\d{3}', prefecture, 'once', 'the pattern: several'],
+  ['qyya82', (chart) => unscheduled(chart, 'ajpn_cmnt/qyya82.png'), 'several'],
   ['qyya83', at(`${AVIATION}/ajpn_cmnt/qyya83.png`), 'several'],
-  ['qgma98', (chart) => amended(fixed(chart, `${AVIATION}/sigmet/QGMA98.png`)), 'once'],
+  ['qyya86', at(`${AVIATION}/ajpn_cmnt/qyya86-0.png`), 'once'],
+  ['qgma98', (chart) => unscheduled(chart, 'sigmet/QGMA98.png'), 'once'],
   ['qmcd98-rjfk', aerodrome, 'fetched'],
+  ['qmcd98-rjss', aerodrome, 'several'],
+  ['qmcd98-rjs[fnciyk]', aerodrome, 'once'],
   ['qmcd98-\\w{4}', aerodrome, 'inferred', 'the pattern was fetched for RJFK'],
+  ['wanlf1\\d\\d', airAnalysis, 'several'],
+  ['wanlc105', airAnalysis, 'fetched'],
+  ['wanlc1\\d\\d', airAnalysis, 'once', 'the pattern was fetched for WANLC105'],
   ['sigwx-high-asia', at(`${NOAA}/data/products/fax/F24_sigwx_hi_e.gif`), 'several', 'has moved before'],
   ['wind-fl340-asia', at(`${NOAA}/data/products/fax/F24_wind_340_e.gif`), 'several', 'the pattern only'],
 

@@ -2,6 +2,7 @@
 export const WWW = 'https://www.jma.go.jp'
 export const DATA = 'https://www.data.jma.go.jp'
 export const BOSAI = `${WWW}/bosai`
+export const AVIATION = `${DATA}/airinfo/data/pict`
 export const NOAA = 'https://aviationweather.gov'
 
 export const isListed = (address: string): boolean =>
