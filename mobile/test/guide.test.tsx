@@ -57,8 +57,8 @@ test('an unknown chart has no guide', async () => {
   expect(screen.getByText('There is no chart called “nothing”.')).toBeVisible()
 })
 
-test('every entry has a diagram, and those of the model charts all differ', () => {
+test('every entry has a diagram, and those of the surface and model charts all differ', () => {
   for (const chart of CATALOGUE) expect(JSON.stringify(diagramOf(chart))).not.toMatch(/NaN|null|Infinity/)
-  const models = CATALOGUE.filter(({ family }) => ['upper', 'numerical'].includes(family))
+  const models = CATALOGUE.filter(({ family }) => ['surface', 'upper', 'numerical'].includes(family))
   expect(new Set(models.map((chart) => JSON.stringify(diagramOf(chart)))).size).toBe(models.length)
 })

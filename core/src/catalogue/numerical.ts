@@ -22,7 +22,7 @@ const RAIN: Plot = {
 const MOISTURE: Plot = {
   ...plot(
     '500',
-    both('500 temp.', '500hPa 気温'),
+    both('500 temp.', '500 気温'),
     both('500 hPa temperature, 700 hPa dew-point depression', '500hPa 気温、700hPa 湿数'),
     ['isotherms500', 'warmAndCold', 'moistHatch'],
     [700, 500],
@@ -60,7 +60,7 @@ const farEast = (
       ...entry,
       ...coded(codes[kind]),
       names: both(`${entry.names.en}, ${lead.en}`, `${entry.names.ja}（${lead.ja}）`),
-      shortNames: both(`${entry.shortNames.en} ${lead.en}`, `${entry.shortNames.ja} ${lead.ja}`),
+      shortNames: both(`${entry.shortNames.en} ${lead.en}`, `${entry.shortNames.ja} ${leads.join('/')}時間`),
       panels: atLeads(rows, leads),
       layout,
       // The first panel of the lower row.
@@ -174,7 +174,7 @@ export const numericalCharts = defineFamily('numerical', [
       [
         {
           ...levelPlot(850, both('equivalent potential temperature and wind', '相当温位・風'), ['thetaE', 'barbs']),
-          tag: both('850 θe', '850hPa 相当温位'),
+          tag: both('850 θe', '850 相当温位'),
         },
       ],
       [12, 24, 36, 48],

@@ -86,7 +86,7 @@ const timeSeries = (others: Element[] = []): Part => ({
   label: both('Time series', '各種時系列'),
   short: both('time series', '各種時系列'),
   ...shows(
-    both('850 temp.', '850hPa 気温'),
+    both('850 temp.', '850 気温'),
     both('Regional temperatures and circulation indices', '地域別の気温偏差と循環指数'),
     ['temperatureSeries', 'indices', 'spread', ...others],
   ),

@@ -47,13 +47,13 @@ export const atLeads = (plots: Plot[], leads: number[]): Plot[] =>
 
 export const VORTICITY: Plot = {
   ...levelPlot(500, both('height and vorticity', '高度・渦度'), ['heights60', 'vorticity']),
-  tag: both('500 vorticity', '500hPa 渦度'),
+  tag: both('500 vort.', '500 渦度'),
 }
 
 export const ASCENT: Plot = {
   ...plot(
     '850',
-    both('850 temp., wind', '850hPa 気温・風'),
+    both('850 temp.', '850 気温'),
     both('850 hPa temperature and wind, 700 hPa ascent', '850hPa 気温・風、700hPa 鉛直流'),
     ['isotherms850', 'warmAndCold', 'barbs', 'ascent'],
     [850, 700],

@@ -45,7 +45,7 @@ function forecasts(lead: 24 | 48, schedule: Schedule): ChartEntry[] {
       id: `fsas${lead}-japan`,
       names: both(`${lead}-hour surface forecast, Japan`, `${lead}時間予想天気図（日本周辺域）`),
       shortNames: both(`${lead} h forecast, Japan`, `${lead}時間予想（日本）`),
-      subtitle: both('Highs, lows and fronts, labelled in Japanese', '高・低気圧と前線を日本語で表記'),
+      subtitle: both('Highs, lows and fronts, labelled in Japanese', '気圧配置と前線、日本語表記'),
       panels: surfaceMap(lead, ['centresInJapanese']),
       layout: inferredFrom(LAYOUTS.nearJapan),
       topics: TOPICS,
@@ -95,7 +95,7 @@ export const surfaceCharts = defineFamily('surface', [
     ...coded('ASAS'),
     names: both('Surface analysis, Asia-Pacific', '実況天気図（アジア太平洋域）'),
     shortNames: both('Analysis, Asia', '実況（アジア）'),
-    subtitle: both('Isobars, fronts, stations, marine warnings', '等圧線・前線・地上観測・海上警報'),
+    subtitle: both('Isobars, fronts, stations, marine warnings', '前線・地上観測・海上警報'),
     purpose: both(
       'The starting point of a forecast: isobars, fronts, station plots and marine warnings.',
       '予報の出発点として、気圧配置・前線・地上観測・海上警報を確かめます。',

@@ -82,7 +82,7 @@ export const upperCharts = defineFamily('upper', [
     ...coded('AUPN30'),
     names: both('North Pacific 300 hPa height, temperature and wind', '北太平洋300hPa高度・気温・風天気図'),
     shortNames: both('300 hPa, N Pacific', '300hPa 北太平洋'),
-    subtitle: both('Polar-front jet and isotachs', '寒帯前線ジェット気流と等風速線'),
+    subtitle: both('Polar-front jet and isotachs', '寒帯前線ジェット気流'),
     purpose: both(
       'Follows the polar-front jet across the North Pacific.',
       '北太平洋を横切る寒帯前線ジェット気流を追います。',

@@ -22,6 +22,10 @@ const MOTIFS = {
     lines: [ring(0.55, 0.4, 0.14), ring(0.55, 0.4, 0.32)],
     accent: [[0.15, 0.9, 0.42, 0.72, 0.55, 0.4, 0.9, 0.68]],
   },
+  nearFronts: {
+    lines: [ring(0.36, 0.32, 0.2), [0.3, 0.92, 0.62, 0.8, 0.78, 0.58, 0.82, 0.25]],
+    accent: [[0.08, 0.75, 0.3, 0.58, 0.36, 0.32, 0.68, 0.45]],
+  },
   heights: { lines: TROUGH, accent: [] },
   jet: { lines: TROUGH, accent: [curve(0.42, 0.14)] },
   moist: {
@@ -67,6 +71,7 @@ const MOTIFS = {
 
 /** A panel takes the first motif that one of its elements calls for. */
 const CALLS: [keyof typeof MOTIFS, Element[]][] = [
+  ['nearFronts', ['centresInJapanese']],
   ['fronts', ['coldFront']],
   ['vorticity', ['vorticity', 'meanVorticity']],
   ['ascent', ['ascent']],
