@@ -29,7 +29,7 @@ export const charts: typeof english = {
     current: '最新',
     checking: '確認中',
     due: '更新待ち',
-    late: '配信遅延',
+    late: '更新遅れ',
     offlineCopy: 'オフライン',
     updating: '更新中',
     newerReport: '新しい情報あり',

@@ -84,8 +84,8 @@ export const pins: typeof english = {
     week: '向こう1週間',
     about: {
       exam: 'ASASから解説資料まで、学習する順に',
-      sea: '地上の予想、波浪、海面水温',
-      air: '飛ぶ地域と空港の悪天予想',
+      sea: '予想天気図、波浪図、海面水温',
+      air: '飛行する地域の悪天予想と空港の予報',
       week: '週間予報の解説資料とアンサンブル',
     },
     region: '地域',

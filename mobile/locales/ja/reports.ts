@@ -1,7 +1,7 @@
 import type { reports as english } from '../en/reports'
 
 export const reports: typeof english = {
-  empty: 'レポートはまだありません — 天気図に書き込むと作成できます。',
+  empty: 'レポートはまだありません。天気図に書き込むと作成できます。',
   report: 'レポート',
   gone: 'このレポートはこの端末にありません。',
   noPicture: '画像がこの端末にありません。',

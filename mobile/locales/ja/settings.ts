@@ -4,12 +4,12 @@ export const settings: typeof english = {
   title: '設定',
   plan: 'プラン',
   storage: 'ストレージ',
-  cache: '天気図のキャッシュ：{{size}} MB',
-  cacheLimits: '各図{{issues}}時刻分、合計{{size}} MBまで',
+  cache: '天気図のキャッシュ：{{size}}MB',
+  cacheLimits: '各図{{issues}}時刻分、合計{{size}}MBまで',
   clear: '消去',
   clearTitle: 'キャッシュを消去しますか？',
   clearMessage:
-    'オフライン用に保存した図を含む{{size}} MBを消去します。再び開くには通信が必要で、過去の図は取得できない場合があります。ピンとレポートは残ります。',
+    'オフライン用に保存した図を含む{{size}}MBを消去します。再び開くには通信が必要で、過去の図は取得できない場合があります。ピン留めとレポートは残ります。',
   cleared: 'キャッシュを消去しました',
   language: '言語',
   languages: {

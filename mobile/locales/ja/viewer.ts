@@ -12,7 +12,7 @@ export const viewer: typeof english = {
   series: { previous: '同じ系列の前の図：{{chart}}', next: '同じ系列の次の図：{{chart}}' },
   guide: '図の見方',
   preview: 'プレビューのみ',
-  downloading: '元の大きさの図を読み込み中',
+  downloading: '高解像度の図を読み込み中',
   freeTry: '1回無料',
   source: '出典',
   sources: { jma: '気象庁', noaa: 'NOAA' },
