@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native'
 
 import { Icon, type IconName } from '@/components/ui/Icon'
 import { IconButton } from '@/components/ui/IconButton'
-import { Pill } from '@/components/ui/Pill'
 import { Text } from '@/components/ui/Text'
 import { space, typeScale, type Tone } from '@/constants/theme'
 import type { ChartImage } from '@/lib/charts/cacheIndex'
@@ -47,6 +46,7 @@ const Name = ({ name }: Pick<Props, 'name'>): ReactNode =>
 function Times({ chart, shown, state, name, leadHours }: Props & { shown: ChartImage }): ReactNode {
   const words = useWords()
   const valid = validWords(chart, shown.issue, words, leadHours)
+  const isCached = state.image !== undefined && state.isUnconfirmed
   return (
     <>
       <View style={styles.line}>
@@ -56,7 +56,7 @@ function Times({ chart, shown, state, name, leadHours }: Props & { shown: ChartI
         </Text>
         {shown.demo && <Mark icon="flask" tone="accent" label={words.t('charts.demo')} />}
       </View>
-      <View style={[styles.line, styles.second]}>
+      <View style={[styles.line, !isCached && styles.second]}>
         {valid && (
           <Text testID="chart-valid" size="micro" tone="quiet" style={styles.time}>
             {valid}
@@ -64,9 +64,9 @@ function Times({ chart, shown, state, name, leadHours }: Props & { shown: ChartI
         )}
         <Status state={state} />
       </View>
-      {state.image && state.isUnconfirmed && <Unconfirmed chart={chart} state={state} shown={shown} />}
+      {isCached && <Unconfirmed chart={chart} state={state} shown={shown} />}
       {state.notice && (
-        <View style={styles.line}>
+        <View style={styles.trouble}>
           <Text testID="chart-notice" size="caption" tone="warning" style={styles.reason}>
             {words.t(`charts.notice.${state.notice}`)}
           </Text>
@@ -101,7 +101,7 @@ function Status({ state: { hasNewer, status } }: Pick<Props, 'state'>): ReactNod
 const Mark = ({ icon, tone, label, testID }: Look & { label: string; testID?: string }): ReactNode => (
   <View testID={testID} style={styles.mark}>
     <Icon name={icon} size={12} tone={tone} />
-    <Text size="micro" tone={tone}>
+    <Text size="micro" tone={tone} style={styles.time}>
       {label}
     </Text>
   </View>
@@ -111,9 +111,9 @@ function Unconfirmed({ chart, shown, state: { failure, retry } }: Props & { show
   const words = useWords()
   const { t } = words
   return (
-    <View style={styles.line}>
+    <View style={styles.trouble}>
       <View style={styles.reason}>
-        <Pill label={cachedWords(shown.issue, words)} icon="cloud-offline" tone="warning" testID="chart-cached" />
+        <Mark label={cachedWords(shown.issue, words)} icon="cloud-offline" tone="warning" testID="chart-cached" />
         {failure && (
           <Text size="caption" tone="quiet">
             {t(`charts.failure.${failure}`)}
@@ -143,6 +143,7 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm, rowGap: 2 },
   second: { minHeight: typeScale.micro.lineHeight },
   time: { flexShrink: 1 },
-  mark: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
-  reason: { flexGrow: 1, flexShrink: 1, flexBasis: 200, gap: 2 },
+  mark: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  trouble: { flexDirection: 'row', alignItems: 'center' },
+  reason: { flex: 1, gap: 2 },
 })

@@ -14,7 +14,6 @@ export const STALL_LIMIT = 15_000
 
 export const http = create({
   baseURL: `${serverAddress.replace(/\/+$/, '')}/api`,
-  timeout: STALL_LIMIT,
   adapter: (config) => (config.onPart ? fetchInParts(config) : getAdapter('xhr')(config)),
 })
 
@@ -32,7 +31,7 @@ async function whileMoving<T>({ signal, ...config }: AxiosRequestConfig): Promis
   restartTimer()
   try {
     const watching = { onUploadProgress: restartTimer, onDownloadProgress: restartTimer }
-    return await http.request<T>({ ...config, ...watching, timeout: 0, signal: call.signal })
+    return await http.request<T>({ ...config, ...watching, signal: call.signal })
   } finally {
     isOver = true
     clearTimeout(timer)

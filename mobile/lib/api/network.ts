@@ -2,6 +2,8 @@
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo'
 import { createStore } from 'zustand'
 
+import { watchOnlineEvents } from '@/lib/platform/onlineEvents'
+
 // Left alone, NetInfo would probe a third party's address every minute.
 NetInfo.configure({ reachabilityShouldRun: () => false, useNativeReachability: false })
 
@@ -69,9 +71,9 @@ function noteHint({ type, isConnected, details }: NetInfoState): void {
 export const askForHint = (): Promise<void> => NetInfo.refresh().then(noteHint, () => undefined)
 
 export function watchNetwork(): () => void {
-  const stop = NetInfo.addEventListener(noteHint)
+  const stops = [NetInfo.addEventListener(noteHint), watchOnlineEvents(() => void askForHint())]
   return () => {
-    stop()
+    for (const stop of stops) stop()
     forgetSpeed()
     networkHint.setState(NO_HINT, true)
   }

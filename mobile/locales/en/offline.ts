@@ -31,7 +31,7 @@ export const offline = {
   heading: 'Save pins for offline',
   choice: { always: 'Always', wifi: 'Wi-Fi only', off: 'Off' },
   choiceHint: {
-    always: 'On mobile data, up to {{limit}} MB at a time',
+    always: 'On mobile data, up to {{limit}} MB an hour',
     wifi: 'On mobile data, only when you tap the line on Home',
     off: 'Only when you tap the line on Home',
   },

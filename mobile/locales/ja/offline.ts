@@ -33,8 +33,8 @@ export const offline: typeof english = {
   heading: 'ピン留めした図の自動保存',
   choice: { always: '常に保存', wifi: 'Wi-Fi接続時のみ', off: 'オフ' },
   choiceHint: {
-    always: 'モバイル通信では1回{{limit}}MBまで保存します',
-    wifi: 'モバイル通信では、ホームの保存状況をタップすると保存します',
+    always: 'モバイル通信では1時間に{{limit}}MBまで保存します',
+    wifi: 'モバイル通信ではホームからの手動保存のみです',
     off: 'ホームの保存状況をタップしたときだけ保存します',
   },
   used: '今月の通信量：{{size}}MB',

@@ -1,1 +1,0 @@
-export { ensureListedSheet } from './issues'

@@ -1,1 +1,0 @@
-export { useTimeChoices, type TimeChoices } from '@/lib/charts/issues'
