@@ -5,6 +5,7 @@ import type Animated from 'react-native-reanimated'
 import { Extrapolation, type AnimatedRef } from 'react-native-reanimated'
 import Sortable, { type DragMoveParams, type SortableGridRenderItem } from 'react-native-sortables'
 
+import { noteTilesInView } from '@/lib/offline/saving'
 import { placePin } from '@/lib/pins/actions'
 import { editing, selectPins, useEditing } from '@/lib/pins/editing'
 import { lightHaptic } from '@/lib/platform/haptics'
@@ -53,6 +54,7 @@ export function PinGrid({ chartIds, layout, scroller, hasScrolled, reveal }: Pro
   const [isDragging, setDragging] = useState(false)
   const isEditing = useEditing((state) => state.isEditing)
   const edges = useEdgeScrolling()
+  useEffect(() => noteTilesInView(screenful), [screenful])
   const total = chartIds.length
   const count = useGradualCount({
     total,

@@ -11,7 +11,7 @@ export type PictureStatus =
   | Freshness
   /** The server has not been heard lately enough to judge. */
   | 'checking'
-  /** A later issue is out, and has not arrived yet. */
+  /** The latest issue is known, and its picture has not arrived yet. */
   | 'updating'
   /** A later report exists that only the official page shows. */
   | 'newerReport'
@@ -61,7 +61,7 @@ export function statusOf(
   now: number,
 ): PictureStatus {
   if (waiting) return 'checking'
-  if (!issue) return failure ? 'missing' : 'checking'
+  if (!issue) return failure ? 'missing' : latest ? 'updating' : 'checking'
   if (failure && !sheet) return 'previewOnly'
   if (failure && (isUnanswered(failure) || failure === 'server')) return 'offlineCopy'
   if (heardAt === undefined) return 'checking'

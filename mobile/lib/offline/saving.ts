@@ -98,12 +98,16 @@ async function fetchPicture(picture: Picture, download: AbortController, isAsked
   if (isAsked || !choiceForbids()) noteSpent(bytes, isAsked)
 }
 
-const TILES_IN_VIEW = 6
+let tilesInView = 0
+
+/** How many tiles fill Home's first screen. */
+export const noteTilesInView = (count: number): void => void (tilesInView = count)
+
 const thumbnailsUnderWay = new Map<string, { download: AbortController; done: Promise<unknown> }>()
 
 /** On a thin link the tiles out of view wait for their sheets, which draw them as well. */
 async function fetchThumbnails(): Promise<void> {
-  const inView = keptCharts().slice(0, isThin() ? TILES_IN_VIEW : undefined)
+  const inView = keptCharts().slice(0, isThin() ? tilesInView : undefined)
   const pictures = inView.flatMap((chart) => latestPicture(chart, 'thumb')).filter(isWanted)
   const wanted = new Map(pictures.map((picture) => [pictureKey(picture), picture]))
   for (const [key, { download }] of thumbnailsUnderWay) if (!wanted.delete(key)) download.abort()
