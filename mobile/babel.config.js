@@ -1,1 +1,8 @@
-module.exports = { presets: ['babel-preset-expo'] }
+module.exports = (api) =>
+  api.caller((caller) => caller?.platform === 'web')
+    ? {
+        presets: [['babel-preset-expo', { worklets: false, reanimated: false }]],
+        // A browser has no second runtime to give a worklet's source to.
+        plugins: ['./plugins/laterScreens', ['react-native-worklets/plugin', { omitNativeOnlyData: true }]],
+      }
+    : { presets: ['babel-preset-expo'] }

@@ -14,11 +14,13 @@ export interface DeviceOptions extends DeviceState {
   viewport?: { width: number; height: number }
   pixelRatio?: number
   timezoneId?: string
+  /** Lets the service worker keep the app. It is off otherwise, since routes and byte counts cannot see past it. */
+  installs?: boolean
 }
 
 /** A new profile that has not loaded the app yet. `page.goto` takes the app's own paths. */
 export async function newDevice(browser: Browser, origin: string, options: DeviceOptions = {}): Promise<Page> {
-  const { viewport = PHONE, pixelRatio = 1, timezoneId } = options
+  const { viewport = PHONE, pixelRatio = 1, timezoneId, installs } = options
   const context = await browser.newContext({
     baseURL: origin,
     viewport,
@@ -26,6 +28,7 @@ export async function newDevice(browser: Browser, origin: string, options: Devic
     hasTouch: true,
     locale: 'en-GB',
     timezoneId,
+    serviceWorkers: installs ? 'allow' : 'block',
     storageState: {
       cookies: [],
       origins: [{ origin, localStorage: storedEntries(options).map(([name, value]) => ({ name, value })) }],

@@ -9,7 +9,7 @@ export const NOW = '2026-01-21T07:00:00.000Z'
 
 export interface Suite {
   stack: () => Stack
-  open: (path: string, device?: DeviceOptions) => Promise<Page>
+  open: (path: string, device?: DeviceOptions, origin?: string) => Promise<Page>
 }
 
 export function browserSuite(options: StackOptions = {}): Suite {
@@ -26,8 +26,8 @@ export function browserSuite(options: StackOptions = {}): Suite {
   afterAll(() => Promise.all([browser?.close(), stack?.stop()]))
   return {
     stack: () => stack,
-    async open(path, device) {
-      const page = await newDevice(browser, stack.url, device)
+    async open(path, device, origin = stack.url) {
+      const page = await newDevice(browser, origin, device)
       page.on('pageerror', (error) => errors.push(error.message))
       await page.goto(path)
       return page

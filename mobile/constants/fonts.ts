@@ -1,10 +1,9 @@
 // The bundled typefaces. Japanese glyphs come from the system.
 import type { Language } from '@chart-viewer/core'
-import { GeistMono_600SemiBold } from '@expo-google-fonts/geist-mono/600SemiBold'
-import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular'
-import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold'
 import Ionicons from '@expo/vector-icons/Ionicons'
 import { Platform, type TextStyle } from 'react-native'
+
+import { GeistMono_600SemiBold, Inter_400Regular, Inter_600SemiBold } from './fontFiles'
 
 export const fontFiles = { Inter_400Regular, Inter_600SemiBold, GeistMono_600SemiBold, ...Ionicons.font }
 

@@ -10,6 +10,15 @@ import { globSync } from 'tinyglobby'
 
 export const ROOT = fileURLToPath(new URL('../..', import.meta.url))
 
+export const APP_INPUTS = [
+  'mobile/**',
+  '!mobile/{node_modules,dist,ios,android,test}/**',
+  '!mobile/{expo-env.d.ts,*.tsbuildinfo}',
+  'core/src',
+  'pnpm-lock.yaml',
+]
+export const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', NODE_ENV: 'production' }
+
 export interface Step {
   name: string
   /** Globs, from the repository's root. */

@@ -1,13 +1,53 @@
-// The web app's build: Expo's export, compressed ahead of time, put where the launcher serves it.
+// The web app's build: Expo's export with its icons and service worker, compressed ahead of time, put where the launcher serves it.
+import { createHash } from 'node:crypto'
 import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises'
 import { dirname, join } from 'node:path'
 import { promisify } from 'node:util'
 import { brotliCompress, constants, gzip } from 'node:zlib'
 
+import { build } from 'esbuild'
+import sharp from 'sharp'
 import { glob } from 'tinyglobby'
 
 import { WEB_APP } from '../../server/src/lib/paths'
-import { ROOT, runTool, type Step } from './step'
+import { APP_INPUTS, EXPO_ENV, ROOT, runTool, type Step } from './step'
+
+// Expo exports only to a folder inside the app.
+const DRAFT = join(ROOT, 'mobile', 'dist', 'web')
+
+/** Metro has the page load whatever two screens share. The app is given the list instead, to load after Home. */
+async function postponeScripts(): Promise<void> {
+  const file = join(DRAFT, 'index.html')
+  const page = await readFile(file, 'utf8')
+  const [tag, shared] = /<script src="([^"]*__common-[^"]*)" defer><\/script>/.exec(page) ?? []
+  if (!tag) throw new Error('The exported page does not load a shared script in the way that this build knows.')
+  const scripts = (await glob('_expo/**/*.js', { cwd: DRAFT })).map((path) => `/${path}`).sort()
+  const list = JSON.stringify([shared, ...scripts.filter((path) => !page.includes(path))])
+  await writeFile(file, page.replace(tag, `<script id="later-scripts" type="application/json">${list}</script>`))
+}
+
+const drawIcon = (size: number): Promise<unknown> =>
+  sharp(join(ROOT, 'mobile', 'assets', 'icon.png'))
+    .resize(size)
+    .png({ palette: true })
+    .toFile(join(DRAFT, `icon-${size}.png`))
+
+async function bundleServiceWorker(): Promise<void> {
+  // These have their content in their names, so the worker can take them from the browser's cache.
+  const hashed = await glob('{_expo,assets}/**', { cwd: DRAFT, dot: true })
+  const revision = createHash('sha256')
+    .update(await readFile(join(DRAFT, 'index.html')))
+    .digest('hex')
+  const kept = [{ url: '/index.html', revision }, ...hashed.sort().map((path) => ({ url: `/${path}`, revision: null }))]
+  await build({
+    entryPoints: [join(ROOT, 'mobile', 'web', 'serviceWorker.ts')],
+    outfile: join(DRAFT, 'sw.js'),
+    bundle: true,
+    minify: true,
+    define: { 'self.__WB_MANIFEST': JSON.stringify(kept), 'process.env.NODE_ENV': '"production"' },
+    logLevel: 'error',
+  })
+}
 
 // The top quality takes ten times as long for a few percent.
 const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }
@@ -19,28 +59,19 @@ async function compress(file: string): Promise<void> {
 }
 
 async function exportWebApp(): Promise<void> {
-  // Expo exports only to a folder inside the app.
-  const draft = join(ROOT, 'mobile', 'dist', 'web')
-  const env = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', NODE_ENV: 'production' }
-  await runTool('mobile', 'expo', ['export', '--platform', 'web', '--output-dir', 'dist/web'], env)
-  const files = await glob('**/*.{js,css,html,json,svg,ttf,ico}', { cwd: draft, absolute: true, dot: true })
+  await runTool('mobile', 'expo', ['export', '--platform', 'web', '--output-dir', 'dist/web'], EXPO_ENV)
+  await Promise.all([postponeScripts(), drawIcon(192), drawIcon(512)])
+  await bundleServiceWorker()
+  const files = await glob('**/*.{js,css,html,json,svg,ttf,ico}', { cwd: DRAFT, absolute: true, dot: true })
   await Promise.all(files.map(compress))
   await rm(WEB_APP, { recursive: true, force: true })
   await mkdir(dirname(WEB_APP), { recursive: true })
-  await rename(draft, WEB_APP)
+  await rename(DRAFT, WEB_APP)
 }
 
 export const webStep: Step = {
   name: 'web app',
-  inputs: [
-    'mobile/**',
-    '!mobile/{node_modules,dist,ios,android,test,tests}/**',
-    '!mobile/**/*.test.*',
-    '!mobile/expo-env.d.ts',
-    'core/src',
-    'pnpm-lock.yaml',
-    'scripts/build/web.ts',
-  ],
+  inputs: [...APP_INPUTS, 'scripts/build/web.ts'],
   output: join(WEB_APP, 'index.html'),
   build: exportWebApp,
 }

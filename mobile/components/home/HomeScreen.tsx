@@ -4,7 +4,7 @@ import { LinearGradient } from 'expo-linear-gradient'
 import { router, Stack, useIsFocused } from 'expo-router'
 import { memo, useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from 'react'
 import { RefreshControl, StyleSheet, useWindowDimensions, View } from 'react-native'
-import Animated, { useAnimatedRef } from 'react-native-reanimated'
+import type Animated from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useStore } from 'zustand'
 
@@ -30,8 +30,8 @@ import { useIsTablet } from '@/lib/platform/window'
 import { EditBar } from './EditBar'
 import { gridLayout, MARGIN, type GridLayout } from './gridLayout'
 import { HomeHeader, LapseNotice } from './HomeHeader'
-import { PinGrid } from './PinGrid'
 import { SetsDialog } from './SetsDialog'
+import { PinGrid, Scroller, useScrollerRef } from './sorting'
 import { StarterList } from './StarterSets'
 
 const HEADERLESS = { headerShown: false }
@@ -62,7 +62,7 @@ export function HomeScreen(): ReactNode {
   const [isRefreshing, setRefreshing] = useState(false)
   const [dialog, setDialog] = useState<{ opensOn: Starter | null }>()
 
-  const scroller = useAnimatedRef<Animated.ScrollView>()
+  const scroller = useScrollerRef<Animated.ScrollView>()
   const place = useRef({ offset: 0, height: 0, headHeight: 0 })
   const [hasScrolled, setScrolled] = useState(false)
   const reveal = useCallback(
@@ -90,7 +90,7 @@ export function HomeScreen(): ReactNode {
   return (
     <Screen title={t('pins.home')} footer={<EditBar />}>
       <Stack.Screen options={HEADERLESS} />
-      <Animated.ScrollView
+      <Scroller
         ref={scroller}
         testID="home-scroll"
         contentContainerStyle={styles.content}
@@ -136,7 +136,7 @@ export function HomeScreen(): ReactNode {
           emptyMessage={isEmpty ? t(pinnedIds().length > 0 ? 'pins.sets.empty' : 'pins.empty') : undefined}
           onStarter={useCallback((opensOn) => setDialog({ opensOn }), [])}
         />
-      </Animated.ScrollView>
+      </Scroller>
       {top > 0 && (
         <View style={styles.veil}>
           <BlurView tint="dark" intensity={80} style={{ height: top }} />

@@ -6,9 +6,9 @@ import * as SplashScreen from 'expo-splash-screen'
 import { StatusBar } from 'expo-status-bar'
 import { memo, useEffect, useState, type ReactNode } from 'react'
 import { Platform, StyleSheet, View } from 'react-native'
-import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { useStore } from 'zustand'
 
+import { SendDialog } from '@/components/pins/SendDialog'
 import { Button } from '@/components/ui/Button'
 import { Notice } from '@/components/ui/Notice'
 import { tapWatch } from '@/components/ui/Pressable'
@@ -20,6 +20,7 @@ import { useWords } from '@/lib/i18n/language'
 import { disclaimerAccepted } from '@/lib/shell/disclaimer'
 import { prepareToDraw, startServices } from '@/lib/shell/startServices'
 
+import { GestureRoot } from './GestureRoot'
 import { useStackOptions } from './useStackOptions'
 import { Welcome } from './Welcome'
 
@@ -44,7 +45,7 @@ export function AppRoot(): ReactNode {
   }, [isReady])
 
   return (
-    <GestureHandlerRootView style={styles.root}>
+    <GestureRoot style={styles.root}>
       <View {...tapWatch} style={styles.root}>
         <StatusBar style="light" />
         {isReady && storage === 'loaded' && <LoadedApp />}
@@ -54,7 +55,7 @@ export function AppRoot(): ReactNode {
           </Notice>
         )}
       </View>
-    </GestureHandlerRootView>
+    </GestureRoot>
   )
 }
 
@@ -72,6 +73,7 @@ const LoadedApp = memo(function LoadedApp(): ReactNode {
           <Stack.Screen name="paywall" options={{ headerShown: false, animation: 'slide_from_bottom' }} />
           <Stack.Screen name="guide/[id]" options={{ presentation: 'modal' }} />
         </Stack>
+        <SendDialog />
       </ThemeProvider>
     </QueryClientProvider>
   )

@@ -1,7 +1,6 @@
 // The first-launch disclaimer, which must be acknowledged.
-import { Image } from 'expo-image'
 import type { ReactNode } from 'react'
-import { ScrollView, StyleSheet } from 'react-native'
+import { Image, ScrollView, StyleSheet } from 'react-native'
 import { SafeAreaView } from 'react-native-safe-area-context'
 
 import { Button } from '@/components/ui/Button'
@@ -17,7 +16,7 @@ export function Welcome(): ReactNode {
   return (
     <SafeAreaView style={styles.screen}>
       <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
-        <Image source={require('@/assets/mark.png')} accessibilityLabel="" style={styles.mark} />
+        <Image source={require('@/assets/mark.png')} aria-hidden style={styles.mark} />
         <Text role="heading" size="display" face="strong" style={styles.centred}>
           {t('common.appName')}
         </Text>

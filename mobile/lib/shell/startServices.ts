@@ -3,6 +3,7 @@ import { AppState } from 'react-native'
 
 import { onReconnect, watchNetwork } from '@/lib/api/network'
 import { persistQueries, queryClient } from '@/lib/api/queryClient'
+import { downloadProgress } from '@/lib/charts/downloads'
 import { keepNewestOf, repairCache } from '@/lib/charts/imageCache'
 import { logFault } from '@/lib/feedback/log'
 import { showToast } from '@/lib/feedback/toast'
@@ -10,9 +11,10 @@ import { words } from '@/lib/i18n/language'
 import { recoverDrafts } from '@/lib/ink/recovery'
 import { keepPinsFresh } from '@/lib/offline/refresh'
 import { pinnedIds, pins } from '@/lib/pins/store'
-import { warmFirstTiles } from '@/lib/pins/warmPictures'
+import { keepCropsTidy, prepareTiles } from '@/lib/pins/tilePictures'
 import { countAgainstLimits } from '@/lib/plan/access'
 import { checkEntitlement, watchExpiry } from '@/lib/plan/entitlement'
+import { keepAppCode } from '@/lib/platform/appCode'
 import { startClock, tick } from '@/lib/platform/clock'
 import { askToKeepStorage, watchUncaughtErrors } from '@/lib/platform/host'
 import { countReports, reports } from '@/lib/reports/store'
@@ -55,7 +57,7 @@ export async function prepareToDraw(): Promise<void> {
   keepNewestOf(pinnedIds)
   countAgainstLimits({ pinnedIds, reportCount: countReports, stores: [pins, reports] })
   await loadStorage()
-  await warmFirstTiles()
+  await prepareTiles()
 }
 
 export function startServices(): () => void {
@@ -68,12 +70,14 @@ export function startServices(): () => void {
   const stops = [
     watchUncaughtErrors((error) => logFault('uncaught', error)),
     keepWhatIsMade(),
+    keepAppCode(downloadProgress.subscribe),
     stopPersisting,
     startClock(),
     followOtherTabs(),
     watchExpiry(),
     watchNetwork(),
     keepPinsFresh(),
+    keepCropsTidy(),
     watchForeground(),
     onReconnect(() => void queryClient.invalidateQueries()),
     reportStorageTrouble(),

@@ -1,2 +1,0 @@
-// The dialog under its former name, until its last importers have moved.
-export { Dialog as Sheet } from './Dialog'

@@ -1,2 +1,0 @@
-// The launch's old name for preparing the tiles.
-export { prepareTiles as warmFirstTiles } from './tilePictures'
