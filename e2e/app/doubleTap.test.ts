@@ -66,3 +66,11 @@ test('quick taps on Next all count', async () => {
     await page.getByRole('radio', { checked: true }).getByText(code).waitFor()
   }
 })
+
+test.each(['click', 'key'])('a double click on a chart does not cost the next %s', async (input) => {
+  const page = await suite.open('/chart/asas')
+  await page.getByTestId('chart-image').waitFor()
+  await page.getByTestId('zoom-pane').dblclick()
+  await (input === 'key' ? page.getByTestId('action-times').press('Enter') : page.getByTestId('action-times').click())
+  await page.getByTestId('time-picker').waitFor()
+})

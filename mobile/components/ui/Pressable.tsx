@@ -1,6 +1,6 @@
 // Every pressable thing. It ignores the second tap of a double tap, which would land on whatever the first one moved there.
 import type { MouseEvent, ReactNode } from 'react'
-import { Pressable as NativePressable, type GestureResponderEvent, type PressableProps } from 'react-native'
+import { Platform, Pressable as NativePressable, type GestureResponderEvent, type PressableProps } from 'react-native'
 
 /** From one finger's landing to the next. */
 const DOUBLE_TAP_MS = 450
@@ -31,8 +31,11 @@ export const tapWatch = {
   },
   // The system counts a mouse's clicks. A browser also sends this after a finger's tap.
   onMouseDown({ detail }: MouseEvent): void {
-    current = { ...current, isSecond: !!current?.isSecond || detail > 1 }
+    const touch = current?.touch
+    current = { touch, isSecond: detail > 1 || (!!touch && follows(lastAdmitted?.touch, touch)) }
   },
+  // A browser's click that no pressable took, such as a double click on a chart, must not count against the next key.
+  onClick: Platform.OS === 'web' ? (): void => (current = undefined) : undefined,
 }
 
 /**
