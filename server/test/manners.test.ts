@@ -40,7 +40,7 @@ test.each([
   const issuesADay =
     { fxjp106: 8, fbos39: 8, 'qmcd98-rjfk': 4, feas502: 1, 'sea-temperature': 1, 'yellow-sand': 1 }[id] ?? 2
   // A cold server first reads each other slot as its run comes near, and so downloads the file that it then holds.
-  const filesAnIssue = id === 'yellow-sand' ? 3 : 1
+  const filesAnIssue = { 'yellow-sand': 3, 'qmcd98-rjfk': 2 }[id] ?? 1
   const firstLooks = { aupq35: 1, fxjp106: 7 }[id] ?? 0
   expect(downloads).toHaveLength((issuesADay + 1) * filesAnIssue + firstLooks)
 })
