@@ -1,5 +1,5 @@
 // The server is killed, starved of disk and cut off from its database, and recovers by itself.
-import { execFileSync, spawn } from 'node:child_process'
+import { execFileSync, fork, spawn } from 'node:child_process'
 import { once } from 'node:events'
 import { existsSync, mkdtempSync, readFileSync, rmSync } from 'node:fs'
 import { tmpdir } from 'node:os'
@@ -62,6 +62,21 @@ test('on a signal it finishes the requests in hand, frees its folder and exits w
   await stack.server.stop('SIGINT')
   expect(await inHand).toHaveLength(1)
   expect([stack.server.process.exitCode, existsSync(join(stack.dataDir, 'lock'))]).toEqual([0, false])
+})
+
+test('it outlives the reader of its log', async () => {
+  const { stack, agency, client } = await ownStack()
+  stack.server.process.stderr!.destroy()
+  agency.setFault('low-level', 'html')
+  for (const id of ['fbos03', 'fbos06', 'fbos09']) expect((await client.get(`/charts/${id}/times`)).status).toBe(502)
+})
+
+test('it does not outlive a parent that holds a channel to it', async () => {
+  const child = fork(LAUNCHER, ['--demo'], { env: { PORT: '0' }, execArgv: [], silent: true })
+  onTestFinished(() => void child.kill('SIGKILL'))
+  await once(child.stdout!, 'data')
+  child.disconnect()
+  expect(await once(child, 'exit')).toEqual([0, null])
 })
 
 test.skipIf(!onLinux)('a renderer that dies is replaced', async () => {

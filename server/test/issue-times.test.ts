@@ -8,7 +8,7 @@ import { readStamps } from '@chart-viewer/stand-ins/stamp'
 import { describe, expect, test } from 'vitest'
 
 import { RECORDING } from '../../e2e/support/stack'
-import { DATA, expectPicture, FBJP, INDEX, indexName, march, slot, ownStack, refusal, SLOWLY } from './support/charts'
+import { DATA, expectPicture, FBJP, INDEX, indexName, march, slot, ownStack, SLOWLY } from './support/charts'
 
 const QUICK = `${DATA}/yoho/data/wxchart/quick`
 const asasIndex = (...names: string[]) => ({ body: JSON.stringify({ asia: { now: names } }) })

@@ -3,7 +3,7 @@ import { DAY, findChart, HOUR, MINUTE, toMillis } from '@chart-viewer/core'
 import { sketch } from '@chart-viewer/stand-ins/sheets/sketch'
 import { expect, onTestFinished, test, vi } from 'vitest'
 
-import { DATA, march, WWW } from './support/charts'
+import { DATA, march, SLOWLY, WWW } from './support/charts'
 import { memoryTables, simulate } from './support/simulation'
 
 vi.spyOn(console, 'error').mockImplementation(() => {})
@@ -87,6 +87,7 @@ test('after a time without readers, an old issue is held back until the source h
   const { agency, open, server, moveTo } = await site('10T07:00')
   await open(server, 'aupq35')
   moveTo(march('14T07:00'))
-  agency.setFault('aupq35', 'hang')
+  agency.setFault('aupq35', { delayMs: 1500 })
   expect((await server.latest([findChart('aupq35')!])).get('aupq35')).toEqual({ pending: true })
+  await expect.poll(() => open(server, 'aupq35'), SLOWLY).toMatchObject(sheetOf('14T00:00'))
 })

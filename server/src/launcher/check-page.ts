@@ -10,7 +10,7 @@ export interface Finding {
 
 const STYLE = `
 body { margin: 0 1.5rem; font: 1rem/1.4 system-ui, sans-serif }
-section { display: grid; grid-template-columns: 21rem 1fr; gap: 1rem; padding: 1rem 0; border-top: 1px solid #888 }
+section { display: grid; grid-template-columns: 26rem 1fr; gap: 1rem; padding: 1rem 0; border-top: 1px solid #888 }
 header { position: sticky; top: 1rem; align-self: start }
 h2 { margin: 0 }
 p { margin: 0.4rem 0; overflow-wrap: anywhere }

@@ -79,4 +79,7 @@ async function main(): Promise<void> {
   if (mode !== 'demo') await warnIfOutOfReach(running)
 }
 
+// Unheard, a write to a closed log is thrown, Next.js logs that, and the two go round for ever.
+for (const stream of [process.stdout, process.stderr]) stream.on('error', () => {})
+
 main().catch(fail)
