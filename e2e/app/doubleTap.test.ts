@@ -2,27 +2,9 @@
 import { expect, test } from 'vitest'
 
 import { browserSuite } from '../support/suite'
-import { centreOf } from '../support/touch'
+import { centreOf, tapper } from '../support/touch'
 
 const suite = browserSuite()
-
-/** Taps that carry their own times, `gap` ms apart, however long the page takes over each. */
-async function tapper(page, pointer, gap = 150) {
-  const session = await page.context().newCDPSession(page)
-  let timestamp = Date.now() / 1000
-  let clickCount = 0
-  return async (point) => {
-    if (pointer === 'mouse') {
-      clickCount++
-      for (const type of ['mousePressed', 'mouseReleased'])
-        await session.send('Input.dispatchMouseEvent', { type, ...point, button: 'left', clickCount })
-      return
-    }
-    await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [point], timestamp })
-    await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [], timestamp: timestamp + 0.04 })
-    timestamp += gap / 1000
-  }
-}
 
 test.each(['finger', 'mouse'])('a %s that opens a dialog twice over does not close it again', async (pointer) => {
   const page = await suite.open('/settings/licences')

@@ -19,3 +19,29 @@ export const picturesLoaded = async (page: Page, count: number): Promise<void> =
     count,
     { timeout: 150_000 },
   ))
+
+/** Every tile is drawn, and can be lifted: the grid places them itself only once it has measured them. */
+export const gridReady = async (page: Page, count: number): Promise<void> =>
+  void (await page.waitForFunction((wanted) => {
+    const tiles = [...document.querySelectorAll('[data-testid^=pin-tile-]')]
+    return tiles.length === wanted && tiles.every((tile) => tile.closest('[style*="position: absolute"]'))
+  }, count))
+
+/** Of the first set. */
+export const storedOrder = (page: Page): Promise<string[]> =>
+  page.evaluate(() => {
+    const { v, data } = JSON.parse(localStorage.getItem('wcv/pins') ?? '')
+    return (v === 1 ? data : data[0].pins).map((pin: { chartDefId: string }) => pin.chartDefId)
+  })
+
+/** Stores sets by name, from any page of the app, and opens Home on them. */
+export async function storeSets(page: Page, sets: Record<string, string[]>): Promise<void> {
+  const createdAt = new Date(0).toISOString()
+  const data = Object.entries(sets).map(([name, chartIds]) => ({
+    id: name,
+    name,
+    pins: chartIds.map((chartDefId, order) => ({ id: `${name}-${order}`, chartDefId, order, createdAt })),
+  }))
+  await page.evaluate((text) => localStorage.setItem('wcv/pins', text), JSON.stringify({ v: 2, data }))
+  await page.goto('/')
+}

@@ -38,3 +38,25 @@ export async function fingersOn(page: Page): Promise<Fingers> {
     up: () => send('touchEnd', []),
   }
 }
+
+/** Taps that carry their own times, `gap` ms apart, however long the page takes over each. */
+export async function tapper(
+  page: Page,
+  pointer: 'finger' | 'mouse',
+  gap = 150,
+): Promise<(point: Point) => Promise<void>> {
+  const session = await page.context().newCDPSession(page)
+  let timestamp = Date.now() / 1000
+  let clickCount = 0
+  return async (point) => {
+    if (pointer === 'mouse') {
+      clickCount++
+      for (const type of ['mousePressed', 'mouseReleased'] as const)
+        await session.send('Input.dispatchMouseEvent', { type, ...point, button: 'left', clickCount })
+      return
+    }
+    await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [point], timestamp })
+    await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [], timestamp: timestamp + 0.04 })
+    timestamp += gap / 1000
+  }
+}
