@@ -7,9 +7,13 @@ import { tileViews } from '@/lib/charts/views'
 import { unpin } from '@/lib/pins/actions'
 import { partOf } from '@/lib/pins/tilePictures'
 import { files } from '@/lib/platform/files'
-import { shrinkPicture } from '@/lib/platform/pictures'
+import * as pictures from '@/lib/platform/pictures'
 
 import { api, launch, picturesIn, press, settle, start } from './support/app'
+
+let shrinkPicture
+beforeEach(() => void (shrinkPicture = jest.spyOn(pictures, 'shrinkPicture')))
+afterEach(() => shrinkPicture.mockRestore())
 
 const SIX = '2026-01-21T06:00:00.000Z'
 const tile = (id) => screen.getByTestId(`pin-tile-${id}`)
@@ -25,17 +29,17 @@ describe('a tile', () => {
     await settle()
     expect(within(tile('aupq35')).getByText('500 hPa')).toBeTruthy()
     expect(within(tile('aupq78')).getByText('850 hPa')).toBeTruthy()
-    expect(tile('fsas24')).toHaveTextContent(/Valid Thu 22 00:00 UTCRun 21 Jan 00:00 UTC$/)
+    expect(tile('fsas24')).toHaveTextContent(/Valid Thu 22 00:00 UTCRun 21 Jan 00:00 UTCNew$/)
     expect(tile('fsas24')).not.toHaveTextContent(/Current|Saved/)
     expect(tile('fsas24')).toHaveAccessibleName(/^FSAS24.*Valid Thu 22.*Run 21 Jan.*New, Current, Saved$/)
     expect(tile('radar')).not.toHaveTextContent(/UTC/)
 
     await start({ pro: true, pins: ['fsas24'], language: 'ja' })
-    expect(tile('fsas24')).toHaveTextContent(/22日\(木\) 9時の予想1月21日 9時 JST 初期値$/)
+    expect(tile('fsas24')).toHaveTextContent(/22日\(木\) 9時の予想1月21日 9時 JST 初期値新着$/)
     await press('pins-arrange')
     await press('tiles-compact')
     await launch()
-    expect(tile('fsas24')).toHaveTextContent(/1\/22 9時の予想1\/21 9時 初期値$/)
+    expect(tile('fsas24')).toHaveTextContent(/1\/22 9時の予想1\/21 9時 初期値新着$/)
   })
 
   test('draws a crop made once, never the sheet, and always of the issue that it names', async () => {

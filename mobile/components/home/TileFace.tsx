@@ -1,6 +1,7 @@
 // What a tile shows and says: a part of the chart with its label, a badge for an exception, the name and the times.
 import { useState, type ReactNode } from 'react'
 import { StyleSheet, View, type DimensionValue, type ViewStyle } from 'react-native'
+import { useStore } from 'zustand'
 
 import { FAMILY_ICONS } from '@/components/catalogue/familyIcons'
 import { Icon, type IconName } from '@/components/ui/Icon'
@@ -9,22 +10,45 @@ import { Skeleton } from '@/components/ui/Skeleton'
 import { Text } from '@/components/ui/Text'
 import { StoredImage } from '@/components/viewer/StoredImage'
 import { colors, radius, space, type Tone } from '@/constants/theme'
-import { briefTimes, labelOf, type BriefTimes } from '@/lib/charts/wording'
+import { briefTimes } from '@/lib/charts/wording'
 import { useZone } from '@/lib/charts/zone'
-import { useWords } from '@/lib/i18n/language'
+import { useWords, type Words } from '@/lib/i18n/language'
 import { stateWords, statusWords, useChartState, type ChartState, type ChartStatus } from '@/lib/offline/useChartState'
 import { useTilePicture, type Part, type TilePicture } from '@/lib/pins/tilePictures'
 
 import { CAPTION_PADDING, type GridLayout } from './gridLayout'
 
+interface Badge {
+  label: string
+  /** New has none. */
+  look?: { icon: IconName; tone: Tone }
+}
+
+/** One at most, the gravest. A tile with no picture says why in its caption. */
+function badgeOf(state: ChartState, words: Words): Badge | undefined {
+  const { chart, issue, status, isSaved, isNew } = state
+  if (!chart || !issue) return
+  const notSaved = { label: words.t('offline.notSaved'), look: { icon: 'cloud-offline', tone: 'warning' } } as const
+  if (status === 'previewOnly') return notSaved
+  if (status === 'late') return { label: statusWords(state, words), look: { icon: 'warning', tone: 'danger' } }
+  if (status === 'newerReport')
+    return { label: statusWords(state, words), look: { icon: 'alert-circle', tone: 'warning' } }
+  if (isNew) return { label: words.t('offline.new') }
+  return !isSaved && holdOn(chart) ? notSaved : undefined
+}
+
 interface Tile {
-  chartId: string
   state: ChartState
   picture: TilePicture
-  /** The level or element in view, where the sheet has others too. */
+  /** Over the picture's corner: the chart's code, and the level or element in view where the sheet has others too. */
+  code: string | undefined
   tag: string | undefined
-  times: BriefTimes | undefined
-  /** All of it, for a screen reader. */
+  title: string
+  valid: string | undefined
+  /** The issue's time, or why there is none. */
+  issued: string
+  badge: Badge | undefined
+  /** What it shows, in the same order for voice control, and then the whole state. */
   spoken: string
 }
 
@@ -34,44 +58,28 @@ export function useTile(chartId: string, isCompact: boolean): Tile {
   const zone = useZone()
   const state = useChartState(chartId)
   const picture = useTilePicture(chartId, state)
-  const { chart, issue } = state
+  // A sheet can be held back, or let go, with no change to its chart's state.
+  useStore(saving, ({ isCapped }) => isCapped)
+  useStore(savingChoice)
+
+  const { chart, issue, status } = state
   const panel = chart && chart.panels.length > 1 ? picture.part?.panel : undefined
-  const tag = panel?.tag[words.language]
-  const timesOf = (isTerse: boolean): BriefTimes | undefined =>
-    chart && issue && briefTimes(chart, issue, words, zone, panel?.leadHours ?? undefined, isTerse)
-  const inFull = timesOf(false)
-  const times = isCompact ? timesOf(true) : inFull
-  const spoken = [labelOf(chartId), tag, inFull?.valid, inFull?.issue, stateWords(state, words)]
-  return { chartId, state, picture, tag, times, spoken: spoken.filter(Boolean).join(words.t('offline.comma')) }
+  const times = chart && issue && briefTimes(chart, issue, words, zone, panel?.leadHours ?? undefined, isCompact)
+  const name = chart?.shortNames[words.language] ?? chartId.toUpperCase()
+  const shown = {
+    code: (!isCompact && chart?.code) || undefined,
+    tag: panel?.tag[words.language],
+    title: (isCompact && chart?.code) || name,
+    valid: times?.valid ?? undefined,
+    issued: times?.issue ?? (status === 'retired' ? words.t('pins.retired') : statusWords(state, words)),
+  }
+  const badge = badgeOf(state, words)
+  const inFull = stateWords(state, words)
+  const said = [...Object.values(shown), badge && !inFull.startsWith(badge.label) && badge.label, inFull, name]
+  return { state, picture, ...shown, badge, spoken: [...new Set(said.filter(Boolean))].join(', ') }
 }
 
-interface Look {
-  icon: IconName
-  tone: Tone
-}
-
-const EXCEPTIONS: Partial<Record<ChartStatus, Look>> = {
-  late: { icon: 'warning', tone: 'danger' },
-  newerReport: { icon: 'alert-circle', tone: 'warning' },
-}
 const BLANKS: Partial<Record<ChartStatus, IconName>> = { locked: 'lock-closed', retired: 'close-circle' }
-
-/** One at most, the gravest. */
-function Badge({ state }: { state: ChartState }): ReactNode {
-  const words = useWords()
-  const { status, isSaved, isNew, hold } = state
-  const exception = EXCEPTIONS[status]
-  const notSaved = <Pill label={words.t('offline.notSaved')} icon="cloud-offline" tone="warning" />
-  if (status === 'previewOnly') return notSaved
-  if (exception) return <Pill label={statusWords(state, words)} {...exception} />
-  if (isNew)
-    return (
-      <Text size="micro" face="strong" tone="onAccent" style={styles.new}>
-        {words.t('offline.new')}
-      </Text>
-    )
-  return !isSaved && hold && notSaved
-}
 
 const percent = (fraction: number): DimensionValue => `${100 * fraction}%`
 
@@ -113,6 +121,8 @@ function Blank({ state: { chart, status }, picture }: Tile): ReactNode {
   return <Icon name={BLANKS[status] ?? 'image-outline'} size={28} tone="quiet" />
 }
 
+const CODE = { face: 'figures', tone: 'accent' } as const
+
 interface Props {
   tile: Tile
   layout: GridLayout
@@ -120,27 +130,19 @@ interface Props {
 }
 
 export function TileFace({ tile, layout, showsBadge }: Props): ReactNode {
-  const words = useWords()
-  const { chartId, state, picture, tag, times } = tile
+  const { state, picture, code, tag, title, valid, issued, badge } = tile
   const { isCompact, pictureAspect, pictureHeight, captionHeight } = layout
-  const { chart, issue, status } = state
   const hasPicture = Boolean(picture.thumbnail ?? picture.crop)
-  const name = chart?.shortNames[words.language] ?? chartId.toUpperCase()
-  const cornerCode = isCompact ? undefined : chart?.code
+  const titleLook = title === state.chart?.code ? CODE : ({ face: 'strong' } as const)
   return (
-    <>
+    <View style={styles.face}>
       <View style={[styles.picture, hasPicture && styles.paper, { height: pictureHeight }]}>
         {hasPicture ? <PartOfChart picture={picture} frameAspect={pictureAspect} /> : <Blank {...tile} />}
-        {issue && showsBadge && (
-          <View style={styles.badge}>
-            <Badge state={state} />
-          </View>
-        )}
-        {(cornerCode || tag) && (
-          <View style={[styles.label, isCompact && styles.narrow]}>
-            {cornerCode && (
-              <Text size="micro" face="figures" tone="accent">
-                {cornerCode}
+        {(code ?? tag) && (
+          <View style={[styles.label, isCompact && styles.narrowLabel]}>
+            {code && (
+              <Text size="micro" {...CODE}>
+                {code}
               </Text>
             )}
             {tag && (
@@ -152,25 +154,32 @@ export function TileFace({ tile, layout, showsBadge }: Props): ReactNode {
         )}
       </View>
       <View style={[styles.caption, isCompact && styles.narrow, { minHeight: captionHeight }]}>
-        {isCompact && chart?.code ? (
-          <Text size="caption" face="figures" tone="accent">
-            {chart.code}
-          </Text>
-        ) : (
-          <Text size={isCompact ? 'caption' : 'small'} face="strong">
-            {name}
-          </Text>
-        )}
-        {times?.valid && <Text size="micro">{times.valid}</Text>}
-        <Text size="micro" tone={times && !times.valid ? 'text' : 'quiet'}>
-          {times?.issue ?? (status === 'retired' ? words.t('pins.retired') : statusWords(state, words))}
+        <Text size={isCompact ? 'caption' : 'small'} {...titleLook}>
+          {title}
+        </Text>
+        {valid && <Text size="micro">{valid}</Text>}
+        <Text size="micro" tone={state.issue && !valid ? 'text' : 'quiet'}>
+          {issued}
         </Text>
       </View>
-    </>
+      {badge && showsBadge && (
+        <View style={styles.badge}>
+          {badge.look ? (
+            <Pill label={badge.label} {...badge.look} />
+          ) : (
+            <Text size="micro" face="strong" tone="onAccent" style={styles.new}>
+              {badge.label}
+            </Text>
+          )}
+        </View>
+      )}
+    </View>
   )
 }
 
 const styles = StyleSheet.create({
+  // A browser ends a drag when the element under the finger is replaced, as a picture or a badge can be.
+  face: { pointerEvents: 'none' },
   picture: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden', backgroundColor: colors.raised },
   paper: { backgroundColor: colors.paper },
   part: { position: 'absolute', overflow: 'hidden' },
@@ -197,6 +206,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radius.control,
     backgroundColor: colors.card,
   },
+  narrowLabel: { paddingHorizontal: 6 },
   shrinks: { flexShrink: 1 },
   caption: { paddingHorizontal: space.sm, paddingTop: CAPTION_PADDING - 2, paddingBottom: CAPTION_PADDING + 2 },
   narrow: { paddingLeft: 6, paddingRight: 3 },
