@@ -1,7 +1,6 @@
 // What a tile shows and says: a part of the chart with its label, a badge for an exception, the name and the times.
 import { useState, type ReactNode } from 'react'
 import { StyleSheet, View, type DimensionValue, type ViewStyle } from 'react-native'
-import { useStore } from 'zustand'
 
 import { FAMILY_ICONS } from '@/components/catalogue/familyIcons'
 import { Icon, type IconName } from '@/components/ui/Icon'
@@ -10,6 +9,7 @@ import { Skeleton } from '@/components/ui/Skeleton'
 import { Text } from '@/components/ui/Text'
 import { StoredImage } from '@/components/viewer/StoredImage'
 import { colors, radius, space, type Tone } from '@/constants/theme'
+import { unbroken } from '@/lib/catalogue/unbroken'
 import { briefTimes } from '@/lib/charts/wording'
 import { useZone } from '@/lib/charts/zone'
 import { useWords, type Words } from '@/lib/i18n/language'
@@ -26,15 +26,15 @@ interface Badge {
 
 /** One at most, the gravest. A tile with no picture says why in its caption. */
 function badgeOf(state: ChartState, words: Words): Badge | undefined {
-  const { chart, issue, status, isSaved, isNew } = state
-  if (!chart || !issue) return
+  const { issue, status, isSaved, isNew, hold } = state
+  if (!issue) return
   const notSaved = { label: words.t('offline.notSaved'), look: { icon: 'cloud-offline', tone: 'warning' } } as const
   if (status === 'previewOnly') return notSaved
   if (status === 'late') return { label: statusWords(state, words), look: { icon: 'warning', tone: 'danger' } }
   if (status === 'newerReport')
     return { label: statusWords(state, words), look: { icon: 'alert-circle', tone: 'warning' } }
   if (isNew) return { label: words.t('offline.new') }
-  return !isSaved && holdOn(chart) ? notSaved : undefined
+  return !isSaved && hold ? notSaved : undefined
 }
 
 interface Tile {
@@ -58,9 +58,6 @@ export function useTile(chartId: string, isCompact: boolean): Tile {
   const zone = useZone()
   const state = useChartState(chartId)
   const picture = useTilePicture(chartId, state)
-  // A sheet can be held back, or let go, with no change to its chart's state.
-  useStore(saving, ({ isCapped }) => isCapped)
-  useStore(savingChoice)
 
   const { chart, issue, status } = state
   const panel = chart && chart.panels.length > 1 ? picture.part?.panel : undefined
@@ -116,7 +113,7 @@ function PartOfChart({ picture, frameAspect }: { picture: TilePicture; frameAspe
 }
 
 function Blank({ state: { chart, status }, picture }: Tile): ReactNode {
-  if (status === 'checking' || picture.isCropComing) return <Skeleton style={StyleSheet.absoluteFill} />
+  if (status === 'checking' || status === 'updating' || picture.isCropComing) return <Skeleton style={StyleSheet.absoluteFill} />
   if (chart?.isExternalPage) return <Icon name={FAMILY_ICONS[chart.family]} size={32} />
   return <Icon name={BLANKS[status] ?? 'image-outline'} size={28} tone="quiet" />
 }
@@ -155,7 +152,7 @@ export function TileFace({ tile, layout, showsBadge }: Props): ReactNode {
       </View>
       <View style={[styles.caption, isCompact && styles.narrow, { minHeight: captionHeight }]}>
         <Text size={isCompact ? 'caption' : 'small'} {...titleLook}>
-          {title}
+          {unbroken(title)}
         </Text>
         {valid && <Text size="micro">{valid}</Text>}
         <Text size="micro" tone={state.issue && !valid ? 'text' : 'quiet'}>
