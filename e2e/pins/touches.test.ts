@@ -46,6 +46,14 @@ test('a finger that rests low on the last row in view scrolls nothing and change
   expect([await tileOrder(page), await storedOrder(page)]).toEqual([TWENTY, TWENTY])
 })
 
+test('a finger that rests where the remove badge appears removes nothing', async () => {
+  const page = await openHome()
+  const { x, y } = await tile(page, TWENTY[2]).boundingBox()
+  await (await hold(page, { x: x + 20, y: y + 20 }, 500)).up()
+  await page.getByTestId('pins-done').click()
+  expect(await storedOrder(page)).toEqual(TWENTY)
+})
+
 test('a tile dragged onto its neighbour beside the edit bar takes that place, and Undo takes it back', async () => {
   const page = await openHome()
   const from = { x: 100, y: 660 }

@@ -45,10 +45,11 @@ function Tools(): ReactNode {
   const { t } = useWords()
   const ids = useShownIds()
   const chartIds = useEditing((state) => state.selectedIds)
+  const isLifted = useEditing((state) => state.liftedId !== null)
   const [only, another] = chartIds
   const place = only && !another ? ` · ${ids.indexOf(only) + 1} / ${ids.length}` : ''
   return (
-    <View testID="edit-bar" style={styles.bar}>
+    <View testID="edit-bar" style={[styles.bar, isLifted && styles.deaf]}>
       <View style={styles.group}>
         {MOVES.map((move) => (
           <IconButton
@@ -106,6 +107,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.bar,
   },
   group: { flexGrow: 1, flexShrink: 1, flexBasis: 300, flexDirection: 'row', alignItems: 'center', paddingVertical: 2 },
+  deaf: { pointerEvents: 'none' },
   tool: { flex: 1 },
   selection: { flex: 1 },
 })

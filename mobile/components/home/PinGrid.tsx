@@ -7,7 +7,7 @@ import Sortable, { type DragMoveParams, type SortableGridRenderItem } from 'reac
 
 import { noteTilesInView } from '@/lib/offline/saving'
 import { placePin } from '@/lib/pins/actions'
-import { editing, selectPins, useEditing } from '@/lib/pins/editing'
+import { dropPin, editing, liftPin, useEditing } from '@/lib/pins/editing'
 import { lightHaptic } from '@/lib/platform/haptics'
 import { useGradualCount } from '@/lib/shell/useGradualCount'
 
@@ -51,7 +51,7 @@ interface Props {
 
 export function PinGrid({ chartIds, layout, scroller, hasScrolled, reveal }: Props): ReactNode {
   const { columns, gap, screenful, tileHeight } = layout
-  const [isDragging, setDragging] = useState(false)
+  const isDragging = useEditing((state) => state.liftedId !== null)
   const isEditing = useEditing((state) => state.isEditing)
   const edges = useEdgeScrolling()
   useEffect(() => noteTilesInView(screenful), [screenful])
@@ -104,13 +104,12 @@ export function PinGrid({ chartIds, layout, scroller, hasScrolled, reveal }: Pro
         onDragStart={({ key }) => {
           lightHaptic()
           edges.rest()
-          selectPins([key])
-          setDragging(true)
+          liftPin(key)
         }}
         onDragMove={edges.follow}
         onOrderChange={lightHaptic}
         onDragEnd={({ key, fromIndex, toIndex }) => {
-          setDragging(false)
+          dropPin()
           edges.rest()
           if (fromIndex !== toIndex) placePin(key, toIndex)
         }}

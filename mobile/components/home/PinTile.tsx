@@ -34,18 +34,18 @@ function useTap(chartId: string): { tap: GestureType; isPressed: boolean } {
   const [isPressed, setPressed] = useState(false)
   const tap = useMemo(() => {
     // A lift selects the tile, and its release must not count as a tap too.
-    const touch = { editing: editing.getState() }
+    const touch = { selectedIds: editing.getState().selectedIds }
     return Gesture.Tap()
       .runOnJS(true)
       .maxDistance(TREMBLE)
       .shouldCancelWhenOutside(false)
       .simultaneousWithExternalGesture(drag as GestureType)
       .onBegin(() => {
-        touch.editing = editing.getState()
+        touch.selectedIds = editing.getState().selectedIds
         setPressed(true)
         warmSheet(chartId)
       })
-      .onStart(() => touch.editing === editing.getState() && admitTap() && activate(chartId))
+      .onStart(() => touch.selectedIds === editing.getState().selectedIds && admitTap() && activate(chartId))
       .onFinalize(() => setPressed(false))
   }, [chartId, drag])
   return { tap, isPressed }
@@ -63,6 +63,7 @@ export const PinTile = memo(function PinTile({ chartId, layout, heights }: Props
   const tile = useTile(chartId, layout.isCompact)
   const isEditing = useEditing((state) => state.isEditing)
   const isSelected = useEditing((state) => state.selectedIds.includes(chartId))
+  const isLifted = useEditing((state) => state.liftedId === chartId)
   const { tap, isPressed } = useTap(chartId)
 
   const actions: Record<string, () => void> = {
@@ -115,7 +116,7 @@ export const PinTile = memo(function PinTile({ chartId, layout, heights }: Props
           )}
         </View>
       </GestureDetector>
-      {(isEditing || !tile.state.chart) && (
+      {(isEditing || !tile.state.chart) && !isLifted && (
         <Pressable
           role="button"
           aria-label={t('pins.remove', { chart: labelOf(chartId) })}

@@ -62,7 +62,7 @@ export function useTile(chartId: string, isCompact: boolean): Tile {
   const { chart, issue, status } = state
   const panel = chart && chart.panels.length > 1 ? picture.part?.panel : undefined
   const times = chart && issue && briefTimes(chart, issue, words, zone, panel?.leadHours ?? undefined, isCompact)
-  const name = chart?.shortNames[words.language] ?? chartId.toUpperCase()
+  const name = unbroken(chart?.shortNames[words.language] ?? chartId.toUpperCase())
   const shown = {
     code: (!isCompact && chart?.code) || undefined,
     tag: panel?.tag[words.language],
@@ -113,7 +113,8 @@ function PartOfChart({ picture, frameAspect }: { picture: TilePicture; frameAspe
 }
 
 function Blank({ state: { chart, status }, picture }: Tile): ReactNode {
-  if (status === 'checking' || status === 'updating' || picture.isCropComing) return <Skeleton style={StyleSheet.absoluteFill} />
+  if (status === 'checking' || status === 'updating' || picture.isCropComing)
+    return <Skeleton style={StyleSheet.absoluteFill} />
   if (chart?.isExternalPage) return <Icon name={FAMILY_ICONS[chart.family]} size={32} />
   return <Icon name={BLANKS[status] ?? 'image-outline'} size={28} tone="quiet" />
 }
@@ -152,7 +153,7 @@ export function TileFace({ tile, layout, showsBadge }: Props): ReactNode {
       </View>
       <View style={[styles.caption, isCompact && styles.narrow, { minHeight: captionHeight }]}>
         <Text size={isCompact ? 'caption' : 'small'} {...titleLook}>
-          {unbroken(title)}
+          {title}
         </Text>
         {valid && <Text size="micro">{valid}</Text>}
         <Text size="micro" tone={state.issue && !valid ? 'text' : 'quiet'}>

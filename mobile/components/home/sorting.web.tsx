@@ -6,6 +6,7 @@ import { ScrollView, StyleSheet, View } from 'react-native'
 import { later } from '@/components/shell/later.web'
 import { Pressable } from '@/components/ui/Pressable'
 import { colors, radius } from '@/constants/theme'
+import { TIME_FOR_CLICK } from '@/lib/pins/editing'
 import { openChart } from '@/lib/shell/navigation'
 
 import type { GridLayout } from './gridLayout'
@@ -16,8 +17,6 @@ export const Scroller = ScrollView
 export const useScrollerRef = (): RefObject<ScrollView | null> => useRef(null)
 
 const TIME_FOR_PICTURES = 300
-/** A click follows its finger's lifting by a moment. */
-const TIME_FOR_CLICK = 100
 
 const useGrid = later(() => import('./LateGrid.web').then((module) => module.LateGrid))
 
