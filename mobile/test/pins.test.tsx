@@ -21,7 +21,7 @@ describe('the limit', () => {
   test('a fifth pin opens the Paywall, and the count stays at four', async () => {
     await start({ pins: FOUR }, '/catalogue')
     await press('pin-toggle-fsas24-japan')
-    expect(screen.getByTestId('paywall-reason')).toHaveTextContent(/4 pins.*FSAS24/)
+    expect(screen.getByTestId('paywall-reason')).toHaveTextContent(/pins 4 charts.*FSAS24/)
     await press('paywall-close')
     await launch()
     expect(order()).toEqual(FOUR)

@@ -81,7 +81,7 @@ describe('a tile', () => {
     const box = panels.find(({ levels, leadHours }) => levels.includes(500) && leadHours === 24).tileBox
     await act(() => tileViews.save({ fxfe502: { page: layout.page, box } }))
     await settle()
-    expect(tile('fxfe502')).toHaveTextContent(/500 vorticity.*Valid Thu 22 00:00 UTC/)
+    expect(tile('fxfe502')).toHaveTextContent(/500 vort.*Valid Thu 22 00:00 UTC/)
     expect(shrinkPicture).toHaveBeenLastCalledWith(expect.anything(), expect.any(Number), box)
   })
 
