@@ -64,7 +64,7 @@ export const pins = {
       delete: 'Delete {{set}}',
     },
     another: 'Change set',
-    send: 'Move or copy to another set',
+    send: 'Move or copy to set',
     sendCaption: 'To set',
     way: { move: 'Move to', copy: 'Copy to' },
     sent: { move: 'Moved {{chart}} to {{set}}', copy: 'Copied {{chart}} to {{set}}' },

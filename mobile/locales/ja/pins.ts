@@ -66,7 +66,7 @@ export const pins: typeof english = {
       delete: '「{{set}}」を削除',
     },
     another: 'セットを変更',
-    send: '別のセットへ移動またはコピー',
+    send: 'セットへ移動またはコピー',
     sendCaption: 'セットへ',
     way: { move: '移動', copy: 'コピー' },
     sent: { move: '{{chart}}を「{{set}}」に移動しました', copy: '{{chart}}を「{{set}}」にコピーしました' },
