@@ -53,6 +53,16 @@ export const chartContract = (transport: Transport) =>
       expect(wholePngSize((await api.call(`${address}&size=small`)).bytes)).toEqual({ width: 600, height: 512 })
     })
 
+    test('the rest of an image is sent only to one who has the start of the same bytes', async () => {
+      const address = `GET /charts/asas/image?time=${RUN}&revision=${(await issuesOf('asas'))[0].revision}`
+      const { bytes, headers } = await api.call(address)
+      const restOf = (tag: string) => api.call(address, undefined, { range: 'bytes=100-', 'if-range': tag })
+      const rest = await restOf(headers.get('etag')!)
+      expect(rest.headers.get('content-range')).toBe(`bytes 100-${bytes.length - 1}/${bytes.length}`)
+      expect(rest.bytes.equals(bytes.subarray(100))).toBe(true)
+      expect((await restOf('"other"')).bytes.equals(bytes)).toBe(true)
+    })
+
     test('latest answers for each id by itself', () =>
       vi.waitFor(
         async () => {
