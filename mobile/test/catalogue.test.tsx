@@ -194,6 +194,13 @@ describe('gating', () => {
     )
   })
 
+  test.each(['terms', 'privacy'])('the Paywall says how the plan renews, and links the %s page', async (page) => {
+    const app = await start({}, '/paywall')
+    expect(screen.getByText(/Renews each month until you cancel/)).toBeTruthy()
+    await press(`paywall-${page}`)
+    expect(app.getPathname()).toBe(`/${page}`)
+  })
+
   test('a monthly subscriber is offered the one-time unlock, and its owner nothing', async () => {
     await start({ pro: toIso(Date.now() + DAY) }, '/settings')
     await press('settings-unlock')

@@ -8,7 +8,7 @@ import { atLevel } from './figures'
 import { meaningOf, weighByTargets, type Meaning } from './meaning'
 import { meaningsOf, PLACES } from './places'
 import { inKana, japaneseWords } from './readings'
-import { fromRomaji, isKana, keyOf, soundOf, stemsOf } from './text'
+import { fromRomaji, isKana, isLatin, keyOf, soundOf, stemsOf } from './text'
 import { FILLER, HINTS, PERIODS, SUBJECTS, type Subject } from './vocabulary'
 
 /** Each lookup gives null for a word that is not known, and no meanings for one that asks for nothing. */
@@ -22,19 +22,19 @@ export interface Dictionary {
 }
 
 const BY_CODE = both('Its code', 'コードが一致')
+const MOST_COMPLETIONS = 10
 const IN_NAME = 0.7
 const IN_PURPOSE = 0.4
 
 const codesOf = ({ code, id, aliases }: ChartDef): string[] =>
   code ? [code, id, ...code.split(' '), ...aliases.filter((alias) => /^[A-Z]+\d+$/.test(alias))].map(keyOf) : []
 
-const wordsIn = (texts: string[]): string[] =>
-  texts.flatMap((text) => [...(text.match(/[A-Za-z]{3,}/g) ?? []), ...japaneseWords(text)])
+const wordsIn = (text: string): string[] => [...(text.match(/[A-Za-z]{3,}/g) ?? []), ...japaneseWords(text)]
 
 function chartsByWord(charts: readonly ChartDef[], read: (chart: ChartDef) => string[]): Map<string, Set<ChartDef>> {
   const found = new Map<string, Set<ChartDef>>()
   for (const chart of charts) {
-    for (const word of wordsIn(read(chart))) {
+    for (const word of read(chart).flatMap(wordsIn)) {
       const plain = word.toLowerCase()
       found.set(plain, (found.get(plain) ?? new Set<ChartDef>()).add(chart))
     }
@@ -52,8 +52,10 @@ export function createDictionary(charts: readonly ChartDef[]): Dictionary {
     void map.set(key, [...new Set([...(map.get(key) ?? []), ...meanings])])
 
   function add(word: string, ...meanings: Meaning[]): void {
-    const [key, reading] = [keyOf(word), keyOf(inKana(word))]
+    const key = keyOf(word)
     join(words, key, meanings)
+    if (isLatin(key)) return
+    const reading = keyOf(inKana(word))
     if (!isKana(reading) || reading.length < 2) return
     join(words, reading, meanings)
     join(sounds, soundOf(reading), meanings)
@@ -99,7 +101,7 @@ export function createDictionary(charts: readonly ChartDef[]): Dictionary {
   const whole = (key: string): Meaning[] | null =>
     words.get(key) ??
     (filler.has(key) ? [] : null) ??
-    stemsOf(key).flatMap((stem) => (filler.has(stem) ? [[]] : words.has(stem) ? [words.get(stem) ?? []] : []))[0] ??
+    (isLatin(key) ? stemsOf(key) : []).flatMap((stem) => (filler.has(stem) ? [[]] : words.has(stem) ? [words.get(stem) ?? []] : []))[0] ??
     null
 
   for (const [word, named] of chartsByWord(charts, ({ names, shortNames }) => [
@@ -142,7 +144,9 @@ export function createDictionary(charts: readonly ChartDef[]): Dictionary {
   function byStart(key: string): Meaning[] | null {
     const code = inCodes(key)
     // A first letter or two are more often a code's than a word's.
-    const meanings = new Set(code && key.length < 3 ? [] : [...words.atPrefix(key).values()].flat())
+    const longer = code && key.length < 3 ? [] : [...words.atPrefix(key)]
+    const nearest = longer.sort(([a], [b]) => a.length - b.length).slice(0, MOST_COMPLETIONS)
+    const meanings = new Set(nearest.flatMap(([, meant]) => meant))
     if (code) meanings.add(code)
     return meanings.size > 0 ? [...meanings] : null
   }

@@ -127,10 +127,17 @@ const PATTERNS: [string, Reader][] = [
 const END = '(?!(?<=[a-z])[a-z]|(?<=\\d)\\d)'
 const READERS = PATTERNS.map(([source, read]) => ({ pattern: new RegExp(source + END, 'y'), read }))
 
+/** One object for one meaning, so that its charts are weighed once and not on every keystroke. */
+const meanings = new Map<string, Meaning>()
+
 /** Each figure that begins at `start` of the folded text. */
 export const figuresAt = (text: string, start: number, now: number): { end: number; meaning: Meaning }[] =>
   READERS.flatMap(({ pattern, read }) => {
     pattern.lastIndex = start
     const match = pattern.exec(text)
-    return match ? { end: pattern.lastIndex, meaning: read(match[1] ?? '', now) } : []
+    if (!match) return []
+    const meaning = read(match[1] ?? '', now)
+    const known = meanings.get(meaning.label.en) ?? meaning
+    meanings.set(known.label.en, known)
+    return { end: pattern.lastIndex, meaning: known }
   })

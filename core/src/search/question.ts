@@ -2,7 +2,7 @@
 import type { Dictionary } from './dictionary'
 import { figuresAt } from './figures'
 import type { Meaning } from './meaning'
-import { fold, fromRomaji, isKana, isLatin, stemsOf, tidy, unitsOf, type Unit } from './text'
+import { fold, fromRomaji, isKana, isLatin, stemsOf, tidy, unitsOf } from './text'
 
 export interface Term {
   /** As it was typed. */
@@ -22,7 +22,6 @@ interface Step {
 const COST = { figure: 0.9, word: 1, sound: 1.2, start: 1.6, slip: 2.2, unknown: 3 }
 const MOST_UNITS = 16
 
-const isJapanese = (unit: Unit | undefined): boolean => unit !== undefined && unit.text >= '\u3005'
 const scriptOf = (letter = ''): string =>
   /[ァ-ヴー]/.test(letter)
     ? 'katakana'
@@ -94,9 +93,9 @@ export function readQuestion(question: string, dictionary: Dictionary, now: numb
     const mayBeCutShort = isLast ? from === 0 || key.length > 2 || !runsOn(from) : span.length === 1 && key.length > 3
     const begun = mayBeCutShort ? dictionary.byStart(key) : null
     if (begun) return { cost: COST.start, meanings: begun }
-    const maySlip =
-      key.length > (scriptAt(from) === 'kanji' ? 2 : 3) &&
-      (isJapanese(span[0]) ? isWholeRun : isOneWord || span.length === 2)
+    // A slip is looked for in one word of one script, or in a code.
+    const isOneScript = isWholeRun && span.every((_, index) => index === 0 || runsOn(from + index))
+    const maySlip = (isOneScript || /^[a-z]{2,5}\d{1,4}$/.test(key)) && key.length > (scriptAt(from) === 'kanji' ? 2 : 3)
     if (!maySlip || (isLatin(key) && readRomaji(key, dictionary).length > 0)) return null
     const meant = dictionary.despiteSlip(key)
     return meant && { cost: COST.slip, meanings: meant }

@@ -181,6 +181,8 @@ export function Paywall({ intent, onClose, onUnlocked }: Props): ReactNode {
             disabled={purchase.isBusy}
             onPress={purchase.restore}
           />
+          <Button kind="plain" label={t('settings.termsOfUse')} testID="paywall-terms" onPress={() => router.push('/terms')} />
+          <Button kind="plain" label={t('settings.privacy')} testID="paywall-privacy" onPress={() => router.push('/privacy')} />
         </View>
       </ScrollView>
       <View style={styles.footer}>
