@@ -111,6 +111,9 @@ describe('finding a chart', () => {
     expect(app.getPathname()).toBe('/catalogue')
     await press('guide-pin')
     expect(screen.getByTestId('pin-toggle-fsas48')).toBeChecked()
+    await type('相当温位')
+    await settle(500)
+    expect(screen.getByTestId('guide-pane')).toHaveTextContent(/^FXJP854/)
   })
 
   test('a cell of the level grid opens its panel, and shows its lock and its pin', async () => {

@@ -101,7 +101,9 @@ export function createDictionary(charts: readonly ChartDef[]): Dictionary {
   const whole = (key: string): Meaning[] | null =>
     words.get(key) ??
     (filler.has(key) ? [] : null) ??
-    (isLatin(key) ? stemsOf(key) : []).flatMap((stem) => (filler.has(stem) ? [[]] : words.has(stem) ? [words.get(stem) ?? []] : []))[0] ??
+    (isLatin(key) ? stemsOf(key) : []).flatMap((stem) =>
+      filler.has(stem) ? [[]] : words.has(stem) ? [words.get(stem) ?? []] : [],
+    )[0] ??
     null
 
   for (const [word, named] of chartsByWord(charts, ({ names, shortNames }) => [

@@ -95,7 +95,8 @@ export function readQuestion(question: string, dictionary: Dictionary, now: numb
     if (begun) return { cost: COST.start, meanings: begun }
     // A slip is looked for in one word of one script, or in a code.
     const isOneScript = isWholeRun && span.every((_, index) => index === 0 || runsOn(from + index))
-    const maySlip = (isOneScript || /^[a-z]{2,5}\d{1,4}$/.test(key)) && key.length > (scriptAt(from) === 'kanji' ? 2 : 3)
+    const maySlip =
+      (isOneScript || /^[a-z]{2,5}\d{1,4}$/.test(key)) && key.length > (scriptAt(from) === 'kanji' ? 2 : 3)
     if (!maySlip || (isLatin(key) && readRomaji(key, dictionary).length > 0)) return null
     const meant = dictionary.despiteSlip(key)
     return meant && { cost: COST.slip, meanings: meant }

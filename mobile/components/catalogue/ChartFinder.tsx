@@ -1,6 +1,6 @@
 // The search field and what it finds; with nothing typed, the list or a grid. A keystroke redraws nothing outside it.
 import { CATALOGUE, type ChartDef } from '@chart-viewer/core'
-import { memo, useCallback, useDeferredValue, useMemo, useRef, useState, type ReactNode } from 'react'
+import { memo, useCallback, useDeferredValue, useEffect, useMemo, useRef, useState, type ReactNode } from 'react'
 import { ScrollView, StyleSheet, useWindowDimensions, View, type TextInput } from 'react-native'
 
 import { ChartGuide } from '@/components/guide/ChartGuide'
@@ -22,7 +22,9 @@ import { RecentCharts } from './RecentCharts'
 import { SearchField } from './SearchField'
 
 const NARROWEST_COLUMN = 360
-const LIST_PANE = 380
+const LIST_PANE = 400
+/** How long the results must stand before the guide beside them follows. */
+const TYPING_PAUSE = 400
 
 const showGuide = ({ id }: ChartDef): void => openGuide(id)
 
@@ -69,6 +71,17 @@ export function ChartFinder(): ReactNode {
   const question = useMemo(() => ({ filter, answer }), [filter, answer])
   // The rows come first; the counts follow a frame later.
   const found = useDeferredValue(useMemo(() => answer?.matches.map(({ chart }) => chart), [answer]))
+
+  const following = useRef<ReturnType<typeof setTimeout>>(undefined)
+  const best = hasPane ? answer?.matches[0]?.chart : undefined
+  useEffect(() => {
+    following.current = best && setTimeout(() => setChosen(best), TYPING_PAUSE)
+    return () => clearTimeout(following.current)
+  }, [best])
+  const choose = useCallback((chart: ChartDef) => {
+    clearTimeout(following.current)
+    setChosen(chart)
+  }, [])
 
   const header = useMemo(() => {
     if (!answer) {
@@ -136,7 +149,7 @@ export function ChartFinder(): ReactNode {
               header={header}
               isTyping={isTyping}
               explained={hasPane ? chosen : null}
-              onExplain={hasPane ? setChosen : showGuide}
+              onExplain={hasPane ? choose : showGuide}
               onToggleSeries={toggleSeries}
             />
           ) : (
@@ -151,7 +164,7 @@ export function ChartFinder(): ReactNode {
             </Notice>
           )}
         </View>
-        {hasPane && <GuidePane chart={chosen} onChoose={setChosen} />}
+        {hasPane && <GuidePane chart={chosen} onChoose={choose} />}
       </View>
     </>
   )

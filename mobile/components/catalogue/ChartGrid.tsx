@@ -16,7 +16,7 @@ import { useIsLocked } from '@/lib/plan/access'
 import { openChart } from '@/lib/shell/navigation'
 
 const NARROWEST_CELL = 66
-const NARROWEST_FREE_CELL = 104
+const WORDY_CELL = 104
 const NAME_WIDTH = 56
 /** Larger text would leave a phone fewer columns than a table has. The list scales in full. */
 const MOST_SCALE = 1.15
@@ -92,6 +92,7 @@ interface BodyProps {
 
 function TableBody({ table: { columns, rows }, onExplain }: BodyProps): ReactNode {
   const pinnedIds = usePinnedIds()
+  const hasShortTitles = rows.every(({ cells }) => cells.flat().every(({ title }) => /^[ -~°]{1,8}$/.test(title)))
   return (
     <View style={styles.body}>
       {rows.map(({ name, note, cells }, index) => (
@@ -115,7 +116,7 @@ function TableBody({ table: { columns, rows }, onExplain }: BodyProps): ReactNod
                   key={cell.testID}
                   cell={cell}
                   isPinned={pinnedIds.includes(cell.chart.id)}
-                  basis={columns.length > 0 || cell.title.length < 9 ? NARROWEST_CELL : NARROWEST_FREE_CELL}
+                  basis={hasShortTitles || columns.length > 0 ? NARROWEST_CELL : WORDY_CELL}
                   onExplain={onExplain}
                 />
               ))}
@@ -145,7 +146,7 @@ export const ChartGrid = memo(function ChartGrid({ by, onExplain }: Props): Reac
       key={by}
       testID={`grid-${by}`}
       keyboardShouldPersistTaps="handled"
-      stickyHeaderIndices={tables.map((_, index) => 2 * index)}
+      stickyHeaderIndices={by === 'levels' ? tables.map((_, index) => 2 * index) : undefined}
       contentContainerStyle={styles.content}
     >
       {tables.flatMap((table, index) => [
@@ -161,7 +162,7 @@ export const ChartGrid = memo(function ChartGrid({ by, onExplain }: Props): Reac
 
 const GAP = 3
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: space.sm, paddingBottom: space.lg },
+  content: { width: '100%', maxWidth: 960, alignSelf: 'center', paddingHorizontal: space.sm, paddingBottom: space.lg },
   head: { gap: space.xs, paddingVertical: space.sm, backgroundColor: colors.screen },
   columns: { paddingLeft: NAME_WIDTH + 2 * GAP, paddingRight: GAP, alignItems: 'flex-end' },
   column: { flex: 1, textAlign: 'center' },

@@ -18,10 +18,11 @@ import { useWords } from '@/lib/i18n/language'
 import { useChartState } from '@/lib/offline/useChartState'
 import { usePinnedIds } from '@/lib/pins/store'
 import { useIsLocked } from '@/lib/plan/access'
+import { useIsShort } from '@/lib/platform/window'
 import { openChart } from '@/lib/shell/navigation'
 
-/** The least; long names and large text make a row higher. */
-export const ROW_HEIGHT = 72
+/** The usual; long names and large text make a row higher. */
+export const ROW_HEIGHT = 80
 const PICTURE = 52
 
 interface FaceProps {
@@ -38,6 +39,7 @@ interface FaceProps {
 
 /** The code leads, since the official names begin alike. Nothing is cut short. */
 function RowFace({ chart, picture, isLocked, code, title, subtitle, note, why }: FaceProps): ReactNode {
+  const isShort = useIsShort()
   return (
     <>
       <View>
@@ -54,13 +56,15 @@ function RowFace({ chart, picture, isLocked, code, title, subtitle, note, why }:
           </View>
         )}
       </View>
-      <View style={styles.words}>
-        {code && (
-          <Text size="caption" face="figures" tone="accent">
-            {code}
-          </Text>
-        )}
-        <Text>{unbroken(title)}</Text>
+      <View style={[styles.words, !isShort && styles.airy]}>
+        <View style={isShort && styles.inline}>
+          {code && (
+            <Text size="caption" face="figures" tone="accent">
+              {code}
+            </Text>
+          )}
+          <Text>{unbroken(title)}</Text>
+        </View>
         {subtitle !== '' && (
           <Text size="caption" tone="quiet">
             {unbroken(subtitle)}
@@ -189,13 +193,13 @@ const styles = StyleSheet.create({
   explained: { backgroundColor: colors.raised },
   target: {
     flex: 1,
+    minHeight: PICTURE + space.md,
     alignSelf: 'stretch',
-    minHeight: ROW_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
     paddingLeft: 10,
-    paddingVertical: space.sm,
+    paddingVertical: space.xs,
   },
   pressed: { backgroundColor: colors.pressed },
   thumbnail: {
@@ -214,5 +218,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.pressed,
   },
   words: { flex: 1 },
+  airy: { paddingVertical: space.xs },
+  inline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm },
   chevron: { paddingRight: space.md },
 })

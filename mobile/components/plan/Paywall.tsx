@@ -2,7 +2,7 @@
 import { findChart, type ChartDef, type Intent } from '@chart-viewer/core'
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
-import { ScrollView, StyleSheet, View } from 'react-native'
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { ChartDiagram } from '@/components/guide/ChartDiagram'
 import { Button } from '@/components/ui/Button'
@@ -20,6 +20,7 @@ import { usePinnedIds } from '@/lib/pins/store'
 import { useRefusal } from '@/lib/plan/access'
 import { usePlanStatus } from '@/lib/plan/entitlement'
 import { offerFacts, refusalWords } from '@/lib/plan/wording'
+import { useIsShort } from '@/lib/platform/window'
 
 import { ProductButtons, usePurchase } from './Purchase'
 
@@ -151,6 +152,32 @@ export function Paywall({ intent, onClose, onUnlocked }: Props): ReactNode {
   const status = usePlanStatus()
   const purchase = usePurchase(onUnlocked)
   const isPro = status === 'monthly' || status === 'lifetime'
+  const { fontScale } = useWindowDimensions()
+  // Where height is scarce, the links scroll with the rest.
+  const isCramped = useIsShort() || fontScale > 1.3
+  const links = (
+    <View style={styles.links}>
+      <Button
+        kind="plain"
+        label={t('plan.restore')}
+        testID="paywall-restore"
+        disabled={purchase.isBusy}
+        onPress={purchase.restore}
+      />
+      <Button
+        kind="plain"
+        label={t('settings.termsOfUse')}
+        testID="paywall-terms"
+        onPress={() => router.push('/terms')}
+      />
+      <Button
+        kind="plain"
+        label={t('settings.privacy')}
+        testID="paywall-privacy"
+        onPress={() => router.push('/privacy')}
+      />
+    </View>
+  )
   return (
     <View testID="paywall" style={styles.grow}>
       <View style={[styles.column, styles.header]}>
@@ -173,21 +200,12 @@ export function Paywall({ intent, onClose, onUnlocked }: Props): ReactNode {
         <Text size="caption" tone="quiet" style={styles.centred}>
           {t('plan.proFamilies')}
         </Text>
-        <View style={styles.links}>
-          <Button
-            kind="plain"
-            label={t('plan.restore')}
-            testID="paywall-restore"
-            disabled={purchase.isBusy}
-            onPress={purchase.restore}
-          />
-          <Button kind="plain" label={t('settings.termsOfUse')} testID="paywall-terms" onPress={() => router.push('/terms')} />
-          <Button kind="plain" label={t('settings.privacy')} testID="paywall-privacy" onPress={() => router.push('/privacy')} />
-        </View>
+        {isCramped && links}
       </ScrollView>
       <View style={styles.footer}>
         <View style={styles.column}>
           <ProductButtons status={status} purchase={purchase} />
+          {!isCramped && links}
         </View>
       </View>
     </View>

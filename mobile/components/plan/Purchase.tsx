@@ -80,7 +80,7 @@ export function ProductButtons({ status, purchase }: { status: PlanStatus; purch
 }
 
 const styles = StyleSheet.create({
-  offer: { gap: space.sm, paddingVertical: space.md },
+  offer: { gap: space.sm, paddingTop: space.md, paddingBottom: space.xs },
   products: { flexDirection: 'row', gap: space.sm },
   product: { flex: 1, gap: space.xs },
   centred: { textAlign: 'center' },

@@ -26,7 +26,7 @@ export const plan = {
     charts: { name: 'Charts', free: '{{freeCharts}}', pro: '{{allCharts}}' },
     pins: { name: 'Pins', free: '{{pins}}', pro: 'Unlimited' },
     reports: { name: 'Reports', free: '{{reports}}', pro: 'Unlimited' },
-    tools: { name: 'Overlay and Compare', free: 'One try each', pro: 'Unlimited' },
+    tools: { name: 'Overlay and Compare', free: '1 try each', pro: 'Unlimited' },
     sync: { name: 'Cloud sync of reports', free: 'No', pro: 'Yes' },
     split: { name: 'Side by side on tablets', free: 'No', pro: 'Yes' },
   },

@@ -6,7 +6,7 @@ export const plan: typeof english = {
   youHavePro: 'Proをご利用中です',
   restore: '購入を復元',
   reloadProducts: 'ストアに接続できません。再試行',
-  noCharge: 'このバージョンはストアに接続していないため、料金はかかりません。',
+  noCharge: 'このバージョンはストア未接続のため、料金はかかりません。',
   products: {
     pro_lifetime: '買い切りで購入',
     pro_monthly: '月額プラン',
@@ -15,7 +15,7 @@ export const plan: typeof english = {
   swapOut: '{{chart}}と入れ替える',
   free: '無料',
   productTerms: {
-    pro_lifetime: 'お支払いは1回で、期限はありません。',
+    pro_lifetime: 'お支払いは1回、無期限です。',
     pro_monthly: 'ストアで解約するまで、毎月自動で更新されます。',
   },
   owned: {
