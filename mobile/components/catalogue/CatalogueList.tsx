@@ -1,6 +1,6 @@
 // The catalogue's scrolling list. The items under a sticky family heading read as one card.
 import { FAMILY_NAMES, type ChartDef } from '@chart-viewer/core'
-import { memo, useEffect, useMemo, useRef, useState, type ReactNode } from 'react'
+import { memo, useDeferredValue, useEffect, useMemo, useRef, useState, type ReactNode } from 'react'
 import { Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { Heading } from '@/components/ui/Heading'
@@ -93,6 +93,22 @@ const HEIGHT_AROUND = 200
 
 const isInCard = (item: Item | undefined): boolean => item !== undefined && item.kind !== 'heading'
 
+/** What a phone shows above its keyboard. */
+const ABOVE_KEYBOARD = 4
+
+const chartsIn = (item: Item | undefined): ChartDef[] =>
+  item?.kind === 'charts' ? item.matches.map(({ chart }) => chart) : []
+
+/** A keystroke redraws the first rows at once, and the rest a moment later. No chart is ever shown twice. */
+function withEarlierTail(items: Item[], earlier: Item[]): Item[] {
+  if (items === earlier) return items
+  const head = items.slice(0, ABOVE_KEYBOARD)
+  const tail = earlier.slice(ABOVE_KEYBOARD, items.length)
+  const shown = head.flatMap(chartsIn)
+  const repeat = tail.findIndex((item) => chartsIn(item).some((chart) => shown.includes(chart)))
+  return [...head, ...(repeat < 0 ? tail : tail.slice(0, repeat))]
+}
+
 /** The open members whose valid day can be worked out from a run. */
 const datedMembers = (items: Item[]): string[] =>
   items
@@ -113,7 +129,9 @@ export const CatalogueList = memo(function CatalogueList({
   const isPaused = isTyping && scrolledFor !== question
   const subject = useMemo(() => ({ question, isPaused }), [question, isPaused])
   const screenful = Math.max(4, Math.ceil((height - HEIGHT_AROUND) / ROW_HEIGHT))
-  const drawn = items.slice(0, useGradualCount({ total: items.length, screenful, isPaused, subject }))
+  const count = useGradualCount({ total: items.length, screenful, isPaused, subject })
+  const earlier = useDeferredValue(items)
+  const drawn = isPaused ? withEarlierTail(items, earlier).slice(0, count) : items.slice(0, count)
   useEffect(() => {
     if (scrolledFor && scrolledFor !== question) list.current?.scrollTo({ y: 0, animated: false })
   }, [question, scrolledFor])
@@ -134,8 +152,8 @@ export const CatalogueList = memo(function CatalogueList({
           // An item is reused for whatever takes its place, which is far quicker than making a new one.
           key={index}
           item={item}
-          opensCard={!isInCard(items[index - 1])}
-          closesCard={!isInCard(items[index + 1])}
+          opensCard={!isInCard(drawn[index - 1])}
+          closesCard={!isInCard(drawn[index + 1] ?? items[index + 1])}
           latest={latest}
           {...shared}
         />
