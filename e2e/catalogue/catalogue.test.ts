@@ -60,8 +60,12 @@ test.each(['en', 'ja'])(
           const found = []
           for (let node; (node = walker.nextNode());) {
             const range = document.createRange()
-            range.selectNode(node)
-            if (range.getBoundingClientRect().right > control.getBoundingClientRect().right + 1) found.push(node.data)
+            // A space may hang past the end of a line.
+ for (const { 0: word, index } of node.data.matchAll(/\S+/g)) {
+ range.setStart(node, index)
+ range.setEnd(node, index + word.length)
+ if (range.getBoundingClientRect().right > control.getBoundingClientRect().right + 1) found.push(word)
+ }
             for (const { 0: figure, index } of node.data.matchAll(/\d+\u2060?(時\u2060?間|\s?hPa|\sh\b)/g)) {
               range.setStart(node, index)
               range.setEnd(node, index + figure.length)

@@ -1,6 +1,6 @@
 // The rows of the list: a chart, which opens, explains and pins, and a series, which opens into its members.
 import { chartLabel, formatDay, formatWeekday, type ChartDef, type Series } from '@chart-viewer/core'
-import { memo, type ReactNode } from 'react'
+import { memo, useDeferredValue, type ReactNode } from 'react'
 import { StyleSheet, View, type PressableStateCallbackType, type StyleProp, type ViewStyle } from 'react-native'
 
 import { ChartDiagram } from '@/components/guide/ChartDiagram'
@@ -25,6 +25,11 @@ import { openChart } from '@/lib/shell/navigation'
 export const ROW_HEIGHT = 80
 const PICTURE = 52
 
+/** When a row takes another chart, its words come first and the drawing a moment later. */
+const Diagram = memo(function Diagram({ chart }: { chart: ChartDef }): ReactNode {
+  return <ChartDiagram chart={useDeferredValue(chart)} size={PICTURE} />
+})
+
 interface FaceProps {
   chart: ChartDef
   /** A stored picture to show in place of the diagram. */
@@ -39,6 +44,7 @@ interface FaceProps {
 
 /** The code leads, since the official names begin alike. Nothing is cut short. */
 function RowFace({ chart, picture, isLocked, code, title, subtitle, note, why }: FaceProps): ReactNode {
+  const { t } = useWords()
   const isShort = useIsShort()
   return (
     <>
@@ -48,10 +54,10 @@ function RowFace({ chart, picture, isLocked, code, title, subtitle, note, why }:
             <StoredImage path={picture} contentFit="cover" />
           </View>
         ) : (
-          <ChartDiagram chart={chart} size={PICTURE} />
+          <Diagram chart={chart} />
         )}
         {isLocked && (
-          <View testID="row-lock" style={styles.lock}>
+          <View role="img" aria-label={t('charts.state.locked')} testID="row-lock" style={styles.lock}>
             <Icon name="lock-closed" size={12} tone="text" />
           </View>
         )}
@@ -120,7 +126,6 @@ export const ChartRow = memo(function ChartRow(props: ChartProps): ReactNode {
     <View style={[styles.row, isExplained && styles.explained]}>
       <Pressable
         role="button"
-        aria-label={[label, subtitle, note, why, isLocked && t('charts.state.locked')].filter(Boolean).join(', ')}
         testID={`chart-row-${chart.id}`}
         onPress={() => openChart(chart.id, { panel })}
         style={targetStyle}
@@ -174,7 +179,6 @@ export function SeriesRow({ series, members, isOpen, onToggle }: SeriesProps): R
       <Pressable
         role="button"
         aria-expanded={isOpen}
-        aria-label={[series.code, title, subtitle, isLocked && t('charts.state.locked')].filter(Boolean).join(', ')}
         testID={`series-row-${series.id}`}
         onPress={() => onToggle(series.id)}
         style={targetStyle}

@@ -14,8 +14,11 @@ export function passes(filter: Filter, chart: ChartDef, pinnedIds: readonly stri
 let search: Search | undefined
 let last: { answer: Answer; print: string } | undefined
 
-/** Builds the index, which is kept out of the launch. */
-export const prepareSearch = (): Search => (search ??= createSearch(CATALOGUE))
+/** Builds the index, which is kept out of the launch. One question runs in the code that a keystroke will need. */
+export function prepareSearch(): Search {
+  if (!search) (search = createSearch(CATALOGUE))('FXFE502 500hPaの渦度 tomorrow vor')
+  return search
+}
 
 /** Most keystrokes leave the answer as it was, and then it keeps its identity. */
 export function searchCatalogue(question: string): Answer {
