@@ -61,11 +61,11 @@ test.each(['en', 'ja'])(
           for (let node; (node = walker.nextNode());) {
             const range = document.createRange()
             // A space may hang past the end of a line.
- for (const { 0: word, index } of node.data.matchAll(/\S+/g)) {
- range.setStart(node, index)
- range.setEnd(node, index + word.length)
- if (range.getBoundingClientRect().right > control.getBoundingClientRect().right + 1) found.push(word)
- }
+            for (const { 0: word, index } of node.data.matchAll(/\S+/g)) {
+              range.setStart(node, index)
+              range.setEnd(node, index + word.length)
+              if (range.getBoundingClientRect().right > control.getBoundingClientRect().right + 1) found.push(word)
+            }
             for (const { 0: figure, index } of node.data.matchAll(/\d+\u2060?(時\u2060?間|\s?hPa|\sh\b)/g)) {
               range.setStart(node, index)
               range.setEnd(node, index + figure.length)
