@@ -160,7 +160,7 @@ test('every subject of the vocabulary has a chart', () => {
   }
 })
 
-test.each(['tuning'])('nine in ten of the %s questions have a right chart in the first three rows', (set) => {
+test.each(['tuning', 'held-out'])('nine in ten of the %s questions have a right chart in the first three rows', (set) => {
   const misses = missesOf(set, search)
   expect(misses.length, misses.join('\n')).toBeLessThanOrEqual(15)
 })
