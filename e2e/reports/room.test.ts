@@ -14,7 +14,7 @@ const WINDOWS = [
 ]
 
 test.each(['en', 'ja'] as const)(
-  'the chart has 55%% of the height, and its controls are in view: %s',
+  'the chart has at least 55 per cent of the height, and its controls are in view: %s',
   async (language) => {
     const page = await open('/compare/asas', { language })
     async function measure(name, paneCount, ...controls) {
@@ -40,8 +40,6 @@ test.each(['en', 'ja'] as const)(
           return share < 0.549 ? [`only ${share}`, ...hidden] : hidden
         }
         await expect.poll(faults, { message: `${name} at ${window.width}` }).toEqual([])
-        if (process.env.SHOTS)
-          await page.screenshot({ path: `${process.env.SHOTS}/${language}-${window.width}-${name}.png` })
       }
       expect(await seriousFaults(page)).toEqual([])
     }

@@ -1,6 +1,7 @@
 import { DAY } from '@chart-viewer/core'
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { act, screen } from '@testing-library/react-native'
+import { File } from 'expo-file-system'
 import { ImageManipulator } from 'expo-image-manipulator'
 import { router } from 'expo-router'
 import { PointerType, State } from 'react-native-gesture-handler'
@@ -11,16 +12,19 @@ import { files } from '@/lib/platform/files'
 import { readStrokes } from '@/lib/reports/files'
 import { countReports, livingReports as living } from '@/lib/reports/store'
 
+import released from './samples/storage-1.json'
 import { launch, layOutPanes, NOW, press, quit, settle, start } from './support/app'
 import {
   annotate,
   captureRef,
   drawLine,
   edit,
+  letStageLoad,
   lineCount,
   makeReport,
   records,
   save,
+  shareAsync,
   spyOn,
   type,
 } from './support/drawing'
@@ -137,4 +141,24 @@ test('an overlay report names the level of its layer', async () => {
   await launch(`/report/${living()[0].id}`)
   expect(screen.getByTestId('scene-caption')).toHaveTextContent(/Layer: AUPQ35 · 300 hPa/)
   expect(screen.queryByText(/500/)).toBeNull()
+})
+
+test('the reports of the first release are edited and exported with their ink where it was', async () => {
+  await AsyncStorage.multiSet(Object.entries(released.entries).map(([key, entry]) => [key, JSON.stringify(entry)]))
+  for (const [path, base64] of Object.entries(released.files)) await files.write(path, Buffer.from(base64, 'base64'))
+  await launch('/reports')
+  expect(living()).toHaveLength(2)
+  for (const report of living()) {
+    const before = await readStrokes(report.strokesUri)
+    await edit(report)
+    await drawLine()
+    await save()
+    const edited = living().find(({ id }) => id === report.id)
+    expect((await readStrokes(edited.strokesUri)).slice(0, -1)).toEqual(before)
+    await press('report-export-pdf')
+    await letStageLoad()
+    const [x, y] = before[0].points[0]
+    const start = `${(x * report.base.width).toFixed(1)} ${(y * report.base.height).toFixed(1)} m`
+    expect(new File(shareAsync.mock.calls.at(-1)[0]).textSync()).toContain(start)
+  }
 })

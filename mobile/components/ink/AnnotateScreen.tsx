@@ -77,6 +77,7 @@ function Workspace({ editor }: { editor: Editor }): ReactNode {
 
   return (
     <ChartLayout
+      isBusy
       title={t('ink.annotate')}
       caption={
         <View style={styles.caption}>

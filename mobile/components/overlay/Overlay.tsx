@@ -1,5 +1,6 @@
 // Overlay: one layer on a surface analysis. Offline it works from cached pictures.
 import type { ChartDef } from '@chart-viewer/core'
+import { Stack } from 'expo-router'
 import { useState, type ReactNode } from 'react'
 
 import { Action } from '@/components/viewer/ActionBar'
@@ -7,6 +8,7 @@ import { AnnotateAction } from '@/components/viewer/AnnotateAction'
 import { ChartLayout } from '@/components/viewer/ChartLayout'
 import { ChartPicture } from '@/components/viewer/ChartPicture'
 import { Credit } from '@/components/viewer/Credit'
+import { TrialRemark } from '@/components/viewer/Remark'
 import { SceneView } from '@/components/viewer/SceneView'
 import { TimePicker } from '@/components/viewer/TimePicker'
 import { ZoomSurface } from '@/components/viewer/ZoomSurface'
@@ -21,6 +23,9 @@ import { WHOLE_VIEW } from '@/lib/viewer/zoomMath'
 import { OpacityControl } from './OpacityControl'
 import { OverlayCaption } from './OverlayCaption'
 import { PairDialog } from './PairDialog'
+
+// On a small phone the captions have no line to spare.
+const HEADER = { headerRight: () => <TrialRemark /> }
 
 export function Overlay({ first, firstTime }: { first: Pair; firstTime: string | undefined }): ReactNode {
   const words = useWords()
@@ -77,6 +82,7 @@ export function Overlay({ first, firstTime }: { first: Pair; firstTime: string |
         </>
       }
     >
+      <Stack.Screen options={HEADER} />
       {scene ? (
         <ZoomSurface
           zoom={zoom}

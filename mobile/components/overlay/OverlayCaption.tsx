@@ -4,7 +4,7 @@ import type { ReactNode } from 'react'
 
 import { Button } from '@/components/ui/Button'
 import { ChartCaption } from '@/components/viewer/ChartCaption'
-import { Remark, TrialRemark } from '@/components/viewer/Remark'
+import { Remark } from '@/components/viewer/Remark'
 import { useWords, type Words } from '@/lib/i18n/language'
 import { layerWords, type OverlayState, type Pair } from '@/lib/overlay/overlay'
 
@@ -38,7 +38,9 @@ export function OverlayCaption({ pair, state, swapped, onMatch }: Props): ReactN
   }
   return (
     <>
-      <TrialRemark />
+      {placed && isAssumedPair(pair.base.id, pair.layer.id) && (
+        <Remark testID="alignment-assumed" text={t('overlay.assumed')} />
+      )}
       {mismatch && (
         <Remark testID="times-differ" text={t(mismatch.canMatch ? 'overlay.apart' : 'overlay.apartForGood', mismatch)}>
           {mismatch.canMatch && (
@@ -58,9 +60,6 @@ export function OverlayCaption({ pair, state, swapped, onMatch }: Props): ReactN
           name={layer.image ? layerName : t('overlay.loading', { name: layerName })}
           testID="overlay-layer"
         />
-      )}
-      {placed && isAssumedPair(pair.base.id, pair.layer.id) && (
-        <Remark testID="alignment-assumed" text={t('overlay.assumed')} />
       )}
     </>
   )

@@ -108,6 +108,7 @@ function ReportDetail({ report }: { report: Report }): ReactNode {
 
   return (
     <ChartLayout
+      isWordy
       title={t('reports.report')}
       caption={
         <View style={styles.caption}>
@@ -155,6 +156,6 @@ function ReportDetail({ report }: { report: Report }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  caption: { paddingLeft: space.md, paddingVertical: space.xs },
+  caption: { paddingLeft: space.md, paddingRight: space.xs, paddingVertical: space.xs },
   facts: { gap: space.xs, paddingHorizontal: space.md, paddingVertical: space.xs },
 })

@@ -42,7 +42,7 @@ export function SplitPane({ chart, time, onChange, testID }: Props): ReactNode {
       <Band>
         <ChartCaption chart={chart} state={state} />
       </Band>
-      <ChartPicture chart={chart} state={state} zoom={zoom} />
+      <ChartPicture chart={chart} state={state} zoom={zoom} onTime={(chosen) => onChange(chart.id, chosen)} />
       <Credit chart={chart} />
       <ActionBar>{actionsWith(zoom)}</ActionBar>
       {timePicker}

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react'
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { Screen } from '@/components/ui/Screen'
-import { colors } from '@/constants/theme'
+import { colors, TOUCH_TARGET } from '@/constants/theme'
 import { useIsShort } from '@/lib/platform/window'
 
 import { ActionBar } from './ActionBar'
@@ -17,20 +17,32 @@ interface Props {
   controls?: ReactNode
   credit: ReactNode
   actions: ReactNode
-  /** With many controls, which then stand beside the chart in any window that is wider than high. */
+  /** With many controls, which then never scroll, and stand beside the chart in any window that is wider than high. */
   isBusy?: boolean
+  /** With text of any length among its controls, which then scroll before the caption does. */
+  isWordy?: boolean
   children: ReactNode
   testID?: string
 }
 
 // The chart keeps its place in the tree, so that turning the device does not load it again.
-export function ChartLayout({ title, caption, controls, credit, actions, isBusy, children, testID }: Props): ReactNode {
+export function ChartLayout({
+  title,
+  caption,
+  controls,
+  credit,
+  actions,
+  isBusy,
+  isWordy,
+  children,
+  testID,
+}: Props): ReactNode {
   const { width, height } = useWindowDimensions()
   const isBeside = useIsShort() || (isBusy && width > height)
   const bar = (
     <ActionBar>
       {actions}
-      {!caption && credit}
+      {(!caption || (isBusy && !isBeside)) && credit}
     </ActionBar>
   )
   return (
@@ -40,7 +52,7 @@ export function ChartLayout({ title, caption, controls, credit, actions, isBusy,
           <Band>
             <View style={styles.captioned}>
               <View style={styles.fill}>{caption}</View>
-              {credit}
+              {!isBusy && credit}
             </View>
           </Band>
         )}
@@ -57,7 +69,11 @@ export function ChartLayout({ title, caption, controls, credit, actions, isBusy,
             {bar}
           </View>
         ) : (
-          <ScrollView tabIndex={0} alwaysBounceVertical={false} style={styles.below}>
+          <ScrollView
+            tabIndex={0}
+            alwaysBounceVertical={false}
+            style={[styles.below, isBusy && styles.firm, isWordy && styles.yielding]}
+          >
             {controls}
           </ScrollView>
         )}
@@ -80,6 +96,8 @@ const styles = StyleSheet.create({
   captioned: { flexDirection: 'row', alignItems: 'center' },
   band: { flexGrow: 0, flexShrink: 1, maxHeight: '33%' },
   below: { flexGrow: 0, flexShrink: 1 },
+  yielding: { flexShrink: 1000, minHeight: TOUCH_TARGET },
+  firm: { flexShrink: 0 },
   side: { justifyContent: 'center', backgroundColor: colors.bar },
   panel: { width: '40%', maxWidth: 360 },
   rail: { width: 76 },

@@ -37,5 +37,5 @@ export function TrialRemark(): ReactNode {
 
 const styles = StyleSheet.create({
   remark: { flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingLeft: space.md, paddingVertical: 1 },
-  text: { flex: 1 },
+  text: { flexGrow: 1, flexShrink: 1, paddingRight: space.sm },
 })

@@ -4,7 +4,7 @@ export const overlay: typeof english = {
   title: '重ね合わせ',
   charts: '図を選ぶ',
   base: '実況天気図',
-  trial: '1回限りの無料お試し中です。戻ると終了します。',
+  trial: '1回限りの無料お試し中',
   apart: '2枚の時刻が{{hours}}時間ずれています。',
   apartForGood: '2枚の時刻が{{hours}}時間ずれています。重ねる図と同じ時刻の実況天気図がありません。',
   match: '合わせる',
