@@ -103,7 +103,7 @@ export function createDevice(connection: CreateAxiosDefaults, key: string): Test
     key,
     reports: records,
     disk,
-    arrived: new Map(),
+    inTransit: new Map(),
     isBeingEdited: (id) => device.editing.has(id),
     editing: new Set(),
     beforeStep: () => undefined,

@@ -1,6 +1,7 @@
 import { characterCount } from '@chart-viewer/core'
 import { troubleOf } from '@chart-viewer/core/syncEngine/trouble'
 import { createFakeApi, labelOf } from '@chart-viewer/stand-ins/fake-api'
+import sharp from 'sharp'
 import { expect, test } from 'vitest'
 
 import { createDevice, newKey, picture, type TestDevice } from '../support/syncDevice'
@@ -202,5 +203,13 @@ test('on a link that drops, each file is sent once and fetched once', async () =
     // Each but the first had one try that the link dropped.
     expect(['strokes', 'render', 'thumb', 'base'].map(tries)).toEqual([1, 2, 2, 2])
   }
-  expect([shown(b), b.arrived.size]).toEqual([shown(a), 0])
+  expect([shown(b), a.inTransit.size, b.inTransit.size]).toEqual([shown(a), 0, 0])
+})
+
+test('a full-colour render, as a phone captures it, is sent with a palette', async () => {
+  const { a, b, settle } = await twoDevices()
+  const paper = sharp({ create: { width: 400, height: 300, channels: 4, background: 'white' } })
+  const id = a.save({}, { render: await paper.png().toBuffer() })
+  await settle()
+  expect(await sharp(b.disk.get(b.reports[id].renderUri)).metadata()).toMatchObject({ width: 400, isPalette: true })
 })

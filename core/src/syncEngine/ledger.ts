@@ -22,8 +22,8 @@ export interface Device extends ReportStore {
   isBeingEdited(id: string): boolean
   /** Where a received file goes. `name` is unique to the report and the revision. */
   pathFor(name: string): string
-  /** By digest, the files of reports that arrived in part. It outlasts a round, so that each try gets further. */
-  arrived: Map<string, Uint8Array>
+  /** Outlasts a round, so that the next try does no work twice: fetched files by digest, shrunk renders by path. */
+  inTransit: Map<string, Uint8Array>
   ledger: {
     getState(): Readonly<Record<string, Entry>>
     put(id: string, entry: Entry): Promise<void>

@@ -14,13 +14,23 @@ const contentOf = (report: Report): Content => ({
   ...(report.syncState === 'conflict' && { isConflictCopy: true }),
 })
 
+async function shrunk({ files, inTransit }: Device, path: string): Promise<Uint8Array> {
+  const bytes = inTransit.get(path) ?? (await compactPng(await files.read(path)))
+  inTransit.set(path, bytes)
+  return bytes
+}
+
 async function uploadFiles(device: Device, report: Report, known: Entry['digests']): Promise<SyncedReport['files']> {
   const digests: Entry['digests'] = {}
   for (const [part, path] of filesOf(report)) {
     digests[path] = known[path] ?? ''
     if (known[path]) continue
-    const bytes = await device.files.read(path)
-    digests[path] = await device.cloud.upload(report.id, part, part === 'render' ? await compactPng(bytes) : bytes)
+    const bytes = part === 'render' ? await shrunk(device, path) : await device.files.read(path)
+    digests[path] = await device.cloud.upload(report.id, part, bytes).catch((error: unknown) => {
+      if (troubleOf(error) !== 'unreachable') device.inTransit.delete(path)
+      throw error
+    })
+    device.inTransit.delete(path)
     // Noted one by one, so that neither a dropped link nor a kill sends a file twice.
     await note(device, report.id, { digests: { ...known, ...digests } })
   }
@@ -63,14 +73,14 @@ const localVersion = (device: Device, report: Report, revision: string): Version
   read: (part) => device.files.read(report[`${part}Uri`] ?? ''),
 })
 
-const remoteVersion = ({ cloud, arrived }: Device, { revision, content, files }: SyncedReport): Version => ({
+const remoteVersion = ({ cloud, inTransit }: Device, { revision, content, files }: SyncedReport): Version => ({
   revision,
   content,
   parts: REPORT_PARTS.filter((part) => files[part]),
   async read(part) {
     const digest = files[part] ?? ''
-    const bytes = arrived.get(digest) ?? (await cloud.download(content.id, part, digest))
-    arrived.set(digest, bytes)
+    const bytes = inTransit.get(digest) ?? (await cloud.download(content.id, part, digest))
+    inTransit.set(digest, bytes)
     return bytes
   },
 })
@@ -155,7 +165,8 @@ export async function receive(device: Device, id: string, listed: Listed | undef
     isCutOff = troubleOf(error) === 'unreachable'
     throw error
   } finally {
-    if (!isCutOff && 'files' in change) for (const digest of Object.values(change.files)) device.arrived.delete(digest)
+    if (!isCutOff && 'files' in change)
+      for (const digest of Object.values(change.files)) device.inTransit.delete(digest)
   }
 }
 

@@ -39,14 +39,14 @@ export const cloudFor = (key: string, signal?: AbortSignal): Cloud =>
     return data
   })
 
-const arrived: Device['arrived'] = new Map()
+const inTransit: Device['inTransit'] = new Map()
 
 export const appDevice = (cloud: Cloud): Device => ({
   ...reportStore,
   cloud,
   isBeingEdited,
   pathFor: (name) => newPath('reports', name),
-  arrived,
+  inTransit,
   ledger: syncLedger,
   cursor,
   newRevision: () => Array.from(getRandomBytes(8), (byte) => byte.toString(16).padStart(2, '0')).join(''),
