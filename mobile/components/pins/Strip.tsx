@@ -48,6 +48,8 @@ export function Strip<T extends { id: string }>(props: Props<T>): ReactNode {
       keyboardShouldPersistTaps="handled"
       style={styles.strip}
       contentContainerStyle={{ gap }}
+      // A phone clamps a scroll to the content that it has laid out so far.
+      onContentSizeChange={() => centre(false)}
       onLayout={({ nativeEvent }) => {
         widths.current.strip = nativeEvent.layout.width
         centre(false)
