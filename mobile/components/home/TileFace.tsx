@@ -206,6 +206,13 @@ const styles = StyleSheet.create({
   },
   narrowLabel: { paddingHorizontal: 6 },
   shrinks: { flexShrink: 1 },
-  caption: { paddingHorizontal: space.sm, paddingTop: CAPTION_PADDING - 2, paddingBottom: CAPTION_PADDING + 2 },
+  // It overlaps the picture, whose edge would otherwise show as a line under the label.
+  caption: {
+    marginTop: -1,
+    backgroundColor: colors.card,
+    paddingHorizontal: space.sm,
+    paddingTop: CAPTION_PADDING - 2,
+    paddingBottom: CAPTION_PADDING + 2,
+  },
   narrow: { paddingLeft: 6, paddingRight: 3 },
 })
