@@ -1,7 +1,7 @@
 import type { offline as english } from '../en/offline'
 
 export const offline: typeof english = {
-  count: '{{total}}件中{{saved}}件保存済み',
+  count: '{{saved}} / {{total}}種類 保存済み',
   next: '次の更新 {{time}}',
   due: '{{charts}}の更新待ち',
   saving: '{{chart}}を保存中 {{percent}}%',
@@ -9,7 +9,7 @@ export const offline: typeof english = {
   checking: '確認中',
   missing: '未保存：{{charts}}',
   because: '{{charts}}：{{reason}}',
-  andMore: '{{listed}}ほか{{more}}件',
+  andMore: '{{listed}}ほか{{more}}種類',
   comma: '、',
   saveNow: 'ピン留め中の図を今すぐ保存します',
   openEarlier: '保存済みの{{time}}を開く',

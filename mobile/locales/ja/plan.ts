@@ -32,7 +32,7 @@ export const plan: typeof english = {
     sync: { name: 'クラウド同期', free: 'なし', pro: 'あり' },
     split: { name: 'タブレットの2画面表示', free: 'なし', pro: 'あり' },
   },
-  proFamilies: 'Proでは、高層・波浪・数値予報・週間・長期・航空の天気図が加わります。',
+  proFamilies: 'Proでは、高層、波浪、数値予報、週間・長期、航空の天気図が加わります。',
   refusal: {
     paidChart: '{{chart}}はPro限定の天気図です。',
     pinLimit: '無料プランのピン留めは{{pins}}種類までのため、{{chart}}を追加できません。',
