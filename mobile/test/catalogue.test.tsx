@@ -120,7 +120,7 @@ describe('finding a chart', () => {
     const app = await start({ pins: ['asas'] }, '/catalogue')
     await press('view-levels')
     expect(screen.getByTestId('cell-asas-surface-0')).toHaveAccessibleName(/Pinned$/)
-    expect(screen.getByTestId('cell-fxjp854-850-2')).toHaveAccessibleName(/^850 hPa, 36 h, FXJP854.*Locked/)
+    expect(screen.getByTestId('cell-fxjp854-850-2')).toHaveAccessibleName(/^FXJP854 θe, 850 hPa, 36 h.*Locked/)
     await press('cell-fxjp854-850-2')
     expect(chartCalls().filter(({ path }) => path.includes('fxjp854'))).toEqual([])
     await press('buy-pro_lifetime')

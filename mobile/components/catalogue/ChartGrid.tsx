@@ -38,13 +38,20 @@ const CellButton = memo(function CellButton({ cell, isPinned, basis, onExplain }
   return (
     <Pressable
       role="button"
-      aria-label={[position, label, position && note, ...marks].filter(Boolean).join(', ')}
+      aria-label={[`${unbroken(title)} ${note ?? ''}`, position, chart.shortNames[language], ...marks]
+        .filter(Boolean)
+        .join(', ')}
       accessibilityActions={[{ name: 'explain', label: t('catalogue.about', { chart: label }) }]}
       onAccessibilityAction={() => onExplain(chart)}
       testID={testID}
       onPress={() => openChart(chart.id, { panel })}
       onLongPress={() => onExplain(chart)}
-      style={({ pressed }) => [styles.cell, { flexBasis: basis }, isPinned && styles.pinned, pressed && styles.pressed]}
+      style={({ pressed }) => [
+        styles.cell,
+        { flexBasis: basis, maxWidth: isCode ? '100%' : 2.2 * basis },
+        isPinned && styles.pinned,
+        pressed && styles.pressed,
+      ]}
     >
       <Text
         size={isCode ? 'micro' : 'caption'}

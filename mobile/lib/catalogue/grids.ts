@@ -127,8 +127,11 @@ export function placeTables({ t, language }: Words): Table[] {
     },
     {
       title: t('catalogue.local'),
-      ...byRegion(local, seriesName, (chart) =>
-        cell(chart, chart.place?.names[language] ?? '', chart.code?.split(' ')[1]),
+      ...byRegion(
+        local,
+        ({ place }) => t(place?.kind === 'aerodrome' ? 'catalogue.aerodromes' : 'catalogue.prefectures'),
+        (chart) =>
+          cell(chart, chart.place?.names[language] ?? '', chart.code?.split(' ')[1] ?? chart.mainPanel?.tag[language]),
       ),
     },
     ...distinct(others.map(seriesName)).map((title) => {

@@ -3,7 +3,7 @@ const WORD_JOINER = '\u2060'
 const NO_BREAK_SPACE = '\u00a0'
 
 const LATIN_GAP = /(?<=\d,?) (?=(\d+ )?(h|hPa|°C)\b)|(?<=\b[Dd]ay) (?=\d)/g
-const JAPANESE_FIGURE = /(\d[〜・]\d*)?\d(時間|日先|週間|か月|日|度|分)/g
+const JAPANESE_FIGURE = /(\d[〜・/]\d*)?\d(時間|日先|週間|か月|日|度|分)/g
 
 /** Japanese may otherwise break between any two characters, as in 72時／間. */
 export const unbroken = (text: string): string =>

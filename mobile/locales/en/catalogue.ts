@@ -39,6 +39,8 @@ export const catalogue = {
     pressure: 'Pressure',
   },
   local: 'Aerodromes and prefectures',
+  prefectures: 'Detailed SIGWX',
+  aerodromes: 'Aerodrome forecast',
   nationwide: 'All Japan and beyond',
   gridHint: 'Tap to open. Touch and hold for how to read it, or to pin it.',
 }

@@ -41,6 +41,8 @@ export const catalogue: typeof english = {
     pressure: '気圧',
   },
   local: '飛行場・府県別',
+  prefectures: '下層悪天（詳細版）',
+  aerodromes: '飛行場時系列予報',
   nationwide: '全国・国際',
   gridHint: 'タップで開きます。長押しで図の見方を開き、ピン留めもできます。',
 }
