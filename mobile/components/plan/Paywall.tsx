@@ -164,12 +164,7 @@ export function Paywall({ intent, onClose, onUnlocked }: Props): ReactNode {
         disabled={purchase.isBusy}
         onPress={purchase.restore}
       />
-      <Button
-        kind="plain"
-        label={t('settings.termsOfUse')}
-        testID="paywall-terms"
-        onPress={() => router.push('/terms')}
-      />
+      <Button kind="plain" label={t('plan.terms')} testID="paywall-terms" onPress={() => router.push('/terms')} />
       <Button
         kind="plain"
         label={t('settings.privacy')}

@@ -12,6 +12,7 @@ export const plan = {
   swapHeading: 'Or swap out a pin',
   swapOut: 'Replace {{chart}}',
   free: 'Free',
+  terms: 'Terms',
   productTerms: {
     pro_lifetime: 'Paid once. It does not expire.',
     pro_monthly: 'Renews each month until you cancel it in the store.',

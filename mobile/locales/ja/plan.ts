@@ -14,6 +14,7 @@ export const plan: typeof english = {
   swapHeading: 'またはピン留めを入れ替える',
   swapOut: '{{chart}}と入れ替える',
   free: '無料',
+  terms: '利用規約',
   productTerms: {
     pro_lifetime: 'お支払いは1回、無期限です。',
     pro_monthly: 'ストアで解約するまで、毎月自動で更新されます。',
