@@ -8,6 +8,8 @@ packages:
 
 # Lets every command set itself up on a fresh clone.
 verifyDepsBeforeRun: install
+# Or it would stop to ask before replacing a node_modules that another tool or version made.
+confirmModulesPurge: false
 
 ignoredBuiltDependencies:
   - esbuild

@@ -1,4 +1,4 @@
-// The whole test run: lint, types, builds, and every suite. Its last line counts the results.
+// The whole test run, or with --quick only lint, types and the tests that need no build. Its last line counts the results.
 import { spawnSync } from 'node:child_process'
 import { existsSync, mkdirSync, readFileSync, rmSync } from 'node:fs'
 import { resolve } from 'node:path'
@@ -13,27 +13,25 @@ interface Step {
 const results = resolve('.results')
 const appReport = resolve(results, 'app.json')
 const nodeReport = resolve(results, 'node.json')
-const steps: Step[] = [
+const jest = (only = ''): string => `pnpm -C mobile exec jest ${only} --json --outputFile "${appReport}"`
+const vitest = (only = ''): string =>
+  `pnpm exec vitest run ${only} --reporter=default --reporter=json --outputFile.json="${nodeReport}"`
+
+const WHOLE: Step[] = [
   { name: 'lint', command: 'pnpm run lint' },
   { name: 'types', command: 'pnpm run types' },
-  { name: 'server and web builds', command: 'pnpm run build' },
-  // Hermes' compiler is not built for every machine, and the bundles are only being checked here.
-  {
-    name: 'iOS and Android bundles',
-    command:
-      'EXPO_PUBLIC_API_URL=https://charts.example pnpm -C mobile exec expo export -p ios -p android --no-bytecode --output-dir dist/native',
-  },
-  {
-    name: 'app under iOS and Android',
-    command: `pnpm -C mobile exec jest --json --outputFile "${appReport}"`,
-    report: appReport,
-  },
-  {
-    name: 'rules, server and browser',
-    command: `pnpm exec vitest run --reporter=default --reporter=json --outputFile.json="${nodeReport}"`,
-    report: nodeReport,
-  },
+  { name: 'server, web and phone builds', command: 'pnpm run build server web phone' },
+  { name: 'app under iOS and Android', command: jest(), report: appReport },
+  { name: 'rules, server, browser and phone bundles', command: vitest(), report: nodeReport },
 ]
+const QUICK: Step[] = [
+  { name: 'lint', command: 'pnpm run lint --cache --cache-location node_modules/.cache/eslint/' },
+  { name: 'types', command: 'pnpm run types' },
+  // The app's tests that draw nothing end in .ts.
+  { name: 'app rules', command: jest('--selectProjects ios --testPathPattern "test.ts$"'), report: appReport },
+  { name: 'rules', command: vitest('core/ e2e/phone/worklets'), report: nodeReport },
+]
+const steps = process.argv.includes('--quick') ? QUICK : WHOLE
 
 rmSync(results, { recursive: true, force: true })
 mkdirSync(results)

@@ -1,0 +1,141 @@
+// The native projects that Expo generates from the app's config. Generating them needs no vendor's SDK.
+import { execFileSync } from 'node:child_process'
+import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync, symlinkSync } from 'node:fs'
+import { createRequire } from 'node:module'
+import { tmpdir } from 'node:os'
+import { join } from 'node:path'
+
+import plist from 'plist'
+import { afterAll, beforeAll, describe, expect, test } from 'vitest'
+import { parseAllDocuments } from 'yaml'
+
+import { EXPO_ENV } from '../../scripts/build/step'
+import { MOBILE } from './worklets'
+
+const copy = mkdtempSync(join(tmpdir(), 'chart-projects-'))
+const text = (...path) => readFileSync(join(copy, ...path), 'utf8')
+const sourcesIn = (...folders) =>
+  folders
+    .flatMap((folder) =>
+      readdirSync(join(MOBILE, folder), { recursive: true }).map((name) => join(MOBILE, folder, name)),
+    )
+    .filter((file) => /\.tsx?$/.test(file))
+    .map((file) => readFileSync(file, 'utf8'))
+
+beforeAll(() => {
+  for (const name of ['app.json', 'package.json', 'assets', 'locales', 'plugins'])
+    cpSync(join(MOBILE, name), join(copy, name), { recursive: true })
+  symlinkSync(join(MOBILE, 'node_modules'), join(copy, 'node_modules'))
+  const template = join(MOBILE, 'node_modules', 'expo', 'template.tgz')
+  execFileSync(join(MOBILE, 'node_modules', '.bin', 'expo'), ['prebuild', '--no-install', '--template', template], {
+    cwd: copy,
+    env: { ...process.env, ...EXPO_ENV, CI: '1' },
+  })
+})
+afterAll(() => rmSync(copy, { recursive: true }))
+
+describe('iOS', () => {
+  const info = () => plist.parse(text('ios/WeatherChartViewer/Info.plist'))
+  const delegate = () => text('ios/WeatherChartViewer/AppDelegate.swift')
+
+  test('has the scene life cycle that iOS 27 requires', () => {
+    const [scene] = info().UIApplicationSceneManifest.UISceneConfigurations.UIWindowSceneSessionRoleApplication
+    expect(scene.UISceneDelegateClassName).toBe('EXExpoAppSceneDelegate')
+    expect(delegate()).toContain('ExpoReactNativeFactoryProvider')
+  })
+
+  test('backs up the records, and marks the cache as not to be', () => {
+    expect(info().RCTAsyncStorageExcludeFromBackup).toBe(false)
+    expect(delegate()).toMatch(
+      /didFinishLaunching[^]*\["charts", "tiles"\][^]*isExcludedFromBackup = true[^]*return super/,
+    )
+  })
+
+  test('asks only for an approximate position while in use, and allows no plain http', () => {
+    expect(Object.keys(info()).filter((key) => key.endsWith('UsageDescription'))).toEqual([
+      'NSLocationWhenInUseUsageDescription',
+    ])
+    expect(info().NSLocationDefaultAccuracyReduced).toBe(true)
+    expect(info().NSAppTransportSecurity.NSAllowsArbitraryLoads).toBe(false)
+  })
+
+  test('may save charts in the background, and not read a position there', () => {
+    expect(info().UIBackgroundModes).toContain('processing')
+    expect(info().UIBackgroundModes).not.toContain('location')
+    expect(info().BGTaskSchedulerPermittedIdentifiers).toEqual(['com.expo.modules.backgroundtask.processing'])
+  })
+})
+
+describe('Android', () => {
+  const manifest = () => text('android/app/src/main/AndroidManifest.xml')
+  const rules = (name) => text('android/app/src/main/res', name)
+  const included = (xml) =>
+    [...xml.matchAll(/<include domain="(\w+)" path="(.+?)"( requireFlags="\w+")?/g)].map((match) =>
+      match.slice(1).filter(Boolean).join(' '),
+    )
+
+  test('asks for no more than it needs', () => {
+    const asked = [...manifest().matchAll(/<uses-permission android:name="android\.permission\.(\w+)"([^>]*)>/g)]
+    expect(asked.filter(([, , rest]) => !rest.includes('"remove"')).map(([, name]) => name)).toEqual([
+      'ACCESS_COARSE_LOCATION',
+      'INTERNET',
+      'VIBRATE',
+    ])
+    expect(manifest()).not.toContain('usesCleartextTraffic="true"')
+  })
+
+  test('keeps records in the cloud, reports’ files from phone to phone, and never the cache or a secret', () => {
+    expect(manifest()).toContain('android:allowBackup="true"')
+    expect(manifest()).toContain('android:dataExtractionRules="@xml/data_extraction_rules"')
+    expect(manifest()).toContain('android:fullBackupContent="@xml/backup_rules"')
+    const [cloud, transfer] = rules('xml/data_extraction_rules.xml').split('<device-transfer>')
+    expect(included(cloud)).toEqual(['database .'])
+    expect(included(transfer)).toEqual(['database .', 'file reports', 'file drafts'])
+    expect(included(rules('xml/backup_rules.xml'))).toEqual(['database .'])
+    expect(included(rules('xml-v28/backup_rules.xml')).slice(1)).toEqual(
+      ['reports', 'drafts'].map((name) => `file ${name}  requireFlags="deviceToDeviceTransfer"`),
+    )
+  })
+
+  test('has room for 2,000 reports with the longest notes', () => {
+    const megabytes = Number(/^AsyncStorage_db_size_in_MB=(\d+)$/m.exec(text('android/gradle.properties'))[1])
+    // Four bytes a character at most, the rest of the record, and its entry in sync's own list; then half again for SQLite.
+    expect(megabytes * 2 ** 20).toBeGreaterThan(2000 * (4 * 2060 + 1500) * 1.5)
+  })
+})
+
+test('the backup rules name every folder that the app writes to', () => {
+  const declared = sourcesIn('lib').flatMap(
+    (source) => /(?:FOLDER|type Folder) = (.*)/.exec(source)?.[1].match(/\w+/g) ?? [],
+  )
+  expect(declared.sort()).toEqual(['charts', 'drafts', 'reports', 'tiles'])
+})
+
+test.each([
+  ['no address', ''],
+  ['a plain http one', 'http://charts.example'],
+])('a release with %s is refused', (_, address) => {
+  const resolve = `require('./metro.config').resolver.resolveRequest({ dev: false }, 'react', 'ios')`
+  const env = { ...process.env, EXPO_PUBLIC_API_URL: address }
+  expect(() => execFileSync(process.execPath, ['-e', resolve], { cwd: MOBILE, env, stdio: 'pipe' })).toThrow(
+    /needs the backend's https address in EXPO_PUBLIC_API_URL/,
+  )
+})
+
+test('every Maestro flow is for this app, and names only testIDs that it has', () => {
+  const { expo } = createRequire(import.meta.url)(join(MOBILE, 'app.json'))
+  const code = sourcesIn('components').join('\n')
+  const flows = readdirSync(join(MOBILE, '.maestro'), { recursive: true }).filter((name) => name.endsWith('.yaml'))
+  expect(flows.length).toBeGreaterThan(4)
+  for (const name of flows) {
+    const [head, steps] = parseAllDocuments(readFileSync(join(MOBILE, '.maestro', name), 'utf8')).map((part) =>
+      part.toJS(),
+    )
+    expect(head.appId).toBe(expo.android.package)
+    const ids = [...JSON.stringify(steps).matchAll(/"id":"(.+?)"/g)].map(([, id]) => id)
+    const isKnown = (id) =>
+      [...id.matchAll(/-/g)].some(({ index }) => code.includes(`\`${id.slice(0, index)}-\${`)) ||
+      new RegExp(`['"]${id}['"]`).test(code)
+    expect(ids.filter((id) => !isKnown(id))).toEqual([])
+  }
+})
