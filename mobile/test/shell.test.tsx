@@ -87,3 +87,9 @@ test('every package has the text of its licence', () => {
   expect(licences.packages.length).toBeGreaterThan(100)
   expect(licences.packages.filter(({ text }) => !(licences.texts[text]?.length > 200))).toEqual([])
 })
+
+test('Home is drawn before any other tab', async () => {
+  await start()
+  expect(screen.getByTestId('home-empty')).toBeOnTheScreen()
+  expect(screen.queryByTestId('catalogue-search', { includeHiddenElements: true })).toBeNull()
+})

@@ -15,7 +15,7 @@ import { useWords } from '@/lib/i18n/language'
 import { togglePin } from '@/lib/pins/actions'
 import { useIsPinned } from '@/lib/pins/store'
 import { useIsLocked, verdictOn } from '@/lib/plan/access'
-import { openPage } from '@/lib/platform/openPage'
+import { openPage } from '@/lib/platform/host'
 import { openChart, openGuide } from '@/lib/shell/navigation'
 
 import { Companions } from './Companions'

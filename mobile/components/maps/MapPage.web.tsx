@@ -5,7 +5,7 @@ import type { ReactNode } from 'react'
 import { Button } from '@/components/ui/Button'
 import { Notice } from '@/components/ui/Notice'
 import { useWords } from '@/lib/i18n/language'
-import { openPage } from '@/lib/platform/openPage'
+import { openPage } from '@/lib/platform/host'
 
 export function MapPage({ chart }: { chart: ChartDef }): ReactNode {
   const { t, language } = useWords()

@@ -17,12 +17,11 @@ import { navigationTheme } from '@/constants/navigation'
 import { colors } from '@/constants/theme'
 import { queryClient } from '@/lib/api/queryClient'
 import { useWords } from '@/lib/i18n/language'
-import { disclaimerAccepted } from '@/lib/shell/disclaimer'
 import { prepareToDraw, startServices } from '@/lib/shell/startServices'
 
+import { disclaimerAccepted, Welcome } from './Disclaimer'
 import { GestureRoot } from './GestureRoot'
-import { useStackOptions } from './useStackOptions'
-import { Welcome } from './Welcome'
+import { useStackOptions } from './stacks'
 
 void SplashScreen.preventAutoHideAsync()
 

@@ -7,8 +7,7 @@ import { SafeAreaView } from 'react-native-safe-area-context'
 
 import { colors, READING_WIDTH, space } from '@/constants/theme'
 
-import { QuestionDialog } from './QuestionDialog'
-import { ToastBar } from './ToastBar'
+import { QuestionDialog, ToastBar } from './feedback'
 
 interface Props {
   title: string

@@ -12,7 +12,7 @@ import type { PictureStatus } from '@/lib/charts/chartState'
 import type { ChartImageState } from '@/lib/charts/useChartImage'
 import { cachedWords, issueWords, validWords } from '@/lib/charts/wording'
 import { useWords } from '@/lib/i18n/language'
-import { openPage } from '@/lib/platform/openPage'
+import { openPage } from '@/lib/platform/host'
 
 import { mayBeOnOfficialPage } from './ChartFailure'
 

@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button'
 import { Notice } from '@/components/ui/Notice'
 import { isDisconnected, type FailureKind } from '@/lib/api/failure'
 import { useWords } from '@/lib/i18n/language'
-import { openPage } from '@/lib/platform/openPage'
+import { openPage } from '@/lib/platform/host'
 
 interface Props {
   chart: ChartDef

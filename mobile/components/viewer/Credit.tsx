@@ -7,7 +7,7 @@ import { Pressable } from '@/components/ui/Pressable'
 import { Text } from '@/components/ui/Text'
 import { colors, radius, space, TOUCH_TARGET } from '@/constants/theme'
 import { useWords } from '@/lib/i18n/language'
-import { openPage } from '@/lib/platform/openPage'
+import { openPage } from '@/lib/platform/host'
 
 interface Props {
   chart: ChartDef

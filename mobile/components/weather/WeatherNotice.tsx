@@ -7,7 +7,7 @@ import { Notice } from '@/components/ui/Notice'
 import { Text } from '@/components/ui/Text'
 import { isDisconnected, type FailureKind } from '@/lib/api/failure'
 import { useWords } from '@/lib/i18n/language'
-import { openSystemSettings } from '@/lib/platform/systemSettings'
+import { openSystemSettings } from '@/lib/platform/host'
 import type { LocalWeather } from '@/lib/weather/useLocalWeather'
 
 interface Props {

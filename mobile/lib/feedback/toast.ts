@@ -1,7 +1,7 @@
 // The one passing message at the foot of the screen.
 import { createStore } from 'zustand'
 
-import { announce } from '@/lib/platform/announce'
+import { announce } from '@/lib/platform/host'
 
 export interface Toast {
   message: string

@@ -7,7 +7,7 @@ import { dismissToast, showToast, toastStore, type Toast } from '@/lib/feedback/
 import { words } from '@/lib/i18n/language'
 import { askForPro, planState } from '@/lib/plan/access'
 import { isPro } from '@/lib/plan/entitlement'
-import { announce } from '@/lib/platform/announce'
+import { announce } from '@/lib/platform/host'
 
 import { chartsIn, distinctCharts, withPins, type PinSet } from './sets'
 import { pins, showSet, shownSet } from './store'

@@ -1,7 +1,7 @@
 // Files as blobs in IndexedDB, whose transactions make each write whole.
 import { createStore, del, get, keys, set } from 'idb-keyval'
 
-import type { FileStore } from './fileStore'
+import type { FileStore } from './files'
 
 const store = createStore('weather-chart-viewer', 'files')
 const objectUrls = new Map<string, string>()

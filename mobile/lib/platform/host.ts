@@ -1,4 +1,7 @@
-// What the app asks of the place where it runs. A phone needs little of it; a browser's twin does the rest.
+// What the app asks of the place where it runs. A phone needs little of it; a browser’s twin does the rest.
+import { openSettings, openURL } from 'expo-linking'
+import { AccessibilityInfo } from 'react-native'
+
 export function declareLanguage(_language: string): void {}
 
 /** Asks that what is stored be kept when the disk runs low. */
@@ -13,3 +16,12 @@ export function watchUncaughtErrors(onError: (error: unknown) => void): () => vo
   })
   return () => ErrorUtils.setGlobalHandler(usual)
 }
+
+/** Speaks a message through the screen reader. */
+export const announce = (message: string): void => AccessibilityInfo.announceForAccessibility(message)
+
+/** Opens a web page outside the app. */
+export const openPage = (address: string): void => void openURL(address)
+
+/** Opens the app's page in the system's settings, where the platform has one. */
+export const openSystemSettings: (() => Promise<void>) | null = openSettings

@@ -14,3 +14,20 @@ export function watchUncaughtErrors(onError: (error: unknown) => void): () => vo
   addEventListener('unhandledrejection', ({ reason }) => onError(reason), { signal: watching.signal })
   return () => watching.abort()
 }
+
+const region = document.createElement('div')
+region.setAttribute('aria-live', 'polite')
+region.id = 'announcements'
+region.style.cssText = 'position:fixed;width:1px;height:1px;overflow:hidden;clip-path:inset(50%)'
+document.body.append(region)
+
+/** Speaks a message through a live region that is not drawn. */
+export function announce(message: string): void {
+  region.textContent = message
+}
+
+/** A new tab keeps the app, and any unsaved work, open. */
+export const openPage = (address: string): void => void window.open(address, '_blank', 'noopener,noreferrer')
+
+/** A page cannot open its browser's settings. */
+export const openSystemSettings: (() => Promise<void>) | null = null

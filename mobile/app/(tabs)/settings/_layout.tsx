@@ -1,3 +1,3 @@
-export { TabStack as default } from '@/components/shell/TabStack'
+export { TabStack as default } from '@/components/shell/stacks'
 
 export const unstable_settings = { anchor: 'index' }

@@ -1,13 +1,43 @@
-// Draws the current toast.
+// Draws what lib/feedback holds: the question that `confirm` is waiting on, and the current toast.
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 
 import { colors, radius, space } from '@/constants/theme'
+import { questionStore } from '@/lib/feedback/confirm'
 import { dismissToast, toastStore } from '@/lib/feedback/toast'
+import { useWords } from '@/lib/i18n/language'
 
 import { Button } from './Button'
+import { Dialog } from './Dialog'
 import { Text } from './Text'
+
+export function QuestionDialog(): ReactNode {
+  const { t } = useWords()
+  const question = useStore(questionStore)
+  if (!question) return null
+  const { title, message, confirmLabel, cancelLabel = t('common.cancel'), answer } = question
+  return (
+    <Dialog
+      title={title}
+      onClose={() => answer(false)}
+      footer={
+        <>
+          <Button label={cancelLabel} onPress={() => answer(false)} testID="confirm-no" style={styles.half} />
+          <Button
+            kind="danger"
+            label={confirmLabel}
+            onPress={() => answer(true)}
+            testID="confirm-yes"
+            style={styles.half}
+          />
+        </>
+      }
+    >
+      <Text tone="quiet">{message}</Text>
+    </Dialog>
+  )
+}
 
 export function ToastBar(): ReactNode {
   const toast = useStore(toastStore)
@@ -36,6 +66,7 @@ export function ToastBar(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  half: { flexGrow: 1 },
   place: {
     position: 'absolute',
     left: space.lg,

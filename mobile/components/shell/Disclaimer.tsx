@@ -1,15 +1,28 @@
-// The first-launch disclaimer, which must be acknowledged.
+// The disclaimer: in full, and as the first launch’s screen, which must be acknowledged.
 import type { ReactNode } from 'react'
 import { Image, ScrollView, StyleSheet } from 'react-native'
 import { SafeAreaView } from 'react-native-safe-area-context'
+import * as z from 'zod/mini'
 
 import { Button } from '@/components/ui/Button'
+import { Card } from '@/components/ui/Card'
 import { Text } from '@/components/ui/Text'
 import { space } from '@/constants/theme'
 import { useWords } from '@/lib/i18n/language'
-import { disclaimerAccepted } from '@/lib/shell/disclaimer'
+import { storedValue } from '@/lib/storage/storedValue'
 
-import { DisclaimerCard } from './DisclaimerCard'
+export const disclaimerAccepted = storedValue('disclaimer', false, { version: 1, schema: z.boolean() })
+
+export function DisclaimerCard(): ReactNode {
+  const { t } = useWords()
+  return (
+    <Card heading={t('common.disclaimer.title')}>
+      <Text>{t('common.disclaimer.unofficial')}</Text>
+      <Text face="strong">{t('common.disclaimer.check')}</Text>
+      <Text>{t('common.disclaimer.limits')}</Text>
+    </Card>
+  )
+}
 
 export function Welcome(): ReactNode {
   const { t } = useWords()

@@ -1,4 +1,0 @@
-// Speaks a message through the screen reader.
-import { AccessibilityInfo } from 'react-native'
-
-export const announce = (message: string): void => AccessibilityInfo.announceForAccessibility(message)

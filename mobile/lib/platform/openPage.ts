@@ -1,4 +1,0 @@
-// Opens a web page outside the app.
-import { openURL } from 'expo-linking'
-
-export const openPage = (address: string): void => void openURL(address)

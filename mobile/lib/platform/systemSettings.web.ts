@@ -1,2 +1,0 @@
-// A page cannot open its browser's settings.
-export const openSystemSettings: (() => Promise<void>) | null = null
