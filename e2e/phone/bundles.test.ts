@@ -62,6 +62,9 @@ describe.each(['ios', 'android'])('%s', (platform) => {
 
 test('a browser’s global in a phone’s screen fails the start', async () => {
   const planted = join(scratch, 'planted.js')
-  writeFileSync(planted, readFileSync(bundleOf('ios'), 'utf8').replace(/function HomeScreen\(.*\) \{/, '$& document.title;'))
+  writeFileSync(
+    planted,
+    readFileSync(bundleOf('ios'), 'utf8').replace(/^ *function HomeScreen\(\) \{/m, '$& document.title;'),
+  )
   await expect(boot(planted, 'ios', {}, 'home-scroll')).rejects.toThrow(/document is not defined/)
 })
