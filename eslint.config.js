@@ -27,6 +27,17 @@ const LIB_FLOORS = [
   ['storage'],
   ['platform'],
 ]
+const COMPONENT_FLOORS = [
+  ['home', 'reports', 'settings', 'overlay', 'compare', 'split', 'weather'],
+  ['catalogue', 'export', 'sync', 'offline'],
+  ['ink'],
+  ['viewer'],
+  ['plan'],
+  ['guide'],
+  ['shell'],
+  ['pins'],
+  ['ui'],
+]
 
 /** A folder that has no floor can be imported by none of its neighbours, and can import none. */
 function floorRules(parent, floors, above) {
@@ -50,7 +61,7 @@ export default defineConfig([
   },
   // tsc and the test runners resolve every import already, and understand the platform twins.
   { rules: { 'import/no-unresolved': 'off', 'import/namespace': 'off', 'import/no-named-as-default': 'off' } },
-  forbidImports(['mobile/components/**'], inFolders('app'), downOnly),
+  floorRules('components', COMPONENT_FLOORS, ['app']),
   floorRules('lib', LIB_FLOORS, ['app', 'components']),
   forbidImports(['mobile/constants/**'], inFolders('app', 'components', 'lib'), downOnly),
   forbidImports(['core/src/**'], ['node:*', 'react', 'react-*', 'expo*', '@chart-viewer/*'], 'core does no I/O.'),

@@ -3,7 +3,6 @@ import { router, useLocalSearchParams } from 'expo-router'
 import { useMemo, useState, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { SceneCaption, SceneCredit } from '@/components/reports/SceneCaption'
 import { Button } from '@/components/ui/Button'
 import { DemoPill } from '@/components/ui/DemoPill'
 import { Notice } from '@/components/ui/Notice'
@@ -25,6 +24,7 @@ import { InkCanvas } from './InkCanvas'
 import { InkActions, PenOptions } from './InkTools'
 import { LeaveGuard } from './LeaveGuard'
 import { SaveDialog } from './SaveDialog'
+import { SceneCaption, SceneCredit } from './SceneCaption'
 
 export function AnnotateScreen(): ReactNode {
   const { t } = useWords()

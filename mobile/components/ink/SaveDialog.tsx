@@ -2,13 +2,14 @@
 import type { ReactNode } from 'react'
 import { useStore } from 'zustand'
 
-import { TextDialog } from '@/components/reports/TextDialog'
 import { showToast } from '@/lib/feedback/toast'
 import { useWords } from '@/lib/i18n/language'
 import type { Editor } from '@/lib/ink/editor'
 import { saveDrawing } from '@/lib/ink/save'
 import { openReport } from '@/lib/reports/actions'
 import { goBack } from '@/lib/shell/navigation'
+
+import { TextDialog } from './TextDialog'
 
 interface Props {
   editor: Editor

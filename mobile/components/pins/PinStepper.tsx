@@ -4,13 +4,12 @@ import { StyleSheet, View } from 'react-native'
 
 import { IconButton } from '@/components/ui/IconButton'
 import { Pressable } from '@/components/ui/Pressable'
+import { Strip } from '@/components/ui/Strip'
 import { Text } from '@/components/ui/Text'
 import { colors, space, TOUCH_TARGET } from '@/constants/theme'
 import { labelOf } from '@/lib/charts/wording'
 import { useWords } from '@/lib/i18n/language'
 import type { PinRound } from '@/lib/pins/usePinRound'
-
-import { Strip } from './Strip'
 
 export function PinStepper({ round: { charts, chartId, step, open } }: { round: PinRound }): ReactNode {
   const { t, language } = useWords()

@@ -1,11 +1,10 @@
 // The sets as a row of chips with their counts. With one set there is nothing to choose, and it draws nothing.
 import type { ReactNode } from 'react'
 
+import { Chip } from '@/components/ui/Chip'
+import { Strip } from '@/components/ui/Strip'
 import { useWords } from '@/lib/i18n/language'
 import { nameOf, useSets } from '@/lib/pins/store'
-import { Chip } from '@/components/ui/Chip'
-
-import { Strip } from './Strip'
 
 export function SetTabs({ chosenId, onChoose }: { chosenId: string; onChoose: (setId: string) => void }): ReactNode {
   const words = useWords()

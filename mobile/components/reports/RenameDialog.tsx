@@ -6,7 +6,7 @@ import { renameReport } from '@/lib/reports/actions'
 import type { Report } from '@chart-viewer/core/reportRecord'
 import { cleanText, type ReportText } from '@/lib/reports/wording'
 
-import { TextDialog } from './TextDialog'
+import { TextDialog } from '@/components/ink/TextDialog'
 
 export function RenameDialog({ report, onClose }: { report: Report; onClose: () => void }): ReactNode {
   const { t } = useWords()

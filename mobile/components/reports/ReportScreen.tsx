@@ -31,7 +31,7 @@ import { useZoom } from '@/lib/viewer/useZoom'
 
 import { RenameDialog } from './RenameDialog'
 import { ReportPills } from './ReportPills'
-import { SceneCaption, SceneCredit } from './SceneCaption'
+import { SceneCaption, SceneCredit } from '@/components/ink/SceneCaption'
 
 export function ReportScreen(): ReactNode {
   const { t } = useWords()

@@ -3,11 +3,11 @@ import { findChart } from '@chart-viewer/core'
 import { useLocalSearchParams } from 'expo-router'
 import type { ReactNode } from 'react'
 
-import { MapPageScreen } from '@/components/maps/MapPageScreen'
 import { Gate } from '@/components/plan/Gate'
 import { NotFound } from '@/components/shell/NotFound'
 
 import { ChartViewer } from './ChartViewer'
+import { MapPageScreen } from './MapPageScreen'
 
 export function ChartScreen(): ReactNode {
   const { id, time, panel, from } = useLocalSearchParams<{ id: string; time?: string; panel?: string; from?: string }>()

@@ -5,11 +5,11 @@ import { StyleSheet, View } from 'react-native'
 
 import { PinToggle } from '@/components/pins/PinToggle'
 import { Screen } from '@/components/ui/Screen'
-import { Credit } from '@/components/viewer/Credit'
 import { colors, space } from '@/constants/theme'
 import { noteOpened } from '@/lib/charts/history'
 import { useWords } from '@/lib/i18n/language'
 
+import { Credit } from './Credit'
 import { MapPage } from './MapPage'
 
 export function MapPageScreen({ chart }: { chart: ChartDef }): ReactNode {
