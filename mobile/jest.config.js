@@ -17,4 +17,9 @@ const project = (platform) => {
   }
 }
 
-module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 120_000 }
+module.exports = {
+  projects: ['ios', 'android'].map(project),
+  testTimeout: 120_000,
+  // A worker grows to 800 MB in two files. On a busy machine it can then miss the half second that Jest gives it to exit.
+  workerIdleMemoryLimit: '400MB',
+}

@@ -131,3 +131,11 @@ test('Home paints without the code of dragging or of other screens, and a screen
   await page.getByRole('button', { name: 'Back', exact: true }).click()
   await page.getByTestId('pin-tile-asas').waitFor()
 })
+
+test('the libraries for dragging are in the shared script, and not in those before Home', async () => {
+  const page = await open('/privacy')
+  const holdsThem = async (path) => (await (await page.request.get(path)).text()).includes('[Reanimated]')
+  const first = await page.locator('script[defer]').evaluateAll((scripts) => scripts.map(({ src }) => src))
+  const [shared] = JSON.parse(await page.locator('#later-scripts').textContent())
+  expect(await Promise.all([...first, shared].map(holdsThem))).toEqual([false, false, true])
+})
