@@ -1,4 +1,5 @@
 // Where each polar stereographic sheet puts a point of the Earth, and so how one sheet lies on another.
+import { clamp } from './basics'
 import { CHARTS } from './catalogue'
 import type { ChartDef } from './catalogue/chart'
 
@@ -155,7 +156,7 @@ export const WHOLE_BOX: Box = { left: 0, top: 0, right: 1, bottom: 1 }
 /** A box given in fractions of a picture, as whole pixels that lie inside it. */
 export function boxInPixels(picture: Size, box = WHOLE_BOX): Size & { left: number; top: number } {
   const span = (from: number, to: number, length: number): [number, number] => {
-    const start = Math.min(Math.max(Math.round(from * length), 0), length - 1)
+    const start = clamp(Math.round(from * length), 0, length - 1)
     return [start, Math.max(Math.min(Math.round(to * length), length) - start, 1)]
   }
   const [left, width] = span(box.left, box.right, picture.width)

@@ -1,4 +1,5 @@
 // How to read a chart, put together from its catalogue entry. An entry point of its own, so that a launch need not load it.
+import { distinct } from './basics'
 import { findChart } from './catalogue'
 import type { ChartDef, Panel } from './catalogue/chart'
 import type { Element } from './catalogue/elements'
@@ -41,8 +42,7 @@ export interface Guide {
   references: Reference[]
 }
 
-const unique = <T>(items: T[]): T[] => [...new Set(items)]
-const elementsOf = (panels: Panel[]): Element[] => unique(panels.flatMap(({ elements }) => elements))
+const elementsOf = (panels: Panel[]): Element[] => distinct(panels.flatMap(({ elements }) => elements))
 
 function groupsOf({ panels }: ChartDef): PanelGroup[] {
   const groups = new Map<string, PanelGroup>()
@@ -70,6 +70,6 @@ export function guideTo(chart: ChartDef): Guide {
     key,
     tips: tips.map(({ text }) => text),
     companions: chart.readWith.flatMap((id) => findChart(id) ?? []),
-    references: unique(cited).map((id) => REFERENCES[id]),
+    references: distinct(cited).map((id) => REFERENCES[id]),
   }
 }

@@ -1,4 +1,5 @@
 export * from './api'
+export * from './basics'
 export * from './catalogue'
 export * from './catalogue/chart'
 export type { Element } from './catalogue/elements'

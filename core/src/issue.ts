@@ -18,7 +18,7 @@ const TIME_BASES = ['base', 'published', 'day'] as const
 export type TimeBasis = (typeof TIME_BASES)[number]
 
 /** `newer_report`: a later report exists that only the official page shows. `first_part_only`: a part is missing. */
-export const ISSUE_NOTICES = ['newer_report', 'first_part_only'] as const
+const ISSUE_NOTICES = ['newer_report', 'first_part_only'] as const
 export type IssueNotice = (typeof ISSUE_NOTICES)[number]
 
 export const issueSchema = z.object({

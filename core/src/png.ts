@@ -1,8 +1,10 @@
-// Reads a PNG's chunks, and rewrites a full-colour picture with a palette, at a third of its weight or less.
+// Reads and writes a PNG's chunks, and rewrites a full-colour picture with a palette, at a third of its weight or less.
 import { Unzlib, Zlib } from 'fflate'
 
+import { joinBytes } from './basics'
 import type { Size } from './frames'
 import { wholePngSize } from './image'
+import { choosePalette } from './palette'
 
 // Every runtime has it, but core is compiled without any runtime's types.
 declare const setTimeout: (run: (value: unknown) => void, delay: number) => unknown
@@ -32,13 +34,7 @@ export function readPng(bytes: Uint8Array): Png | null {
   return { ...size, depth, colourType, isInterlaced, chunks: (type) => bodies[type] ?? [] }
 }
 
-export function joinBytes(parts: Uint8Array[]): Uint8Array {
-  const whole = new Uint8Array(parts.reduce((sum, { length }) => sum + length, 0))
-  parts.reduce((end, part) => (whole.set(part, end), end + part.length), 0)
-  return whole
-}
-
-const uint32 = (value: number): number[] => [value >>> 24, value >>> 16, value >>> 8, value]
+export const uint32 = (value: number): number[] => [value >>> 24, value >>> 16, value >>> 8, value]
 
 const CRC_TABLE = Int32Array.from({ length: 256 }, (_, crc) => {
   for (let bit = 0; bit < 8; bit++) crc = (crc >>> 1) ^ (crc & 1 ? 0xedb88320 : 0)
@@ -47,9 +43,31 @@ const CRC_TABLE = Int32Array.from({ length: 256 }, (_, crc) => {
 
 function chunk(type: string, body: Uint8Array): Uint8Array {
   const typed = joinBytes([Uint8Array.from(type, (letter) => letter.charCodeAt(0)), body])
-  const crc = ~typed.reduce((sum, byte) => CRC_TABLE[(sum ^ byte) & 255]! ^ (sum >>> 8), -1)
-  return joinBytes([Uint8Array.from(uint32(body.length)), typed, Uint8Array.from(uint32(crc))])
+  let crc = -1
+  for (let at = 0; at < typed.length; at++) crc = CRC_TABLE[(crc ^ typed[at]!) & 255]! ^ (crc >>> 8)
+  return joinBytes([Uint8Array.from(uint32(body.length)), typed, Uint8Array.from(uint32(~crc))])
 }
+
+const SIGNATURE = Uint8Array.of(0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a)
+
+interface Indexed extends Size {
+  depth: number
+  /** Red, green and blue for each entry. */
+  palette: number[]
+  /** The rows, as the pieces of one zlib stream. */
+  deflated: Uint8Array[]
+  profiles?: Uint8Array[]
+}
+
+export const indexedPngFile = ({ width, height, depth, palette, deflated, profiles = [] }: Indexed): Uint8Array =>
+  joinBytes([
+    SIGNATURE,
+    chunk('IHDR', Uint8Array.of(...uint32(width), ...uint32(height), depth, PNG_COLOURS.indexed, 0, 0, 0)),
+    ...profiles.map((profile) => chunk('iCCP', profile)),
+    chunk('PLTE', Uint8Array.from(palette)),
+    chunk('IDAT', joinBytes(deflated)),
+    chunk('IEND', new Uint8Array()),
+  ])
 
 const WORK_MS = 30
 
@@ -146,32 +164,10 @@ async function tallyPixels({ width, height, depth, colourType, chunks }: Png): P
   return tally
 }
 
-const squaredGap = (a: number, b: number): number =>
-  ((a >> 16) - (b >> 16)) ** 2 + (((a >> 8) & 255) - ((b >> 8) & 255)) ** 2 + ((a & 255) - (b & 255)) ** 2
-
-/** Adds whichever colour is worst served so far, so that flat colours and even one dot of ink stay exact. */
-function choosePalette({ colours, counts }: Tally): { palette: number[]; entryOf: Uint8Array } {
-  const palette: number[] = []
-  const entryOf = new Uint8Array(colours.length)
-  const gaps = new Float64Array(colours.length).fill(Infinity)
-  for (let next = 0; next >= 0 && palette.length < 256;) {
-    const chosen = colours[next]!
-    let worst = 0
-    next = -1
-    for (let place = 0; place < colours.length; place++) {
-      const gap = squaredGap(colours[place]!, chosen)
-      if (gap < gaps[place]!) [gaps[place], entryOf[place]] = [gap, palette.length]
-      if (gaps[place]! * counts[place]! > worst) [worst, next] = [gaps[place]! * counts[place]!, place]
-    }
-    palette.push(chosen)
-  }
-  return { palette, entryOf }
-}
-
-async function withPalette(png: Png, signature: Uint8Array): Promise<Uint8Array> {
+async function withPalette(png: Png): Promise<Uint8Array> {
   const { width, height } = png
   const tally = await tallyPixels(png)
-  const { palette, entryOf } = choosePalette(tally)
+  const { entries, entryOf } = choosePalette(tally.colours, tally.counts)
   const deflated: Uint8Array[] = []
   const deflater = new Zlib({ level: 6, mem: 8 }, (data) => deflated.push(data))
   const breathe = breather()
@@ -181,14 +177,8 @@ async function withPalette(png: Png, signature: Uint8Array): Promise<Uint8Array>
     deflater.push(row, y === height - 1)
     await breathe()
   }
-  return joinBytes([
-    signature,
-    chunk('IHDR', Uint8Array.of(...uint32(width), ...uint32(height), 8, PNG_COLOURS.indexed, 0, 0, 0)),
-    ...png.chunks('iCCP').map((profile) => chunk('iCCP', profile)),
-    chunk('PLTE', Uint8Array.from(palette.flatMap((colour) => uint32(colour).slice(1)))),
-    chunk('IDAT', joinBytes(deflated)),
-    chunk('IEND', new Uint8Array()),
-  ])
+  const palette = entries.flatMap((colour) => uint32(colour).slice(1))
+  return indexedPngFile({ width, height, depth: 8, palette, deflated, profiles: png.chunks('iCCP') })
 }
 
 /** Gives back the same bytes where it cannot make them fewer. */
@@ -196,6 +186,6 @@ export async function compactPng(bytes: Uint8Array): Promise<Uint8Array> {
   const png = readPng(bytes)
   const isFullColour = png?.colourType === PNG_COLOURS.rgb || png?.colourType === PNG_COLOURS.rgba
   if (!png || !isFullColour || png.isInterlaced) return bytes
-  const compact = await withPalette(png, bytes.subarray(0, 8)).catch(() => bytes)
+  const compact = await withPalette(png).catch(() => bytes)
   return compact.length < bytes.length ? compact : bytes
 }

@@ -1,4 +1,5 @@
 // When a chart's next issue is expected, and whether the one in hand is still current.
+import { clamp } from './basics'
 import { DAY, HOUR, MINUTE, toMillis, type Instant } from './time'
 
 /** `at` is counted from the start of the period, and `delay` from `at` to publication. Milliseconds. */
@@ -41,8 +42,11 @@ export function spacing(schedule: Schedule): number {
   return schedule.kind === 'interval' ? schedule.period : schedule.period / schedule.runs.length
 }
 
-const firstAfter = (time: number, offset: number, period: number): number =>
-  (Math.floor((time - offset) / period) + 1) * period + offset
+/** The latest moment at this offset into a period that is not after `time`. */
+export const latestAt = (offset: number, period: number, time: number): number =>
+  Math.floor((time - offset) / period) * period + offset
+
+const firstAfter = (time: number, offset: number, period: number): number => latestAt(offset, period, time) + period
 
 /** When the issue after this one should be out, or null where the chart keeps no schedule. */
 export function nextExpectedAt(schedule: Schedule, issueTime: Instant): number | null {
@@ -57,7 +61,7 @@ export function nextExpectedAt(schedule: Schedule, issueTime: Instant): number |
 export function lateAt(schedule: Schedule, issueTime: Instant): number | null {
   const expected = nextExpectedAt(schedule, issueTime)
   if (expected === null) return null
-  return expected + Math.min(Math.max(spacing(schedule) / 4, HOUR), 12 * HOUR)
+  return expected + clamp(spacing(schedule) / 4, HOUR, 12 * HOUR)
 }
 
 export function freshness(schedule: Schedule, issueTime: Instant, now: number): Freshness {

@@ -1,9 +1,8 @@
 // The rules that read times out of names, headers and scripts, on seeded input.
-import { DAY, findChart, HOUR, toDigits } from '@chart-viewer/core'
+import { DAY, findChart, HOUR, latestAt, toDigits } from '@chart-viewer/core'
 import * as fc from 'fast-check'
 import { expect, test } from 'vitest'
 
-import { latestAt } from '@/lib/sources/overwritten'
 import { issueOf, newestFirst, type Listed } from '@/lib/sources/source'
 import { parseStamp } from '@/lib/sources/stamps'
 import { parseIndexName } from '@/lib/sources/surface'

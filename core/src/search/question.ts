@@ -74,9 +74,9 @@ export function readQuestion(question: string, dictionary: Dictionary, now: numb
     const key = span.map((unit) => unit.text).join('')
     const isLast = to === units.length
     const isOneWord = span.every((_, index) => index === 0 || touches(from + index))
-    const isWholeRun = isOneWord && !runsOn(from) && !runsOn(to)
+    const standsApart = isOneWord && !runsOn(from) && !runsOn(to)
     // A part of a katakana word is not a word.
-    if (key.length < 3 && scriptAt(from) === 'katakana' && !isWholeRun) return null
+    if (key.length < 3 && scriptAt(from) === 'katakana' && !standsApart) return null
 
     const singular = span.map(({ text: word }) => (word.endsWith('s') && stemsOf(word)[0]) || word).join('')
     const known = dictionary.whole(key) ?? (singular === key ? null : dictionary.whole(singular))
@@ -88,13 +88,13 @@ export function readQuestion(question: string, dictionary: Dictionary, now: numb
     if (isLast && from > 0 && /^[a-z\d]{1,2}$/.test(key)) return { cost: COST.start, meanings: [] }
     if (code && (key.length > 3 || /\d/.test(key))) return { cost: COST.word, meanings: [code] }
 
-    const heard = isKana(key) && key.length > 1 && (key.length > 3 || isWholeRun) ? dictionary.bySound(key) : null
+    const heard = isKana(key) && key.length > 1 && (key.length > 3 || standsApart) ? dictionary.bySound(key) : null
     if (heard) return { cost: COST.sound, meanings: heard }
     const mayBeCutShort = isLast ? from === 0 || key.length > 2 || !runsOn(from) : span.length === 1 && key.length > 3
     const begun = mayBeCutShort ? dictionary.byStart(key) : null
     if (begun) return { cost: COST.start, meanings: begun }
     // A slip is looked for in one word of one script, or in a code.
-    const isOneScript = isWholeRun && span.every((_, index) => index === 0 || runsOn(from + index))
+    const isOneScript = standsApart && span.every((_, index) => index === 0 || runsOn(from + index))
     const maySlip =
       (isOneScript || /^[a-z]{2,5}\d{1,4}$/.test(key)) && key.length > (scriptAt(from) === 'kanji' ? 2 : 3)
     if (!maySlip || (isLatin(key) && readRomaji(key, dictionary).length > 0)) return null

@@ -1,5 +1,6 @@
 // An axios adapter that hands over a reply's bytes as they come. A phone's XMLHttpRequest reports progress but loses
 // the bytes of a broken transfer, and axios's own fetch adapter finds no streams there.
+import { joinBytes } from '@chart-viewer/core'
 import axios, { AxiosError, AxiosHeaders, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios'
 import { fetch } from 'expo/fetch'
 
@@ -10,12 +11,6 @@ declare module 'axios' {
     /** Called with each part of a successful reply's body. */
     onPart?: (part: Uint8Array, head: ReplyHead) => void
   }
-}
-
-export function joinBytes(parts: Uint8Array[]): Uint8Array<ArrayBuffer> {
-  const whole = new Uint8Array(parts.reduce((sum, { length }) => sum + length, 0))
-  parts.reduce((offset, part) => (whole.set(part, offset), offset + part.length), 0)
-  return whole
 }
 
 async function receive(config: InternalAxiosRequestConfig): Promise<AxiosResponse<ArrayBuffer>> {

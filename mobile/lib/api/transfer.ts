@@ -1,9 +1,10 @@
 // A download that keeps what it has received, and after a drop or a pause asks only for the rest.
+import { joinBytes } from '@chart-viewer/core'
 import type { AxiosRequestConfig } from 'axios'
 
 import { request, STALL_LIMIT } from './client'
 import { Failure, isUnanswered, toFailure } from './failure'
-import { joinBytes, type ReplyHead } from './fetchInParts'
+import type { ReplyHead } from './fetchInParts'
 import { noteTraffic } from './network'
 
 export interface Progress {

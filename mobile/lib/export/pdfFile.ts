@@ -1,7 +1,7 @@
 // The PDF writer, for every platform. Pictures go in as they are stored, with no decoding, and ink stays lines.
 // It imports nothing of the app's, so that a benchmark can run it in Node.
-import type { Placement, Point, Size } from '@chart-viewer/core'
-import { joinBytes, PNG_COLOURS, readPng } from '@chart-viewer/core/png'
+import { joinBytes, type Placement, type Point, type Size } from '@chart-viewer/core'
+import { PNG_COLOURS, readPng } from '@chart-viewer/core/png'
 
 export interface PdfImage extends Size {
   /** The entries of its dictionary that say how to read `data`. */

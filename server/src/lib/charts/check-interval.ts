@@ -1,5 +1,15 @@
 // How often a chart's source is checked: by its timetable, however many readers it has.
-import { HOUR, lateAt, MINUTE, nextExpectedAt, spacing, toMillis, type ChartDef, type Issue } from '@chart-viewer/core'
+import {
+  doublingWait,
+  HOUR,
+  lateAt,
+  MINUTE,
+  nextExpectedAt,
+  spacing,
+  toMillis,
+  type ChartDef,
+  type Issue,
+} from '@chart-viewer/core'
 
 import type { Source } from '../sources/source'
 import type { ChartRecord } from './chart-record'
@@ -14,7 +24,7 @@ const LONGEST_WAIT = 2 * HOUR
 const LONGEST_WATCH = 2 * HOUR
 
 export const retryPause = (failures: number, longest = NOW_AND_THEN): number =>
-  Math.min(FIRST_RETRY * 2 ** (failures - 1), longest)
+  doublingWait(failures, FIRST_RETRY, longest)
 
 type Phase = 'quiet' | 'possible' | 'expected' | 'late'
 

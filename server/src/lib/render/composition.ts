@@ -6,7 +6,7 @@ import type { Composition, Frame, Legend } from './job'
 import { drawLayers, rasterSize } from './raster'
 import { blankPaper, finish, gridFor, paste, type Sheet } from './sheet'
 
-const LINE = 44
+const TEXT_ROW = 44
 const BORDER = 1
 const INSET = 12
 const SWATCH_WIDTH = 112
@@ -23,7 +23,7 @@ function write(paper: SKRSContext2D, text: string, size: number, left: number, t
   paper.fillStyle = 'black'
   paper.font = `${size}px sans-serif`
   paper.textBaseline = 'middle'
-  paper.fillText(text, left + INSET, top + LINE / 2, width - 2 * INSET)
+  paper.fillText(text, left + INSET, top + TEXT_ROW / 2, width - 2 * INSET)
 }
 
 function drawLegend(paper: SKRSContext2D, { title, swatches }: Legend, top: number): void {
@@ -32,36 +32,36 @@ function drawLegend(paper: SKRSContext2D, { title, swatches }: Legend, top: numb
   paper.strokeStyle = 'gray'
   const step = Math.min(SWATCH_WIDTH, Math.floor((width - 2 * INSET) / swatches.length))
   for (const [index, { colour, label }] of swatches.entries()) {
-    const box = [INSET + index * step, top + LINE, step, LINE] as const
+    const box = [INSET + index * step, top + TEXT_ROW, step, TEXT_ROW] as const
     paper.fillStyle = colour
     paper.fillRect(...box)
     paper.strokeRect(...box)
-    write(paper, label, 22, index * step, top + 2 * LINE, step + INSET)
+    write(paper, label, 22, index * step, top + 2 * TEXT_ROW, step + INSET)
   }
 }
 
 export async function drawComposition({ title, frames, legend, credit }: Composition): Promise<Sheet> {
-  const legendHeight = !legend ? 0 : legend.swatches.length > 0 ? 3 * LINE : LINE
-  const wordsHeight = 2 * LINE + legendHeight
+  const legendHeight = !legend ? 0 : legend.swatches.length > 0 ? 3 * TEXT_ROW : TEXT_ROW
+  const wordsHeight = 2 * TEXT_ROW + legendHeight
   const { width, height } = await layerSize(frames)
   const framed = { width: width + 2 * BORDER, height: height + 2 * BORDER }
-  const { columns, rows, cell } = gridFor(frames.length, framed, wordsHeight + frames.length * LINE)
-  const gridHeight = rows * (cell.height + LINE)
+  const { columns, rows, cell } = gridFor(frames.length, framed, wordsHeight + frames.length * TEXT_ROW)
+  const gridHeight = rows * (cell.height + TEXT_ROW)
   const paper = blankPaper({ width: Math.max(MIN_WIDTH, columns * cell.width), height: gridHeight + wordsHeight })
   const cornerOf = (index: number): Point => ({
     x: (index % columns) * cell.width,
-    y: 2 * LINE + Math.floor(index / columns) * (cell.height + LINE),
+    y: 2 * TEXT_ROW + Math.floor(index / columns) * (cell.height + TEXT_ROW),
   })
 
   write(paper, title, 30, 0, 0, paper.canvas.width)
   for (const [index, { caption }] of frames.entries()) {
     const { x, y } = cornerOf(index)
-    write(paper, caption, 28, x, y - LINE, cell.width)
+    write(paper, caption, 28, x, y - TEXT_ROW, cell.width)
     paper.fillStyle = 'gray'
     paper.fillRect(x, y, cell.width, cell.height)
   }
-  if (legend) drawLegend(paper, legend, LINE + gridHeight)
-  write(paper, credit, 18, 0, LINE + gridHeight + legendHeight, paper.canvas.width)
+  if (legend) drawLegend(paper, legend, TEXT_ROW + gridHeight)
+  write(paper, credit, 18, 0, TEXT_ROW + gridHeight + legendHeight, paper.canvas.width)
 
   const sheet = finish(paper)
   const map = { width: cell.width - 2 * BORDER, height: cell.height - 2 * BORDER }

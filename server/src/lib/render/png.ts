@@ -1,29 +1,18 @@
 // Writes an indexed PNG. sharp cannot be given a palette, and choosing its own takes most of a render.
 import { promisify } from 'node:util'
-import { constants, crc32, deflateRaw } from 'node:zlib'
+import { constants, deflateRaw } from 'node:zlib'
+
+import { indexedPngFile, uint32 } from '@chart-viewer/core/png'
 
 import { channelsOf, RGB, wordsOf } from './colours'
 import type { Palette } from './palette'
 import type { Sheet } from './sheet'
 
-const SIGNATURE = Buffer.from('\x89PNG\r\n\x1a\n', 'latin1')
-const INDEXED = 3
 const ZLIB_HEADER = Uint8Array.of(0x78, 0xda)
 /** Level 9 saves another 3%, and takes longer than all the rest of a render. */
 const LEVEL = 8
 /** Each is deflated on another thread while this one packs the next. */
 const BANDS = 8
-
-function uint32(value: number): Buffer {
-  const bytes = Buffer.alloc(4)
-  bytes.writeUInt32BE(value)
-  return bytes
-}
-
-function chunk(type: string, ...parts: Uint8Array[]): Buffer {
-  const body = Buffer.concat([Buffer.from(type), ...parts])
-  return Buffer.concat([uint32(body.length - 4), body, uint32(crc32(body))])
-}
 
 /** The checksum that ends a zlib stream, which Node gives only for a stream deflated in one piece. */
 function adler32(bytes: Uint8Array): number {
@@ -61,17 +50,13 @@ async function imageData(sheet: Sheet, indexOf: Uint8Array, depth: number): Prom
     const options = { level: LEVEL, chunkSize: 1 << 18, finishFlush }
     bands.push(promisify(deflateRaw)(rows.subarray(top * stride, bottom * stride), options))
   }
-  const checksum = uint32(adler32(rows))
+  const checksum = Uint8Array.from(uint32(adler32(rows)))
   return [ZLIB_HEADER, ...(await Promise.all(bands)), checksum]
 }
 
 export async function indexedPng(sheet: Sheet, { entries, indexOf }: Palette): Promise<Buffer> {
   const depth = [1, 2, 4].find((bits) => entries.length <= 2 ** bits) ?? 8
-  return Buffer.concat([
-    SIGNATURE,
-    chunk('IHDR', uint32(sheet.width), uint32(sheet.height), Uint8Array.of(depth, INDEXED, 0, 0, 0)),
-    chunk('PLTE', Uint8Array.from(entries.flatMap(channelsOf))),
-    chunk('IDAT', ...(await imageData(sheet, indexOf, depth))),
-    chunk('IEND'),
-  ])
+  const { width, height } = sheet
+  const deflated = await imageData(sheet, indexOf, depth)
+  return Buffer.from(indexedPngFile({ width, height, depth, palette: entries.flatMap(channelsOf), deflated }))
 }

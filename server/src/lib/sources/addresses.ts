@@ -1,7 +1,7 @@
 // The address table: where each chart comes from, and how well that address is attested.
 import { DAY, hours, toDigits, toIso, type ChartDef } from '@chart-viewer/core'
 
-import { AVIATION, DATA, NOAA, WWW } from '../upstream/hosts'
+import { AVIATION, BOSAI, DATA, NOAA } from '../upstream/hosts'
 import { aerodrome } from './aerodrome'
 import { airAnalysis } from './air-analysis'
 import { ashfall } from './ashfall'
@@ -16,7 +16,7 @@ export type Evidence = 'fetched' | 'several' | 'once' | 'inferred'
 /** A pattern matches a chart's whole id, or its family. The first row that matches applies. */
 type Row = [pattern: string, source: (chart: ChartDef) => Source, evidence: Evidence, note?: string]
 
-const NUMERICAL = `${WWW}/bosai/numericmap/data/nwpmap`
+const NUMERICAL = `${BOSAI}/numericmap/data/nwpmap`
 const COMMENTARY = `${DATA}/yoho/data/jishin`
 const SEA = `${DATA}/kaiyou/data/db/kaikyo/daily/image/HQ`
 

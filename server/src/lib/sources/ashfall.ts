@@ -1,12 +1,11 @@
 // A volcano's regular ashfall forecast, which is listed only while the volcano is active.
-import { HOUR, isoTime, toDigits, toMillis, type ChartDef } from '@chart-viewer/core'
+import { HOUR, isoTime, latestAt, toDigits, toMillis, type ChartDef } from '@chart-viewer/core'
 import * as z from 'zod/mini'
 
-import { WWW } from '../upstream/hosts'
-import { latestAt } from './overwritten'
+import { BOSAI } from '../upstream/hosts'
 import { issueOf, type Listed, type Source } from './source'
 
-const FOLDER = `${WWW}/bosai/volcano/data/ashfall`
+const FOLDER = `${BOSAI}/volcano/data/ashfall`
 const INDEX = `${FOLDER}/japan.json`
 const FIRST_OF_THE_DAY = 2 * HOUR
 const SPACING = 3 * HOUR

@@ -14,14 +14,14 @@ import { DAILY_RAIN_SCALE, HOURLY_RAIN_SCALE } from '@chart-viewer/core/catalogu
 import * as z from 'zod/mini'
 
 import type { Frame } from '../render/job'
-import { WWW } from '../upstream/hosts'
+import { BOSAI } from '../upstream/hosts'
 import { keptFor } from '../upstream/kept'
 import { invalidSource, parseJson } from '../upstream/upstream'
 import { composedSheet } from './composed'
 import { issueOf, type Listed, type Source } from './source'
 import type { SourceReader } from './source-reader'
 
-const RAIN = `${WWW}/bosai/rain`
+const RAIN = `${BOSAI}/rain`
 const LEAST_WIDTH = 200
 const timeSchema = z.object({ time: isoTime })
 

@@ -1,5 +1,5 @@
 // Addresses that each new issue overwrites, and that only `Last-Modified` and the timetable can date.
-import { DAY, HOUR, MINUTE, toIso, toMillis, usualTimes } from '@chart-viewer/core'
+import { DAY, HOUR, latestAt, MINUTE, toIso, toMillis, usualTimes } from '@chart-viewer/core'
 import type { ChartDef, Issue, IssueTimes, Run } from '@chart-viewer/core'
 
 import { issueOf, type IssueFacts, type Listed, type Source } from './source'
@@ -14,11 +14,7 @@ const PUBLISHED: IssueTimes = { basis: 'published', valid: [] }
 /** Gives an issue's time, and what it means, from the moment at which its file was written. */
 export type Dating = (written: number) => Pick<IssueFacts, 'time' | 'times'>
 
-export const byPublication: Dating = (written) => ({ time: written, times: PUBLISHED })
-
-/** The latest moment at this offset into a period that is not after `time`. */
-export const latestAt = (offset: number, period: number, time: number): number =>
-  Math.floor((time - offset) / period) * period + offset
+const byPublication: Dating = (written) => ({ time: written, times: PUBLISHED })
 
 /** A file written between `from` and `to` after a multiple of `period` belongs to it. Any other is only "published". */
 export const byTimetable =

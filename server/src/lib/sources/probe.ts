@@ -1,8 +1,7 @@
 // Addresses that hold their issue's time, with no index to name them.
-import { HOUR, toMillis, type ChartDef } from '@chart-viewer/core'
+import { HOUR, latestAt, toMillis, type ChartDef } from '@chart-viewer/core'
 
 import { nullIfUnpublished } from '../errors'
-import { latestAt } from './overwritten'
 import { issueOf, type Listed, type Source } from './source'
 import type { SourceFile, SourceReader } from './source-reader'
 

@@ -2,13 +2,13 @@
 import { MINUTE, toDigits, type ChartDef } from '@chart-viewer/core'
 import * as z from 'zod/mini'
 
-import { DATA, WWW } from '../upstream/hosts'
+import { BOSAI, DATA } from '../upstream/hosts'
 import { invalidSource } from '../upstream/upstream'
 import { issueOf, type IssueDocument, type Listed, type Source } from './source'
 import { parseStamp } from './stamps'
 
-export const SURFACE_INDEX = `${WWW}/bosai/weather_map/data/list.json`
-const PICTURES = `${WWW}/bosai/weather_map/data/png`
+export const SURFACE_INDEX = `${BOSAI}/weather_map/data/list.json`
+const PICTURES = `${BOSAI}/weather_map/data/png`
 const PDFS = `${DATA}/yoho/data/wxchart/quick`
 const PUBLICATION_SLACK = 10 * MINUTE
 

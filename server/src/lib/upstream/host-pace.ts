@@ -1,5 +1,5 @@
 // The manners owed to one host: a few requests at a time, and none while it refuses or fails.
-import { DAY, MINUTE, toIso } from '@chart-viewer/core'
+import { DAY, doublingWait, MINUTE, toIso } from '@chart-viewer/core'
 import pLimit from 'p-limit'
 
 import { ApiError } from '../errors'
@@ -73,7 +73,7 @@ export class HostPace {
   private nextPause(cause: keyof typeof PAUSES): number {
     // Requests that were already on their way belong to the same pause.
     if (!this.isPaused) this.pausesInARow++
-    return Math.min(PAUSES[cause].first * 2 ** (this.pausesInARow - 1), PAUSES[cause].longest)
+    return doublingWait(this.pausesInARow, PAUSES[cause].first, PAUSES[cause].longest)
   }
 
   private pauseUntil(time: number): void {
