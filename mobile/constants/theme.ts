@@ -40,3 +40,4 @@ export const TOUCH_TARGET = 44
 /** From this window width on, the layout is a tablet's. */
 export const TABLET_WIDTH = 700
 export const READING_WIDTH = 680
+export const readingColumn = { width: '100%', maxWidth: READING_WIDTH, alignSelf: 'center' } as const

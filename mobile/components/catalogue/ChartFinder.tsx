@@ -7,7 +7,7 @@ import { ChartGuide } from '@/components/guide/ChartGuide'
 import { Button } from '@/components/ui/Button'
 import { Notice } from '@/components/ui/Notice'
 import { Text } from '@/components/ui/Text'
-import { colors, READING_WIDTH, space, TOUCH_TARGET } from '@/constants/theme'
+import { colors, readingColumn, space, TOUCH_TARGET } from '@/constants/theme'
 import { passes, searchCatalogue, type Filter } from '@/lib/catalogue/finding'
 import { familyItems, matchItems } from '@/lib/catalogue/items'
 import { useWords } from '@/lib/i18n/language'
@@ -176,6 +176,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   fill: { flex: 1 },
   pane: { borderLeftWidth: StyleSheet.hairlineWidth, borderLeftColor: colors.hairline },
-  guide: { width: '100%', maxWidth: READING_WIDTH, alignSelf: 'center', padding: space.lg, paddingTop: space.sm },
+  guide: { ...readingColumn, padding: space.lg, paddingTop: space.sm },
   leftOut: { paddingHorizontal: space.lg, paddingBottom: space.sm },
 })

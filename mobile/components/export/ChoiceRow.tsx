@@ -7,7 +7,7 @@ import { Icon } from '@/components/ui/Icon'
 import { Pressable } from '@/components/ui/Pressable'
 import { Row } from '@/components/ui/Row'
 import { colors } from '@/constants/theme'
-import { useImagesOf } from '@/lib/charts/cacheIndex'
+import { findSheet, useImagesOf } from '@/lib/charts/cacheIndex'
 import { cachedWords, issueWords } from '@/lib/charts/wording'
 import type { Choice } from '@/lib/export/gather'
 import { useWords } from '@/lib/i18n/language'
@@ -23,9 +23,7 @@ interface Props {
 export function ChoiceRow({ choice: { chart, time }, latest, isChosen, onToggle }: Props): ReactNode {
   const words = useWords()
   const { t, language } = words
-  const cached = useImagesOf(chart.id).find(
-    ({ size, issue }) => size === 'full' && (!time || issue.issueTimeUtc === time),
-  )
+  const cached = findSheet(useImagesOf(chart.id), time)
 
   function timeWords(): string {
     if (time) return cached ? issueWords(chart, cached.issue, words) : formatTime(time, language)

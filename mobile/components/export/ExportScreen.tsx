@@ -1,20 +1,21 @@
 // Export. Offline it takes the cached pictures, and names any chart that it lacks.
 import { findChart, isoTime } from '@chart-viewer/core'
-import { router, useLocalSearchParams } from 'expo-router'
+import { useLocalSearchParams } from 'expo-router'
 import { useState, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { CaptureStage } from '@/components/ink/CaptureStage'
 import { SetTabs } from '@/components/pins/SetTabs'
 import { Gate } from '@/components/plan/Gate'
+import { BrowseButton } from '@/components/shell/BrowseButton'
 import { NotFound } from '@/components/shell/NotFound'
 import { Button } from '@/components/ui/Button'
 import { Card } from '@/components/ui/Card'
-import { Chip } from '@/components/ui/Chip'
+import { Chip, ChipGroup } from '@/components/ui/Chip'
 import { Heading } from '@/components/ui/Heading'
 import { Notice } from '@/components/ui/Notice'
 import { Screen } from '@/components/ui/Screen'
-import { READING_WIDTH, space } from '@/constants/theme'
+import { readingColumn, space } from '@/constants/theme'
 import { issueOf, useLatest } from '@/lib/charts/issues'
 import type { Choice } from '@/lib/export/gather'
 import { useExporter, withoutMissing } from '@/lib/export/exporter'
@@ -66,7 +67,7 @@ function ExportForm({ current }: { current?: Choice }): ReactNode {
     return (
       <Screen title={t('exporting.title')}>
         <Notice icon="share-outline" title={t('exporting.empty')} message={t('exporting.emptyHint')}>
-          <Button label={t('pins.browse')} onPress={() => router.dismissTo('/catalogue')} />
+          <BrowseButton />
         </Notice>
       </Screen>
     )
@@ -98,7 +99,7 @@ function ExportForm({ current }: { current?: Choice }): ReactNode {
   return (
     <Screen scrolls title={t('exporting.title')} footer={footer}>
       <Heading>{t('exporting.format')}</Heading>
-      <View role="radiogroup" aria-label={t('exporting.format')} style={styles.formats}>
+      <ChipGroup label={t('exporting.format')}>
         {(['pdf', 'png'] as const).map((one) => (
           <Chip
             key={one}
@@ -108,7 +109,7 @@ function ExportForm({ current }: { current?: Choice }): ReactNode {
             onPress={() => setFormat(one)}
           />
         ))}
-      </View>
+      </ChipGroup>
       <View style={styles.listHead}>
         <Heading>{t('exporting.charts')}</Heading>
         <Button
@@ -135,8 +136,7 @@ function ExportForm({ current }: { current?: Choice }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  formats: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   listHead: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', marginBottom: -space.sm },
-  footer: { width: '100%', maxWidth: READING_WIDTH, alignSelf: 'center' },
+  footer: readingColumn,
   run: { margin: space.lg, marginTop: space.sm },
 })

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 
 import { Button } from '@/components/ui/Button'
+import { ProgressEdge } from '@/components/ui/ProgressEdge'
 import { Text } from '@/components/ui/Text'
 import { colors, space } from '@/constants/theme'
 import { cachedWords } from '@/lib/charts/wording'
@@ -61,7 +62,7 @@ export function ExportStatus({ exporter: { state, cancel }, children }: Props): 
         <Text size="small">{progress}</Text>
       </View>
       <Button kind="plain" label={t('common.cancel')} testID="export-cancel" onPress={cancel} />
-      <View style={[styles.bar, { width: `${(100 * done) / total}%` }]} />
+      <ProgressEdge part={done / total} />
     </View>
   )
 }
@@ -98,6 +99,5 @@ const styles = StyleSheet.create({
   panel: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.sm, backgroundColor: colors.card },
   progress: { flexDirection: 'row', alignItems: 'center' },
   count: { flex: 1 },
-  bar: { position: 'absolute', left: 0, bottom: 0, height: 3, backgroundColor: colors.accent },
   details: { maxHeight: 110 },
 })

@@ -27,7 +27,7 @@ interface Props {
   chart: ChartDef
   /** Shows the guide of a chart to read with this one. */
   onChoose?: (chart: ChartDef) => void
-  /** Called before another screen opens, which would otherwise come up under a sheet. */
+  /** Called before another screen opens, which would otherwise come up under the guide. */
   onLeave?: () => void
 }
 

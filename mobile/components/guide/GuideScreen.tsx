@@ -1,4 +1,4 @@
-// A chart's guide as a sheet over the screen that asked for it.
+// A chart's guide over the screen that asked for it.
 import { findChart } from '@chart-viewer/core'
 import { router, Stack, useLocalSearchParams, type NativeStackNavigationOptions } from 'expo-router'
 import type { ReactNode } from 'react'

@@ -1,4 +1,5 @@
 // Home. It paints from disk before any request, so offline every tile keeps its last picture and date.
+import { clamp } from '@chart-viewer/core'
 import { BlurView } from 'expo-blur'
 import { LinearGradient } from 'expo-linear-gradient'
 import { router, Stack, useIsFocused } from 'expo-router'
@@ -8,7 +9,7 @@ import type Animated from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useStore } from 'zustand'
 
-import { SavedLine } from '@/components/offline/SavedLine'
+import { SavedSummary } from '@/components/offline/SavedSummary'
 import { SetTabs } from '@/components/pins/SetTabs'
 import { Button } from '@/components/ui/Button'
 import { Card } from '@/components/ui/Card'
@@ -69,7 +70,7 @@ export function HomeScreen(): ReactNode {
     (from: number, to: number): void => {
       const { offset, height, headHeight } = place.current
       const highest = headHeight + from - top - MARGIN
-      const y = Math.min(Math.max(offset, headHeight + to + MARGIN - height), highest)
+      const y = clamp(offset, headHeight + to + MARGIN - height, highest)
       if (y !== offset) scroller.current?.scrollTo({ y: from === 0 && y < offset ? 0 : y })
     },
     [scroller, top],
@@ -118,7 +119,7 @@ export function HomeScreen(): ReactNode {
           <View style={isWide ? styles.beside : styles.stacked}>
             <SetTabs chosenId={set.id} onChoose={showSet} />
             <View style={isWide && styles.line}>
-              <SavedLine chartIds={chartIds} />
+              <SavedSummary chartIds={chartIds} />
             </View>
           </View>
         </View>

@@ -5,7 +5,7 @@ import { useStore } from 'zustand'
 
 import { NewSetRow, SetNameForm } from '@/components/pins/SetNameForm'
 import { Card } from '@/components/ui/Card'
-import { Chip } from '@/components/ui/Chip'
+import { Chip, ChipGroup } from '@/components/ui/Chip'
 import { Dialog } from '@/components/ui/Dialog'
 import { IconButton } from '@/components/ui/IconButton'
 import { Text } from '@/components/ui/Text'
@@ -40,7 +40,7 @@ export function SetsDialog({ opensOn, onClose }: { opensOn: Starter | null; onCl
   )
   return (
     <Dialog title={t('pins.sets.arrange')} onClose={onClose} footer={footer} testID="sets-dialog">
-      <View role="radiogroup" aria-label={t('pins.size.label')} style={styles.sizes}>
+      <ChipGroup label={t('pins.size.label')}>
         {(['regular', 'compact'] as const).map((size) => (
           <Chip
             key={size}
@@ -51,7 +51,7 @@ export function SetsDialog({ opensOn, onClose }: { opensOn: Starter | null; onCl
             onPress={() => setCompact(size === 'compact')}
           />
         ))}
-      </View>
+      </ChipGroup>
       <Card flush heading={t('pins.sets.title')}>
         {sets.map((set, index) => (
           <SetRow key={set.id} set={set} index={index} total={sets.length} />
@@ -104,7 +104,6 @@ function SetRow({ set, index, total }: { set: PinSet; index: number; total: numb
 }
 
 const styles = StyleSheet.create({
-  sizes: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   line: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center' },
   row: {
     paddingLeft: 14,

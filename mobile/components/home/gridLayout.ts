@@ -1,5 +1,6 @@
 // How the tiles share a window: how many columns, how high a picture, and where a tile's row lies.
 import { space, TOUCH_TARGET, typeScale } from '@/constants/theme'
+import { TILE_ASPECT } from '@/lib/charts/views'
 
 export const MARGIN = space.md
 export const CAPTION_PADDING = 6
@@ -7,7 +8,6 @@ export const CAPTION_PADDING = 6
 const TAB_BAR = 49
 /** Text grows this much before tiles widen for it. */
 const TEXT_SLACK = 1.3
-const TALLEST_PICTURE = 4 / 3
 const FLATTEST_PICTURE = 1.75
 
 const SIZES = {
@@ -49,7 +49,7 @@ export function gridLayout({ width, height, fontScale, hasTabs, isCompact }: Roo
   const down = height - TAB_BAR - (hasTabs ? 3 : 2) * (TOUCH_TARGET + space.xs)
   const wholeRows = columns < size.columns ? rows : rows - 1
   const spare = down / wholeRows - gap - captionHeight
-  const pictureHeight = Math.floor(Math.min(tileWidth / TALLEST_PICTURE, Math.max(tileWidth / FLATTEST_PICTURE, spare)))
+  const pictureHeight = Math.floor(Math.min(tileWidth / TILE_ASPECT, Math.max(tileWidth / FLATTEST_PICTURE, spare)))
   const pictureAspect = tileWidth / pictureHeight
   const tileHeight = pictureHeight + captionHeight
   const screenful = columns * Math.max(1, Math.ceil(down / (tileHeight + gap)))

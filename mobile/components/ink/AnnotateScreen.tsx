@@ -1,8 +1,9 @@
 // Annotate. It draws on the draft's own copy of the chart, so it works whole offline.
-import { router, useLocalSearchParams } from 'expo-router'
+import { useLocalSearchParams } from 'expo-router'
 import { useMemo, useState, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
+import { BrowseButton } from '@/components/shell/BrowseButton'
 import { Button } from '@/components/ui/Button'
 import { DemoPill } from '@/components/ui/DemoPill'
 import { Notice } from '@/components/ui/Notice'
@@ -35,7 +36,7 @@ export function AnnotateScreen(): ReactNode {
   return (
     <Screen title={t('ink.annotate')}>
       <Notice icon="brush-outline" title={t('ink.gone')}>
-        <Button label={t('pins.browse')} onPress={() => router.dismissTo('/catalogue')} />
+        <BrowseButton />
       </Notice>
     </Screen>
   )

@@ -5,7 +5,7 @@ import { View } from 'react-native'
 import { Text } from '@/components/ui/Text'
 import { Credit } from '@/components/viewer/Credit'
 import { useWords } from '@/lib/i18n/language'
-import { chartsIn } from '@/lib/reports/scene'
+import { chartsOfScene } from '@/lib/reports/scene'
 import { sceneWords } from '@/lib/reports/wording'
 import type { Scene } from '@/lib/viewer/scene'
 
@@ -26,6 +26,6 @@ export function SceneCaption({ scene }: { scene: Scene }): ReactNode {
 }
 
 export function SceneCredit({ scene }: { scene: Scene }): ReactNode {
-  const [chart] = chartsIn(scene)
+  const [chart] = chartsOfScene(scene)
   return chart && <Credit chart={chart} edited />
 }

@@ -1,12 +1,10 @@
 // The choice of analysis, and of the layers that can be placed on it.
 import { chartLabel, CHARTS, type ChartDef } from '@chart-viewer/core'
 import type { ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
 
-import { Chip } from '@/components/ui/Chip'
+import { Chip, ChipGroup } from '@/components/ui/Chip'
 import { Dialog } from '@/components/ui/Dialog'
 import { Heading } from '@/components/ui/Heading'
-import { space } from '@/constants/theme'
 import { useWords } from '@/lib/i18n/language'
 import { layerChoices, layerWords, type Pair } from '@/lib/overlay/overlay'
 
@@ -27,7 +25,7 @@ export function PairDialog({ pair, onBase, onLayer, onClose }: Props): ReactNode
   const group = (role: keyof Pair, charts: ChartDef[], onChoose: Props['onBase']): ReactNode => (
     <>
       <Heading>{t(`overlay.${role}`)}</Heading>
-      <View role="radiogroup" aria-label={t(`overlay.${role}`)} style={styles.chips}>
+      <ChipGroup label={t(`overlay.${role}`)}>
         {charts.map((chart) => (
           <Chip
             key={chart.id}
@@ -37,7 +35,7 @@ export function PairDialog({ pair, onBase, onLayer, onClose }: Props): ReactNode
             onPress={() => onChoose(chart)}
           />
         ))}
-      </View>
+      </ChipGroup>
     </>
   )
   const bases = CHARTS.filter(({ overlayRole }) => overlayRole === 'base')
@@ -49,5 +47,3 @@ export function PairDialog({ pair, onBase, onLayer, onClose }: Props): ReactNode
     </Dialog>
   )
 }
-
-const styles = StyleSheet.create({ chips: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm } })

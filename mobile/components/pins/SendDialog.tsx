@@ -1,13 +1,11 @@
 // Asks which set some pins should go to. It stands at the app's root, since a toast on any screen can open it.
 import { useState, type ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 
 import { Card } from '@/components/ui/Card'
-import { Chip } from '@/components/ui/Chip'
+import { Chip, ChipGroup } from '@/components/ui/Chip'
 import { Dialog } from '@/components/ui/Dialog'
 import { Row } from '@/components/ui/Row'
-import { space } from '@/constants/theme'
 import { useWords } from '@/lib/i18n/language'
 import { awaitingSet, sendPins, subject, type Destination, type Parcel } from '@/lib/pins/actions'
 import { nameOf, useSets } from '@/lib/pins/store'
@@ -32,7 +30,7 @@ function Destinations({ chartIds, fromSetId }: Parcel): ReactNode {
   }
   return (
     <Dialog title={subject(chartIds)} onClose={close} testID="send-dialog">
-      <View role="radiogroup" aria-label={t('pins.sets.send')} style={styles.ways}>
+      <ChipGroup label={t('pins.sets.send')}>
         {(['move', 'copy'] as const).map((way) => (
           <Chip
             key={way}
@@ -42,7 +40,7 @@ function Destinations({ chartIds, fromSetId }: Parcel): ReactNode {
             onPress={() => setHow(way)}
           />
         ))}
-      </View>
+      </ChipGroup>
       <Card flush>
         {sets.map(
           (set, index) =>
@@ -62,5 +60,3 @@ function Destinations({ chartIds, fromSetId }: Parcel): ReactNode {
     </Dialog>
   )
 }
-
-const styles = StyleSheet.create({ ways: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm } })

@@ -9,7 +9,7 @@ import { Card } from '@/components/ui/Card'
 import { Notice } from '@/components/ui/Notice'
 import { Row } from '@/components/ui/Row'
 import { Screen } from '@/components/ui/Screen'
-import { READING_WIDTH, space } from '@/constants/theme'
+import { readingColumn, space } from '@/constants/theme'
 import { useWords } from '@/lib/i18n/language'
 import { resumeDraft } from '@/lib/ink/start'
 import { caughtUp, drafts, unsavedDrafts } from '@/lib/reports/drafts'
@@ -72,5 +72,5 @@ function Waiting(): ReactNode {
 
 const styles = StyleSheet.create({
   waiting: { marginBottom: space.md },
-  column: { flexGrow: 1, width: '100%', maxWidth: READING_WIDTH, alignSelf: 'center', padding: space.lg },
+  column: { flexGrow: 1, ...readingColumn, padding: space.lg },
 })

@@ -1,11 +1,11 @@
 // Where a link to nothing ends.
-import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 
-import { Button } from '@/components/ui/Button'
 import { Notice } from '@/components/ui/Notice'
 import { Screen } from '@/components/ui/Screen'
 import { useWords } from '@/lib/i18n/language'
+
+import { BrowseButton } from './BrowseButton'
 
 export function NotFound({ chartId }: { chartId?: string }): ReactNode {
   const { t } = useWords()
@@ -15,7 +15,7 @@ export function NotFound({ chartId }: { chartId?: string }): ReactNode {
         icon="help-circle-outline"
         title={chartId ? t('common.noSuchChart', { id: chartId.slice(0, 40) }) : t('common.noSuchPage')}
       >
-        <Button label={t('pins.browse')} onPress={() => router.dismissTo('/catalogue')} />
+        <BrowseButton />
       </Notice>
     </Screen>
   )

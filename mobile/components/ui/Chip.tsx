@@ -1,6 +1,6 @@
-// One choice among several, with an optional count. Put a set of them in a `radiogroup`.
+// One choice among several, with an optional count. Put a set of them in a `ChipGroup` or a `Strip`.
 import type { ReactNode } from 'react'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { colors, radius, space, TOUCH_TARGET } from '@/constants/theme'
 import { lightHaptic } from '@/lib/platform/haptics'
@@ -44,7 +44,14 @@ export function Chip({ label, onPress, chosen, count, icon, testID }: Props): Re
   )
 }
 
+export const ChipGroup = ({ label, children }: { label: string; children: ReactNode }): ReactNode => (
+  <View role="radiogroup" aria-label={label} style={styles.group}>
+    {children}
+  </View>
+)
+
 const styles = StyleSheet.create({
+  group: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   chip: {
     minHeight: TOUCH_TARGET,
     minWidth: TOUCH_TARGET,

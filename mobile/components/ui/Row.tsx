@@ -53,7 +53,7 @@ export function Row({ title, subtitle, icon, tone, onPress, chosen, trailing, te
   )
 }
 
-export const IconSquare = memo(function IconSquare({ name, tone }: { name: IconName; tone?: Tone }): ReactNode {
+const IconSquare = memo(function IconSquare({ name, tone }: { name: IconName; tone?: Tone }): ReactNode {
   return (
     <View style={styles.square}>
       <Icon name={name} tone={tone} />

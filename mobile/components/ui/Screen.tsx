@@ -5,7 +5,7 @@ import { use, useMemo, type ReactNode } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { SafeAreaView } from 'react-native-safe-area-context'
 
-import { colors, READING_WIDTH, space } from '@/constants/theme'
+import { colors, readingColumn, space } from '@/constants/theme'
 
 import { QuestionDialog, ToastBar } from './feedback'
 
@@ -57,9 +57,7 @@ const styles = StyleSheet.create({
   body: { flex: 1 },
   column: {
     flexGrow: 1,
-    width: '100%',
-    maxWidth: READING_WIDTH,
-    alignSelf: 'center',
+    ...readingColumn,
     padding: space.lg,
     gap: space.md,
   },

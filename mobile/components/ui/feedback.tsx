@@ -16,14 +16,14 @@ export function QuestionDialog(): ReactNode {
   const { t } = useWords()
   const question = useStore(questionStore)
   if (!question) return null
-  const { title, message, confirmLabel, cancelLabel = t('common.cancel'), answer } = question
+  const { title, message, confirmLabel, answer } = question
   return (
     <Dialog
       title={title}
       onClose={() => answer(false)}
       footer={
         <>
-          <Button label={cancelLabel} onPress={() => answer(false)} testID="confirm-no" style={styles.half} />
+          <Button label={t('common.cancel')} onPress={() => answer(false)} testID="confirm-no" style={styles.half} />
           <Button
             kind="danger"
             label={confirmLabel}

@@ -1,5 +1,5 @@
 // The catalogue as tables, worked out from the charts' panels and places: level by lead time, and place by product.
-import { CHARTS, findChart, type ChartDef, type Element, type Level, type Panel } from '@chart-viewer/core'
+import { CHARTS, distinct, findChart, type ChartDef, type Element, type Level, type Panel } from '@chart-viewer/core'
 
 import type { Words } from '@/lib/i18n/language'
 
@@ -21,8 +21,6 @@ export interface Table {
   columns: string[]
   rows: { name: string; note?: string; cells: Cell[][] }[]
 }
-
-const distinct = <T>(values: T[]): T[] => [...new Set(values)]
 
 /** What a cell says that its panel has at its level: the first of these that fits. */
 const FIELDS = [

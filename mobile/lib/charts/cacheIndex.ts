@@ -47,5 +47,9 @@ export const issueKey = (issue: Issue): string => `${issue.issueTimeUtc} ${issue
 export const findImage = (images: ChartImage[], issue: Issue, size: ImageSize): ChartImage | undefined =>
   images.find((image) => image.size === size && issueKey(image.issue) === issueKey(issue))
 
+/** The full picture of a time, of any revision; with no time, the first in the list. */
+export const findSheet = (images: ChartImage[], time?: string): ChartImage | undefined =>
+  images.find(({ size, issue }) => size === 'full' && (!time || issue.issueTimeUtc === time))
+
 export const useCacheBytes = (): number =>
   useStore(cacheIndex, (index) => allImages(index).reduce((sum, { bytes }) => sum + bytes, 0))

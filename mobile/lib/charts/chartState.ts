@@ -3,7 +3,7 @@ import { freshness, isEarlier, issueNotice, type ChartDef, type Freshness, type 
 
 import { isUnanswered, type FailureKind } from '@/lib/api/failure'
 
-import { findImage, imagesOf, type ChartImage } from './cacheIndex'
+import { findImage, findSheet, imagesOf, type ChartImage } from './cacheIndex'
 import { checkOf, type Check } from './checks'
 import { downloadFailures, pictureKey } from './downloads'
 
@@ -47,9 +47,9 @@ export function heldOf(chartId: string): Held {
   const images = imagesOf(chartId).filter(({ size }) => size !== 'small')
   const { latest, heardAt, failure: unchecked } = checkOf(chartId)
   const failure = unchecked ?? downloadFailureOf(chartId, latest, images) ?? null
-  const readable = failure || heardAt === undefined ? images.find(({ size }) => size === 'full') : undefined
+  const readable = failure || heardAt === undefined ? findSheet(images) : undefined
   const issue = (readable ?? images[0])?.issue
-  const sheet = images.find((image) => image.size === 'full' && image.issue.issueTimeUtc === issue?.issueTimeUtc)
+  const sheet = issue && findSheet(images, issue.issueTimeUtc)
   const isUpToDate = sheet !== undefined && (!latest || sheet === findImage(images, latest, 'full'))
   return { issue, thumbnail: issue && findImage(images, issue, 'thumb'), sheet, isUpToDate, failure }
 }

@@ -1,5 +1,15 @@
 // Asking the server which issues there are: what it last said of each chart, and when to ask again.
-import { DAY, findChart, HOUR, MINUTE, nextExpectedAt, type Issue, type LatestEntry } from '@chart-viewer/core'
+import {
+  clamp,
+  DAY,
+  doublingWait,
+  findChart,
+  HOUR,
+  MINUTE,
+  nextExpectedAt,
+  type Issue,
+  type LatestEntry,
+} from '@chart-viewer/core'
 import { createStore } from 'zustand'
 
 import { getLatest, getTimes } from '@/lib/api/endpoints'
@@ -137,7 +147,7 @@ export function forgetChecks(): void {
 const LONGEST_WAIT = HOUR / 4
 
 /** The wait before another try, after this many failures running. */
-export const backOff = (failures: number): number => Math.min(1000 * 2 ** failures, LONGEST_WAIT)
+export const backOff = (failures: number): number => doublingWait(failures, 2000, LONGEST_WAIT)
 
 const SHORTEST_WAIT = 200
 
@@ -150,7 +160,7 @@ function nextAskAt(chartId: string, now: number): number {
   if (expected === null) return heardAt + HOUR
   if (expected > heardAt) return expected + 1000
   // The longer an issue is overdue, the less likely it is in the next minute.
-  return heardAt + Math.min(Math.max((heardAt - expected) / 4, MINUTE), LONGEST_WAIT)
+  return heardAt + clamp((heardAt - expected) / 4, MINUTE, LONGEST_WAIT)
 }
 
 /** Until the first of these charts falls due, or should be tried again. */

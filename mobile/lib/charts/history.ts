@@ -4,7 +4,7 @@ import * as z from 'zod/mini'
 
 import { storedValue } from '@/lib/storage/storedValue'
 
-import { imagesOf, type ChartImage } from './cacheIndex'
+import { findSheet, imagesOf, type ChartImage } from './cacheIndex'
 
 const visitSchema = z.object({
   chartDefId: z.string(),
@@ -32,8 +32,7 @@ export function noteOpened(chartDefId: string, newestRead: string | null, demo: 
 export function noteRead(image: ChartImage): void {
   const { chartDefId, issue, demo } = image
   const last = lastVisit(chartDefId, demo)
-  if (last && image !== imagesOf(chartDefId).find(({ size }) => size === 'full'))
-    noteOpened(chartDefId, last.newestRead, demo, last.revision)
+  if (last && image !== findSheet(imagesOf(chartDefId))) noteOpened(chartDefId, last.newestRead, demo, last.revision)
   else noteOpened(chartDefId, issue.issueTimeUtc, demo, issue.revision)
 }
 

@@ -10,7 +10,7 @@ import { useImagesOf, type ChartImage } from './cacheIndex'
 import { askLatest, askTimes, checkOf, checks, showChecking, waitBeforeAsking, type Check } from './checks'
 import { ensureSheet, type Wish } from './downloads'
 
-export const useCheck = (chartId: string): Check => useStore(checks, () => checkOf(chartId))
+const useCheck = (chartId: string): Check => useStore(checks, () => checkOf(chartId))
 
 const issuesQuery = (chart: ChartDef): ReturnType<typeof queryOptions<Issue[]>> =>
   queryOptions<Issue[]>({

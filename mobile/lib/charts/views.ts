@@ -4,6 +4,9 @@ import { useStore } from 'zustand'
 
 import { storedValue } from '@/lib/storage/storedValue'
 
+/** Of the part of a sheet that a tile shows. */
+export const TILE_ASPECT = 4 / 3
+
 const length = z.number().check(z.positive())
 const fraction = z.number().check(z.minimum(0), z.maximum(1))
 /** Only its proportions count: on a page of others, the same numbers would show another place. */

@@ -6,7 +6,7 @@ import type { Words } from '@/lib/i18n/language'
 import type { Paragraph } from '@/lib/ink/captureJob'
 import { inkTracer, type InkLine } from '@/lib/ink/lines'
 import { readStrokes } from '@/lib/reports/files'
-import { chartsIn, sceneOf } from '@/lib/reports/scene'
+import { chartsOfScene, sceneOf } from '@/lib/reports/scene'
 import { sceneWords } from '@/lib/reports/wording'
 import { plainScene, type Scene } from '@/lib/viewer/scene'
 
@@ -25,7 +25,7 @@ const NOTE_LINES = 60
 
 function sceneCaption(scene: Scene, words: Words, isEdited: boolean, remark?: string): Paragraph[] {
   const { t, language } = words
-  const credits = new Set(chartsIn(scene).map((chart) => creditLine(chart, language, isEdited)))
+  const credits = new Set(chartsOfScene(scene).map((chart) => creditLine(chart, language, isEdited)))
   return [
     ...sceneWords(scene, words).flatMap(({ name, time, details }, index) => [
       { text: index === 0 ? name : t('reports.layer', { chart: name }), isStrong: true },

@@ -3,7 +3,7 @@ import type { ChartDef } from '@chart-viewer/core'
 import pLimit from 'p-limit'
 
 import { isUnanswered, toFailure, type FailureKind } from '@/lib/api/failure'
-import { imagesOf, type ChartImage } from '@/lib/charts/cacheIndex'
+import { findSheet, imagesOf, type ChartImage } from '@/lib/charts/cacheIndex'
 import { ensureListedSheet } from '@/lib/charts/issues'
 import { verdictOn } from '@/lib/plan/access'
 import { files } from '@/lib/platform/files'
@@ -28,7 +28,7 @@ export interface Missing extends Choice {
 const AT_ONCE = 3
 
 async function cachedSheet({ chart, time }: Choice): Promise<ChartImage | undefined> {
-  const image = imagesOf(chart.id).find(({ size, issue }) => size === 'full' && (!time || issue.issueTimeUtc === time))
+  const image = findSheet(imagesOf(chart.id), time)
   return image && (await files.exists(image.localUri)) ? image : undefined
 }
 

@@ -5,7 +5,6 @@ export interface Question {
   title: string
   message: string
   confirmLabel: string
-  cancelLabel?: string
 }
 
 export const questionStore = createStore<(Question & { answer: (yes: boolean) => void }) | null>(() => null)

@@ -106,19 +106,19 @@ function spansLeft(segment: InkLine, rubs: InkLine[]): Span[] {
 function remainsOf(line: InkLine, rubs: InkLine[]): InkLine[] {
   const near = rubs.filter((rub) => overlap(rub.box, line.box))
   if (near.length === 0) return [line]
-  const runs: Spot[][] = []
+  const stretches: Spot[][] = []
   let isJoined = false
   for (const segment of segmentsOf(line)) {
     const [[ax, ay], [bx, by]] = segment.spots as [Spot, Spot]
     const at = (t: number): Spot => [ax + (bx - ax) * t, ay + (by - ay) * t]
     const spans = spansLeft(segment, near)
     for (const [from, to] of spans) {
-      if (isJoined && from === 0) runs.at(-1)?.push(at(to))
-      else runs.push([at(from), at(to)])
+      if (isJoined && from === 0) stretches.at(-1)?.push(at(to))
+      else stretches.push([at(from), at(to)])
     }
     isJoined = spans.at(-1)?.[1] === 1
   }
-  return runs.map((spots) => lineThrough(spots, line))
+  return stretches.map((spots) => lineThrough(spots, line))
 }
 
 function erase(lines: InkLine[], eraser: InkLine): InkLine[] {

@@ -1,9 +1,10 @@
 // The pen in hand, and how the path of a finger or a stylus becomes strokes.
-import type { Box, Point, Stroke } from '@chart-viewer/core'
+import { clamp, type Box, type Point, type Stroke } from '@chart-viewer/core'
 import { Gesture, PointerType, State, type GestureType } from 'react-native-gesture-handler'
 import { createStore, type StoreApi } from 'zustand'
 
 import type { Zoom } from '@/lib/viewer/useZoom'
+import { boxInView } from '@/lib/viewer/viewBoxes'
 import { pictureAt, type Stage } from '@/lib/viewer/zoomMath'
 
 import { POINTS_ACROSS } from './lines'
@@ -19,11 +20,10 @@ const WIDEST_STROKE = 100
 /** A second finger this early in a stroke is the start of a pinch. */
 const PINCH_POINTS = 10
 
-const within = (value: number, low: number, high: number): number => Math.min(Math.max(value, low), high)
-const toFraction = (value: number): number => Math.round(within(value, 0, 1) * 1e4) / 1e4
+const toFraction = (value: number): number => Math.round(clamp(value, 0, 1) * 1e4) / 1e4
 const heldIn = (box: Box, { x, y }: Point): Point => ({
-  x: within(x, box.left, box.right),
-  y: within(y, box.top, box.bottom),
+  x: clamp(x, box.left, box.right),
+  y: clamp(y, box.top, box.bottom),
 })
 
 /** Where the way from a point inside the box to one outside crosses its edge. */
@@ -54,12 +54,7 @@ export function drawingHand(zoom: Zoom, live: StoreApi<Stroke | null>, onStroke:
 
   const kindOf = ({ pointerType }: Touch): typeof holder => (pointerType === PointerType.STYLUS ? 'stylus' : 'finger')
 
-  /** The part of the picture that shows in the pane, less a margin in points. */
-  function inView(margin: number): Box {
-    const from = pictureAt(zoom.get(), stage, { x: margin, y: margin })
-    const to = pictureAt(zoom.get(), stage, { x: stage.pane.width - margin, y: stage.pane.height - margin })
-    return { left: Math.max(from.x, 0), top: Math.max(from.y, 0), right: Math.min(to.x, 1), bottom: Math.min(to.y, 1) }
-  }
+  const inView = (margin: number): Box => boxInView(zoom.get(), stage, margin)
 
   function newStroke(): Stroke {
     const held = pen.getState()

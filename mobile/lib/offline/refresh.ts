@@ -1,6 +1,5 @@
 // When the pins are checked and saved: at launch, when one falls due, and when the pins, the plan or the link change.
 import { MAX_LATEST_IDS, MINUTE } from '@chart-viewer/core'
-import { AppState } from 'react-native'
 
 import { askForHint, linkSpeed, looksOffline, onLinkChange } from '@/lib/api/network'
 import { queryClient } from '@/lib/api/queryClient'
@@ -18,6 +17,7 @@ import { serverNow } from '@/lib/charts/serverState'
 import { onPinsChange } from '@/lib/pins/store'
 import { onPlanChange } from '@/lib/plan/entitlement'
 import { setBackgroundRefresh } from '@/lib/platform/backgroundRefresh'
+import { onForeground } from '@/lib/platform/watching'
 
 import { choiceForbids, savingChoice } from './allowance'
 import { allowRetries, keptCharts, savePins, stopSaving } from './saving'
@@ -142,8 +142,8 @@ export function keepPinsFresh(): () => void {
   lastWish = describeWish()
   planBackgroundRefresh()
   void refresh()
-  const foreground = AppState.addEventListener('change', (state) => state === 'active' && void refreshAfresh())
   const stops = [
+    onForeground(() => void refreshAfresh()),
     onPinsChange(followPins),
     onPlanChange(followPins),
     savingChoice.subscribe(followPins),
@@ -154,7 +154,6 @@ export function keepPinsFresh(): () => void {
     isOpen = false
     asking = undefined
     failedTries = 0
-    foreground.remove()
     for (const stop of [...stops, forgive, stopSaving, stopDownloads, forgetChecks]) stop()
     clearTimeout(nextCheck)
     clearTimeout(nextLook)

@@ -1,10 +1,10 @@
 // Saving the pins: their thumbnails, then their sheets in the user's order, then what Overlay and Compare need.
 import {
   baseFor,
-  findChart,
   HOUR,
   layersFor,
   overlaySize,
+  spacing,
   toMillis,
   type ChartDef,
   type ImageSize,
@@ -14,11 +14,11 @@ import { createStore } from 'zustand'
 
 import type { Failure } from '@/lib/api/failure'
 import { askForHint, isThin, networkHint } from '@/lib/api/network'
-import { findImage, imagesOf } from '@/lib/charts/cacheIndex'
+import { findImage, findSheet, imagesOf } from '@/lib/charts/cacheIndex'
 import { askTimes, checkOf } from '@/lib/charts/checks'
 import { ensureImage, pictureKey, type Picture } from '@/lib/charts/downloads'
+import { readableCharts } from '@/lib/pins/readable'
 import { pinnedIds } from '@/lib/pins/store'
-import { isLocked } from '@/lib/plan/access'
 
 import { bytesLeft, choiceForbids, noteSpent } from './allowance'
 
@@ -32,10 +32,7 @@ export interface Saving {
 export const saving = createStore<Saving>(() => ({ current: null, isCapped: false }))
 
 /** The pins that are pictures the user may open, those on Home first. */
-export const keptCharts = (): ChartDef[] =>
-  pinnedIds()
-    .flatMap((id) => findChart(id) ?? [])
-    .filter((chart) => !chart.isExternalPage && !isLocked(chart.id))
+export const keptCharts = (): ChartDef[] => readableCharts(pinnedIds())
 
 const isCached = ({ chartId, issue, size }: Picture): boolean => findImage(imagesOf(chartId), issue, size) !== undefined
 
@@ -44,13 +41,8 @@ function latestPicture({ id: chartId }: ChartDef, size: ImageSize): Picture[] {
   return issue && !failure ? [{ chartId, issue, size }] : []
 }
 
-function renewsWithinTheHour({ schedule }: ChartDef): boolean {
-  if (schedule.kind === 'irregular') return false
-  return schedule.period / (schedule.kind === 'interval' ? 1 : schedule.runs.length) < HOUR
-}
-
 function wasSavedThisHour(chart: ChartDef): boolean {
-  const sheet = renewsWithinTheHour(chart) && imagesOf(chart.id).find(({ size }) => size === 'full')
+  const sheet = spacing(chart.schedule) < HOUR && findSheet(imagesOf(chart.id))
   return sheet ? Math.abs(Date.now() - toMillis(sheet.fetchedAt)) < HOUR : false
 }
 

@@ -8,6 +8,7 @@ import { checkOf } from '@/lib/charts/checks'
 import { downloadProgress, pictureKey } from '@/lib/charts/downloads'
 import { useZone } from '@/lib/charts/zone'
 import { useWords, type Words } from '@/lib/i18n/language'
+import { stoppingAll } from '@/lib/platform/watching'
 
 import { saving, type Hold } from './saving'
 import { chartStateOf, onChartStateChange, type ChartState } from './useChartState'
@@ -84,10 +85,8 @@ function summaryOf(chartIds: readonly string[], words: Words, zone: Zone): Summa
   return { ...describe(states, words, zone), total, count: words.t('offline.count', { saved, total }) }
 }
 
-function onSummaryChange(listener: () => void): () => void {
-  const stops = [onChartStateChange(listener), downloadProgress.subscribe(listener)]
-  return () => stops.forEach((stop) => stop())
-}
+const onSummaryChange = (listener: () => void): (() => void) =>
+  stoppingAll(onChartStateChange(listener), downloadProgress.subscribe(listener))
 
 export function useSummary(chartIds: readonly string[]): Summary {
   const words = useWords()

@@ -14,6 +14,7 @@ import type { Words } from '@/lib/i18n/language'
 import { isLocked } from '@/lib/plan/access'
 import { onPlanChange } from '@/lib/plan/entitlement'
 import { clock } from '@/lib/platform/clock'
+import { onAnyChange, stoppingAll } from '@/lib/platform/watching'
 
 import { savingChoice } from './allowance'
 import { holdOn, saving, type Hold } from './saving'
@@ -65,8 +66,7 @@ export function chartStateOf(chartId: string): ChartState {
 
 export function onChartStateChange(listener: () => void): () => void {
   const stores = [cacheIndex, checks, downloadFailures, history, serverState, clock, saving, savingChoice, networkHint]
-  const stops = [onPlanChange(listener), ...stores.map((store) => store.subscribe(listener))]
-  return () => stops.forEach((stop) => stop())
+  return stoppingAll(onPlanChange(listener), onAnyChange(stores, listener))
 }
 
 /** It asks the server nothing: the pins are kept checked, and other charts need `useLatest`. */

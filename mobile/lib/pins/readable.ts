@@ -8,7 +8,7 @@ import { useIsPro } from '@/lib/plan/entitlement'
 import { chartsIn } from './sets'
 import { findSet, shownSet, usePinnedIds, usePins } from './store'
 
-const readableCharts = (ids: string[]): ChartDef[] =>
+export const readableCharts = (ids: string[]): ChartDef[] =>
   ids.flatMap((id) => findChart(id) ?? []).filter((chart) => !chart.isExternalPage && !isLocked(chart.id))
 
 function useReadable(ids: string[]): ChartDef[] {

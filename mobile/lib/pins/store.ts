@@ -6,6 +6,7 @@ import { useStore } from 'zustand'
 import { useShallow } from 'zustand/react/shallow'
 
 import type { Words } from '@/lib/i18n/language'
+import { onAnyChange } from '@/lib/platform/watching'
 import { storedValue } from '@/lib/storage/storedValue'
 
 import { chartsIn, distinctCharts, holds, withPins, type PinSet } from './sets'
@@ -59,10 +60,7 @@ export const nameOf = ({ name }: PinSet, { t }: Words): string => name ?? t('pin
 export const pinnedIds = (): string[] => distinctCharts([shownSet(), ...pins.getState()])
 
 /** Also when another set is shown, which changes the order of `pinnedIds`. */
-export function onPinsChange(listener: () => void): () => void {
-  const stops = [pins.subscribe(listener), homeView.subscribe(listener)]
-  return () => stops.forEach((stop) => stop())
-}
+export const onPinsChange = (listener: () => void): (() => void) => onAnyChange([pins, homeView], listener)
 
 /** `read` gives the same value, or a shallowly equal one, for as long as nothing has changed. */
 export function usePins<T>(read: () => T): T {

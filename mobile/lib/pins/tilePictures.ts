@@ -16,16 +16,16 @@ import { createStore, useStore } from 'zustand'
 
 import { cacheIndex, type ChartImage } from '@/lib/charts/cacheIndex'
 import { heldOf, type Held } from '@/lib/charts/chartState'
-import { tileViews, useTileView, type TileView } from '@/lib/charts/views'
+import { TILE_ASPECT, tileViews, useTileView, type TileView } from '@/lib/charts/views'
 import { files } from '@/lib/platform/files'
 import { shrinkPicture } from '@/lib/platform/pictures'
+import { onAnyChange, stoppingAll } from '@/lib/platform/watching'
 
 import { chartsIn } from './sets'
 import { pinnedIds, pins, shownSet } from './store'
 
 const FOLDER = 'tiles'
 const CROP_WIDTH = 560
-const TILE_ASPECT = 4 / 3
 
 export interface Part {
   box: Box
@@ -96,11 +96,7 @@ export function keepCropsTidy(): () => void {
     timer = setTimeout(() => void inTurn(removeUnwanted), TIDY_AFTER)
   }
   soon()
-  const stops = [cacheIndex.subscribe(soon), pins.subscribe(soon), tileViews.subscribe(soon)]
-  return () => {
-    clearTimeout(timer)
-    stops.forEach((stop) => stop())
-  }
+  return stoppingAll(() => clearTimeout(timer), onAnyChange([cacheIndex, pins, tileViews], soon))
 }
 
 export interface TilePicture {
@@ -139,13 +135,13 @@ const FIRST_TILES = 16
 // A file that has gone is dealt with by the view that wants it.
 const warm = async (path: string | undefined): Promise<unknown> => path && files.uri(path).catch(() => undefined)
 
-/** Looks up a set's first files ahead of their views, which can then draw them in their first frame. */
-export async function warmTiles(set = shownSet()): Promise<void> {
+/** Looks up the shown set's first files ahead of their views, which can then draw them in their first frame. */
+async function warmTiles(): Promise<void> {
   const pathOf = (chartId: string): string | undefined => {
     const path = wantedCrop(chartId)?.path
     return path && crops.getState()[path] === 'made' ? path : heldOf(chartId).thumbnail?.localUri
   }
-  await Promise.all(chartsIn(set).slice(0, FIRST_TILES).map(pathOf).map(warm))
+  await Promise.all(chartsIn(shownSet()).slice(0, FIRST_TILES).map(pathOf).map(warm))
 }
 
 /** At launch, before Home draws. */

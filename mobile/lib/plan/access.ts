@@ -4,6 +4,8 @@ import { router } from 'expo-router'
 import { useSyncExternalStore } from 'react'
 import { createStore } from 'zustand'
 
+import { onAnyChange, stoppingAll, type Watchable } from '@/lib/platform/watching'
+
 import { isPro, onPlanChange } from './entitlement'
 import { trials, usedTrials } from './trials'
 
@@ -11,7 +13,7 @@ import { trials, usedTrials } from './trials'
 export interface Holdings {
   pinnedIds: () => string[]
   reportCount: () => number
-  stores: { subscribe: (listener: () => void) => () => void }[]
+  stores: Watchable[]
 }
 
 let holdings: Holdings
@@ -39,10 +41,8 @@ function refusalOf(intent: Intent): Refusal | null {
   return verdict.allowed ? null : verdict.reason
 }
 
-function onPlanStateChange(listener: () => void): () => void {
-  const stops = [onPlanChange(listener), ...[...holdings.stores, trials].map((store) => store.subscribe(listener))]
-  return () => stops.forEach((stop) => stop())
-}
+const onPlanStateChange = (listener: () => void): (() => void) =>
+  stoppingAll(onPlanChange(listener), onAnyChange([...holdings.stores, trials], listener))
 
 /** Why the user may not do this now, or null if they may. */
 export const useRefusal = (intent: Intent): Refusal | null =>

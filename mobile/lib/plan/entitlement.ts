@@ -3,6 +3,7 @@ import { DAY, entitlementSchema, hasPro, NO_ENTITLEMENT, toMillis, type ProductI
 import { useSyncExternalStore } from 'react'
 
 import { clock, tick } from '@/lib/platform/clock'
+import { onAnyChange } from '@/lib/platform/watching'
 import { storedValue } from '@/lib/storage/storedValue'
 
 import type { Billing } from './billing'
@@ -15,10 +16,7 @@ export const entitlement = storedValue('entitlement', NO_ENTITLEMENT, { version:
 
 export const isPro = (): boolean => hasPro(entitlement.getState(), Date.now())
 
-export function onPlanChange(listener: () => void): () => void {
-  const stops = [entitlement.subscribe(listener), clock.subscribe(listener)]
-  return () => stops.forEach((stop) => stop())
-}
+export const onPlanChange = (listener: () => void): (() => void) => onAnyChange([entitlement, clock], listener)
 
 export const useIsPro = (): boolean => useSyncExternalStore(onPlanChange, isPro)
 

@@ -31,7 +31,7 @@ export const fieldsOf = ({ base, layer, opacity, swapped, demo }: Scene): SceneF
 })
 
 /** A report may outlive its chart's place in the catalogue. */
-export const chartsIn = ({ base, layer }: Scene): ChartDef[] =>
+export const chartsOfScene = ({ base, layer }: Scene): ChartDef[] =>
   [base, layer].flatMap((picture) => (picture && findChart(picture.chartDefId)) ?? [])
 
 export const chartFile = ({ base, layer }: Scene, part: ReportPart): Promise<Uint8Array> =>

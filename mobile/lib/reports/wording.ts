@@ -25,7 +25,7 @@ export interface PictureWords {
   details: string[]
 }
 
-function pictureWords({ chartDefId, issue }: ScenePicture, isLayer: boolean, words: Words): PictureWords {
+function describePicture({ chartDefId, issue }: ScenePicture, isLayer: boolean, words: Words): PictureWords {
   const { t, language } = words
   const chart = findChart(chartDefId)
   if (!chart) {
@@ -45,8 +45,8 @@ function pictureWords({ chartDefId, issue }: ScenePicture, isLayer: boolean, wor
 
 /** The base, then any layer. */
 export const sceneWords = ({ base, layer }: Scene, words: Words): [PictureWords, ...PictureWords[]] => [
-  pictureWords(base, false, words),
-  ...(layer ? [pictureWords(layer, true, words)] : []),
+  describePicture(base, false, words),
+  ...(layer ? [describePicture(layer, true, words)] : []),
 ]
 
 /** For a list: the charts' names, and the base's time. */

@@ -1,6 +1,4 @@
 // The launch: what must be ready before the first frame, and what runs for as long as the app is open.
-import { AppState } from 'react-native'
-
 import { onReconnect, watchNetwork } from '@/lib/api/network'
 import { persistQueries, queryClient } from '@/lib/api/queryClient'
 import { downloadProgress } from '@/lib/charts/downloads'
@@ -17,6 +15,7 @@ import { checkEntitlement, watchExpiry } from '@/lib/plan/entitlement'
 import { keepAppCode } from '@/lib/platform/appCode'
 import { startClock, tick } from '@/lib/platform/clock'
 import { askToKeepStorage, watchUncaughtErrors } from '@/lib/platform/host'
+import { onAnyChange, onForeground, stoppingAll } from '@/lib/platform/watching'
 import { countReports, reports } from '@/lib/reports/store'
 import { followOtherTabs, loadStorage, noteFailedWrite, storageTrouble } from '@/lib/storage/disk'
 import { startSync } from '@/lib/sync/runner'
@@ -38,18 +37,13 @@ function keepWhatIsMade(): () => void {
     askToKeepStorage()
   }
   ask()
-  const stops = [pins.subscribe(ask), reports.subscribe(ask)]
-  return () => stops.forEach((stop) => stop())
+  return onAnyChange([pins, reports], ask)
 }
 
-function watchForeground(): () => void {
-  const subscription = AppState.addEventListener('change', (state) => {
-    if (state !== 'active') return
-    tick()
-    refreshScreens()
-    void checkEntitlement()
-  })
-  return () => subscription.remove()
+function catchUp(): void {
+  tick()
+  refreshScreens()
+  void checkEntitlement()
 }
 
 /** Hands the lower floors what they need from above, and reads storage. */
@@ -67,7 +61,7 @@ export function startServices(): () => void {
   repairCache().catch(noteFailedWrite)
   void checkEntitlement()
   recoverDrafts()
-  const stops = [
+  return stoppingAll(
     watchUncaughtErrors((error) => logFault('uncaught', error)),
     keepWhatIsMade(),
     keepAppCode(downloadProgress.subscribe),
@@ -78,10 +72,9 @@ export function startServices(): () => void {
     watchNetwork(),
     keepPinsFresh(),
     keepCropsTidy(),
-    watchForeground(),
+    onForeground(catchUp),
     onReconnect(() => void queryClient.invalidateQueries()),
     reportStorageTrouble(),
     startSync(),
-  ]
-  return () => stops.forEach((stop) => stop())
+  )
 }

@@ -4,13 +4,13 @@ import { syncRound } from '@chart-viewer/core/syncEngine/round'
 import { restoreFiles } from '@chart-viewer/core/syncEngine/transfer'
 import { troubleOf, type Trouble } from '@chart-viewer/core/syncEngine/trouble'
 import pLimit from 'p-limit'
-import { AppState } from 'react-native'
 import { createStore } from 'zustand'
 
 import { onReconnect } from '@/lib/api/network'
 import { checkEntitlement, entitlement, isPro, onPlanChange } from '@/lib/plan/entitlement'
 import { files } from '@/lib/platform/files'
 import { secrets } from '@/lib/platform/secrets'
+import { onForeground } from '@/lib/platform/watching'
 import { openForEditing, reports } from '@/lib/reports/store'
 
 import { appDevice, cloudFor, syncIsOn } from './device'
@@ -112,9 +112,8 @@ export function startSync(): () => void {
   isStarted = true
   checkedKey = undefined
   scheduleRound(AFTER_LAUNCH)
-  const appState = AppState.addEventListener('change', (state) => state === 'active' && requestSync())
   const stops = [
-    () => appState.remove(),
+    onForeground(requestSync),
     onReconnect(requestSync),
     onPlanTerms(requestSync),
     openForEditing.subscribe((now, before) => now.length < before.length && requestSync()),

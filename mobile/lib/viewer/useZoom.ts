@@ -1,8 +1,7 @@
 // A zoom state. Panes that are given the same one move together, and a screen can hand its view to the next.
 import { hasProportions, type Size } from '@chart-viewer/core'
 import { useEffect, useState } from 'react'
-import { useAnimatedReaction, useSharedValue, type SharedValue } from 'react-native-reanimated'
-import { scheduleOnRN } from 'react-native-worklets'
+import { useSharedValue, type SharedValue } from 'react-native-reanimated'
 
 import { WHOLE_VIEW, type ZoomView } from './zoomMath'
 
@@ -35,16 +34,3 @@ export function useHandedView(): PageView | null {
 
 /** A zoom that starts where the screen before left this picture. */
 export const useHandedZoom = (picture: Size): Zoom => useZoom(viewOn(picture, useHandedView()))
-
-/** Follows the zoom in React, redrawing only when the answer changes. `ask` must be a stable worklet. */
-export function useZoomAnswer<T extends boolean | number>(zoom: Zoom, ask: (view: ZoomView) => T): T {
-  const [answer, setAnswer] = useState(() => ask(zoom.get()))
-  useAnimatedReaction(
-    () => ask(zoom.get()),
-    (now, before) => {
-      if (now !== before) scheduleOnRN(setAnswer, now)
-    },
-    [zoom, ask],
-  )
-  return answer
-}

@@ -1,18 +1,19 @@
 // Between a view and the box of the sheet that it shows. Boxes are in fractions of the sheet.
-import { WHOLE_BOX, type Box, type PlacedPanel, type Point } from '@chart-viewer/core'
+import { clamp, WHOLE_BOX, type Box, type PlacedPanel, type Point } from '@chart-viewer/core'
+
+import { TILE_ASPECT } from '@/lib/charts/views'
 
 import { held, isWhole, pictureAt, type Stage, type ZoomView } from './zoomMath'
 
-const TILE_SHAPE = 4 / 3
 /** A panel is shown whole where it then takes this much of the pane. */
 const ENOUGH = 0.85
 
 const middleOf = ({ left, top, right, bottom }: Box): Point => ({ x: (left + right) / 2, y: (top + bottom) / 2 })
-const between = (value: number, low: number, high: number): number => Math.min(Math.max(value, low), high)
 
-export function boxInView(view: ZoomView, stage: Stage): Box {
-  const from = pictureAt(view, stage, { x: 0, y: 0 })
-  const to = pictureAt(view, stage, { x: stage.pane.width, y: stage.pane.height })
+/** The part of the sheet that shows in the pane, less a margin in points. */
+export function boxInView(view: ZoomView, stage: Stage, margin = 0): Box {
+  const from = pictureAt(view, stage, { x: margin, y: margin })
+  const to = pictureAt(view, stage, { x: stage.pane.width - margin, y: stage.pane.height - margin })
   return { left: Math.max(from.x, 0), top: Math.max(from.y, 0), right: Math.min(to.x, 1), bottom: Math.min(to.y, 1) }
 }
 
@@ -27,7 +28,7 @@ export function viewOfPanel({ box, tileBox }: Pick<PlacedPanel, 'box' | 'tileBox
   const scale = Math.min(whole / filling >= ENOUGH ? whole : filling, stage.maxScale)
   const centre = (japan: number, from: number, to: number, seen: number): number => {
     const reach = Math.min(seen, to - from) / 2
-    return between(japan, from + reach, to - reach)
+    return clamp(japan, from + reach, to - reach)
   }
   const japan = middleOf(tileBox)
   const x = centre(japan.x, box.left, box.right, pane.width / (fitted.width * scale))
@@ -40,10 +41,10 @@ export function tileBoxOf(view: ZoomView, stage: Stage): Box {
   if (isWhole(view)) return WHOLE_BOX
   const seen = boxInView(view, stage)
   const { x, y } = middleOf(seen)
-  const downPerAcross = stage.fitted.width / stage.fitted.height / TILE_SHAPE
+  const downPerAcross = stage.fitted.width / stage.fitted.height / TILE_ASPECT
   const across = Math.min(seen.right - seen.left, (seen.bottom - seen.top) / downPerAcross) / 2
   const down = across * downPerAcross
-  const inSheet = (edge: number): number => between(edge, 0, 1)
+  const inSheet = (edge: number): number => clamp(edge, 0, 1)
   return { left: inSheet(x - across), top: inSheet(y - down), right: inSheet(x + across), bottom: inSheet(y + down) }
 }
 

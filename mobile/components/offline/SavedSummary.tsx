@@ -1,9 +1,10 @@
 // Home's one line about the pins, true on any link or none. A tap saves them now.
 import type { ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 
 import { Icon, type IconName } from '@/components/ui/Icon'
 import { Pressable } from '@/components/ui/Pressable'
+import { ProgressEdge } from '@/components/ui/ProgressEdge'
 import { Text } from '@/components/ui/Text'
 import { colors, radius, space, TOUCH_TARGET, type Tone } from '@/constants/theme'
 import { useWords } from '@/lib/i18n/language'
@@ -26,7 +27,7 @@ function saveNow(): void {
 }
 
 /** Give it the ids of the set shown. It leaves out those that cannot be saved, and draws nothing if none can. */
-export function SavedLine({ chartIds }: { chartIds: readonly string[] }): ReactNode {
+export function SavedSummary({ chartIds }: { chartIds: readonly string[] }): ReactNode {
   const { t } = useWords()
   const { kind, count, detail, progress, total } = useSummary(chartIds)
   if (total === 0) return null
@@ -45,7 +46,7 @@ export function SavedLine({ chartIds }: { chartIds: readonly string[] }): ReactN
         </Text>
         {detail && ` · ${detail}`}
       </Text>
-      {progress !== undefined && <View testID="save-progress" style={[styles.bar, { width: `${100 * progress}%` }]} />}
+      {progress !== undefined && <ProgressEdge testID="save-progress" part={progress} />}
     </Pressable>
   )
 }
@@ -65,5 +66,4 @@ const styles = StyleSheet.create({
   },
   pressed: { backgroundColor: colors.pressed },
   words: { flex: 1 },
-  bar: { position: 'absolute', left: 0, bottom: 0, height: 3, backgroundColor: colors.accent },
 })
