@@ -1,4 +1,4 @@
-// Field case 32: the second tap of a double tap does nothing to what the first one moved under the finger.
+// The second tap of a double tap does nothing to what the first one moved under the finger.
 import { expect, test } from 'vitest'
 
 import { browserSuite } from '../support/suite'

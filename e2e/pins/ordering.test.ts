@@ -3,13 +3,12 @@ import { expect, test } from 'vitest'
 
 import { seriousFaults } from '../support/axe'
 import { PHONE, TABLET } from '../support/browser'
-import { gridReady, picturesLoaded, storedOrder, tileOrder } from '../support/home'
+import { gridReady, picturesLoaded, storedOrder, tile, tileOrder } from '../support/home'
 import { browserSuite } from '../support/suite'
 import { centreOf, fingersOn } from '../support/touch'
 
 const { open, stack } = browserSuite()
 const [A, B, C, D, E] = ['fsas24', 'asas', 'fsas48', 'spas', 'fsas24-japan']
-const tile = (page, id) => page.getByTestId(`pin-tile-${id}`)
 const expectOrder = (page, ids) => expect.poll(() => tileOrder(page)).toEqual(ids)
 
 async function openHome(pins, device = {}) {

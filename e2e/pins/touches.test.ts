@@ -2,13 +2,12 @@
 import { CHARTS } from '@chart-viewer/core'
 import { expect, test } from 'vitest'
 
-import { gridReady, storedOrder, tileOrder } from '../support/home'
+import { gridReady, storedOrder, tile, tileOrder } from '../support/home'
 import { browserSuite } from '../support/suite'
 import { centreOf, fingersOn, tapper } from '../support/touch'
 
 const { open } = browserSuite()
 const TWENTY = CHARTS.slice(0, 20).map(({ id }) => id)
-const tile = (page, id) => page.getByTestId(`pin-tile-${id}`)
 const scrolled = (page) => page.getByTestId('home-scroll').evaluate(({ scrollTop }) => scrollTop)
 
 async function openHome(pins = TWENTY, device = {}) {

@@ -1,5 +1,7 @@
 // Home's tiles as they lie on screen.
-import type { Page } from 'playwright-core'
+import type { Locator, Page } from 'playwright-core'
+
+export const tile = (page: Page, id: string): Locator => page.getByTestId(`pin-tile-${id}`)
 
 /** The pinned charts' ids in reading order, by position and not by the document's order. */
 export const tileOrder = (page: Page): Promise<string[]> =>

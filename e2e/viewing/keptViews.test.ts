@@ -37,7 +37,7 @@ async function stepTo(page, testId: string, chartId: string) {
   await chartsShown(page)
 }
 
-test('field case 29: each pin has its own view, across steps, a turn, a new issue and a restart', async () => {
+test('each pin has its own view, across steps, a turn, a new issue and a restart', async () => {
   const page = await open('/chart/asas?from=home', { pro: true, pins: ['asas', 'aupq35'] })
   await chartsShown(page)
   expect(await viewOf(page)).toEqual(WHOLE)

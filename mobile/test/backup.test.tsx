@@ -1,4 +1,4 @@
-// Field case 33: a new phone, started on what each kind of backup holds. That the system honours the rules needs a device.
+// A new phone, started on what each kind of backup holds. That the system honours the rules needs a device.
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { screen } from '@testing-library/react-native'
 

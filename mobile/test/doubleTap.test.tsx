@@ -1,4 +1,4 @@
-// Field case 32 on a phone's touch events.
+// On a phone's touch events, the second tap of a double tap does nothing to what the first one moved under the finger.
 import { fireEvent, render, screen } from '@testing-library/react-native'
 import { View } from 'react-native'
 

@@ -13,18 +13,14 @@ import { entitlement } from '@/lib/plan/entitlement'
 import { loadStorage } from '@/lib/storage/disk'
 
 import { launch, NOW, press, quit, seed, settle, start } from './support/app'
+import { openTile, order } from './support/offline'
 
 const FOUR = ['asas', 'spas', 'fsas24', 'fsas48']
 const UNSAVED = { saving: 'off' }
 
-const order = () => screen.queryAllByTestId(/^pin-tile-/).map(({ props }) => props.testID.replace('pin-tile-', ''))
 const outline = () => pins.getState().map((set) => [set.name, ...chartsIn(set)])
 const startWith = (state, url) => start({ values: UNSAVED, ...state }, url)
 
-async function tapTile(id) {
-  fireEvent(screen.getByTestId(`pin-tile-${id}`), 'accessibilityAction', { nativeEvent: { actionName: 'activate' } })
-  await settle()
-}
 async function name(text) {
   fireEvent.changeText(screen.getByTestId('set-name'), text)
   await press('set-name-save')
@@ -82,14 +78,14 @@ describe('sets', () => {
   test('several pins are moved or copied at once; each set keeps its own order and round, after a restart too', async () => {
     await startWith({ pins: FOUR })
     await press('pins-edit')
-    await tapTile('fsas48')
-    await tapTile('asas')
+    await openTile('fsas48')
+    await openTile('asas')
     await press('pins-send')
     await press('send-copy')
     await press('set-new')
     await name('Sea')
-    await tapTile('asas')
-    await tapTile('spas')
+    await openTile('asas')
+    await openTile('spas')
     await press('pins-send')
     await press('send-to-1')
     expect(outline()).toEqual([
@@ -100,7 +96,7 @@ describe('sets', () => {
     await launch()
     expect(order()).toEqual(['asas', 'fsas48', 'spas'])
     expect(screen.getByTestId('pin-count')).toHaveTextContent('4 of 4')
-    await tapTile('fsas48')
+    await openTile('fsas48')
     expect(screen.getByTestId('pin-strip')).toHaveTextContent('ASASFSAS48SPAS')
     await press('pin-step-spas')
     expect(screen.getByTestId('pin-next')).toBeDisabled()

@@ -6,12 +6,10 @@ import { AccessibilityInfo } from 'react-native'
 import { pinnedIds } from '@/lib/pins/store'
 
 import { api, launch, layOutPanes, picturesIn, press, seed, settle, start } from './support/app'
+import { tile, order, latestCalls } from './support/offline'
 
 const FOUR = ['asas', 'spas', 'fsas24', 'fsas48']
 
-const tile = (id) => screen.getByTestId(`pin-tile-${id}`)
-const order = () => screen.queryAllByTestId(/^pin-tile-/).map(({ props }) => props.testID.replace('pin-tile-', ''))
-const latestCalls = () => api.calls.filter(({ path }) => path === '/charts/latest')
 async function actOn(id, actionName = 'activate') {
   fireEvent(tile(id), 'accessibilityAction', { nativeEvent: { actionName } })
   await settle()

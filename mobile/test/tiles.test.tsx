@@ -1,5 +1,5 @@
 import { findChart, WHOLE_BOX } from '@chart-viewer/core'
-import { act, screen, within } from '@testing-library/react-native'
+import { act, within } from '@testing-library/react-native'
 import { Image } from 'expo-image'
 
 import { gridLayout, rowSpan } from '@/components/home/gridLayout'
@@ -10,13 +10,13 @@ import { files } from '@/lib/platform/files'
 import * as pictures from '@/lib/platform/pictures'
 
 import { api, launch, picturesIn, press, settle, start } from './support/app'
+import { tile } from './support/offline'
 
 let shrinkPicture
 beforeEach(() => void (shrinkPicture = jest.spyOn(pictures, 'shrinkPicture')))
 afterEach(() => shrinkPicture.mockRestore())
 
 const SIX = '2026-01-21T06:00:00.000Z'
-const tile = (id) => screen.getByTestId(`pin-tile-${id}`)
 const filesIn = (id) =>
   within(tile(id))
     .UNSAFE_queryAllByType(Image)

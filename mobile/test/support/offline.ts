@@ -11,6 +11,8 @@ export const REAL_WEIGHTS = { full: 370_000, thumb: 30_000, small: 60_000 }
 export const UNSAVED = { saving: 'off' }
 
 export const tile = (id) => screen.getByTestId(`pin-tile-${id}`)
+export const order = () =>
+  screen.queryAllByTestId(/^pin-tile-/).map(({ props }) => props.testID.replace('pin-tile-', ''))
 export const line = () => screen.getByTestId('save-all')
 
 /** `id size` for each picture asked for, in order. */
