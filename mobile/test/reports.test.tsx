@@ -91,6 +91,17 @@ describe('annotating', () => {
     expect(await files.list('drafts')).toEqual([])
   })
 
+  test('the next drawing is not shown under the last one’s "Report saved."', async () => {
+    await annotate()
+    await drawLine()
+    await save('Cold front')
+    expect(screen.getByText('Report saved.')).toBeTruthy()
+    await press('action-annotate')
+    await settle()
+    expect(screen).toHavePathname('/annotate')
+    expect(screen.queryByText('Report saved.')).toBeNull()
+  })
+
   test('undo and redo step through pen and eraser alike, and a new stroke ends the redo', async () => {
     await annotate()
     await drawLine()

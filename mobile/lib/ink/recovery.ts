@@ -15,8 +15,9 @@ export function offerDraft(id: string): void {
   showToast(t('ink.waiting'), { label: t('ink.resume'), run: () => resumeDraft(id) })
 }
 
+/** An offer from before a drawing opened would cover its pens, and "Report saved." would seem to be said of it. */
 export function withdrawOffer(): void {
-  if (toastStore.getState()?.message === words().t('ink.waiting')) dismissToast()
+  if (toastStore.getState()?.action) dismissToast()
 }
 
 /** For the launch. */
