@@ -6,7 +6,7 @@ export const pins: typeof english = {
   empty: 'ピン留めした天気図はまだありません。天気図一覧から4種類までピン留めできます（Proは無制限）。',
   browse: '天気図を探す',
   weather: '現在地の天気',
-  weatherHint: '位置情報は、この画面を開いたときだけ使います。',
+  weatherHint: '開いたときだけ位置情報を使います。',
   count: '{{pinned}}種類',
   countOfLimit: '{{pinned}} / {{limit}}種類',
   refresh: 'ピン留めした図を更新',

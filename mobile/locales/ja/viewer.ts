@@ -16,7 +16,7 @@ export const viewer: typeof english = {
   freeTry: '1回無料',
   source: '出典',
   sources: { jma: '気象庁', noaa: 'NOAA' },
-  edited: '{{source}}を加工',
+  edited: '{{source}}・加工',
   times: '時刻',
   annotate: '書き込み',
   export: '書き出し',
