@@ -21,6 +21,8 @@ const WIDEST_STROKE = 100
 const PINCH_POINTS = 10
 
 const toFraction = (value: number): number => Math.round(clamp(value, 0, 1) * 1e4) / 1e4
+const isInside = (box: Box, { x, y }: Point): boolean =>
+  x >= box.left && x <= box.right && y >= box.top && y <= box.bottom
 const heldIn = (box: Box, { x, y }: Point): Point => ({
   x: clamp(x, box.left, box.right),
   y: clamp(y, box.top, box.bottom),
@@ -72,7 +74,7 @@ export function drawingHand(zoom: Zoom, live: StoreApi<Stroke | null>, onStroke:
   function reach(touch: Point): void {
     const at = pictureAt(zoom.get(), stage, touch)
     const box = inView(0)
-    const isInView = at.x >= box.left && at.x <= box.right && at.y >= box.top && at.y <= box.bottom
+    const isInView = isInside(box, at)
     const stroke = live.getState() ?? (isInView ? newStroke() : null)
     if (!stroke) return
     last = isInView ? at : exitFrom(box, last, at)
@@ -110,6 +112,8 @@ export function drawingHand(zoom: Zoom, live: StoreApi<Stroke | null>, onStroke:
 
   function lift(touch: Touch): void {
     if (kindOf(touch) !== holder) return
+    // A browser reports no move for the step that leaves the pane, so a flick would stop short of the edge.
+    if (touch.state === State.END && !isInside(inView(0), pictureAt(zoom.get(), stage, touch))) reach(touch)
     // A system cancels the touch that it takes for a palm.
     endStroke(holder === 'stylus' || touch.state !== State.CANCELLED)
     holder = null
