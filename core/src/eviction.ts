@@ -1,7 +1,8 @@
 // Which cached pictures must go.
 import { compareIssues, type ImageSize, type Issue } from './api'
 
-export const CACHE_LIMITS = { issuesPerChart: 10, bytes: 300 * 1024 * 1024 }
+export const MEGABYTE = 1_000_000
+export const CACHE_LIMITS = { issuesPerChart: 10, bytes: 300 * MEGABYTE }
 
 export interface Evictable {
   chartDefId: string

@@ -1,4 +1,5 @@
 // Settings: when the pins are saved without being asked, and what that has used this month.
+import { MEGABYTE } from '@chart-viewer/core'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { useStore } from 'zustand'
@@ -7,8 +8,6 @@ import { Card } from '@/components/ui/Card'
 import { Row } from '@/components/ui/Row'
 import { useWords } from '@/lib/i18n/language'
 import { METERED_LIMIT, SAVING_CHOICES, savingChoice, useBytesThisMonth } from '@/lib/offline/allowance'
-
-const MEGABYTE = 1_000_000
 
 export function SavingSection(): ReactNode {
   const { t } = useWords()

@@ -1,5 +1,5 @@
 // The picture cache's size, and clearing it.
-import { CACHE_LIMITS } from '@chart-viewer/core'
+import { CACHE_LIMITS, MEGABYTE } from '@chart-viewer/core'
 import type { ReactNode } from 'react'
 
 import { Button } from '@/components/ui/Button'
@@ -11,8 +11,6 @@ import { confirm } from '@/lib/feedback/confirm'
 import { showToast } from '@/lib/feedback/toast'
 import { useWords } from '@/lib/i18n/language'
 import { noteFailedWrite } from '@/lib/storage/disk'
-
-const MEGABYTE = 1024 * 1024
 
 export function CacheSection(): ReactNode {
   const { t } = useWords()
