@@ -2,7 +2,7 @@
 import { Stack, useNavigation, type NativeStackNavigationOptions } from 'expo-router'
 import { usePreventRemove } from 'expo-router/react-navigation'
 import { useEffect, useState, type ReactNode } from 'react'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, Platform } from 'react-native'
 import { useStore } from 'zustand'
 
 import { Button } from '@/components/ui/Button'
@@ -17,7 +17,15 @@ import { goBack } from '@/lib/shell/navigation'
 
 function BackButton(): ReactNode {
   const { t } = useWords()
-  return <IconButton icon="chevron-back" label={t('viewer.back')} repeats={false} testID="ink-back" onPress={goBack} />
+  return (
+    <IconButton
+      icon={Platform.OS === 'ios' ? 'chevron-back' : 'arrow-back'}
+      label={t('viewer.back')}
+      repeats={false}
+      testID="ink-back"
+      onPress={goBack}
+    />
+  )
 }
 
 // iOS begins its own pop before it asks, and can freeze if a dialog opens as that is cancelled. So every way back is

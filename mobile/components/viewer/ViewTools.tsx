@@ -33,7 +33,7 @@ export function ViewTools({ chart, view }: Props): ReactNode {
   const isInPart = stage !== null && !isWhole(resting)
   return (
     <View style={[styles.row, isShort && styles.wrapping]}>
-      {stage && (
+      {stage && (isInPart || panels.length > 1) && (
         <Tool
           testID="view-whole"
           aria-label={t(isInPart ? 'viewer.showAll' : 'viewer.wholeShown')}

@@ -12,7 +12,7 @@ export const legal = {
     ],
     server: [
       'What our server sees',
-      'Each request shows your IP address, the chart asked for, and a random token that names this install and not you. The server stores the token, and uses the address to limit how often it is called.',
+      'Each request shows your IP address, the chart asked for, and a random token that names this install and not you. The server uses both to limit how often it is called, and keeps the install’s random id only if you turn sync on.',
       'The app fetches your pinned charts by itself, so that they open offline. On a phone it also does so in the background, when the system allows. Settings can limit this to Wi-Fi or turn it off.',
     ],
     location: [

@@ -9,7 +9,7 @@ export const plan = {
     pro_lifetime: 'One-time unlock',
     pro_monthly: 'Monthly plan',
   },
-  swapHeading: 'Or swap out a pin',
+  swapHeading: 'Stay free: swap out a pin',
   swapOut: 'Replace {{chart}}',
   free: 'Free',
   terms: 'Terms',

@@ -11,7 +11,7 @@ export const plan: typeof english = {
     pro_lifetime: '買い切りで購入',
     pro_monthly: '月額プラン',
   },
-  swapHeading: 'またはピン留めを入れ替える',
+  swapHeading: '無料のままピン留めを入れ替える',
   swapOut: '{{chart}}と入れ替える',
   free: '無料',
   terms: '利用規約',

@@ -53,7 +53,7 @@ async function warnIfOutOfReach({ services }: Running): Promise<void> {
   const failure = await services.upstream.get(SURFACE_INDEX).catch((error: unknown) => error)
   if (!isApiError(failure)) return
   console.error(
-    'The chart sources are out of reach, so only stored charts can be served; `npx pnpm@10 demo` (or --demo) works with no internet.',
+    'The chart sources are out of reach, so only stored charts can be served; `npx --yes pnpm@10 demo` (or --demo) works with no internet.',
   )
 }
 
