@@ -25,7 +25,7 @@ describe.each(sources)('on $name', ({ recording }) => {
     await chart.dblclick()
     await expect.poll(async () => (await chart.boundingBox()).width).toBeGreaterThan(1000)
     expect(await page.getByTestId('chart-time').textContent()).toBe('21 Jan 00:00 UTC (09:00 JST)')
-    expect(await page.getByText('Demo data').count()).toBe(1)
+    expect(await page.getByText('Demo data').locator('visible=true').count()).toBe(1)
     const sheet = await pictureIn(page, 'chart-image')
     expect((await sharp(sheet).metadata()).width).toBeGreaterThan(3300)
     await page.getByTestId('action-pin').click()

@@ -81,6 +81,10 @@ describe('Android', () => {
       'INTERNET',
       'VIBRATE',
     ])
+    // The libraries' own manifests would merge these in.
+    expect(asked.filter(([, , rest]) => rest.includes('"remove"')).map(([, name]) => name)).toEqual(
+      expect.arrayContaining(['ACCESS_FINE_LOCATION', 'READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE']),
+    )
     expect(manifest()).not.toContain('usesCleartextTraffic="true"')
   })
 

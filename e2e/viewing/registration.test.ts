@@ -44,6 +44,8 @@ describe('on sample sheets', () => {
     await page.getByTestId('overlay-swap').click()
     for (const layer of layers) {
       await chooseLayer(page, layer)
+      // The browser may paint a large sheet some frames after it has decoded it.
+      await expect.poll(async () => crossingsIn(await shotAt(page, 0)), { message: layer }).not.toContain(null)
       const layerShot = await shotAt(page, 0)
       expect(layerShot.equals(baseShot)).toBe(false)
       const onLayer = await crossingsIn(layerShot)

@@ -17,6 +17,11 @@ export async function chartsShown(page: Page, count = 1): Promise<void> {
     )
     return images.length === wanted && images.every((image) => image.complete && image.naturalWidth >= 600)
   }, count)
+  // A sheet has loaded well before it has been decoded and painted.
+  await page.evaluate(async () => {
+    await Promise.allSettled([...document.images].map((image) => image.decode()))
+    for (let frame = 0; frame < 2; frame++) await new Promise(requestAnimationFrame)
+  })
 }
 
 /** Where an element is drawn, once what is under way has been painted. */

@@ -144,6 +144,10 @@ test("another origin may call the API and read a picture's headers", async () =>
   expect(['allow-origin', 'expose-headers'].map((name) => headers.get(`access-control-${name}`))).toEqual(['*', '*'])
 })
 
+test.each(['charts/asas/image', 'charts/latest'])('%s refuses another method with 405', async (path) => {
+  expect((await fetch(`${stack.url}/api/${path}`, { method: 'DELETE' })).status).toBe(405)
+})
+
 test('arbitrary ids and parameters get a picture or a named refusal, never a failure', async () => {
   const text = fc.oneof(fc.string({ unit: 'grapheme' }), fc.string(), fc.constantFrom('__proto__', 'constructor', '\0'))
   const time = fc.oneof(

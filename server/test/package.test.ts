@@ -46,8 +46,8 @@ test.skipIf(!existsSync(WEB_APP))(
 
     const picture = await (await register(url)).image('asas')
     await expectPicture(picture, 'asas', picture.issue.issueTimeUtc)
-    const script = /src="(\/_expo[^"]+)"/.exec(await (await fetch(url)).text())![1]
-    const assets = (await (await fetch(url + script)).text()).match(/(?<=")\/assets\/[^"]+\.(ttf|png)/g)!
+    const script = /src="(\/_expo[^"]+\/index-[^"]+)"/.exec(await (await fetch(url)).text())![1]
+    const assets = (await (await fetch(url + script)).text()).match(/(?<=")\/assets\/[^"]+\.(ttf|woff2|png)/g)!
     const statuses = await Promise.all(assets.map(async (path) => (await fetch(url + path, { method: 'HEAD' })).status))
     expect(new Set(statuses)).toEqual(new Set([200]))
   },
