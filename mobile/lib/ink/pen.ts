@@ -112,8 +112,6 @@ export function drawingHand(zoom: Zoom, live: StoreApi<Stroke | null>, onStroke:
 
   function lift(touch: Touch): void {
     if (kindOf(touch) !== holder) return
-    // A browser reports no move for the step that leaves the pane, so a flick would stop short of the edge.
-    if (touch.state === State.END && !isInside(inView(0), pictureAt(zoom.get(), stage, touch))) reach(touch)
     // A system cancels the touch that it takes for a palm.
     endStroke(holder === 'stylus' || touch.state !== State.CANCELLED)
     holder = null
@@ -123,7 +121,12 @@ export function drawingHand(zoom: Zoom, live: StoreApi<Stroke | null>, onStroke:
     if (holder === 'finger' && numberOfTouches > 1) yieldToPinch()
   }
 
-  const listeners = { begin, move, lift, land }
+  // A browser reports no move for the step that leaves the pane, so a flick would stop short of the edge.
+  function release({ changedTouches: [touch] }: { changedTouches: Point[] }): void {
+    if (holder === 'finger' && touch && !isInside(inView(0), pictureAt(zoom.get(), stage, touch))) reach(touch)
+  }
+
+  const listeners = { begin, move, lift, land, release }
   return {
     ...listeners,
     gestureOn(given) {
@@ -136,6 +139,7 @@ export function drawingHand(zoom: Zoom, live: StoreApi<Stroke | null>, onStroke:
         .onBegin(listeners.begin)
         .onTouchesDown(listeners.land)
         .onUpdate(listeners.move)
+        .onTouchesUp(listeners.release)
         .onFinalize(listeners.lift)
     },
   }
