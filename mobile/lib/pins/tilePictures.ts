@@ -151,4 +151,8 @@ export async function prepareTiles(): Promise<void> {
   await warmTiles()
 }
 
-export const warmSheet = (chartId: string): void => void warm(heldOf(chartId).sheet?.localUri)
+/** As a finger lands on a tile: the viewer draws the thumbnail while the sheet decodes. */
+export function warmSheet(chartId: string): void {
+  const { thumbnail, sheet } = heldOf(chartId)
+  for (const image of [thumbnail, sheet]) void warm(image?.localUri)
+}
