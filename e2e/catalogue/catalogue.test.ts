@@ -153,6 +153,35 @@ test('results can be scrolled to their end, and typing on returns to the top wit
   await expect.poll(() => list.evaluate(({ scrollTop }) => scrollTop)).toBe(0)
 })
 
+test("a keystroke changes every row at once, and no row ever offers another chart's pin", async () => {
+  const page = await open('/catalogue')
+  await page.getByTestId('catalogue-search').focus()
+  await page.getByTestId('catalogue-list').evaluate((list) => {
+    window.states = []
+    const read = (row) => {
+      const pin = row.parentElement.querySelector('[data-testid^=pin-toggle-]')
+      const takesTaps = pin && getComputedStyle(pin).pointerEvents !== 'none'
+      return { id: row.dataset.testid.slice(10), pin: takesTaps ? pin.dataset.testid.slice(11) : null }
+    }
+    const note = () => window.states.push([...list.querySelectorAll('[data-testid^=chart-row-]')].map(read))
+    new MutationObserver(note).observe(list, { subtree: true, childList: true, attributes: true })
+  })
+  const search = createSearch(CATALOGUE)
+  const idsOf = (rows) => rows.map(({ id }) => id)
+  for (const question of ['w', 'wind', 'wind 48', 'fxfe']) {
+    await page.getByTestId('catalogue-search').evaluate((field) => {
+      field.addEventListener('input', () => (window.states = []), { once: true })
+    })
+    await page.getByTestId('catalogue-search').fill(question)
+    await page.waitForFunction(() => window.states.at(-1)?.every(({ id, pin }) => pin === id))
+    const found = search(question).matches.map(({ chart }) => chart)
+    for (const rows of await page.evaluate(() => window.states)) {
+      expect(idsOf(rows.slice(0, 7))).toEqual(idsOf(found.slice(0, 7)))
+      expect(rows.filter(({ id, pin }) => pin && pin !== id)).toEqual([])
+    }
+  }
+})
+
 test('results follow a Japanese composition without disturbing it', async () => {
   const page = await open('/catalogue', { language: 'ja' })
   const field = page.getByTestId('catalogue-search')

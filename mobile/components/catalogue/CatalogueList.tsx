@@ -1,6 +1,6 @@
 // The catalogue's scrolling list. The items under a sticky family heading read as one card.
 import { FAMILY_NAMES, type ChartDef } from '@chart-viewer/core'
-import { memo, useDeferredValue, useEffect, useMemo, useRef, useState, type ReactNode } from 'react'
+import { memo, useEffect, useMemo, useRef, useState, type ReactNode } from 'react'
 import { Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { Heading } from '@/components/ui/Heading'
@@ -15,6 +15,8 @@ import { ChartRow, ROW_HEIGHT, SeriesRow } from './ChartRow'
 
 interface Shared {
   columns: number
+  /** While the user types, only the items in view are kept, so that a keystroke has little to redraw. */
+  isTyping: boolean
   /** The chart whose guide is beside the list. */
   explained: ChartDef | null
   onExplain: (chart: ChartDef) => void
@@ -29,7 +31,7 @@ interface ItemProps extends Shared {
 }
 
 const ListItem = memo(function ListItem(props: ItemProps): ReactNode {
-  const { item, columns, opensCard, closesCard, latest, explained, onExplain, onToggleSeries } = props
+  const { item, columns, opensCard, closesCard, latest, isTyping, explained, onExplain, onToggleSeries } = props
   const { language } = useWords()
   if (item.kind === 'heading') {
     return (
@@ -67,6 +69,7 @@ const ListItem = memo(function ListItem(props: ItemProps): ReactNode {
               validAt={issueOf(latest?.[match.chart.id])?.validFrom}
               why={match.reasons.map((reason) => reason[language]).join(' · ')}
               panel={match.panel}
+              isTyping={isTyping}
               isExplained={match.chart === explained}
               onExplain={onExplain}
             />
@@ -84,8 +87,6 @@ interface Props extends Shared {
   question: object
   /** Scrolls away with the first rows. */
   header: ReactNode
-  /** While the user types, only the items in view are kept, so that a keystroke has little to redraw. */
-  isTyping: boolean
 }
 
 /** The header, the search field, the filters and the tab bar. */
@@ -93,20 +94,10 @@ const HEIGHT_AROUND = 200
 
 const isInCard = (item: Item | undefined): boolean => item !== undefined && item.kind !== 'heading'
 
-/** What a phone shows above its keyboard. */
-const ABOVE_KEYBOARD = 4
-
-const chartsIn = (item: Item | undefined): ChartDef[] =>
-  item?.kind === 'charts' ? item.matches.map(({ chart }) => chart) : []
-
-/** A keystroke redraws the first rows at once, and the rest a moment later. No chart is ever shown twice. */
-function withEarlierTail(items: Item[], earlier: Item[]): Item[] {
-  if (items === earlier) return items
-  const head = items.slice(0, ABOVE_KEYBOARD)
-  const tail = earlier.slice(ABOVE_KEYBOARD, items.length)
-  const shown = head.flatMap(chartsIn)
-  const repeat = tail.findIndex((item) => chartsIn(item).some((chart) => shown.includes(chart)))
-  return [...head, ...(repeat < 0 ? tail : tail.slice(0, repeat))]
+/** An item is reused for the next of its kind to take its place, which is far quicker than making a new one. */
+function reusingKeys(items: Item[]): string[] {
+  const counts = { heading: 0, series: 0, group: 0, charts: 0 }
+  return items.map(({ kind }) => `${kind}${counts[kind]++}`)
 }
 
 /** The open members whose valid day can be worked out from a run. */
@@ -115,23 +106,17 @@ const datedMembers = (items: Item[]): string[] =>
     .flatMap((item) => (item.kind === 'charts' && item.inSeries ? item.matches : []))
     .flatMap(({ chart }) => (chart.timeBasis === 'base' && (chart.leadHours[0] ?? 0) >= 24 ? chart.id : []))
 
-export const CatalogueList = memo(function CatalogueList({
-  items,
-  question,
-  header,
-  isTyping,
-  ...shared
-}: Props): ReactNode {
+export const CatalogueList = memo(function CatalogueList({ items, question, header, ...shared }: Props): ReactNode {
   const list = useRef<ScrollView>(null)
   const { height } = useWindowDimensions()
   const { data: latest } = useLatest(datedMembers(items))
   const [scrolledFor, setScrolledFor] = useState<object>()
-  const isPaused = isTyping && scrolledFor !== question
+  const isPaused = shared.isTyping && scrolledFor !== question
   const subject = useMemo(() => ({ question, isPaused }), [question, isPaused])
   const screenful = Math.max(4, Math.ceil((height - HEIGHT_AROUND) / ROW_HEIGHT))
   const count = useGradualCount({ total: items.length, screenful, isPaused, subject })
-  const earlier = useDeferredValue(items)
-  const drawn = isPaused ? withEarlierTail(items, earlier).slice(0, count) : items.slice(0, count)
+  const drawn = items.slice(0, count)
+  const keys = reusingKeys(drawn)
   useEffect(() => {
     if (scrolledFor && scrolledFor !== question) list.current?.scrollTo({ y: 0, animated: false })
   }, [question, scrolledFor])
@@ -149,11 +134,10 @@ export const CatalogueList = memo(function CatalogueList({
       <View>{header}</View>
       {drawn.map((item, index) => (
         <ListItem
-          // An item is reused for whatever takes its place, which is far quicker than making a new one.
-          key={index}
+          key={keys[index]}
           item={item}
           opensCard={!isInCard(drawn[index - 1])}
-          closesCard={!isInCard(drawn[index + 1] ?? items[index + 1])}
+          closesCard={!isInCard(items[index + 1])}
           latest={latest}
           {...shared}
         />

@@ -69,7 +69,8 @@ export function ChartFinder(): ReactNode {
     )
   }, [answer, filter, pinnedIds, columns, openSeries])
   const question = useMemo(() => ({ filter, answer }), [filter, answer])
-  // The rows come first; the counts follow a frame later.
+  // The rows come first; the counts and the field's cross follow a frame later.
+  const hasText = useDeferredValue(query !== '')
   const found = useDeferredValue(useMemo(() => answer?.matches.map(({ chart }) => chart), [answer]))
 
   const following = useRef<ReturnType<typeof setTimeout>>(undefined)
@@ -121,13 +122,7 @@ export function ChartFinder(): ReactNode {
     <>
       <View style={[styles.controls, isInOneRow && styles.row]}>
         <View style={isInOneRow && (isShort ? styles.fill : { width: LIST_PANE - 2 * space.md })}>
-          <SearchField
-            ref={field}
-            hasText={query !== ''}
-            onChange={setQuery}
-            onClear={clearSearch}
-            onTyping={setTyping}
-          />
+          <SearchField ref={field} hasText={hasText} onChange={setQuery} onClear={clearSearch} onTyping={setTyping} />
         </View>
         <View style={[styles.choices, isInOneRow && styles.fill]}>
           {found ? (

@@ -1,12 +1,9 @@
 // The rows of the list: a chart, which opens, explains and pins, and a series, which opens into its members.
-import { chartLabel, formatDay, formatWeekday, type ChartDef, type Series } from '@chart-viewer/core'
-import { memo, useDeferredValue, type ReactNode } from 'react'
+import { formatDay, formatWeekday, type ChartDef, type Series } from '@chart-viewer/core'
+import { memo, type ReactNode } from 'react'
 import { StyleSheet, View, type PressableStateCallbackType, type StyleProp, type ViewStyle } from 'react-native'
 
-import { ChartDiagram } from '@/components/guide/ChartDiagram'
-import { PinToggle } from '@/components/pins/PinToggle'
 import { Icon } from '@/components/ui/Icon'
-import { IconButton } from '@/components/ui/IconButton'
 import { Pressable } from '@/components/ui/Pressable'
 import { Text } from '@/components/ui/Text'
 import { StoredImage } from '@/components/viewer/StoredImage'
@@ -21,14 +18,11 @@ import { useIsLocked } from '@/lib/plan/access'
 import { useIsShort } from '@/lib/platform/window'
 import { openChart } from '@/lib/shell/navigation'
 
+import { LateButtons, LateDiagram, type ButtonsProps } from './lateParts'
+
 /** The usual; long names and large text make a row higher. */
 export const ROW_HEIGHT = 80
 const PICTURE = 52
-
-/** When a row takes another chart, its words come first and the drawing a moment later. */
-const Diagram = memo(function Diagram({ chart }: { chart: ChartDef }): ReactNode {
-  return <ChartDiagram chart={useDeferredValue(chart)} size={PICTURE} />
-})
 
 interface FaceProps {
   chart: ChartDef
@@ -40,21 +34,32 @@ interface FaceProps {
   subtitle: string
   note?: string
   why?: string
+  isTyping?: boolean
 }
 
 /** The code leads, since the official names begin alike. Nothing is cut short. */
-function RowFace({ chart, picture, isLocked, code, title, subtitle, note, why }: FaceProps): ReactNode {
+function RowFace({
+  chart,
+  picture,
+  isLocked,
+  code,
+  title,
+  subtitle,
+  note,
+  why,
+  isTyping = false,
+}: FaceProps): ReactNode {
   const { t } = useWords()
   const isShort = useIsShort()
   return (
     <>
-      <View>
+      <View style={styles.picture}>
         {picture ? (
           <View testID="row-thumbnail" style={styles.thumbnail}>
             <StoredImage path={picture} contentFit="cover" />
           </View>
         ) : (
-          <Diagram chart={chart} />
+          <LateDiagram chart={chart} size={PICTURE} isTyping={isTyping} />
         )}
         {isLocked && (
           <View role="img" aria-label={t('charts.state.locked')} testID="row-lock" style={styles.lock}>
@@ -90,27 +95,23 @@ function RowFace({ chart, picture, isLocked, code, title, subtitle, note, why }:
 const targetStyle = ({ pressed }: PressableStateCallbackType): StyleProp<ViewStyle> =>
   pressed ? [styles.target, styles.pressed] : styles.target
 
-interface ChartProps {
-  chart: ChartDef
+interface ChartProps extends ButtonsProps {
   /** Under its series' row, a member needs only what sets it apart. */
   inSeries: boolean
   validAt?: string
   /** What a search found in it, and the panel that this singles out. */
   why: string
   panel?: number
-  /** Its guide is beside the list. */
-  isExplained: boolean
-  onExplain: (chart: ChartDef) => void
+  isTyping: boolean
 }
 
 export const ChartRow = memo(function ChartRow(props: ChartProps): ReactNode {
-  const { chart, inSeries, validAt, why, panel, isExplained, onExplain } = props
+  const { chart, inSeries, validAt, why, panel, isTyping, isExplained, onExplain } = props
   const words = useWords()
   const { t, language } = words
   const zone = useZone()
   const { status, issue, thumbnail } = useChartState(chart.id)
   const isLocked = status === 'locked'
-  const label = chartLabel(chart, language)
   const member = inSeries ? chart.member : null
   const validDay = validAt
     ? t('catalogue.validDay', {
@@ -139,17 +140,10 @@ export const ChartRow = memo(function ChartRow(props: ChartProps): ReactNode {
           subtitle={subtitle}
           note={note}
           why={why}
+          isTyping={isTyping}
         />
       </Pressable>
-      <IconButton
-        icon={isExplained ? 'information-circle' : 'information-circle-outline'}
-        tone={isExplained ? 'accent' : 'quiet'}
-        label={t('catalogue.about', { chart: label })}
-        testID={`chart-info-${chart.id}`}
-        repeats={false}
-        onPress={() => onExplain(chart)}
-      />
-      <PinToggle chartId={chart.id} testID={`pin-toggle-${chart.id}`} />
+      <LateButtons chart={chart} isTyping={isTyping} isExplained={isExplained} onExplain={onExplain} />
     </View>
   )
 })
@@ -206,9 +200,9 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
   },
   pressed: { backgroundColor: colors.pressed },
+  picture: { width: PICTURE, height: PICTURE },
   thumbnail: {
-    width: PICTURE,
-    height: PICTURE,
+    flex: 1,
     borderRadius: radius.control,
     overflow: 'hidden',
     backgroundColor: colors.paper,
