@@ -132,9 +132,12 @@ test('Home paints without the code of dragging or of other screens, and a screen
   await page.getByTestId('pin-tile-asas').waitFor()
 })
 
-test('the libraries for dragging are in the shared script, and not in those before Home', async () => {
+test.each([
+  ['dragging', '[Reanimated]'],
+  ['compressing', 'invalid zlib data'],
+])('the libraries for %s are in the shared script, and not in those before Home', async (_, mark) => {
   const page = await open('/privacy')
-  const holdsThem = async (path) => (await (await page.request.get(path)).text()).includes('[Reanimated]')
+  const holdsThem = async (path) => (await (await page.request.get(path)).text()).includes(mark)
   const first = await page.locator('script[defer]').evaluateAll((scripts) => scripts.map(({ src }) => src))
   const [shared] = JSON.parse(await page.locator('#later-scripts').textContent())
   expect(await Promise.all([...first, shared].map(holdsThem))).toEqual([false, false, true])

@@ -1,7 +1,7 @@
 // The web app's build: Expo's export with its icons and service worker, compressed ahead of time, put where the launcher serves it.
 import { createHash } from 'node:crypto'
 import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises'
-import { dirname, join } from 'node:path'
+import { basename, dirname, join } from 'node:path'
 import { promisify } from 'node:util'
 import { brotliCompress, constants, gzip } from 'node:zlib'
 
@@ -49,12 +49,11 @@ async function bundleServiceWorker(): Promise<void> {
   })
 }
 
-// The top quality takes ten times as long for a few percent.
-const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }
-
 async function compress(file: string): Promise<void> {
   const bytes = await readFile(file)
-  await writeFile(`${file}.br`, await promisify(brotliCompress)(bytes, BROTLI))
+  // The top quality takes ten times as long, which only the script before Home is worth.
+  const params = { [constants.BROTLI_PARAM_QUALITY]: basename(file).startsWith('index-') ? 11 : 9 }
+  await writeFile(`${file}.br`, await promisify(brotliCompress)(bytes, { params }))
   await writeFile(`${file}.gz`, await promisify(gzip)(bytes, { level: 9 }))
 }
 

@@ -1,9 +1,10 @@
 // The catalogue's scrolling list. The items under a sticky family heading read as one card.
 import { FAMILY_NAMES, type ChartDef } from '@chart-viewer/core'
 import { memo, useEffect, useMemo, useRef, useState, type ReactNode } from 'react'
-import { Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { Platform, ScrollView, StyleSheet, useWindowDimensions } from 'react-native'
 
 import { Heading } from '@/components/ui/Heading'
+import { PlainView } from '@/components/ui/Plain'
 import { Text } from '@/components/ui/Text'
 import { colors, radius, space } from '@/constants/theme'
 import type { Item } from '@/lib/catalogue/items'
@@ -35,14 +36,14 @@ const ListItem = memo(function ListItem(props: ItemProps): ReactNode {
   const { language } = useWords()
   if (item.kind === 'heading') {
     return (
-      <View style={styles.heading}>
+      <PlainView style={styles.heading}>
         <Heading>{`${FAMILY_NAMES[item.family][language]} · ${item.count}`}</Heading>
-      </View>
+      </PlainView>
     )
   }
   const isMember = item.kind === 'group' || (item.kind === 'charts' && item.inSeries)
   return (
-    <View
+    <PlainView
       style={[
         styles.item,
         opensCard ? styles.opens : styles.ruled,
@@ -74,10 +75,10 @@ const ListItem = memo(function ListItem(props: ItemProps): ReactNode {
               onExplain={onExplain}
             />
           ) : (
-            <View key={column} style={styles.gap} />
+            <PlainView key={column} style={styles.gap} />
           )
         })}
-    </View>
+    </PlainView>
   )
 })
 
@@ -131,7 +132,7 @@ export const CatalogueList = memo(function CatalogueList({ items, question, head
       keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
       stickyHeaderIndices={drawn.flatMap((item, index) => (item.kind === 'heading' ? index + 1 : []))}
     >
-      <View>{header}</View>
+      <PlainView>{header}</PlainView>
       {drawn.map((item, index) => (
         <ListItem
           key={keys[index]}
@@ -142,7 +143,7 @@ export const CatalogueList = memo(function CatalogueList({ items, question, head
           {...shared}
         />
       ))}
-      <View style={{ height: (items.length - drawn.length) * ROW_HEIGHT }} />
+      <PlainView style={{ height: (items.length - drawn.length) * ROW_HEIGHT }} />
     </ScrollView>
   )
 })

@@ -4,6 +4,7 @@ import { memo, type ReactNode } from 'react'
 import { StyleSheet, View, type PressableStateCallbackType, type StyleProp, type ViewStyle } from 'react-native'
 
 import { Icon } from '@/components/ui/Icon'
+import { PlainView } from '@/components/ui/Plain'
 import { Pressable } from '@/components/ui/Pressable'
 import { Text } from '@/components/ui/Text'
 import { StoredImage } from '@/components/viewer/StoredImage'
@@ -53,11 +54,11 @@ function RowFace({
   const isShort = useIsShort()
   return (
     <>
-      <View style={styles.picture}>
+      <PlainView style={styles.picture}>
         {picture ? (
-          <View testID="row-thumbnail" style={styles.thumbnail}>
+          <PlainView testID="row-thumbnail" style={styles.thumbnail}>
             <StoredImage path={picture} contentFit="cover" />
-          </View>
+          </PlainView>
         ) : (
           <LateDiagram chart={chart} size={PICTURE} isTyping={isTyping} />
         )}
@@ -66,16 +67,16 @@ function RowFace({
             <Icon name="lock-closed" size={12} tone="text" />
           </View>
         )}
-      </View>
-      <View style={[styles.words, !isShort && styles.airy]}>
-        <View style={isShort && styles.inline}>
+      </PlainView>
+      <PlainView style={[styles.words, !isShort && styles.airy]}>
+        <PlainView style={isShort && styles.inline}>
           {code && (
             <Text size="caption" face="figures" tone="accent">
               {code}
             </Text>
           )}
           <Text>{unbroken(title)}</Text>
-        </View>
+        </PlainView>
         {subtitle !== '' && (
           <Text size="caption" tone="quiet">
             {unbroken(subtitle)}
@@ -87,7 +88,7 @@ function RowFace({
             {`✓ ${unbroken(why)}`}
           </Text>
         )}
-      </View>
+      </PlainView>
     </>
   )
 }
@@ -124,7 +125,7 @@ export const ChartRow = memo(function ChartRow(props: ChartProps): ReactNode {
   const held = issue && briefTimes(chart, issue, words, zone).issue
   const note = thumbnail?.demo ? `${held} · ${t('charts.demo')}` : held
   return (
-    <View style={[styles.row, isExplained && styles.explained]}>
+    <PlainView style={[styles.row, isExplained && styles.explained]}>
       <Pressable
         role="button"
         testID={`chart-row-${chart.id}`}
@@ -144,7 +145,7 @@ export const ChartRow = memo(function ChartRow(props: ChartProps): ReactNode {
         />
       </Pressable>
       <LateButtons chart={chart} isTyping={isTyping} isExplained={isExplained} onExplain={onExplain} />
-    </View>
+    </PlainView>
   )
 })
 
@@ -178,9 +179,9 @@ export function SeriesRow({ series, members, isOpen, onToggle }: SeriesProps): R
         style={targetStyle}
       >
         <RowFace chart={first} isLocked={isLocked} code={series.code} title={title} subtitle={subtitle} />
-        <View style={styles.chevron}>
+        <PlainView style={styles.chevron}>
           <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} tone="quiet" />
-        </View>
+        </PlainView>
       </Pressable>
     )
   )

@@ -8,10 +8,10 @@ import Sortable, { type DragMoveParams, type SortableGridRenderItem } from 'reac
 import { noteTilesInView } from '@/lib/offline/saving'
 import { placePin } from '@/lib/pins/actions'
 import { dropPin, editing, liftPin, useEditing } from '@/lib/pins/editing'
+import { rowSpan, type GridLayout } from '@/lib/pins/gridLayout'
 import { lightHaptic } from '@/lib/platform/haptics'
 import { useGradualCount } from '@/lib/shell/useGradualCount'
 
-import { rowSpan, type GridLayout } from './gridLayout'
 import { PinTile, TREMBLE } from './PinTile'
 
 const LIFT_AFTER = 350
@@ -45,6 +45,7 @@ interface Props {
   layout: GridLayout
   scroller: AnimatedRef<Animated.ScrollView>
   hasScrolled: boolean
+  isFocused: boolean
   /** Scrolls to a span, measured from the grid's top. */
   reveal: (top: number, bottom: number) => void
 }

@@ -12,12 +12,12 @@ import { labelOf } from '@/lib/charts/wording'
 import { useWords } from '@/lib/i18n/language'
 import { movePins, unpin } from '@/lib/pins/actions'
 import { editing, selectPins, toggleSelected, useEditing } from '@/lib/pins/editing'
+import type { GridLayout } from '@/lib/pins/gridLayout'
 import { MOVES } from '@/lib/pins/sets'
 import { warmSheet } from '@/lib/pins/tilePictures'
 import { keyboardProps } from '@/lib/platform/keyboard'
 import { openChart } from '@/lib/shell/navigation'
 
-import type { GridLayout } from './gridLayout'
 import { TileFace, useTile } from './TileFace'
 
 /** How far a finger may wander and still tap or lift. */

@@ -1,10 +1,11 @@
 // What a tile shows and says: a part of the chart with its label, a badge for an exception, the name and the times.
 import { useState, type ReactNode } from 'react'
-import { StyleSheet, View, type DimensionValue, type ViewStyle } from 'react-native'
+import { StyleSheet, type DimensionValue, type ViewStyle } from 'react-native'
 
 import { FAMILY_ICONS } from '@/components/catalogue/familyIcons'
 import { Icon, type IconName } from '@/components/ui/Icon'
 import { Pill } from '@/components/ui/Pill'
+import { PlainView } from '@/components/ui/Plain'
 import { Skeleton } from '@/components/ui/Skeleton'
 import { Text } from '@/components/ui/Text'
 import { StoredImage } from '@/components/viewer/StoredImage'
@@ -14,9 +15,8 @@ import { briefTimes } from '@/lib/charts/wording'
 import { useZone } from '@/lib/charts/zone'
 import { useWords, type Words } from '@/lib/i18n/language'
 import { stateWords, statusWords, useChartState, type ChartState, type ChartStatus } from '@/lib/offline/useChartState'
+import { CAPTION_PADDING, type GridLayout } from '@/lib/pins/gridLayout'
 import { useTilePicture, type Part, type TilePicture } from '@/lib/pins/tilePictures'
-
-import { CAPTION_PADDING, type GridLayout } from './gridLayout'
 
 interface Badge {
   label: string
@@ -101,14 +101,14 @@ function PartOfChart({ picture, frameAspect }: { picture: TilePicture; frameAspe
   const isWholeAndTall = box.bottom - box.top === 1 && aspect < 1
   const width = isWholeAndTall ? aspect / frameAspect : 1
   return (
-    <View style={[styles.part, { width: percent(width), aspectRatio: aspect }]}>
+    <PlainView style={[styles.part, { width: percent(width), aspectRatio: aspect }]}>
       {thumbnail && (!crop || crop !== drawnCrop) && (
-        <View style={pageAround(part)}>
+        <PlainView style={pageAround(part)}>
           <StoredImage path={thumbnail} contentFit="contain" />
-        </View>
+        </PlainView>
       )}
       {crop && <StoredImage path={crop} contentFit="contain" onDisplay={() => setDrawnCrop(crop)} />}
-    </View>
+    </PlainView>
   )
 }
 
@@ -133,11 +133,11 @@ export function TileFace({ tile, layout, showsBadge }: Props): ReactNode {
   const hasPicture = Boolean(picture.thumbnail ?? picture.crop)
   const titleLook = title === state.chart?.code ? CODE : ({ face: 'strong' } as const)
   return (
-    <View style={styles.face}>
-      <View style={[styles.picture, hasPicture && styles.paper, { height: pictureHeight }]}>
+    <PlainView style={styles.face}>
+      <PlainView style={[styles.picture, hasPicture && styles.paper, { height: pictureHeight }]}>
         {hasPicture ? <PartOfChart picture={picture} frameAspect={pictureAspect} /> : <Blank {...tile} />}
         {(code ?? tag) && (
-          <View style={[styles.label, isCompact && styles.narrowLabel]}>
+          <PlainView style={[styles.label, isCompact && styles.narrowLabel]}>
             {code && (
               <Text size="micro" {...CODE}>
                 {code}
@@ -148,10 +148,10 @@ export function TileFace({ tile, layout, showsBadge }: Props): ReactNode {
                 {tag}
               </Text>
             )}
-          </View>
+          </PlainView>
         )}
-      </View>
-      <View style={[styles.caption, isCompact && styles.narrow, { minHeight: captionHeight }]}>
+      </PlainView>
+      <PlainView style={[styles.caption, isCompact && styles.narrow, { minHeight: captionHeight }]}>
         <Text size={isCompact ? 'caption' : 'small'} {...titleLook}>
           {title}
         </Text>
@@ -159,9 +159,9 @@ export function TileFace({ tile, layout, showsBadge }: Props): ReactNode {
         <Text size="micro" tone={state.issue && !valid ? 'text' : 'quiet'}>
           {issued}
         </Text>
-      </View>
+      </PlainView>
       {badge && showsBadge && (
-        <View style={styles.badge}>
+        <PlainView style={styles.badge}>
           {badge.look ? (
             <Pill label={badge.label} {...badge.look} />
           ) : (
@@ -169,9 +169,9 @@ export function TileFace({ tile, layout, showsBadge }: Props): ReactNode {
               {badge.label}
             </Text>
           )}
-        </View>
+        </PlainView>
       )}
-    </View>
+    </PlainView>
   )
 }
 

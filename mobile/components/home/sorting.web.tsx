@@ -1,5 +1,4 @@
 // Dragging takes a third of the app's code, so a browser first draws tiles that only open, and then the grid in their place.
-import { useIsFocused } from 'expo-router'
 import { useEffect, useRef, useState, type ComponentProps, type ReactNode, type RefObject } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 
@@ -7,9 +6,9 @@ import { later } from '@/components/shell/later.web'
 import { Pressable } from '@/components/ui/Pressable'
 import { colors, radius } from '@/constants/theme'
 import { TIME_FOR_CLICK } from '@/lib/pins/editing'
+import type { GridLayout } from '@/lib/pins/gridLayout'
 import { openChart } from '@/lib/shell/navigation'
 
-import type { GridLayout } from './gridLayout'
 import type { LateGrid } from './LateGrid.web'
 import { TileFace, useTile } from './TileFace'
 
@@ -38,11 +37,11 @@ function EarlyTile({ chartId, layout }: { chartId: string; layout: GridLayout })
 }
 
 export function PinGrid(props: ComponentProps<typeof LateGrid>): ReactNode {
-  const { chartIds, layout, hasScrolled } = props
+  const { chartIds, layout, hasScrolled, isFocused } = props
   const [hasPainted, setPainted] = useState(false)
   const [isTouched, setTouched] = useState(false)
   // A load that failed is tried again on coming back to Home.
-  const { loaded: Grid } = useGrid(useIsFocused() && hasPainted)
+  const { loaded: Grid } = useGrid(isFocused && hasPainted)
   useEffect(() => {
     const timer = setTimeout(() => setPainted(true), TIME_FOR_PICTURES)
     return () => clearTimeout(timer)

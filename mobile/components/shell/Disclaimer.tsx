@@ -2,16 +2,13 @@
 import type { ReactNode } from 'react'
 import { Image, ScrollView, StyleSheet } from 'react-native'
 import { SafeAreaView } from 'react-native-safe-area-context'
-import * as z from 'zod/mini'
 
 import { Button } from '@/components/ui/Button'
 import { Card } from '@/components/ui/Card'
 import { Text } from '@/components/ui/Text'
 import { space } from '@/constants/theme'
 import { useWords } from '@/lib/i18n/language'
-import { storedValue } from '@/lib/storage/storedValue'
-
-export const disclaimerAccepted = storedValue('disclaimer', false, { version: 1, schema: z.boolean() })
+import { disclaimerAccepted } from '@/lib/shell/disclaimer'
 
 export function DisclaimerCard(): ReactNode {
   const { t } = useWords()

@@ -1,14 +1,13 @@
-// The tab bar on Android and the web.
+// The tab bar on Android.
 import { Tabs } from 'expo-router/js-tabs'
 import type { ReactNode } from 'react'
 
-import { Icon } from '@/components/ui/Icon'
 import { admitTap } from '@/components/ui/Pressable'
 import { fonts } from '@/constants/fonts'
 import { colors, typeScale } from '@/constants/theme'
 import { useWords } from '@/lib/i18n/language'
 
-import { TABS } from './tabs'
+import { TabIcon, TABS, tabTestId } from './tabs'
 
 export function TabBar(): ReactNode {
   const { t } = useWords()
@@ -34,10 +33,8 @@ export function TabBar(): ReactNode {
           options={{
             title: t(label),
             tabBarAccessibilityLabel: t(label),
-            tabBarButtonTestID: `tab-${route.replace(/\W/g, '')}`,
-            tabBarIcon: ({ focused }) => (
-              <Icon name={focused ? icon : `${icon}-outline`} size={22} tone={focused ? 'accent' : 'quiet'} />
-            ),
+            tabBarButtonTestID: tabTestId(route),
+            tabBarIcon: ({ focused }) => <TabIcon icon={icon} isFocused={focused} />,
           }}
         />
       ))}

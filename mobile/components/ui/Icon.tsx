@@ -1,13 +1,14 @@
 // A glyph of the one icon set. It is decoration: the control around it carries the name.
-import type Ionicons from '@expo/vector-icons/Ionicons'
-import glyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json'
 import { memo, type ReactNode } from 'react'
-import { StyleSheet, Text } from 'react-native'
+import { StyleSheet } from 'react-native'
 
 import { fonts } from '@/constants/fonts'
+import { ICON_GLYPHS } from '@/constants/icons'
 import { colors, type Tone } from '@/constants/theme'
 
-export type IconName = keyof typeof Ionicons.glyphMap
+import { PlainText } from './Plain'
+
+export type IconName = keyof typeof ICON_GLYPHS
 
 interface Props {
   name: IconName
@@ -18,15 +19,14 @@ interface Props {
 // The set's own component waits for the font in every instance, which a list of rows feels.
 export const Icon = memo(function Icon({ name, size = 20, tone = 'accent' }: Props): ReactNode {
   return (
-    <Text
+    <PlainText
       aria-hidden
       allowFontScaling={false}
-      selectable={false}
       style={[styles.glyph, { fontSize: size, lineHeight: size, width: size, color: colors[tone] }]}
     >
-      {String.fromCodePoint(glyphs[name])}
-    </Text>
+      {String.fromCodePoint(ICON_GLYPHS[name])}
+    </PlainText>
   )
 })
 
-const styles = StyleSheet.create({ glyph: { fontFamily: fonts.icons, includeFontPadding: false } })
+const styles = StyleSheet.create({ glyph: { fontFamily: fonts.icons, includeFontPadding: false, userSelect: 'none' } })

@@ -10,7 +10,6 @@ import { colors, readingColumn, space } from '@/constants/theme'
 import { QuestionDialog, ToastBar } from './feedback'
 
 interface Props {
-  title: string
   children: ReactNode
   /** Lays the children out as a padded, scrolling column of reading width. */
   scrolls?: boolean
@@ -18,19 +17,38 @@ interface Props {
   testID?: string
 }
 
-export function Screen({ title, children, scrolls, footer, testID }: Props): ReactNode {
-  const isFocused = useIsFocused()
-  // Our own tab bar keeps clear of the home bar itself. iOS's lies over the screen, as part of its inset.
-  const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined
+/** What the router knows of a screen. */
+export interface Place {
+  isFocused: boolean
+  isAboveTabBar: boolean
+}
+
+/** Our own tab bar keeps clear of the home bar itself. iOS's lies over the screen, as part of its inset. */
+export const usePlace = (): Place => ({
+  isFocused: useIsFocused(),
+  isAboveTabBar: use(BottomTabBarHeightContext) !== undefined,
+})
+
+export function Screen({ title, ...props }: Props & { title: string }): ReactNode {
+  const place = usePlace()
   // New options would redraw the whole stack.
   const options = useMemo(() => ({ title }), [title])
+  return (
+    <>
+      <Stack.Screen options={options} />
+      <ScreenBody {...props} {...place} />
+    </>
+  )
+}
+
+/** The part that needs no router. */
+export function ScreenBody({ children, scrolls, footer, testID, isFocused, isAboveTabBar }: Props & Place): ReactNode {
   return (
     <SafeAreaView
       edges={isAboveTabBar ? ['left', 'right'] : ['left', 'right', 'bottom']}
       testID={testID}
       style={styles.screen}
     >
-      <Stack.Screen options={options} />
       <View style={styles.body}>
         {scrolls ? (
           <ScrollView

@@ -106,6 +106,8 @@ const FRESH_FOR = MINUTE
 
 /** For when Home comes into view. It asks nothing if every pin was heard of a moment ago. */
 export function refreshPinsIfStale(): void {
+  // At launch, `keepPinsFresh` is about to ask.
+  if (!isOpen) return
   const isFresh = (chartId: string): boolean =>
     !checkOf(chartId).failure && Math.abs(serverNow() - (checkOf(chartId).heardAt ?? 0)) < FRESH_FOR
   forgive()

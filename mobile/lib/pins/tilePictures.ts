@@ -18,7 +18,7 @@ import { cacheIndex, type ChartImage } from '@/lib/charts/cacheIndex'
 import { heldOf, type Held } from '@/lib/charts/chartState'
 import { TILE_ASPECT, tileViews, useTileView, type TileView } from '@/lib/charts/views'
 import { files } from '@/lib/platform/files'
-import { shrinkPicture } from '@/lib/platform/pictures'
+import { preloadPicture, shrinkPicture } from '@/lib/platform/pictures'
 import { onAnyChange, stoppingAll } from '@/lib/platform/watching'
 
 import { chartsIn } from './sets'
@@ -130,25 +130,24 @@ export function useTilePicture(chartId: string, { thumbnail, sheet }: Held): Til
   }
 }
 
-const FIRST_TILES = 16
-
 // A file that has gone is dealt with by the view that wants it.
-const warm = async (path: string | undefined): Promise<unknown> => path && files.uri(path).catch(() => undefined)
+const warm = async (path: string | undefined): Promise<string | undefined> =>
+  path && files.uri(path).catch(() => undefined)
 
 /** Looks up the shown set's first files ahead of their views, which can then draw them in their first frame. */
-async function warmTiles(): Promise<void> {
+export async function warmTiles(count: number): Promise<void> {
   const pathOf = (chartId: string): string | undefined => {
     const path = wantedCrop(chartId)?.path
     return path && crops.getState()[path] === 'made' ? path : heldOf(chartId).thumbnail?.localUri
   }
-  await Promise.all(chartsIn(shownSet()).slice(0, FIRST_TILES).map(pathOf).map(warm))
+  const uris = await Promise.all(chartsIn(shownSet()).slice(0, count).map(pathOf).map(warm))
+  await Promise.all(uris.map((uri) => uri && preloadPicture(uri)))
 }
 
 /** At launch, before Home draws. */
-export async function prepareTiles(): Promise<void> {
+export async function findCrops(): Promise<void> {
   const paths = await files.list(FOLDER).catch(() => [])
   crops.setState(Object.fromEntries(paths.map((path) => [path, 'made' as const])), true)
-  await warmTiles()
 }
 
 /** As a finger lands on a tile: the viewer draws the thumbnail while the sheet decodes. */

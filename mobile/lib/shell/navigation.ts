@@ -2,6 +2,7 @@
 import { router } from 'expo-router'
 
 import { withAccess } from '@/lib/plan/access'
+import { earlyRouter } from '@/lib/platform/earlyRouter'
 
 /** A screen opened by a link has nothing behind it. */
 export const goBack = (): void => (router.canGoBack() ? router.back() : router.replace('/'))
@@ -15,10 +16,10 @@ interface Opening {
 
 export function openChart(chartId: string, opening: Opening = {}): void {
   withAccess({ action: 'open', chartId }, () =>
-    router.navigate({ pathname: '/chart/[id]', params: { id: chartId, ...opening } }),
+    earlyRouter.navigate({ pathname: '/chart/[id]', params: { id: chartId, ...opening } }),
   )
 }
 
 /** A guide opens for a locked chart too. */
 export const openGuide = (chartId: string): void =>
-  router.navigate({ pathname: '/guide/[id]', params: { id: chartId } })
+  earlyRouter.navigate({ pathname: '/guide/[id]', params: { id: chartId } })

@@ -8,8 +8,9 @@ import { showToast } from '@/lib/feedback/toast'
 import { words } from '@/lib/i18n/language'
 import { recoverDrafts } from '@/lib/ink/recovery'
 import { keepPinsFresh } from '@/lib/offline/refresh'
+import { tilesAtLaunch } from '@/lib/pins/gridLayout'
 import { pinnedIds, pins } from '@/lib/pins/store'
-import { keepCropsTidy, prepareTiles } from '@/lib/pins/tilePictures'
+import { findCrops, keepCropsTidy, warmTiles } from '@/lib/pins/tilePictures'
 import { countAgainstLimits } from '@/lib/plan/access'
 import { checkEntitlement, watchExpiry } from '@/lib/plan/entitlement'
 import { keepAppCode } from '@/lib/platform/appCode'
@@ -19,6 +20,8 @@ import { onAnyChange, onForeground, stoppingAll } from '@/lib/platform/watching'
 import { countReports, reports } from '@/lib/reports/store'
 import { followOtherTabs, loadStorage, noteFailedWrite, storageTrouble } from '@/lib/storage/disk'
 import { startSync } from '@/lib/sync/runner'
+
+import { afterPaint } from './afterPaint'
 
 const refreshScreens = (): void => void queryClient.invalidateQueries(undefined, { cancelRefetch: false })
 
@@ -48,13 +51,14 @@ function catchUp(): void {
 
 /** Hands the lower floors what they need from above, and reads storage. */
 export async function prepareToDraw(): Promise<void> {
+  const reading = Promise.all([findCrops(), loadStorage()])
   keepNewestOf(pinnedIds)
   countAgainstLimits({ pinnedIds, reportCount: countReports, stores: [pins, reports] })
-  await loadStorage()
-  await prepareTiles()
+  await reading
+  await warmTiles(tilesAtLaunch())
 }
 
-export function startServices(): () => void {
+function startLateServices(): () => void {
   const [stopPersisting, restored] = persistQueries()
   // The query cache holds nothing that the server cannot give again.
   restored.catch(() => undefined)
@@ -62,19 +66,27 @@ export function startServices(): () => void {
   void checkEntitlement()
   recoverDrafts()
   return stoppingAll(
-    watchUncaughtErrors((error) => logFault('uncaught', error)),
     keepWhatIsMade(),
     keepAppCode(downloadProgress.subscribe),
     stopPersisting,
     startClock(),
-    followOtherTabs(),
     watchExpiry(),
     watchNetwork(),
     keepPinsFresh(),
     keepCropsTidy(),
     onForeground(catchUp),
     onReconnect(() => void queryClient.invalidateQueries()),
-    reportStorageTrouble(),
     startSync(),
+  )
+}
+
+/** All but those that could miss an event wait for the first screen to be painted. */
+export function startServices(): () => void {
+  let stopLate = afterPaint(() => (stopLate = startLateServices()))
+  return stoppingAll(
+    watchUncaughtErrors((error) => logFault('uncaught', error)),
+    followOtherTabs(),
+    reportStorageTrouble(),
+    () => stopLate(),
   )
 }

@@ -1,7 +1,5 @@
 // Decides when a round of sync runs, one at a time, and keeps its outcome for Settings.
 import { MINUTE } from '@chart-viewer/core'
-import { syncRound } from '@chart-viewer/core/syncEngine/round'
-import { restoreFiles } from '@chart-viewer/core/syncEngine/transfer'
 import { troubleOf, type Trouble } from '@chart-viewer/core/syncEngine/trouble'
 import pLimit from 'p-limit'
 import { createStore } from 'zustand'
@@ -14,6 +12,7 @@ import { onForeground } from '@/lib/platform/watching'
 import { openForEditing, reports } from '@/lib/reports/store'
 
 import { appDevice, cloudFor, syncIsOn } from './device'
+import { restoreFiles, syncRound } from './engine'
 
 /** What will not mend by itself is tried seldom, since each try may send a whole picture. */
 const NEXT_ROUND = {
@@ -51,6 +50,8 @@ let timer: ReturnType<typeof setTimeout> | undefined
 let round = new AbortController()
 let isStarted = false
 let isQueued = false
+/** The first screen is drawn before sync starts, and may ask for a round. */
+let wasAskedEarly = false
 /** The key for which every report's files have been found on disk, or fetched again, since launch. */
 let checkedKey: string | undefined
 
@@ -88,6 +89,7 @@ async function runRound(): Promise<void> {
 
 /** Runs a round as soon as the present one ends. Does nothing while sync is off. */
 export function requestSync(): void {
+  wasAskedEarly = !isStarted
   if (isQueued) return
   isQueued = true
   void inTurn(runRound)
@@ -111,7 +113,7 @@ function onPlanTerms(listener: () => void): () => void {
 export function startSync(): () => void {
   isStarted = true
   checkedKey = undefined
-  scheduleRound(AFTER_LAUNCH)
+  scheduleRound(wasAskedEarly ? 0 : AFTER_LAUNCH)
   const stops = [
     onForeground(requestSync),
     onReconnect(requestSync),

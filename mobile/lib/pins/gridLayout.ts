@@ -1,6 +1,10 @@
 // How the tiles share a window: how many columns, how high a picture, and where a tile's row lies.
+import { Dimensions } from 'react-native'
+
 import { space, TOUCH_TARGET, typeScale } from '@/constants/theme'
 import { TILE_ASPECT } from '@/lib/charts/views'
+
+import { homeView } from './store'
 
 export const MARGIN = space.md
 export const CAPTION_PADDING = 6
@@ -55,6 +59,10 @@ export function gridLayout({ width, height, fontScale, hasTabs, isCompact }: Roo
   const screenful = columns * Math.max(1, Math.ceil(down / (tileHeight + gap)))
   return { columns, gap, isCompact, pictureHeight, pictureAspect, captionHeight, tileHeight, screenful }
 }
+
+/** Before Home has measured its room: no fewer than will be in view. */
+export const tilesAtLaunch = (): number =>
+  gridLayout({ ...Dimensions.get('window'), hasTabs: false, isCompact: homeView.getState().isCompact }).screenful
 
 /** The top and bottom of the row that holds a tile. A row is as high as its highest tile. */
 export function rowSpan(heights: number[], index: number, { columns, gap }: GridLayout): [number, number] {

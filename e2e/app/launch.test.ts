@@ -1,0 +1,103 @@
+// What makes a browser's launch short must not show: above all, that Home and the tab bar stand outside the router.
+import { CHARTS } from '@chart-viewer/core'
+import { expect, test } from 'vitest'
+
+import { ICON_GLYPHS } from '../../mobile/constants/icons'
+import { gridReady, tile } from '../support/home'
+import { browserSuite } from '../support/suite'
+
+const { open } = browserSuite()
+const DEVICE = { pro: true, pins: ['asas'] }
+
+const chosenTab = (page) => page.getByRole('tab', { selected: true }).getAttribute('data-testid')
+
+/** Reloads, and clicks in the instant that the control exists, which is before the router has started. */
+async function clickAtLaunch(page, testId) {
+  await page.addInitScript((wanted) => {
+    const observer = new MutationObserver(() => {
+      const control = document.querySelector(`[data-testid=${wanted}]`)
+      if (!control) return
+      observer.disconnect()
+      setTimeout(() => control.click())
+    })
+    observer.observe(document, { subtree: true, childList: true })
+  }, testId)
+  await page.reload()
+}
+
+test.each([
+  ['early-tile-asas', 'chart-image', '/chart/asas'],
+  ['tab-catalogue', 'catalogue-search', '/catalogue'],
+  ['pins-export', 'export-run', '/export'],
+])('a tap on %s before the router has started is kept, and leaves a way Home', async (control, shown, path) => {
+  const page = await open('/', DEVICE)
+  await clickAtLaunch(page, control)
+  await page.getByTestId(shown).waitFor()
+  expect(new URL(page.url()).pathname).toBe(path)
+  expect(await page.getByTestId('home-scroll').isVisible()).toBe(false)
+  await page.goBack()
+  await tile(page, 'asas').waitFor()
+  expect(await chosenTab(page)).toBe('tab-home')
+})
+
+test('the tab bar follows taps, links and the history, and hides under other screens', async () => {
+  const page = await open('/settings/licences', DEVICE)
+  expect(await chosenTab(page)).toBe('tab-settings')
+  expect(await page.getByTestId('home-scroll').count()).toBe(0)
+  await page.getByTestId('tab-settings').click()
+  await page.getByTestId('plan-status').waitFor()
+  await page.getByTestId('tab-home').press('Enter')
+  await tile(page, 'asas').click()
+  await page.getByTestId('chart-image').waitFor()
+  expect(await page.getByRole('tablist').count()).toBe(0)
+  await page.goBack()
+  await tile(page, 'asas').waitFor()
+  expect(await chosenTab(page)).toBe('tab-home')
+  await page.goForward()
+  await page.getByTestId('home-scroll').waitFor({ state: 'hidden' })
+})
+
+test('Home keeps its place while another screen is in front', async () => {
+  const pins = CHARTS.slice(0, 12).map(({ id }) => id)
+  const page = await open('/', { pro: true, pins })
+  await gridReady(page, pins.length)
+  const list = page.getByTestId('home-scroll')
+  await list.evaluate((element) => (element.scrollTop = 300))
+  await page.getByTestId('tab-reports').click()
+  await list.waitFor({ state: 'hidden' })
+  await page.getByTestId('tab-home').click()
+  await list.waitFor()
+  expect(await list.evaluate(({ scrollTop }) => scrollTop)).toBe(300)
+})
+
+test('a tab that draws no frames, as one opened in the background, still saves the pins', async () => {
+  const page = await open('/api/health', DEVICE)
+  await page.addInitScript(() => (window.requestAnimationFrame = () => 0))
+  await page.goto('/')
+  await expect.poll(() => page.evaluate(() => document.body.textContent)).toContain('1 of 1 saved')
+})
+
+test('if Home fails to draw, it says so, the other tabs work, and it can be tried again', async () => {
+  const page = await open('/', DEVICE)
+  await page.addInitScript((glyph) => {
+    const { fromCodePoint } = String
+    window.mend = () => (String.fromCodePoint = fromCodePoint)
+    String.fromCodePoint = (...points) => fromCodePoint(...points.map((point) => (point === glyph ? -1 : point)))
+  }, ICON_GLYPHS['grid-outline'])
+  await page.reload()
+  await page.getByTestId('fault').waitFor()
+  await page.getByTestId('tab-settings').click()
+  await page.getByTestId('plan-status').waitFor()
+  await page.evaluate(() => void window.mend())
+  await page.getByTestId('tab-home').click()
+  await page.getByTestId('fault-retry').click()
+  await tile(page, 'asas').waitFor()
+  expect(await page.getByTestId('fault').count()).toBe(0)
+})
+
+test("a bare text has the library's own face where its style names none", async () => {
+  const page = await open('/', { ...DEVICE, language: 'ja' })
+  const faceOf = (text) => text.evaluate((element) => getComputedStyle(element).fontFamily)
+  const heading = await faceOf(page.getByRole('heading', { name: 'マイ天気図' }))
+  expect(await faceOf(page.getByText('編集', { exact: true }))).toBe(heading)
+})

@@ -1,0 +1,213 @@
+// Home. It paints from disk before any request, so offline every tile keeps its last picture and date.
+import { clamp } from '@chart-viewer/core'
+import { BlurView } from 'expo-blur'
+import { LinearGradient } from 'expo-linear-gradient'
+import { memo, useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from 'react'
+import { RefreshControl, StyleSheet, useWindowDimensions, View } from 'react-native'
+import type Animated from 'react-native-reanimated'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useStore } from 'zustand'
+
+import { SavedSummary } from '@/components/offline/SavedSummary'
+import { SetTabs } from '@/components/pins/SetTabs'
+import { Button } from '@/components/ui/Button'
+import { Card } from '@/components/ui/Card'
+import { Icon } from '@/components/ui/Icon'
+import { Notice } from '@/components/ui/Notice'
+import { Row } from '@/components/ui/Row'
+import { ScreenBody, type Place } from '@/components/ui/Screen'
+import { Text } from '@/components/ui/Text'
+import { colors, space } from '@/constants/theme'
+import { useWords } from '@/lib/i18n/language'
+import { refreshPins, refreshPinsIfStale } from '@/lib/offline/refresh'
+import { stopEditing } from '@/lib/pins/editing'
+import { gridLayout, MARGIN, type GridLayout } from '@/lib/pins/gridLayout'
+import { chartsIn } from '@/lib/pins/sets'
+import type { Starter } from '@/lib/pins/starterSets'
+import { homeView, pinnedIds, showSet, useSets, useShownSet } from '@/lib/pins/store'
+import { earlyRouter } from '@/lib/platform/earlyRouter'
+import { lightHaptic } from '@/lib/platform/haptics'
+import { useIsTablet } from '@/lib/platform/window'
+import { useHasPainted } from '@/lib/shell/afterPaint'
+
+import { EditBar } from './EditBar'
+import { HomeHeader, LapseNotice } from './HomeHeader'
+import { SetsDialog } from './SetsDialog'
+import { PinGrid, Scroller, useScrollerRef } from './sorting'
+import { StarterList } from './StarterSets'
+
+function useGridLayout(): GridLayout {
+  const window = useWindowDimensions()
+  const insets = useSafeAreaInsets()
+  const width = window.width - insets.left - insets.right
+  const height = window.height - insets.top - insets.bottom
+  const fontScale = Math.min(window.fontScale, 2)
+  const hasTabs = useSets().length > 1
+  const isCompact = useStore(homeView, (view) => view.isCompact)
+  return useMemo(
+    () => gridLayout({ width, height, fontScale, hasTabs, isCompact }),
+    [width, height, fontScale, hasTabs, isCompact],
+  )
+}
+
+export function Home({ isFocused, isAboveTabBar }: Place): ReactNode {
+  const { t } = useWords()
+  const { top } = useSafeAreaInsets()
+  const set = useShownSet()
+  const chartIds = useMemo(() => chartsIn(set), [set])
+  const isEmpty = chartIds.length === 0
+  const layout = useGridLayout()
+  const isWide = useIsTablet()
+  const [isRefreshing, setRefreshing] = useState(false)
+  const [dialog, setDialog] = useState<{ opensOn: Starter | null }>()
+
+  const scroller = useScrollerRef<Animated.ScrollView>()
+  const place = useRef({ offset: 0, height: 0, headHeight: 0 })
+  const [hasScrolled, setScrolled] = useState(false)
+  const reveal = useCallback(
+    (from: number, to: number): void => {
+      const { offset, height, headHeight } = place.current
+      const highest = headHeight + from - top - MARGIN
+      const y = clamp(offset, headHeight + to + MARGIN - height, highest)
+      if (y !== offset) scroller.current?.scrollTo({ y: from === 0 && y < offset ? 0 : y })
+    },
+    [scroller, top],
+  )
+
+  // Edit mode ends on leaving Home, and with a set's last pin.
+  useEffect(() => stopEditing, [isFocused, isEmpty])
+  useEffect(() => {
+    if (isFocused) refreshPinsIfStale()
+  }, [isFocused])
+
+  function refresh(): void {
+    lightHaptic()
+    setRefreshing(true)
+    void refreshPins().finally(() => setRefreshing(false))
+  }
+
+  return (
+    <ScreenBody isFocused={isFocused} isAboveTabBar={isAboveTabBar} footer={<EditBar />}>
+      <Scroller
+        ref={scroller}
+        testID="home-scroll"
+        contentContainerStyle={styles.content}
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent }) => {
+          place.current.offset = nativeEvent.contentOffset.y
+          setScrolled(true)
+        }}
+        onLayout={({ nativeEvent }) => (place.current.height = nativeEvent.layout.height)}
+        refreshControl={
+          <RefreshControl
+            refreshing={isRefreshing}
+            onRefresh={refresh}
+            progressViewOffset={top}
+            tintColor={colors.accent}
+          />
+        }
+      >
+        <View
+          style={[styles.head, { paddingTop: top + space.xs }]}
+          onLayout={({ nativeEvent }) => (place.current.headHeight = nativeEvent.layout.height)}
+        >
+          <HomeHeader isRefreshing={isRefreshing} onRefresh={refresh} onArrange={() => setDialog({ opensOn: null })} />
+          <LapseNotice />
+          <View style={isWide ? styles.beside : styles.stacked}>
+            <SetTabs chosenId={set.id} onChoose={showSet} />
+            <View style={isWide && styles.line}>
+              <SavedSummary chartIds={chartIds} />
+            </View>
+          </View>
+        </View>
+        {!isEmpty && (
+          <PinGrid
+            key={set.id}
+            chartIds={chartIds}
+            layout={layout}
+            scroller={scroller}
+            hasScrolled={hasScrolled}
+            isFocused={isFocused}
+            reveal={reveal}
+          />
+        )}
+        <Cards
+          isInView={chartIds.length <= layout.screenful}
+          emptyMessage={isEmpty ? t(pinnedIds().length > 0 ? 'pins.sets.empty' : 'pins.empty') : undefined}
+          onStarter={useCallback((opensOn) => setDialog({ opensOn }), [])}
+        />
+      </Scroller>
+      {top > 0 && (
+        <View style={styles.veil}>
+          <BlurView tint="dark" intensity={80} style={{ height: top }} />
+          <LinearGradient colors={[colors.screenVeil, colors.clear]} style={styles.fade} />
+        </View>
+      )}
+      {dialog && <SetsDialog opensOn={dialog.opensOn} onClose={() => setDialog(undefined)} />}
+    </ScreenBody>
+  )
+}
+
+interface CardsProps {
+  isInView: boolean
+  emptyMessage: string | undefined
+  onStarter: (starter: Starter) => void
+}
+
+/** What follows the tiles, or stands in their place. */
+const Cards = memo(function Cards({ isInView, emptyMessage, onStarter }: CardsProps): ReactNode {
+  const { t } = useWords()
+  if (!useHasPainted() && !isInView) return null
+  const browse = (
+    <Button
+      kind={emptyMessage ? 'primary' : 'secondary'}
+      icon="albums-outline"
+      label={t('pins.browse')}
+      testID="browse-charts"
+      onPress={() => earlyRouter.navigate('/catalogue')}
+    />
+  )
+  return (
+    <View style={[styles.cards, !emptyMessage && styles.afterTiles]}>
+      {emptyMessage ? (
+        <Card flush>
+          <Notice icon="pin-outline" title={emptyMessage} testID="home-empty">
+            {browse}
+          </Notice>
+        </Card>
+      ) : (
+        browse
+      )}
+      <Card flush>
+        <Row
+          icon="partly-sunny"
+          title={t('pins.weather')}
+          subtitle={t('pins.weatherHint')}
+          testID="weather-card"
+          onPress={() => earlyRouter.push('/weather')}
+        />
+      </Card>
+      {emptyMessage && <StarterList heading={t('pins.starter.heading')} onOpen={onStarter} />}
+      <Card testID="disclaimer-banner" style={styles.banner}>
+        <Icon name="alert-circle" size={18} tone="warning" />
+        <Text size="caption" tone="quiet" style={styles.advice}>
+          {t('common.disclaimer.banner')}
+        </Text>
+      </Card>
+    </View>
+  )
+})
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: MARGIN, paddingBottom: space.lg },
+  head: { gap: space.xs, paddingBottom: space.sm },
+  stacked: { gap: 6 },
+  beside: { flexDirection: 'row', gap: space.sm },
+  line: { flexGrow: 1, flexShrink: 0, flexBasis: '45%' },
+  cards: { gap: space.md },
+  afterTiles: { marginTop: space.md },
+  banner: { flexDirection: 'row', alignItems: 'center', paddingVertical: space.md },
+  advice: { flex: 1 },
+  veil: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
+  fade: { height: space.sm },
+})
