@@ -3,6 +3,7 @@ import { CHARTS } from '@chart-viewer/core'
 import { expect, test } from 'vitest'
 
 import { ICON_GLYPHS } from '../../mobile/constants/icons'
+import { TABLET } from '../support/browser'
 import { gridReady, tile } from '../support/home'
 import { browserSuite } from '../support/suite'
 
@@ -55,6 +56,28 @@ test('the tab bar follows taps, links and the history, and hides under other scr
   expect(await chosenTab(page)).toBe('tab-home')
   await page.goForward()
   await page.getByTestId('home-scroll').waitFor({ state: 'hidden' })
+})
+
+test('a chart is first drawn where it stays, although the tab bar leaves as it opens', async () => {
+  const page = await open('/', { ...DEVICE, viewport: TABLET })
+  // The first opening waits for the screen's code.
+  await tile(page, 'asas').click()
+  await page.getByTestId('chart-image').waitFor()
+  await page.goBack()
+  await page.evaluate(() => {
+    window.heights = []
+    const { get } = Object.getOwnPropertyDescriptor(HTMLElement.prototype, 'offsetHeight')
+    Object.defineProperty(HTMLElement.prototype, 'offsetHeight', {
+      get() {
+        if (this.dataset.testid === 'zoom-pane') window.heights.push(get.call(this))
+        return get.call(this)
+      },
+    })
+  })
+  await tile(page, 'asas').click()
+  await page.getByTestId('chart-image').waitFor()
+  const { height } = await page.getByTestId('zoom-pane').boundingBox()
+  expect(await page.evaluate(() => window.heights[0])).toBe(Math.round(height))
 })
 
 test('Home keeps its place while another screen is in front', async () => {

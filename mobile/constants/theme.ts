@@ -37,6 +37,7 @@ export const typeScale = {
 } as const
 
 export const TOUCH_TARGET = 44
+export const TAB_BAR_HEIGHT = 49
 /** From this window width on, the layout is a tablet's. */
 export const TABLET_WIDTH = 700
 export const READING_WIDTH = 680

@@ -20,7 +20,6 @@ const OPENS_ON_HOME = location.pathname === '/'
 /** Without these, nothing is drawn until the insets have been measured. */
 const NO_INSETS = { frame: { x: 0, y: 0, width: 0, height: 0 }, insets: { top: 0, left: 0, right: 0, bottom: 0 } }
 
-/** The router keeps a tap that comes before it has started. */
 const LateRouter = memo(function LateRouter(): ReactNode {
   const isDue = useHasPainted() || !OPENS_ON_HOME
   return isDue && <ExpoRoot context={routes} />
@@ -33,17 +32,17 @@ function Screens(): ReactNode {
   if (isHome && !hasHome) setHasHome(true)
   return (
     <>
-      <View style={styles.fill}>
-        <LateRouter />
+      <LateRouter />
+      <View style={styles.over}>
         {hasHome && (
-          <View style={[StyleSheet.absoluteFill, !isHome && styles.hidden]}>
+          <View style={[styles.fill, !isHome && styles.hidden]}>
             <FaultBoundary where="/">
               <Home isFocused={isHome} isAboveTabBar />
             </FaultBoundary>
           </View>
         )}
+        {front && <TabStrip front={front} />}
       </View>
-      {front && <TabStrip front={front} />}
     </>
   )
 }
@@ -60,4 +59,8 @@ export function BrowserRoot(): ReactNode {
   )
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 }, hidden: { display: 'none' } })
+const styles = StyleSheet.create({
+  over: { ...StyleSheet.absoluteFill, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  fill: { flex: 1 },
+  hidden: { display: 'none' },
+})

@@ -6,7 +6,7 @@ import { SafeAreaView } from 'react-native-safe-area-context'
 import { TabIcon, TABS, tabTestId } from '@/components/shell/tabs'
 import { Pressable } from '@/components/ui/Pressable'
 import { Text } from '@/components/ui/Text'
-import { colors, space } from '@/constants/theme'
+import { colors, space, TAB_BAR_HEIGHT } from '@/constants/theme'
 import { useWords } from '@/lib/i18n/language'
 import { whenRouterRuns } from '@/lib/platform/earlyRouter.web'
 import { useIsShort, useIsTablet } from '@/lib/platform/window'
@@ -41,8 +41,13 @@ export const TabStrip = memo(function TabStrip({ front }: { front: string }): Re
 })
 
 const styles = StyleSheet.create({
-  bar: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colors.hairline, backgroundColor: colors.bar },
-  tabs: { flexDirection: 'row', minHeight: 48 },
+  bar: { backgroundColor: colors.bar },
+  tabs: {
+    flexDirection: 'row',
+    height: TAB_BAR_HEIGHT,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colors.hairline,
+  },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
   beside: { flexDirection: 'row', gap: space.sm },
   pressed: { backgroundColor: colors.pressed },

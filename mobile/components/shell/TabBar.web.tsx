@@ -2,12 +2,15 @@
 import { useIsFocused } from 'expo-router'
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs'
 import { useLayoutEffect, type ReactNode } from 'react'
+import { View } from 'react-native'
 
+import { TAB_BAR_HEIGHT } from '@/constants/theme'
 import { frontTab } from '@/lib/shell/frontTab'
 
 import { TABS } from './tabs'
 
-function FrontReport({ state, navigation }: BottomTabBarProps): ReactNode {
+/** The bar's room is kept here, so that a screen that covers the tabs has its whole height from its first frame. */
+function RoomForBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const isFocused = useIsFocused()
   useLayoutEffect(() => {
     const front = state.routes[state.index]!
@@ -20,12 +23,12 @@ function FrontReport({ state, navigation }: BottomTabBarProps): ReactNode {
     frontTab.setState({ route: isFocused ? front.name : null, press })
     return () => frontTab.setState({ route: null }, true)
   }, [isFocused, state, navigation])
-  return null
+  return <View style={{ height: TAB_BAR_HEIGHT + insets.bottom }} />
 }
 
 export function TabBar(): ReactNode {
   return (
-    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <FrontReport {...props} />}>
+    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <RoomForBar {...props} />}>
       {TABS.map(({ route }) => (
         <Tabs.Screen key={route} name={route} />
       ))}

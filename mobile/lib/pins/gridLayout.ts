@@ -1,7 +1,7 @@
 // How the tiles share a window: how many columns, how high a picture, and where a tile's row lies.
 import { Dimensions } from 'react-native'
 
-import { space, TOUCH_TARGET, typeScale } from '@/constants/theme'
+import { space, TAB_BAR_HEIGHT, TOUCH_TARGET, typeScale } from '@/constants/theme'
 import { TILE_ASPECT } from '@/lib/charts/views'
 
 import { homeView } from './store'
@@ -9,7 +9,6 @@ import { homeView } from './store'
 export const MARGIN = space.md
 export const CAPTION_PADDING = 6
 
-const TAB_BAR = 49
 /** Text grows this much before tiles widen for it. */
 const TEXT_SLACK = 1.3
 const FLATTEST_PICTURE = 1.75
@@ -50,7 +49,7 @@ export function gridLayout({ width, height, fontScale, hasTabs, isCompact }: Roo
   const tileWidth = across / columns - gap
 
   const captionHeight = 2 * CAPTION_PADDING + (title.lineHeight + 2 * typeScale.micro.lineHeight) * fontScale
-  const down = height - TAB_BAR - (hasTabs ? 3 : 2) * (TOUCH_TARGET + space.xs)
+  const down = height - TAB_BAR_HEIGHT - (hasTabs ? 3 : 2) * (TOUCH_TARGET + space.xs)
   const wholeRows = columns < size.columns ? rows : rows - 1
   const spare = down / wholeRows - gap - captionHeight
   const pictureHeight = Math.floor(Math.min(tileWidth / TILE_ASPECT, Math.max(tileWidth / FLATTEST_PICTURE, spare)))
