@@ -190,6 +190,25 @@ describe('a false label', () => {
     expect(JSON.stringify(stored)).not.toContain('2026-02')
   })
 
+  test('in a stored list leaves it although the server answers sooner than the disk', async () => {
+    jest.setSystemTime(new Date('2026-02-21T07:00Z'))
+    await start({}, '/chart/asas')
+    await settle(2000)
+    await quit()
+    const lists = await AsyncStorage.getItem('wcv-queries')
+    expect(lists).toContain('2026-02')
+
+    jest.setSystemTime(new Date(NOW))
+    AsyncStorage.getItem.mockImplementationOnce(() => new Promise((resolve) => setTimeout(resolve, 1000, lists)))
+    await launch('/chart/fsas24')
+    await settle(1000)
+    await settle(2000)
+    expect(AsyncStorage.getItem).toHaveBeenLastCalledWith('wcv-queries')
+    const kept = await AsyncStorage.getItem('wcv-queries')
+    expect(kept).toContain(MIDNIGHT)
+    expect(kept).not.toContain('2026-02')
+  })
+
   test('that a server still lists is never shown', async () => {
     await start({ pins: ['fsas24'] })
     api.publish('fsas24', '2026-02-21T00:00Z')

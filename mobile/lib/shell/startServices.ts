@@ -1,6 +1,6 @@
 // The launch: what must be ready before the first frame, and what runs for as long as the app is open.
 import { onReconnect, watchNetwork } from '@/lib/api/network'
-import { persistQueries, queryClient } from '@/lib/api/queryClient'
+import { persistQueries, queryClient, restoreQueries } from '@/lib/api/queryClient'
 import { downloadProgress } from '@/lib/charts/downloads'
 import { keepNewestOf, repairCache } from '@/lib/charts/imageCache'
 import { logFault } from '@/lib/feedback/log'
@@ -51,7 +51,7 @@ function catchUp(): void {
 
 /** Hands the lower floors what they need from above, and reads storage. */
 export async function prepareToDraw(): Promise<void> {
-  const reading = Promise.all([findCrops(), loadStorage()])
+  const reading = Promise.all([findCrops(), loadStorage(), restoreQueries()])
   keepNewestOf(pinnedIds)
   countAgainstLimits({ pinnedIds, reportCount: countReports, stores: [pins, reports] })
   await reading
@@ -59,16 +59,12 @@ export async function prepareToDraw(): Promise<void> {
 }
 
 function startLateServices(): () => void {
-  const [stopPersisting, restored] = persistQueries()
-  // The query cache holds nothing that the server cannot give again.
-  restored.catch(() => undefined)
   repairCache().catch(noteFailedWrite)
   void checkEntitlement()
   recoverDrafts()
   return stoppingAll(
     keepWhatIsMade(),
     keepAppCode(downloadProgress.subscribe),
-    stopPersisting,
     startClock(),
     watchExpiry(),
     watchNetwork(),
@@ -86,6 +82,7 @@ export function startServices(): () => void {
   return stoppingAll(
     watchUncaughtErrors((error) => logFault('uncaught', error)),
     followOtherTabs(),
+    persistQueries(),
     reportStorageTrouble(),
     () => stopLate(),
   )
