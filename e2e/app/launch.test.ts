@@ -58,6 +58,17 @@ test('the tab bar follows taps, links and the history, and hides under other scr
   await page.getByTestId('home-scroll').waitFor({ state: 'hidden' })
 })
 
+test.each(['/no/such/page', '/_sitemap'])(
+  'a launch on %s says that it leads nowhere, and offers a way on',
+  async (path) => {
+    const page = await open(path, DEVICE)
+    await page.getByText('This link leads nowhere in the app.').waitFor()
+    await page.getByRole('button', { name: /Browse/ }).click()
+    await page.getByTestId('catalogue-search').waitFor()
+    expect(await chosenTab(page)).toBe('tab-catalogue')
+  },
+)
+
 test('a chart is first drawn where it stays, although the tab bar leaves as it opens', async () => {
   const page = await open('/', { ...DEVICE, viewport: TABLET })
   // The first opening waits for the screen's code.
