@@ -7,9 +7,9 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 })
 
-// The address is written into the code, which Metro would otherwise take from its cache.
+// The address and app.json are written into the code, which Metro would otherwise take from its cache.
 const address = process.env.EXPO_PUBLIC_API_URL ?? ''
-config.cacheVersion += address
+config.cacheVersion += address + JSON.stringify(require('./app.json'))
 
 function checkAddress({ dev }, platform) {
   const isForPhone = platform === 'ios' || platform === 'android'
