@@ -69,6 +69,23 @@ test.each(['/no/such/page', '/_sitemap'])(
   },
 )
 
+test.each([
+  ['/catalogue', 'catalogue-search'],
+  ['/reports', 'reports-empty'],
+  ['/chart/asas', 'chart-image'],
+  ['/export', 'export-run'],
+])('a launch on %s builds its screen once, so that an early touch is not lost', async (path, shown) => {
+  const page = await open('/api/health', DEVICE)
+  await page.addInitScript(() => {
+    const noteTitle = () => (window.firstTitle ??= document.querySelector('[role=heading]'))
+    new MutationObserver(noteTitle).observe(document, { subtree: true, childList: true })
+  })
+  // The services start after the first paint, and ask for the pin.
+  await Promise.all([page.waitForResponse('**/api/**'), page.goto(path)])
+  await page.getByTestId(shown).waitFor()
+  expect(await page.evaluate(() => window.firstTitle.isConnected)).toBe(true)
+})
+
 test('a chart is first drawn where it stays, although the tab bar leaves as it opens', async () => {
   const page = await open('/', { ...DEVICE, viewport: TABLET })
   // The first opening waits for the screen's code.

@@ -20,10 +20,15 @@ const OPENS_ON_HOME = location.pathname === '/'
 /** Without these, nothing is drawn until the insets have been measured. */
 const NO_INSETS = { frame: { x: 0, y: 0, width: 0, height: 0 }, insets: { top: 0, left: 0, right: 0, bottom: 0 } }
 
-const LateRouter = memo(function LateRouter(): ReactNode {
-  const isDue = useHasPainted() || !OPENS_ON_HOME
-  return isDue && <ExpoRoot context={routes} />
+// It must never render twice: the router would read its routes anew, and rebuild every screen.
+const Router = memo(function Router(): ReactNode {
+  return <ExpoRoot context={routes} />
 })
+
+function LateRouter(): ReactNode {
+  const isDue = useHasPainted() || !OPENS_ON_HOME
+  return isDue && <Router />
+}
 
 function Screens(): ReactNode {
   const front = useStore(frontTab, ({ route = OPENS_ON_HOME ? HOME : null }) => route)
