@@ -86,6 +86,21 @@ test.each([
   expect(await page.evaluate(() => window.firstTitle.isConnected)).toBe(true)
 })
 
+test.each([
+  ['/catalogue', 'catalogue-search', 'chart-row-asas', 'chart-image'],
+  ['/settings', 'plan-status', 'settings-licences', 'header-back'],
+  ['/chart/asas', 'zoom-pane', 'open-guide', 'chart-guide'],
+])('Back to the screen of a launch on %s finds it as it was left', async (path, kept, control, next) => {
+  const page = await open(path, DEVICE)
+  const element = await page.getByTestId(kept).elementHandle()
+  await page.getByTestId(control).click()
+  await page.getByTestId(next).waitFor()
+  await expect.poll(() => new URL(page.url()).pathname).not.toBe(path)
+  await page.goBack()
+  await page.getByTestId(next).waitFor({ state: 'hidden' })
+  expect(await element.isVisible()).toBe(true)
+})
+
 test('a chart is first drawn where it stays, although the tab bar leaves as it opens', async () => {
   const page = await open('/', { ...DEVICE, viewport: TABLET })
   // The first opening waits for the screen's code.
