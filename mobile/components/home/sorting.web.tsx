@@ -38,12 +38,12 @@ function EarlyTile({ chartId, layout }: { chartId: string; layout: GridLayout })
 
 export function PinGrid(props: ComponentProps<typeof LateGrid>): ReactNode {
   const { chartIds, layout, hasScrolled, isFocused } = props
-  const [hasPainted, setPainted] = useState(false)
+  const [isGridDue, setGridDue] = useState(false)
   const [isTouched, setTouched] = useState(false)
   // A load that failed is tried again on coming back to Home.
-  const { loaded: Grid } = useGrid(isFocused && hasPainted)
+  const { loaded: Grid } = useGrid(isFocused && isGridDue)
   useEffect(() => {
-    const timer = setTimeout(() => setPainted(true), TIME_FOR_PICTURES)
+    const timer = setTimeout(() => setGridDue(true), TIME_FOR_PICTURES)
     return () => clearTimeout(timer)
   }, [])
   useEffect(() => {

@@ -1,7 +1,7 @@
 // What stands around every screen: nothing renders until storage has loaded, and no screen until the disclaimer is acknowledged.
 import * as SplashScreen from 'expo-splash-screen'
 import { StatusBar } from 'expo-status-bar'
-import { memo, useEffect, useState, type ReactNode } from 'react'
+import { useEffect, useState, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 
@@ -52,8 +52,7 @@ export function AppFrame({ children }: { children: ReactNode }): ReactNode {
   )
 }
 
-// A browser's fonts arrive later, which must not redraw every screen.
-const LoadedApp = memo(function LoadedApp({ children }: { children: ReactNode }): ReactNode {
+function LoadedApp({ children }: { children: ReactNode }): ReactNode {
   const isAccepted = useStore(disclaimerAccepted)
   useEffect(() => startServices(), [])
   if (!isAccepted) return <Welcome />
@@ -63,6 +62,6 @@ const LoadedApp = memo(function LoadedApp({ children }: { children: ReactNode })
       <SendDialog />
     </>
   )
-})
+}
 
 const styles = StyleSheet.create({ root: { flex: 1, backgroundColor: colors.screen } })
