@@ -64,8 +64,11 @@ export const timeFields = ({ basis, valid }: IssueTimes): Pick<Issue, 'basis' | 
 export const issueNotice = ({ notice }: Issue): IssueNotice | undefined =>
   ISSUE_NOTICES.find((known) => known === notice)
 
+/** ISO times in one form sort as plain strings. `localeCompare` would cost Android a call into Java each time. */
+const laterFirst = (a: string, b: string): number => (a === b ? 0 : a < b ? 1 : -1)
+
 /** Sorts one chart's issues, newest first. A run and a publication time can be compared only by publication. */
 export function compareIssues(a: Issue, b: Issue): number {
-  const byTime = a.basis === b.basis ? b.issueTimeUtc.localeCompare(a.issueTimeUtc) : 0
-  return byTime || b.publishedAt.localeCompare(a.publishedAt)
+  const byTime = a.basis === b.basis ? laterFirst(a.issueTimeUtc, b.issueTimeUtc) : 0
+  return byTime || laterFirst(a.publishedAt, b.publishedAt)
 }
