@@ -9,10 +9,17 @@ import { fileURLToPath } from 'node:url'
 import { toIso } from '@chart-viewer/core'
 import { startAgency, type Agency } from '@chart-viewer/stand-ins/agency'
 
-const recordingFolder = fileURLToPath(new URL('../../../shared/recording', import.meta.url))
+function folderBesideCheckout(name: string): string | null {
+  const folder = fileURLToPath(new URL(`../../../shared/${name}`, import.meta.url))
+  return existsSync(join(folder, 'manifest.tsv')) ? folder : null
+}
 
-/** The folder of real charts, where this checkout has one beside it. */
-export const RECORDING: string | null = existsSync(join(recordingFolder, 'manifest.tsv')) ? recordingFolder : null
+/** Renders of real charts, where this checkout has them beside it. */
+export const RECORDING = folderBesideCheckout('recording')
+/** The agency's own files, likewise: a timeline in `files/`, and single sheets in `sheets/`. */
+export const ORIGINALS = folderBesideCheckout('originals')
+/** By this time every file of the originals' timeline is out. */
+export const ORIGINALS_END = '2026-10-10T18:00:00.000Z'
 export const LAUNCHER = fileURLToPath(new URL('../../server/dist/bin/cli.js', import.meta.url))
 
 type Environment = Record<string, string>
@@ -29,6 +36,8 @@ export interface StackOptions {
   /** ISO. By default the present, or the end of the recording. */
   clockStart?: string
   recording?: boolean
+  /** Plays the agency's own files. */
+  originals?: boolean
   env?: Environment
 }
 
@@ -72,9 +81,10 @@ export function startServer(env: Environment, command = [process.execPath, LAUNC
   })
 }
 
-export async function startStack({ clockStart, recording = false, env = {} }: StackOptions = {}): Promise<Stack> {
-  if (recording && !RECORDING) throw new Error('There is no recording here: skip this test when RECORDING is null.')
-  const agency = await startAgency({ recording: recording ? RECORDING! : undefined, clockStart })
+export async function startStack({ clockStart, recording, originals, env = {} }: StackOptions = {}): Promise<Stack> {
+  const folder = originals ? ORIGINALS : recording ? RECORDING : undefined
+  if (folder === null) throw new Error('The real charts are not here: skip this test when their folder is null.')
+  const agency = await startAgency({ recording: folder, clockStart })
   const dataDir = env.DATA_DIR ?? mkdtempSync(join(tmpdir(), 'chart-stack-'))
   const launch = (port: string): Promise<Server> =>
     startServer({ SOURCE_MIRROR: agency.url, CLOCK_START: toIso(agency.now()), DATA_DIR: dataDir, PORT: port, ...env })

@@ -3,7 +3,7 @@ import type { Browser, Page } from 'playwright-core'
 import { afterAll, afterEach, beforeAll, expect } from 'vitest'
 
 import { launchBrowser, newDevice, type DeviceOptions } from './browser'
-import { startStack, type Stack, type StackOptions } from './stack'
+import { ORIGINALS_END, startStack, type Stack, type StackOptions } from './stack'
 
 export const NOW = '2026-01-21T07:00:00.000Z'
 
@@ -17,7 +17,8 @@ export function browserSuite(options: StackOptions = {}): Suite {
   let browser: Browser
   const errors: string[] = []
   beforeAll(async () => {
-    ;[stack, browser] = await Promise.all([startStack({ clockStart: NOW, ...options }), launchBrowser()])
+    const clockStart = options.originals ? ORIGINALS_END : NOW
+    ;[stack, browser] = await Promise.all([startStack({ clockStart, ...options }), launchBrowser()])
   })
   afterEach(async () => {
     await Promise.all(browser.contexts().map((context) => context.close()))
