@@ -1,10 +1,9 @@
 // The catalogue's scrolling list. The items under a sticky family heading read as one card.
 import { FAMILY_NAMES, type ChartDef } from '@chart-viewer/core'
 import { memo, useEffect, useMemo, useRef, useState, type ReactNode } from 'react'
-import { Platform, ScrollView, StyleSheet, useWindowDimensions } from 'react-native'
+import { Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { Heading } from '@/components/ui/Heading'
-import { PlainView } from '@/components/ui/Plain'
 import { Text } from '@/components/ui/Text'
 import { colors, radius, space } from '@/constants/theme'
 import type { Item } from '@/lib/catalogue/items'
@@ -36,14 +35,14 @@ const ListItem = memo(function ListItem(props: ItemProps): ReactNode {
   const { language } = useWords()
   if (item.kind === 'heading') {
     return (
-      <PlainView style={styles.heading}>
+      <View style={styles.heading}>
         <Heading>{`${FAMILY_NAMES[item.family][language]} · ${item.count}`}</Heading>
-      </PlainView>
+      </View>
     )
   }
   const isMember = item.kind === 'group' || (item.kind === 'charts' && item.inSeries)
   return (
-    <PlainView
+    <View
       style={[
         styles.item,
         opensCard ? styles.opens : styles.ruled,
@@ -75,10 +74,10 @@ const ListItem = memo(function ListItem(props: ItemProps): ReactNode {
               onExplain={onExplain}
             />
           ) : (
-            <PlainView key={column} style={styles.gap} />
+            <View key={column} style={styles.gap} />
           )
         })}
-    </PlainView>
+    </View>
   )
 })
 
@@ -132,7 +131,7 @@ export const CatalogueList = memo(function CatalogueList({ items, question, head
       keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
       stickyHeaderIndices={drawn.flatMap((item, index) => (item.kind === 'heading' ? index + 1 : []))}
     >
-      <PlainView>{header}</PlainView>
+      <View>{header}</View>
       {drawn.map((item, index) => (
         <ListItem
           key={keys[index]}
@@ -143,7 +142,7 @@ export const CatalogueList = memo(function CatalogueList({ items, question, head
           {...shared}
         />
       ))}
-      <PlainView style={{ height: (items.length - drawn.length) * ROW_HEIGHT }} />
+      <View style={{ height: (items.length - drawn.length) * ROW_HEIGHT }} />
     </ScrollView>
   )
 })

@@ -4,7 +4,6 @@ import { memo, type ReactNode } from 'react'
 import { StyleSheet, View, type PressableStateCallbackType, type StyleProp, type ViewStyle } from 'react-native'
 
 import { Icon } from '@/components/ui/Icon'
-import { PlainView } from '@/components/ui/Plain'
 import { Pressable } from '@/components/ui/Pressable'
 import { Text } from '@/components/ui/Text'
 import { StoredImage } from '@/components/viewer/StoredImage'
@@ -54,11 +53,11 @@ function RowFace({
   const isShort = useIsShort()
   return (
     <>
-      <PlainView style={styles.picture}>
+      <View style={styles.picture}>
         {picture ? (
-          <PlainView testID="row-thumbnail" style={styles.thumbnail}>
+          <View testID="row-thumbnail" style={styles.thumbnail}>
             <StoredImage path={picture} contentFit="cover" />
-          </PlainView>
+          </View>
         ) : (
           <LateDiagram chart={chart} size={PICTURE} isTyping={isTyping} />
         )}
@@ -67,16 +66,16 @@ function RowFace({
             <Icon name="lock-closed" size={12} tone="text" />
           </View>
         )}
-      </PlainView>
-      <PlainView style={[styles.words, !isShort && styles.airy]}>
-        <PlainView style={isShort && styles.inline}>
+      </View>
+      <View style={[styles.words, !isShort && styles.airy]}>
+        <View style={isShort && styles.inline}>
           {code && (
             <Text size="caption" face="figures" tone="accent">
               {code}
             </Text>
           )}
           <Text>{unbroken(title)}</Text>
-        </PlainView>
+        </View>
         {subtitle !== '' && (
           <Text size="caption" tone="quiet">
             {unbroken(subtitle)}
@@ -88,7 +87,7 @@ function RowFace({
             {`✓ ${unbroken(why)}`}
           </Text>
         )}
-      </PlainView>
+      </View>
     </>
   )
 }
@@ -125,7 +124,7 @@ export const ChartRow = memo(function ChartRow(props: ChartProps): ReactNode {
   const held = issue && briefTimes(chart, issue, words, zone).issue
   const note = thumbnail?.demo ? `${held} · ${t('charts.demo')}` : held
   return (
-    <PlainView style={[styles.row, isExplained && styles.explained]}>
+    <View style={[styles.row, isExplained && styles.explained]}>
       <Pressable
         role="button"
         testID={`chart-row-${chart.id}`}
@@ -145,7 +144,7 @@ export const ChartRow = memo(function ChartRow(props: ChartProps): ReactNode {
         />
       </Pressable>
       <LateButtons chart={chart} isTyping={isTyping} isExplained={isExplained} onExplain={onExplain} />
-    </PlainView>
+    </View>
   )
 })
 
@@ -179,9 +178,9 @@ export function SeriesRow({ series, members, isOpen, onToggle }: SeriesProps): R
         style={targetStyle}
       >
         <RowFace chart={first} isLocked={isLocked} code={series.code} title={title} subtitle={subtitle} />
-        <PlainView style={styles.chevron}>
+        <View style={styles.chevron}>
           <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} tone="quiet" />
-        </PlainView>
+        </View>
       </Pressable>
     )
   )

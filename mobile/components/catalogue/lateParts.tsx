@@ -1,12 +1,11 @@
 // A row's drawing and buttons. While the user types, every row's words come first, and these a frame later.
 import { chartLabel, type ChartDef } from '@chart-viewer/core'
 import { memo, useDeferredValue, type ReactNode } from 'react'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { ChartDiagram } from '@/components/guide/ChartDiagram'
 import { PinToggle } from '@/components/pins/PinToggle'
 import { IconButton } from '@/components/ui/IconButton'
-import { PlainView } from '@/components/ui/Plain'
 import { TOUCH_TARGET } from '@/constants/theme'
 import { useWords } from '@/lib/i18n/language'
 
@@ -55,9 +54,9 @@ export const LateButtons = memo(function LateButtons(props: LateProps & ButtonsP
   const { chart, isExplained, onExplain } = props
   const late = useLateChart(props)
   return (
-    <PlainView style={[styles.buttons, late !== chart && styles.behind]}>
+    <View style={[styles.buttons, late !== chart && styles.behind]}>
       {late && <Buttons chart={late} isExplained={isExplained} onExplain={onExplain} />}
-    </PlainView>
+    </View>
   )
 })
 

@@ -1,11 +1,10 @@
 // A small square diagram of a chart's panels. It is drawn from the catalogue, so a locked chart has one too.
 import type { ChartDef } from '@chart-viewer/core'
 import { memo, type ReactNode } from 'react'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import Svg, { Path, Text as SvgText } from 'react-native-svg'
 
 import { Icon } from '@/components/ui/Icon'
-import { PlainView } from '@/components/ui/Plain'
 import { Text } from '@/components/ui/Text'
 import { fonts } from '@/constants/fonts'
 import { colors, radius } from '@/constants/theme'
@@ -25,7 +24,7 @@ export const ChartDiagram = memo(function ChartDiagram({ chart, size, labels }: 
   const pen = 0.4 + 85 / size
   const captionSize = Math.min(21, 150 / caption.length, 1400 / size)
   return (
-    <PlainView aria-hidden style={[styles.square, { width: size, height: size }]}>
+    <View aria-hidden style={[styles.square, { width: size, height: size }]}>
       {chart.isExternalPage ? (
         <Icon name="map-outline" size={size / 2} />
       ) : (
@@ -57,7 +56,7 @@ export const ChartDiagram = memo(function ChartDiagram({ chart, size, labels }: 
           {label}
         </Text>
       ))}
-    </PlainView>
+    </View>
   )
 })
 

@@ -2,6 +2,7 @@
 import { clamp } from '@chart-viewer/core'
 import { BlurView } from 'expo-blur'
 import { LinearGradient } from 'expo-linear-gradient'
+import { router } from 'expo-router'
 import { memo, useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from 'react'
 import { RefreshControl, StyleSheet, useWindowDimensions, View } from 'react-native'
 import type Animated from 'react-native-reanimated'
@@ -25,7 +26,6 @@ import { gridLayout, MARGIN, type GridLayout } from '@/lib/pins/gridLayout'
 import { chartsIn } from '@/lib/pins/sets'
 import type { Starter } from '@/lib/pins/starterSets'
 import { homeView, pinnedIds, showSet, useSets, useShownSet } from '@/lib/pins/store'
-import { earlyRouter } from '@/lib/platform/earlyRouter'
 import { lightHaptic } from '@/lib/platform/haptics'
 import { useIsTablet } from '@/lib/platform/window'
 import { useHasPainted } from '@/lib/shell/afterPaint'
@@ -164,7 +164,7 @@ const Cards = memo(function Cards({ isInView, emptyMessage, onStarter }: CardsPr
       icon="albums-outline"
       label={t('pins.browse')}
       testID="browse-charts"
-      onPress={() => earlyRouter.navigate('/catalogue')}
+      onPress={() => router.navigate('/catalogue')}
     />
   )
   return (
@@ -184,7 +184,7 @@ const Cards = memo(function Cards({ isInView, emptyMessage, onStarter }: CardsPr
           title={t('pins.weather')}
           subtitle={t('pins.weatherHint')}
           testID="weather-card"
-          onPress={() => earlyRouter.push('/weather')}
+          onPress={() => router.push('/weather')}
         />
       </Card>
       {emptyMessage && <StarterList heading={t('pins.starter.heading')} onOpen={onStarter} />}

@@ -1,5 +1,6 @@
 // What stands over Home's tiles: the title with the pin count and the tools, and the notice of a plan that has ended.
 import { FREE_PIN_LIMIT } from '@chart-viewer/core'
+import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
@@ -16,7 +17,6 @@ import { useReadableSet } from '@/lib/pins/readable'
 import { usePinnedIds, useShownIds } from '@/lib/pins/store'
 import { isLocked } from '@/lib/plan/access'
 import { useIsPro } from '@/lib/plan/entitlement'
-import { earlyRouter } from '@/lib/platform/earlyRouter'
 
 interface Props {
   isRefreshing: boolean
@@ -67,7 +67,7 @@ export function HomeHeader({ isRefreshing, onRefresh, onArrange }: Props): React
               label={t('pins.export')}
               testID="pins-export"
               repeats={false}
-              onPress={() => earlyRouter.push('/export')}
+              onPress={() => router.push('/export')}
             />
           </>
         )}
@@ -108,7 +108,7 @@ export function LapseNotice(): ReactNode {
           kind="primary"
           label={t('pins.lapse.renew')}
           testID="lapse-renew"
-          onPress={() => earlyRouter.navigate('/paywall')}
+          onPress={() => router.navigate('/paywall')}
         />
         {locked.length > 0 && (
           <Button label={t('pins.lapse.unpin')} testID="lapse-unpin" onPress={() => unpinEverywhere(locked)} />

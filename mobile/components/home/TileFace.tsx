@@ -1,11 +1,10 @@
 // What a tile shows and says: a part of the chart with its label, a badge for an exception, the name and the times.
 import { useState, type ReactNode } from 'react'
-import { StyleSheet, type DimensionValue, type ViewStyle } from 'react-native'
+import { StyleSheet, View, type DimensionValue, type ViewStyle } from 'react-native'
 
 import { FAMILY_ICONS } from '@/components/catalogue/familyIcons'
 import { Icon, type IconName } from '@/components/ui/Icon'
 import { Pill } from '@/components/ui/Pill'
-import { PlainView } from '@/components/ui/Plain'
 import { Skeleton } from '@/components/ui/Skeleton'
 import { Text } from '@/components/ui/Text'
 import { StoredImage } from '@/components/viewer/StoredImage'
@@ -101,14 +100,14 @@ function PartOfChart({ picture, frameAspect }: { picture: TilePicture; frameAspe
   const isWholeAndTall = box.bottom - box.top === 1 && aspect < 1
   const width = isWholeAndTall ? aspect / frameAspect : 1
   return (
-    <PlainView style={[styles.part, { width: percent(width), aspectRatio: aspect }]}>
+    <View style={[styles.part, { width: percent(width), aspectRatio: aspect }]}>
       {thumbnail && (!crop || crop !== drawnCrop) && (
-        <PlainView style={pageAround(part)}>
+        <View style={pageAround(part)}>
           <StoredImage path={thumbnail} contentFit="contain" />
-        </PlainView>
+        </View>
       )}
       {crop && <StoredImage path={crop} contentFit="contain" onDisplay={() => setDrawnCrop(crop)} />}
-    </PlainView>
+    </View>
   )
 }
 
@@ -133,11 +132,11 @@ export function TileFace({ tile, layout, showsBadge }: Props): ReactNode {
   const hasPicture = Boolean(picture.thumbnail ?? picture.crop)
   const titleLook = title === state.chart?.code ? CODE : ({ face: 'strong' } as const)
   return (
-    <PlainView style={styles.face}>
-      <PlainView style={[styles.picture, hasPicture && styles.paper, { height: pictureHeight }]}>
+    <View style={styles.face}>
+      <View style={[styles.picture, hasPicture && styles.paper, { height: pictureHeight }]}>
         {hasPicture ? <PartOfChart picture={picture} frameAspect={pictureAspect} /> : <Blank {...tile} />}
         {(code ?? tag) && (
-          <PlainView style={[styles.label, isCompact && styles.narrowLabel]}>
+          <View style={[styles.label, isCompact && styles.narrowLabel]}>
             {code && (
               <Text size="micro" {...CODE}>
                 {code}
@@ -148,10 +147,10 @@ export function TileFace({ tile, layout, showsBadge }: Props): ReactNode {
                 {tag}
               </Text>
             )}
-          </PlainView>
+          </View>
         )}
-      </PlainView>
-      <PlainView style={[styles.caption, isCompact && styles.narrow, { minHeight: captionHeight }]}>
+      </View>
+      <View style={[styles.caption, isCompact && styles.narrow, { minHeight: captionHeight }]}>
         <Text size={isCompact ? 'caption' : 'small'} {...titleLook}>
           {title}
         </Text>
@@ -159,9 +158,9 @@ export function TileFace({ tile, layout, showsBadge }: Props): ReactNode {
         <Text size="micro" tone={state.issue && !valid ? 'text' : 'quiet'}>
           {issued}
         </Text>
-      </PlainView>
+      </View>
       {badge && showsBadge && (
-        <PlainView style={styles.badge}>
+        <View style={styles.badge}>
           {badge.look ? (
             <Pill label={badge.label} {...badge.look} />
           ) : (
@@ -169,9 +168,9 @@ export function TileFace({ tile, layout, showsBadge }: Props): ReactNode {
               {badge.label}
             </Text>
           )}
-        </PlainView>
+        </View>
       )}
-    </PlainView>
+    </View>
   )
 }
 

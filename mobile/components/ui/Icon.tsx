@@ -1,12 +1,10 @@
 // A glyph of the one icon set. It is decoration: the control around it carries the name.
 import { memo, type ReactNode } from 'react'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, Text } from 'react-native'
 
 import { fonts } from '@/constants/fonts'
 import { ICON_GLYPHS } from '@/constants/icons'
 import { colors, type Tone } from '@/constants/theme'
-
-import { PlainText } from './Plain'
 
 export type IconName = keyof typeof ICON_GLYPHS
 
@@ -19,13 +17,13 @@ interface Props {
 // The set's own component waits for the font in every instance, which a list of rows feels.
 export const Icon = memo(function Icon({ name, size = 20, tone = 'accent' }: Props): ReactNode {
   return (
-    <PlainText
+    <Text
       aria-hidden
       allowFontScaling={false}
       style={[styles.glyph, { fontSize: size, lineHeight: size, width: size, color: colors[tone] }]}
     >
       {String.fromCodePoint(ICON_GLYPHS[name])}
-    </PlainText>
+    </Text>
   )
 })
 

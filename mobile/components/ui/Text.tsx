@@ -1,12 +1,10 @@
 // All text, in the type scale and the tones of the theme.
 import type { ReactNode } from 'react'
-import { StyleSheet, type TextProps, type TextStyle } from 'react-native'
+import { StyleSheet, Text as NativeText, type TextProps, type TextStyle } from 'react-native'
 
 import { fonts, strongFaces } from '@/constants/fonts'
 import { colors, typeScale, type Tone } from '@/constants/theme'
 import { useWords } from '@/lib/i18n/language'
-
-import { PlainText } from './Plain'
 
 interface Props extends TextProps {
   size?: keyof typeof typeScale
@@ -27,5 +25,5 @@ const faces = StyleSheet.create({
 export function Text({ size = 'body', tone = 'text', face = 'regular', style, ...props }: Props): ReactNode {
   const { language } = useWords()
   const typeface = faces[face === 'strong' ? language : face]
-  return <PlainText maxFontSizeMultiplier={2} {...props} style={[sizes[size], tones[tone], typeface, style]} />
+  return <NativeText maxFontSizeMultiplier={2} {...props} style={[sizes[size], tones[tone], typeface, style]} />
 }

@@ -1,17 +1,17 @@
 // The ways into Annotate: a scene on screen, a saved report, or a drawing that was left unsaved.
 import type { Report } from '@chart-viewer/core/reportRecord'
 import { randomUUID } from 'expo-crypto'
+import { router } from 'expo-router'
 
 import { showToast } from '@/lib/feedback/toast'
 import { words } from '@/lib/i18n/language'
-import { earlyRouter } from '@/lib/platform/earlyRouter'
 import { basisIn, createDraft, draftOn, drafts } from '@/lib/reports/drafts'
 import { readStrokes } from '@/lib/reports/files'
 import { sceneOf } from '@/lib/reports/scene'
 import { offeredTitle } from '@/lib/reports/wording'
 import type { Scene } from '@/lib/viewer/scene'
 
-export const resumeDraft = (id: string): void => earlyRouter.navigate({ pathname: '/annotate', params: { draft: id } })
+export const resumeDraft = (id: string): void => router.navigate({ pathname: '/annotate', params: { draft: id } })
 
 let isOpening = false
 

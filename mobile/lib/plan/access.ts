@@ -1,9 +1,9 @@
 // Feeds the user's plan and holdings to the one plan rule, and sends refusals to the Paywall.
 import { decide, type Intent, type Refusal, type PlanState, type Verdict } from '@chart-viewer/core'
+import { router } from 'expo-router'
 import { useSyncExternalStore } from 'react'
 import { createStore } from 'zustand'
 
-import { earlyRouter } from '@/lib/platform/earlyRouter'
 import { onAnyChange, stoppingAll, type Watchable } from '@/lib/platform/watching'
 
 import { isPro, onPlanChange } from './entitlement'
@@ -57,7 +57,7 @@ export const interrupted = createStore<{ intent: Intent; proceed: () => void } |
 /** Opens the Paywall, and carries on after a purchase. */
 export function askForPro(intent: Intent, proceed: () => void): void {
   interrupted.setState({ intent, proceed }, true)
-  earlyRouter.navigate('/paywall')
+  router.navigate('/paywall')
 }
 
 /** Does it now if the plan allows, and otherwise after a purchase on the Paywall. */

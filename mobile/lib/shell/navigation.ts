@@ -2,7 +2,6 @@
 import { router } from 'expo-router'
 
 import { withAccess } from '@/lib/plan/access'
-import { earlyRouter } from '@/lib/platform/earlyRouter'
 
 /** A screen opened by a link has nothing behind it. */
 export const goBack = (): void => (router.canGoBack() ? router.back() : router.replace('/'))
@@ -16,10 +15,10 @@ interface Opening {
 
 export function openChart(chartId: string, opening: Opening = {}): void {
   withAccess({ action: 'open', chartId }, () =>
-    earlyRouter.navigate({ pathname: '/chart/[id]', params: { id: chartId, ...opening } }),
+    router.navigate({ pathname: '/chart/[id]', params: { id: chartId, ...opening } }),
   )
 }
 
 /** A guide opens for a locked chart too. */
 export const openGuide = (chartId: string): void =>
-  earlyRouter.navigate({ pathname: '/guide/[id]', params: { id: chartId } })
+  router.navigate({ pathname: '/guide/[id]', params: { id: chartId } })

@@ -1,5 +1,7 @@
 // Decides when a round of sync runs, one at a time, and keeps its outcome for Settings.
 import { MINUTE } from '@chart-viewer/core'
+import { syncRound } from '@chart-viewer/core/syncEngine/round'
+import { restoreFiles } from '@chart-viewer/core/syncEngine/transfer'
 import { troubleOf, type Trouble } from '@chart-viewer/core/syncEngine/trouble'
 import pLimit from 'p-limit'
 import { createStore } from 'zustand'
@@ -12,7 +14,6 @@ import { onForeground } from '@/lib/platform/watching'
 import { openForEditing, reports } from '@/lib/reports/store'
 
 import { appDevice, cloudFor, syncIsOn } from './device'
-import { restoreFiles, syncRound } from './engine'
 
 /** What will not mend by itself is tried seldom, since each try may send a whole picture. */
 const NEXT_ROUND = {
