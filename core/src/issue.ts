@@ -34,6 +34,8 @@ export const issueSchema = z.object({
   validTo: z.optional(isoTime),
   /** Can come and go under one revision. A string, so that an installed app can read a later server's issues. */
   notice: z.optional(z.string().check(z.maxLength(40))),
+  /** The picture's printed coast or graticule does not lie where the catalogue's frame says. */
+  isOffFrame: z.optional(z.boolean()),
 })
 export type Issue = z.output<typeof issueSchema>
 

@@ -5,28 +5,30 @@ import {
   baseFor,
   CHARTS,
   findChart,
+  framedPanels,
   hasFrame,
   inPlace,
   layersFor,
-  MAP_FRAMES,
   overlaySize,
   placeLayer,
   placePoint,
   project,
+  unproject,
 } from '../src'
 
 const SEEDED = { seed: 5, numRuns: 200 }
 const between = (min: number, max: number) => fc.double({ min, max, noNaN: true })
-const framedId = fc.constantFrom(...Object.keys(MAP_FRAMES))
+const framedId = fc.constantFrom('asas', 'fsas24', 'fsas48', 'aupq35', 'aupa20', 'aupa25', 'aupn30')
+const frameOf = (id: string) => findChart(id)!.panels[0]!.frame!
 const distance = (a, b) => Math.hypot(a.x - b.x, a.y - b.y)
 
 function sheetOf(chartDefId: string, scale = 1) {
-  const { width, height } = MAP_FRAMES[chartDefId]!.page
-  return { chartDefId, width: width * scale, height: height * scale }
+  const { width, height } = frameOf(chartDefId).page
+  return { chartDefId, width: width * scale, height: height * scale, issue: {} }
 }
 
 function pointOn(chartDefId: string, scale: number, latitude: number, longitude: number) {
-  const { x, y } = project(MAP_FRAMES[chartDefId]!, latitude, longitude)
+  const { x, y } = project(frameOf(chartDefId), { latitude, longitude })
   return { x: x * scale, y: y * scale }
 }
 
@@ -93,13 +95,30 @@ test('a picture more than half a percent out of proportion is placed neither as 
     }),
     SEEDED,
   )
-  expect(hasFrame({ chartDefId: 'asas', width: 3308, height: 2340 })).toBe(true)
+  expect(hasFrame({ chartDefId: 'asas', width: 3308, height: 2340, issue: {} })).toBe(true)
 })
 
-test('the charts near Japan lie one to one on their index pictures, and on nothing else', () => {
-  const small = (chartDefId: string) => ({ chartDefId, width: 600, height: 581 })
+test('the charts near Japan lie one to one on their index pictures, and not on a large sheet', () => {
+  const small = (chartDefId: string) => ({ chartDefId, width: 600, height: 581, issue: {} })
   expect(placeLayer(small('spas'), small('fsas24-japan'))).toEqual(inPlace(small('spas')))
-  expect(placeLayer({ chartDefId: 'spas', width: 2339, height: 1653 }, small('fsas24-japan'))).toBeNull()
-  expect(placeLayer(small('spas'), sheetOf('fsas24'))).toBeNull()
-  expect(placeLayer(sheetOf('asas'), small('fsas24-japan'))).toBeNull()
+  expect(placeLayer({ chartDefId: 'spas', width: 2339, height: 1653, issue: {} }, small('fsas24-japan'))).toBeNull()
+})
+
+test('a point of any map is found again from its coordinates', () => {
+  const frames = CHARTS.flatMap(({ panels }) => panels.flatMap(({ frame }) => frame ?? []))
+  fc.assert(
+    fc.property(fc.constantFrom(...frames), between(0, 1), between(0, 1), (frame, across, down) => {
+      const { left, top, right, bottom } = frame.box
+      const point = { x: left + across * (right - left), y: top + down * (bottom - top) }
+      expect(distance(project(frame, unproject(frame, point)), point)).toBeLessThan(1e-6)
+    }),
+    SEEDED,
+  )
+})
+
+test("a picture that failed the server's check has no frames, and is not overlaid", () => {
+  const moved = { ...sheetOf('aupq35', 0.5), issue: { isOffFrame: true } }
+  const chart = findChart('aupq35')!
+  expect(framedPanels(chart, sheetOf('aupq35', 0.5)).map(({ frame }) => frame.box.left)).toEqual([27, 27])
+  expect([framedPanels(chart, moved), hasFrame(moved), placeLayer(sheetOf('asas'), moved)]).toEqual([[], false, null])
 })

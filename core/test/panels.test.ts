@@ -3,7 +3,6 @@ import { describe, expect, test } from 'vitest'
 import {
   CHARTS,
   findChart,
-  MAP_FRAMES,
   matchingPanel,
   neighboursOf,
   panelInView,
@@ -52,15 +51,15 @@ describe('panels', () => {
   })
 
   test('a tile holds Sapporo, Tokyo and Naha wherever the map frame is known', () => {
-    for (const [id, frame] of Object.entries(MAP_FRAMES)) {
+    for (const { id, frame, tileBox } of CHARTS.flatMap(({ panels }) => panels.filter(({ frame }) => frame))) {
       for (const [latitude, longitude] of [
         [43.1, 141.3],
         [35.7, 139.7],
         [26.2, 127.7],
       ]) {
-        const point = project(frame, latitude, longitude)
+        const point = project(frame, { latitude, longitude })
         const [x, y] = [point.x / frame.page.width, point.y / frame.page.height]
-        expect(holds(findChart(id).panels[0].tileBox, { left: x, right: x, top: y, bottom: y }), id).toBe(true)
+        expect(holds(tileBox, { left: x, right: x, top: y, bottom: y }), id).toBe(true)
       }
     }
   })

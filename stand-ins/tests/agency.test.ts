@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs'
 import { fileURLToPath } from 'node:url'
 
-import { MAP_FRAMES, project, wholePngSize } from '@chart-viewer/core'
+import { findChart, project, wholePngSize } from '@chart-viewer/core'
 import sharp from 'sharp'
 import { afterAll, beforeAll, describe, expect, test } from 'vitest'
 
@@ -66,7 +66,7 @@ test.each([
   async (id, layout) => {
     const png = await encode('png', sampleSheet(id, Date.parse(TIME), layout))
     for (const [name, { latitude, longitude }] of Object.entries(CROSSINGS)) {
-      const expected = project(MAP_FRAMES[id]!, latitude, longitude)
+      const expected = project(findChart(id)!.panels[0]!.frame!, { latitude, longitude })
       const found = (await findCrossing(png, name as Crossing))!
       expect(Math.hypot(found.x - expected.x, found.y - expected.y)).toBeLessThan(1)
     }

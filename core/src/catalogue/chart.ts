@@ -1,5 +1,5 @@
 // What the catalogue knows about one chart.
-import type { Box } from '../frames'
+import type { Box, MapFrame } from '../frames'
 import { both, type Bilingual } from '../language'
 import type { Schedule } from '../schedule'
 import type { Element } from './elements'
@@ -55,6 +55,8 @@ export interface Panel {
   box: Box | null
   /** A 4:3 part of `box`, around Japan. */
   tileBox: Box | null
+  /** In pixels of the layout's page; null for a table, a section or a map not measured. For a picture, ask `framedPanels`. */
+  frame: MapFrame | null
 }
 
 export interface ChartDef {
@@ -125,6 +127,7 @@ function defineChart(family: Family, { panels: plots, layout, main = 0, ...entry
     ...plot,
     box: layout?.boxes[index] ?? null,
     tileBox: layout?.tileBoxes[index] ?? null,
+    frame: layout?.frames[index] ?? null,
   }))
   return {
     family,

@@ -1,5 +1,6 @@
 // Where a chart's panels lie on a given picture of it.
-import { hasProportions, type Box, type Size } from '../frames'
+import { hasProportions, scaleFrame, type Box, type MapFrame, type Size } from '../frames'
+import type { Issue } from '../issue'
 import type { ChartDef, Panel } from './chart'
 
 export type PlacedPanel = Panel & { box: Box; tileBox: Box }
@@ -9,6 +10,19 @@ const isPlaced = (panel: Panel): panel is PlacedPanel => panel.box !== null && p
 /** None where the layout is not known, or the picture is of other proportions, as a small fallback is. */
 export const placedPanels = (chart: ChartDef, picture: Size): PlacedPanel[] =>
   chart.layout && hasProportions(picture, chart.layout.page) ? chart.panels.filter(isPlaced) : []
+
+export type FramedPanel = PlacedPanel & { frame: MapFrame }
+
+/** A picture, with the issue that came with it. */
+export type IssuePicture = Size & { issue: Pick<Issue, 'isOffFrame'> }
+
+/** The map panels, with their frames in this picture's pixels. None if it is not placed, or failed the server's check. */
+export const framedPanels = (chart: ChartDef, picture: IssuePicture): FramedPanel[] =>
+  picture.issue.isOffFrame
+    ? []
+    : placedPanels(chart, picture).flatMap((panel) =>
+        panel.frame ? { ...panel, frame: scaleFrame(panel.frame, picture) } : [],
+      )
 
 /** The panel whose `tileBox` a tile shows at first, or null for the whole sheet. */
 export const tilePanel = (chart: ChartDef, picture: Size): PlacedPanel | null =>

@@ -4,7 +4,7 @@ import type { Level, Panel } from './chart'
 import type { Element } from './elements'
 
 /** A panel, before it has a place on a page. */
-export type Plot = Omit<Panel, 'box' | 'tileBox'>
+export type Plot = Omit<Panel, 'box' | 'tileBox' | 'frame'>
 
 /** A map of one level, named after it. */
 export function levelPlot(level: number, shows: Bilingual, elements: Element[]): Plot {

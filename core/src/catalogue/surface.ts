@@ -47,7 +47,7 @@ function forecasts(lead: 24 | 48, schedule: Schedule): ChartEntry[] {
       shortNames: both(`${lead} h forecast, Japan`, `${lead}時間予想（日本）`),
       subtitle: both('Highs, lows and fronts, labelled in Japanese', '気圧配置と前線、日本語表記'),
       panels: surfaceMap(lead, ['centresInJapanese']),
-      layout: inferredFrom(LAYOUTS.nearJapan),
+      layout: LAYOUTS.nearJapan,
       topics: TOPICS,
       step: { along: 'surface-japan', label: leadLabel([lead]) },
       readWith: ['spas', model, 'commentary-short'],

@@ -2,16 +2,7 @@
 import { mkdir, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 
-import {
-  CHARTS,
-  formatInZone,
-  freshness,
-  hasProportions,
-  HOUR,
-  MAP_FRAMES,
-  toMillis,
-  wholePngSize,
-} from '@chart-viewer/core'
+import { CHARTS, formatInZone, freshness, hasProportions, HOUR, toMillis, wholePngSize } from '@chart-viewer/core'
 import type { ChartDef, Size } from '@chart-viewer/core'
 
 import { isFuture } from '../lib/charts/chart-record'
@@ -33,7 +24,8 @@ const printRow = (...cells: string[]): void =>
   console.log(cells.map((cell, index) => cell.padEnd(COLUMN_WIDTHS[index]!)).join(' '))
 
 function frameFault(chart: ChartDef, size: Size): string | undefined {
-  const page = MAP_FRAMES[chart.id]?.page
+  // The frame near Japan is that of the index picture, not of the large sheet.
+  const page = chart.panels[0]?.frame && chart.id !== 'spas' ? chart.layout?.page : undefined
   if (!page || hasProportions(size, page)) return undefined
   return `The page's proportions no longer fit its overlay frame of ${page.width}×${page.height}.`
 }

@@ -9,7 +9,6 @@ import {
   IMAGE_SIZES,
   isoTime,
   ISSUE_HEADER,
-  MAP_FRAMES,
   MAX_LATEST_IDS,
   toDigits,
   toIso,
@@ -62,10 +61,9 @@ function issueOf(chart: ChartDef, time: Instant, published: Instant, revision: s
   }
 }
 
-function pageOf({ id, family, layout }: ChartDef, isSmall: boolean): Size {
-  const frame = MAP_FRAMES[id]
-  if (isSmall || (family === 'surface' && !frame)) return { width: 600, height: frame ? 512 : 581 }
-  return frame?.page ?? layout?.page ?? { width: 1200, height: 900 }
+function pageOf({ layout }: ChartDef, isSmall: boolean): Size {
+  const page = layout?.page ?? { width: 1200, height: 900 }
+  return isSmall && page.width !== 600 ? { width: 600, height: 512 } : page
 }
 
 function thumbnailOf({ width, height }: Size): Size {

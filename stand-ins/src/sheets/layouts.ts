@@ -52,7 +52,7 @@ export const ASIA_UPPER: Layout = {
 export const PACIFIC_UPPER: Layout = {
   width: 2048,
   height: 1760,
-  panels: [{ box: box(102, 185, 2026, 1740), pole: { x: 1070.8, y: 296.6 }, radius: 1635.5, meridian: 141 }],
+  panels: [{ box: box(102, 185, 2026, 1740), pole: { x: 1070.5, y: 296.2 }, radius: 1633.9, meridian: 141 }],
 }
 export const INDEX_NEAR = plainLayout(600, 581)
 export const INDEX_ASIA = plainLayout(600, 512)
