@@ -4,11 +4,12 @@ import SearchableMap from 'minisearch/SearchableMap'
 import { FAMILY_NAMES } from '../catalogue'
 import { FAMILIES, type ChartDef } from '../catalogue/chart'
 import { both } from '../language'
+import { PLACES } from '../places/gazetteer'
 import { atLevel } from './figures'
 import { meaningOf, weighByTargets, type Meaning } from './meaning'
-import { meaningsOf, PLACES } from './places'
+import { meaningsOf, wordsOf } from './places'
 import { inKana, japaneseWords } from './readings'
-import { fromRomaji, isKana, isLatin, keyOf, soundOf, stemsOf } from './text'
+import { isKana, isLatin, keyOf, soundOf, stemsOf } from './text'
 import { FILLER, HINTS, PERIODS, SUBJECTS, type Subject } from './vocabulary'
 
 /** Each lookup gives null for a word that is not known, and no meanings for one that asks for nothing. */
@@ -76,12 +77,11 @@ export function createDictionary(charts: readonly ChartDef[]): Dictionary {
     const meaning = { label, weigh: weighByTargets(`@${family}`) }
     for (const word of [label.en, label.ja]) if (!words.has(keyOf(word))) add(word, meaning)
   }
-  const placeKeys = new Set(PLACES.flatMap((place) => place.words.map(keyOf)))
+  const placeKeys = new Set(PLACES.flatMap((place) => wordsOf(place).map(keyOf)))
   for (const place of PLACES) {
     const meanings = meaningsOf(place)
-    const reading = fromRomaji(keyOf(place.names.en))
-    for (const word of place.words) add(word, ...meanings)
-    if (reading) join(sounds, soundOf(reading), meanings)
+    for (const word of wordsOf(place)) add(word, ...meanings)
+    join(sounds, soundOf(place.reading), meanings)
   }
 
   const codes = new Map(charts.map((chart) => [chart, codesOf(chart)]))

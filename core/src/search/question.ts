@@ -2,7 +2,8 @@
 import type { Dictionary } from './dictionary'
 import { figuresAt } from './figures'
 import type { Meaning } from './meaning'
-import { fold, fromRomaji, isKana, isLatin, stemsOf, tidy, unitsOf } from './text'
+import { fromRomaji } from './romaji'
+import { fold, isKana, isLatin, stemsOf, tidy, unitsOf } from './text'
 
 export interface Term {
   /** As it was typed. */

@@ -1,6 +1,4 @@
 // Turns text, as people type it, into the units and keys that search compares.
-import { toHiragana } from 'wanakana'
-
 const KATAKANA_OFFSET = 0x60
 /** Japanese has no spaces, so each of its characters is a unit. */
 const UNIT = /[a-zθ]+|\d+|[ぁ-ゖー々\u4e00-\u9fff]/g
@@ -11,12 +9,17 @@ export interface Unit {
   end: number
 }
 
-/** One width, and no accents on Latin letters. */
+/** Text that normalising would leave as it is. */
+const ALREADY_TIDY = /^[ -~θ°–、。々〜ぁ-ゖァ-ー\u4e00-\u9fff]*$/
+
+/** One width, and no accents on Latin letters. Android's Hermes sends each `normalize` to Java, so most text skips it. */
 export const tidy = (text: string): string =>
-  text
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .normalize('NFC')
+  ALREADY_TIDY.test(text)
+    ? text
+    : text
+        .normalize('NFKD')
+        .replace(/[\u0300-\u036f]/g, '')
+        .normalize('NFC')
 
 /** One case and one kana. Tidy text keeps its length, so a place in one is a place in the other. */
 export const fold = (tidyText: string): string =>
@@ -24,6 +27,7 @@ export const fold = (tidyText: string): string =>
     .replace(/[A-ZΘ]/g, (letter) => letter.toLowerCase())
     .replace(/[ァ-ヴ]/g, (kana) => String.fromCharCode(kana.charCodeAt(0) - KATAKANA_OFFSET))
     .replace(/[ヶヵ箇け](?=月)/g, 'か')
+    .replace(/(?<=[\u4e00-\u9fff])[ヶヵけ](?=[岳原峰])/g, 'が')
 
 export const unitsOf = (folded: string): Unit[] =>
   [...folded.matchAll(UNIT)].map(({ 0: text, index }) => ({ text, start: index, end: index + text.length }))
@@ -54,9 +58,3 @@ export const soundOf = (kana: string): string =>
     .replace(/ん([あいえおやよ])/g, (_, letter: string) => SYLLABLES_AFTER_N[letter] ?? letter)
     .replace(/ー|ん(?=[な-の])/g, '')
     .replace(/(?<=[おこそとのほもよろごぞどぼぽょ])[うお]+|(?<=[うくすつぬふむゆるぐずぶぷゅ])う/g, '')
-
-/** Null where the letters are not romaji. */
-export function fromRomaji(word: string): string | null {
-  const kana = toHiragana(word.replace(/m(?=[bpm])/g, 'n'))
-  return isKana(kana) ? kana : null
-}

@@ -3,7 +3,8 @@ import { expect, test } from 'vitest'
 
 import { CATALOGUE } from '../../src'
 import { createSearch } from '../../src/search'
-import { PLACES } from '../../src/search/places'
+import { PLACES } from '../../src/places/gazetteer'
+import { wordsOf } from '../../src/search/places'
 import { weighByTargets } from '../../src/search/meaning'
 import { HINTS, PERIODS, SUBJECTS } from '../../src/search/vocabulary'
 import { missesOf } from './questions'
@@ -145,8 +146,8 @@ test('a weekday is counted from the date in Japan', () => {
 })
 
 test('every place finds its region, and every place with a chart of its own finds that at the top', () => {
-  for (const { words, areaCode } of PLACES) {
-    for (const word of words) expect(found(word), word).toContain(`${areaCode.toLowerCase()}39`)
+  for (const place of PLACES) {
+    for (const word of wordsOf(place)) expect(found(word), word).toContain(`${place.region.code.toLowerCase()}39`)
   }
   for (const { id, place } of CATALOGUE.filter(({ place }) => /aerodrome|prefecture/.test(place?.kind))) {
     for (const name of Object.values(place.names)) expect(found(name).slice(0, 3), name).toContain(id)
@@ -160,10 +161,13 @@ test('every subject of the vocabulary has a chart', () => {
   }
 })
 
-test.each(['tuning', 'held-out'])('nine in ten of the %s questions have a right chart in the first three rows', (set) => {
-  const misses = missesOf(set, search)
-  expect(misses.length, misses.join('\n')).toBeLessThanOrEqual(15)
-})
+test.each(['tuning', 'held-out'])(
+  'nine in ten of the %s questions have a right chart in the first three rows',
+  (set) => {
+    const misses = missesOf(set, search)
+    expect(misses.length, misses.join('\n')).toBeLessThanOrEqual(15)
+  },
+)
 
 test('a word in mid-composition still finds its charts', () => expect(found('うずｄ')).toEqual(found('うず')))
 
