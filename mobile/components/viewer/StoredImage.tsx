@@ -16,7 +16,7 @@ interface Props extends Partial<Omit<BitmapProps, 'uri'>> {
 
 export function StoredImage({ path, contentFit = 'fill', drawnAt = 1, onDisplay }: Props): ReactNode {
   const forget = useCallback(() => void forgetImage(path).catch(noteFailedWrite), [path])
-  const uri = useFileUri(path, forget)
+  const { uri } = useFileUri(path, forget)
   if (!uri) return null
   return (
     <Fragment key={path}>

@@ -1,17 +1,23 @@
 // Files in the documents folder, which the system never purges.
 import { Directory, File, Paths } from 'expo-file-system'
 
-/** Paths are `folder/name`, relative, since iOS moves the app's folder on update. */
+import { MissingFileError } from './missingFile'
+
+/**
+ * Paths are `folder/name`, relative, since iOS moves the app's folder on update. Any call rejects if the storage fails,
+ * which may pass and says nothing about the file.
+ */
 export interface FileStore {
   /** Leaves the whole file or none of it. */
   write(path: string, bytes: Uint8Array): Promise<void>
+  /** Rejects with a `MissingFileError` if the file is not there. */
   read(path: string): Promise<Uint8Array>
   exists(path: string): Promise<boolean>
   /** A missing file is not an error. */
   remove(path: string): Promise<void>
   /** The paths of the folder's files. */
   list(folder: string): Promise<string[]>
-  /** An address that an image view can load, good until the app closes. */
+  /** An address that an image view can load, good until the app closes. A browser rejects as `read` does. */
   uri(path: string): Promise<string>
   /** The same, where it is known without waiting. */
   readyUri(path: string): string | undefined
@@ -31,7 +37,11 @@ export const files: FileStore = {
     }
     await partial.move(fileAt(path), { overwrite: true })
   },
-  read: async (path) => fileAt(path).bytes(),
+  async read(path) {
+    const file = fileAt(path)
+    if (!file.exists) throw new MissingFileError(path)
+    return file.bytes()
+  },
   exists: async (path) => fileAt(path).exists,
   async remove(path) {
     const file = fileAt(path)

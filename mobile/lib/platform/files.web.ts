@@ -1,16 +1,18 @@
-// Files as blobs in IndexedDB, whose transactions make each write whole.
-import { createStore, del, get, keys, set } from 'idb-keyval'
+// Files in IndexedDB, whose transactions make each write whole. They are bytes, as WebKit's private mode refuses a Blob.
+import { createStore, del, get, keys, promisifyRequest, set } from 'idb-keyval'
 
 import type { FileStore } from './files'
+import { MissingFileError } from './missingFile'
 
 const store = createStore('weather-chart-viewer', 'files')
 const objectUrls = new Map<string, string>()
 const MEDIA_TYPES: Record<string, string> = { png: 'image/png', webp: 'image/webp' }
 
-async function blobAt(path: string): Promise<Blob> {
-  const blob = await get<Blob>(path, store)
-  if (!blob) throw new Error(`There is no file ${path}`)
-  return blob
+async function read(path: string): Promise<Uint8Array<ArrayBuffer>> {
+  // Releases before 0.3.0 stored Blobs.
+  const stored = await get<ArrayBuffer | Blob>(path, store)
+  if (stored === undefined) throw new MissingFileError(path)
+  return new Uint8Array(stored instanceof Blob ? await stored.arrayBuffer() : stored)
 }
 
 function release(path: string): void {
@@ -19,25 +21,26 @@ function release(path: string): void {
   objectUrls.delete(path)
 }
 
-function addressOf(path: string, blob: Blob): string {
-  const url = objectUrls.get(path) ?? URL.createObjectURL(blob)
+function addressOf(path: string, bytes: Uint8Array<ArrayBuffer>): string {
+  const type = MEDIA_TYPES[path.split('.').at(-1) ?? '']
+  const url = objectUrls.get(path) ?? URL.createObjectURL(new Blob([bytes], { type }))
   objectUrls.set(path, url)
   return url
 }
 
 export const files: FileStore = {
   async write(path, bytes) {
-    const type = MEDIA_TYPES[path.split('.').at(-1) ?? '']
-    await set(path, new Blob([bytes as Uint8Array<ArrayBuffer>], { type }), store)
+    // A copy, since the bytes may be a view on a larger buffer.
+    await set(path, new Uint8Array(bytes).buffer, store)
     release(path)
   },
-  read: async (path) => new Uint8Array(await (await blobAt(path)).arrayBuffer()),
-  exists: async (path) => (await get(path, store)) !== undefined,
+  read,
+  exists: async (path) => (await store('readonly', (all) => promisifyRequest(all.count(path)))) > 0,
   async remove(path) {
     await del(path, store)
     release(path)
   },
   list: async (folder) => (await keys<string>(store)).filter((path) => path.startsWith(`${folder}/`)),
-  uri: async (path) => objectUrls.get(path) ?? addressOf(path, await blobAt(path)),
+  uri: async (path) => objectUrls.get(path) ?? addressOf(path, await read(path)),
   readyUri: (path) => objectUrls.get(path),
 }

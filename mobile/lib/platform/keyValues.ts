@@ -1,13 +1,17 @@
 // The device's store of texts under keys.
 import AsyncStorage from '@react-native-async-storage/async-storage'
 
+export type OnChange = (key: string, text: string | null) => void
+
 export interface KeyValues {
   /** Every entry whose key begins so. */
   readAll(prefix: string): Promise<[key: string, text: string][]>
   write(key: string, text: string): Promise<void>
   remove(key: string): Promise<void>
-  /** Tells of entries that another copy of the app changes. A phone runs only one. */
-  watch(onChange: (key: string, text: string | null) => void): () => void
+  /** Tells of each entry that another browser tab changes. A phone runs only one copy of the app. */
+  watch(prefix: string, onChange: OnChange): () => void
+  /** Tells at once of the changes that `watch` has yet to tell of. */
+  catchUp(prefix: string, onChange: OnChange): Promise<void>
 }
 
 export const keyValues: KeyValues = {
@@ -19,4 +23,5 @@ export const keyValues: KeyValues = {
   write: (key, text) => AsyncStorage.setItem(key, text),
   remove: (key) => AsyncStorage.removeItem(key),
   watch: () => () => undefined,
+  catchUp: async () => undefined,
 }

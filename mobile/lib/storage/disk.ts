@@ -43,14 +43,17 @@ const followers: ((key: string) => void)[] = []
 /** Runs `follow` for each entry that another tab changes. `readEntry` then gives its new value. */
 export const whenChangedElsewhere = (follow: (key: string) => void): void => void followers.push(follow)
 
-export const followOtherTabs = (): (() => void) =>
-  keyValues.watch((fullKey, text) => {
-    if (!fullKey.startsWith(PREFIX)) return
-    const key = fullKey.slice(PREFIX.length)
-    if (text === null) snapshot?.delete(key)
-    else snapshot?.set(key, text)
-    for (const follow of followers) follow(key)
-  })
+function takeInChange(fullKey: string, text: string | null): void {
+  const key = fullKey.slice(PREFIX.length)
+  if (text === null) snapshot?.delete(key)
+  else snapshot?.set(key, text)
+  for (const follow of followers) follow(key)
+}
+
+export const followOtherTabs = (): (() => void) => keyValues.watch(PREFIX, takeInChange)
+
+/** Takes in at once what other tabs have stored, under all keys or those that begin with `keyStart`. */
+export const catchUpWithOtherTabs = (keyStart = ''): Promise<void> => keyValues.catchUp(PREFIX + keyStart, takeInChange)
 
 export const storedKeys = (): string[] => [...(snapshot?.keys() ?? [])]
 

@@ -1,13 +1,23 @@
 // Typed records under a key each, so that one damaged or large record cannot harm the rest.
-import pLimit from 'p-limit'
 import { createStore } from 'zustand'
 
-import { readEntry, removeEntry, storedKeys, whenChangedElsewhere, whenLoaded, writeEntry, type Format } from './disk'
+import { locks } from '@/lib/platform/locks'
+
+import {
+  catchUpWithOtherTabs,
+  readEntry,
+  removeEntry,
+  storedKeys,
+  whenChangedElsewhere,
+  whenLoaded,
+  writeEntry,
+  type Format,
+} from './disk'
 import type { ReadableStore } from './storedValue'
 
 export type Records<T> = Readonly<Record<string, T>>
 
-/** Changes run one at a time, show only once they are on disk, and reject if the disk refuses them. */
+/** Changes run one at a time across all tabs, show only once they are on disk, and reject if the disk refuses them. */
 export interface StoredCollection<T> extends ReadableStore<Records<T>> {
   put(id: string, record: T): Promise<void>
   /** `change` sees every earlier change. It returns undefined to leave the record alone; this resolves to whether it wrote. */
@@ -34,9 +44,13 @@ export function storedCollection<T>(name: string, format: Format<T>): StoredColl
     if (record === undefined) drop(id)
     else setState({ [id]: record })
   })
-  const inTurn = pLimit(1)
+  const inTurn = <R>(id: string, work: () => Promise<R>): Promise<R> =>
+    locks.withLock(`records/${name}`, async () => {
+      await catchUpWithOtherTabs(prefix + id)
+      return work()
+    })
   const update: StoredCollection<T>['update'] = (id, change) =>
-    inTurn(async () => {
+    inTurn(id, async () => {
       const record = change(readable.getState()[id])
       if (record === undefined) return false
       await writeEntry(prefix + id, format, record)
@@ -48,7 +62,7 @@ export function storedCollection<T>(name: string, format: Format<T>): StoredColl
     update,
     put: async (id, record) => void (await update(id, () => record)),
     remove: (id) =>
-      inTurn(async () => {
+      inTurn(id, async () => {
         await removeEntry(prefix + id)
         drop(id)
       }),
