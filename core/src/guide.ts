@@ -3,29 +3,13 @@ import { distinct } from './basics'
 import { findChart } from './catalogue'
 import type { ChartDef, Panel } from './catalogue/chart'
 import type { Element } from './catalogue/elements'
-import { AVIATION_KEY } from './guide/aviation'
-import { DISASTER_KEY } from './guide/disaster'
-import type { KeyEntry } from './guide/key'
-import { OUTLOOK_KEY } from './guide/outlook'
+import { carries, GLOSSARY, type GlossaryEntry } from './glossary'
+import { sheetReadFor } from './guide/evidence'
 import { REFERENCES, type Reference } from './guide/references'
-import { SURFACE_KEY } from './guide/surface'
 import { TIPS } from './guide/tips'
-import { UPPER_KEY } from './guide/upper'
-import { WAVE_KEY } from './guide/wave'
 import type { Bilingual } from './language'
 
-export { SWATCH_SIZE, type KeyEntry, type Mark } from './guide/key'
 export type { Reference }
-
-/** Null where no legend or page could be found that says how the element is drawn. */
-export const KEY: Record<Element, KeyEntry | null> = {
-  ...SURFACE_KEY,
-  ...UPPER_KEY,
-  ...WAVE_KEY,
-  ...OUTLOOK_KEY,
-  ...AVIATION_KEY,
-  ...DISASTER_KEY,
-}
 
 /** Panels that show the same thing at different times. */
 export interface PanelGroup {
@@ -33,10 +17,19 @@ export interface PanelGroup {
   panels: Panel[]
 }
 
+/** An element, with the symbols and abbreviations that go with it. */
+export interface KeyItem {
+  entry: GlossaryEntry
+  terms: GlossaryEntry[]
+}
+
 export interface Guide {
   groups: PanelGroup[]
   /** What only one group has comes under its title, and then what all have, under none. */
-  key: { title: Bilingual | null; entries: KeyEntry[] }[]
+  key: { title: Bilingual | null; items: KeyItem[] }[]
+  captions: GlossaryEntry[]
+  /** The real sheet that the key was read from: the chart's own, a sister chart's, or none. */
+  readFrom: 'own' | ChartDef | null
   tips: Bilingual[]
   companions: ChartDef[]
   references: Reference[]
@@ -44,7 +37,7 @@ export interface Guide {
 
 const elementsOf = (panels: Panel[]): Element[] => distinct(panels.flatMap(({ elements }) => elements))
 
-function groupsOf({ panels }: ChartDef): PanelGroup[] {
+function groupsOf(panels: Panel[]): PanelGroup[] {
   const groups = new Map<string, PanelGroup>()
   for (const panel of panels) {
     const group = groups.get(panel.title.en) ?? { title: panel.title, panels: [] }
@@ -53,21 +46,46 @@ function groupsOf({ panels }: ChartDef): PanelGroup[] {
   return [...groups.values()]
 }
 
-export function guideTo(chart: ChartDef): Guide {
-  const groups = groupsOf(chart)
+function keyOf(panels: Panel[], carried: GlossaryEntry[]): Guide['key'] {
+  const elements = elementsOf(panels)
+  const shared = elements.filter((element) => panels.every((panel) => panel.elements.includes(element)))
+  const terms = carried.filter(({ id, section }) => section !== 'captions' && !elements.includes(id as Element))
+  // A term that goes with several of the chart's elements is listed once, under the first that it names.
+  const termsOf = (element: Element): GlossaryEntry[] =>
+    terms.filter(({ on }) => on.find((each) => elements.includes(each)) === element)
+  const itemsOf = (element: Element): KeyItem[] =>
+    carried.filter(({ id }) => id === element).map((entry) => ({ entry, terms: termsOf(element) }))
+  return [
+    ...groupsOf(panels).map(({ title, panels: own }) => ({
+      title,
+      items: elementsOf(own)
+        .filter((element) => !shared.includes(element))
+        .flatMap(itemsOf),
+    })),
+    { title: null, items: shared.flatMap(itemsOf) },
+  ].filter(({ items }) => items.length > 0)
+}
+
+function readFromOf(chart: ChartDef): Guide['readFrom'] {
+  const id = sheetReadFor(chart)
+  if (id === null) return null
+  return id === chart.id ? 'own' : (findChart(id) ?? null)
+}
+
+/** Given a panel, the key holds only what that panel shows. */
+export function guideTo(chart: ChartDef, panel: Panel | null = null): Guide {
+  const panels = panel ? [panel] : chart.panels
+  const carried = GLOSSARY.filter((entry) => panels.some((each) => carries(each, entry)))
   const elements = elementsOf(chart.panels)
-  const shared = elements.filter((element) => chart.panels.every((panel) => panel.elements.includes(element)))
-  const key = [
-    ...groups.map(({ title, panels }) => ({ title, own: elementsOf(panels).filter((each) => !shared.includes(each)) })),
-    { title: null, own: shared },
-  ]
-    .map(({ title, own }) => ({ title, entries: own.flatMap((element) => KEY[element] ?? []) }))
-    .filter(({ entries }) => entries.length > 0)
   const tips = TIPS.filter(({ needs }) => needs.every((element) => elements.includes(element)))
-  const cited = [...key.flatMap(({ entries }) => entries), ...tips].flatMap(({ from }) => from)
+  const readFrom = readFromOf(chart)
+  // An entry that is shared with other charts may rest on their sheets, which says nothing for this one.
+  const cited = [...carried, ...tips].flatMap(({ from }) => from).filter((id) => readFrom || id !== 'sheet')
   return {
-    groups,
-    key,
+    groups: groupsOf(chart.panels),
+    key: keyOf(panels, carried),
+    captions: carried.filter(({ section }) => section === 'captions'),
+    readFrom,
     tips: tips.map(({ text }) => text),
     companions: chart.readWith.flatMap((id) => findChart(id) ?? []),
     references: distinct(cited).map((id) => REFERENCES[id]),

@@ -3,13 +3,18 @@ import { readFileSync } from 'node:fs'
 import { describe, expect, test } from 'vitest'
 
 import { CATALOGUE, CHARTS, findChart } from '../src'
-import { guideTo, KEY } from '../src/guide'
+import { GLOSSARY } from '../src/glossary'
+import { guideTo } from '../src/guide'
 import { REFERENCES } from '../src/guide/references'
 import { TIPS } from '../src/guide/tips'
 
 const keyOf = (id) =>
-  guideTo(findChart(id)).key.map(({ title, entries }) => [title?.en, entries.map(({ name }) => name.en)])
-const said = [...Object.values(KEY).flatMap((entry) => entry ?? []), ...TIPS]
+  guideTo(findChart(id)).key.map(({ title, items }) => [title?.en, items.map(({ entry }) => entry.name.en)])
+const entriesOf = ({ key, captions }) => [
+  ...key.flatMap(({ items }) => items.flatMap(({ entry, terms }) => [entry, ...terms])),
+  ...captions,
+]
+const said = [...GLOSSARY, ...TIPS]
 
 describe('a guide', () => {
   test('says what to look for and has a key, but for the sheets on which nothing could be sourced', () => {
@@ -43,7 +48,7 @@ describe('a guide', () => {
       [undefined, ['W and C', 'Wind barbs']],
     ])
     for (const chart of CHARTS) {
-      const entries = guideTo(chart).key.flatMap((part) => part.entries)
+      const entries = entriesOf(guideTo(chart))
       expect(new Set(entries).size, chart.id).toBe(entries.length)
     }
   })
@@ -70,9 +75,7 @@ describe('what the guides say', () => {
 
   test('all reaches some chart', () => {
     const guides = CATALOGUE.map(guideTo)
-    const shown = new Set(
-      guides.flatMap(({ key, tips }) => [...tips, ...key.flatMap(({ entries }) => entries.map(({ text }) => text))]),
-    )
+    const shown = new Set(guides.flatMap((guide) => [...guide.tips, ...entriesOf(guide).map(({ text }) => text)]))
     expect(said.filter(({ text }) => !shown.has(text))).toEqual([])
   })
 

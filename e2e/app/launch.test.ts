@@ -89,7 +89,7 @@ test.each([
 test.each([
   ['/catalogue', 'catalogue-search', 'chart-row-asas', 'chart-image'],
   ['/settings', 'plan-status', 'settings-licences', 'header-back'],
-  ['/chart/asas', 'zoom-pane', 'open-guide', 'chart-guide'],
+  ['/chart/asas', 'zoom-pane', 'action-export', 'export-run'],
 ])('Back to the screen of a launch on %s finds it as it was left', async (path, kept, control, next) => {
   const page = await open(path, DEVICE)
   const element = await page.getByTestId(kept).elementHandle()

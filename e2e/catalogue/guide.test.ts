@@ -34,7 +34,7 @@ test.each([
   },
 )
 
-test('the viewer opens its guide, and is there again when that closes', async () => {
+test("the viewer is there again when a companion's guide closes", async () => {
   const page = await open('/chart/asas')
   await page.getByTestId('open-guide').click()
   await page.getByTestId('guide-with-aupq35').click()

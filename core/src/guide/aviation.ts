@@ -48,6 +48,7 @@ export const AVIATION_KEY: Record<AviationElement, KeyEntry | null> = {
       'A scalloped border, with top over base in hundreds of feet. ISOL covers under half of it, OCNL up to three quarters and FRQ more; EMBD is hidden in other cloud.',
       '雲形の線で囲み、上端／下端を100ft単位で示します。ISOLは領域の50％未満、OCNLは75％未満、FRQはそれ以上を占め、EMBDはほかの雲に隠れた積乱雲です。',
     ),
+    words: ['ISOL', 'OCNL', 'FRQ', 'EMBD'],
     swatch: [line(SCALLOPS, 1.2), text('CB', 32, 26, 12)],
     from: ['sheet', 'fbjp'],
   },

@@ -1,4 +1,5 @@
 // An entry of a chart's key, and the pens with which its sample is drawn.
+import type { Element } from '../catalogue/elements'
 import type { ScaleStep } from '../catalogue/rainScales'
 import type { Bilingual } from '../language'
 import type { ReferenceId } from './references'
@@ -10,14 +11,29 @@ export type Mark =
   | { path: string; colour: string; width: number; fill?: string; dash?: string }
   | { text: string; colour: string; x: number; y: number; size: number }
 
+/** A larger drawing, whose parts are numbered from 1 and named below it. */
+export interface Figure {
+  size: { width: number; height: number }
+  marks: Mark[]
+  parts: Bilingual[]
+}
+
 export interface KeyEntry {
   name: Bilingual
   /** How it is drawn, with its unit and interval. */
   text: Bilingual
   swatch: Mark[]
+  /** What people type for it besides its names: what the sheet prints, how it looks, and readings. */
+  words?: string[]
+  figure?: Figure
   /** For what is told by colour. */
   scale?: ScaleStep[]
   from: ReferenceId[]
+}
+
+/** A symbol, abbreviation or caption word. A chart carries it if it has one of the elements in `on`. */
+export interface Term extends KeyEntry {
+  on: Element[]
 }
 
 export const BLACK = '#111111'

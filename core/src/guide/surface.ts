@@ -114,6 +114,7 @@ export const SURFACE_KEY: Record<SurfaceElement, KeyEntry> = {
       '[W] near gale, [GW] gale, [SW] storm, [TW] typhoon, and FOG[W] dense fog.',
       '[W]は海上風警報、[GW]は海上強風警報、[SW]は海上暴風警報、[TW]は海上台風警報、FOG[W]は海上濃霧警報です。',
     ),
+    words: ['GW', 'SW', 'TW', 'gale'],
     swatch: [
       filled(square(3, 14, 28, 16), '#f0c882'),
       text('[GW]', 17, 26),

@@ -1,13 +1,10 @@
 // How to read a chart, as a column for its parent to scroll. It requests nothing, so it is whole offline and when locked.
-import { creditLine, type ChartDef } from '@chart-viewer/core'
+import type { ChartDef } from '@chart-viewer/core'
 import { guideTo } from '@chart-viewer/core/guide'
-import { useMemo, type ReactNode } from 'react'
+import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { Button } from '@/components/ui/Button'
-import { Card } from '@/components/ui/Card'
-import { Icon } from '@/components/ui/Icon'
-import { Row } from '@/components/ui/Row'
 import { Text } from '@/components/ui/Text'
 import { space } from '@/constants/theme'
 import { unbroken } from '@/lib/catalogue/unbroken'
@@ -15,13 +12,14 @@ import { useWords } from '@/lib/i18n/language'
 import { togglePin } from '@/lib/pins/actions'
 import { useIsPinned } from '@/lib/pins/store'
 import { useIsLocked, verdictOn } from '@/lib/plan/access'
-import { openPage } from '@/lib/platform/host'
 import { openChart, openGuide } from '@/lib/shell/navigation'
 
 import { Companions } from './Companions'
 import { Key } from './Key'
 import { PanelList } from './PanelList'
+import { Sources } from './Sources'
 import { Timetable } from './Timetable'
+import { Tips } from './Tips'
 
 interface Props {
   chart: ChartDef
@@ -33,7 +31,7 @@ interface Props {
 
 export function ChartGuide({ chart, onChoose = ({ id }) => openGuide(id), onLeave }: Props): ReactNode {
   const { t, language } = useWords()
-  const { groups, key, tips, companions, references } = useMemo(() => guideTo(chart), [chart])
+  const guide = guideTo(chart)
   const isLocked = useIsLocked(chart.id)
   const isPinned = useIsPinned(chart.id)
 
@@ -45,7 +43,6 @@ export function ChartGuide({ chart, onChoose = ({ id }) => openGuide(id), onLeav
     if (!isPinned && !verdictOn({ action: 'pin', chartId: chart.id }).allowed) onLeave?.()
     togglePin(chart.id)
   }
-  const outside = <Icon name="open-outline" size={18} />
 
   return (
     <View testID="chart-guide" style={styles.guide}>
@@ -87,41 +84,14 @@ export function ChartGuide({ chart, onChoose = ({ id }) => openGuide(id), onLeav
         </Text>
       ) : (
         <>
-          <PanelList chart={chart} groups={groups} onOpen={open} />
-          {tips.length > 0 && (
-            <Card heading={t('guide.tips')} testID="guide-tips">
-              {tips.map((tip) => (
-                <View key={tip.en} style={styles.tip}>
-                  <Icon name="eye-outline" size={18} />
-                  <Text style={styles.tipWords}>{unbroken(tip[language])}</Text>
-                </View>
-              ))}
-            </Card>
-          )}
-          <Key parts={key} />
+          <PanelList chart={chart} groups={guide.groups} onOpen={open} />
+          <Tips tips={guide.tips} />
+          <Key guide={guide} heading={t('guide.key')} />
           <Timetable chart={chart} />
         </>
       )}
-      <Companions charts={companions} onChoose={onChoose} />
-
-      <Card flush heading={t('guide.references')} testID="guide-references">
-        <Row
-          title={t('charts.officialPage')}
-          subtitle={creditLine(chart, language)}
-          trailing={outside}
-          onPress={() => openPage(chart.pages[language])}
-        />
-        {references.map(({ name, address }) =>
-          address ? (
-            <Row key={address} title={name[language]} trailing={outside} onPress={() => openPage(address)} />
-          ) : (
-            <Row key={name.en} title={name[language]} />
-          ),
-        )}
-      </Card>
-      <Text size="caption" tone="quiet">
-        {t('guide.caution')}
-      </Text>
+      <Companions charts={guide.companions} onChoose={onChoose} />
+      <Sources chart={chart} references={guide.references} />
     </View>
   )
 }
@@ -131,6 +101,4 @@ const styles = StyleSheet.create({
   names: { gap: space.xs },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   action: { flexGrow: 1 },
-  tip: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm },
-  tipWords: { flex: 1 },
 })

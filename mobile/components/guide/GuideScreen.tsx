@@ -1,26 +1,17 @@
 // A chart's guide over the screen that asked for it.
 import { findChart } from '@chart-viewer/core'
-import { router, Stack, useLocalSearchParams, type NativeStackNavigationOptions } from 'expo-router'
+import { router, Stack, useLocalSearchParams } from 'expo-router'
 import type { ReactNode } from 'react'
 
 import { NotFound } from '@/components/shell/NotFound'
-import { IconButton } from '@/components/ui/IconButton'
 import { Screen } from '@/components/ui/Screen'
 import { useWords } from '@/lib/i18n/language'
 import { goBack } from '@/lib/shell/navigation'
 
 import { ChartGuide } from './ChartGuide'
+import { sheetHeader } from './sheetHeader'
 
-function CloseButton(): ReactNode {
-  const { t } = useWords()
-  return <IconButton icon="close" label={t('common.close')} repeats={false} testID="guide-close" onPress={goBack} />
-}
-
-const HEADER: NativeStackNavigationOptions = {
-  headerBackVisible: false,
-  headerLeft: () => null,
-  headerRight: () => <CloseButton />,
-}
+const HEADER = sheetHeader('guide-close')
 
 export function GuideScreen(): ReactNode {
   const { t } = useWords()

@@ -1,95 +1,115 @@
-// Each line, hatch, colour and symbol of a chart, beside a sample of it on white paper.
-import { SWATCH_SIZE, type Guide, type KeyEntry, type Mark } from '@chart-viewer/core/guide'
-import { Fragment, type ReactNode } from 'react'
+// A chart's key: its lines, hatches and colours, with their symbols and the captions one tap further.
+import { chartLabel } from '@chart-viewer/core'
+import type { GlossaryEntry } from '@chart-viewer/core/glossary'
+import type { Guide } from '@chart-viewer/core/guide'
+import { Fragment, useState, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
-import Svg, { Path, Text as SvgText } from 'react-native-svg'
 
 import { Card } from '@/components/ui/Card'
+import { Icon } from '@/components/ui/Icon'
+import { Pressable } from '@/components/ui/Pressable'
+import { Row } from '@/components/ui/Row'
 import { Text } from '@/components/ui/Text'
-import { fonts } from '@/constants/fonts'
-import { colors, radius, space } from '@/constants/theme'
-import { unbroken } from '@/lib/catalogue/unbroken'
+import { colors, radius, space, TOUCH_TARGET } from '@/constants/theme'
 import { useWords } from '@/lib/i18n/language'
+import { openGlossary } from '@/lib/shell/navigation'
 
-const drawMark = (mark: Mark, index: number): ReactNode =>
-  'path' in mark ? (
-    <Path
-      key={index}
-      d={mark.path}
-      fill={mark.fill ?? 'none'}
-      stroke={mark.colour}
-      strokeWidth={mark.width}
-      strokeDasharray={mark.dash}
-      strokeLinecap={mark.dash ? 'butt' : 'round'}
-    />
-  ) : (
-    <SvgText
-      key={index}
-      x={mark.x}
-      y={mark.y}
-      textAnchor="middle"
-      fontFamily={fonts.regular}
-      fontSize={mark.size}
-      fill={mark.colour}
-    >
-      {mark.text}
-    </SvgText>
-  )
+import { Explanation } from './Explanation'
 
-function Entry({ entry: { name, text, swatch, scale } }: { entry: KeyEntry }): ReactNode {
-  const { language } = useWords()
+export function Key({ guide: { key, captions, readFrom }, heading }: { guide: Guide; heading?: string }): ReactNode {
+  const { t, language } = useWords()
   return (
-    <View style={styles.entry}>
-      <View aria-hidden style={styles.paper}>
-        <Svg {...SWATCH_SIZE}>{swatch.map(drawMark)}</Svg>
-      </View>
-      <View style={styles.words}>
-        <Text face="strong">{name[language]}</Text>
-        <Text size="small">{unbroken(text[language])}</Text>
-        {scale && (
-          <View style={styles.scale}>
-            {scale.map(({ colour, label }) => (
-              <View key={label} style={styles.step}>
-                <View style={[styles.colour, { backgroundColor: colour }]} />
-                <Text size="caption" face="figures">
-                  {label}
-                </Text>
-              </View>
-            ))}
+    <>
+      <Card heading={heading} testID="guide-key" style={styles.card}>
+        {readFrom === null && (
+          <View testID="guide-no-sheet" style={styles.warning}>
+            <Icon name="warning" size={18} tone="warning" />
+            <Text size="small" style={styles.fill}>
+              {t('guide.noSheet')}
+            </Text>
           </View>
         )}
-      </View>
-    </View>
+        {key.map(({ title, items }) => (
+          <Fragment key={title?.en ?? ''}>
+            {key.length > 1 && (
+              <Text role="heading" aria-level={3} size="small" face="strong" tone="accent">
+                {title?.[language] ?? t('guide.sharedKey')}
+              </Text>
+            )}
+            {items.map(({ entry, terms }) => (
+              <Fragment key={entry.id}>
+                <Explanation entry={entry} />
+                <Folded
+                  label={t('guide.showTerms', { count: terms.length })}
+                  entries={terms}
+                  testID={`terms-${entry.id}`}
+                />
+              </Fragment>
+            ))}
+          </Fragment>
+        ))}
+        <Folded
+          label={t('guide.showCaptions', { count: captions.length })}
+          entries={captions}
+          testID="terms-captions"
+        />
+        {readFrom !== null && readFrom !== 'own' && (
+          <Text testID="guide-sister-sheet" size="caption" tone="quiet">
+            {t('guide.sisterSheet', { chart: chartLabel(readFrom, language) })}
+          </Text>
+        )}
+      </Card>
+      <Card flush>
+        <Row
+          icon="book-outline"
+          title={t('guide.glossary.title')}
+          subtitle={t('guide.glossary.subtitle')}
+          testID="guide-glossary"
+          onPress={openGlossary}
+        />
+      </Card>
+    </>
   )
 }
 
-export function Key({ parts }: { parts: Guide['key'] }): ReactNode {
-  const { t, language } = useWords()
+/** So few entries take no more room than the button that would hide them. */
+const FEW = 2
+
+function Folded({ label, entries, testID }: { label: string; entries: GlossaryEntry[]; testID: string }): ReactNode {
+  const [isOpen, setIsOpen] = useState(false)
+  const explained = entries.map((entry) => <Explanation key={entry.id} entry={entry} />)
+  if (entries.length <= FEW) return explained
   return (
-    <Card heading={t('guide.key')} testID="guide-key" style={styles.card}>
-      {parts.length === 0 && <Text size="small">{t('guide.noKey')}</Text>}
-      {parts.map(({ title, entries }) => (
-        <Fragment key={title?.en ?? ''}>
-          {parts.length > 1 && (
-            <Text role="heading" aria-level={3} size="small" face="strong" tone="accent">
-              {title?.[language] ?? t('guide.sharedKey')}
-            </Text>
-          )}
-          {entries.map((entry) => (
-            <Entry key={entry.text.en} entry={entry} />
-          ))}
-        </Fragment>
-      ))}
-    </Card>
+    <>
+      <Pressable
+        role="button"
+        aria-expanded={isOpen}
+        testID={testID}
+        onPress={() => setIsOpen(!isOpen)}
+        style={({ pressed }) => [styles.fold, pressed && styles.pressed]}
+      >
+        <Text size="small" face="strong" tone="accent" style={styles.fill}>
+          {label}
+        </Text>
+        <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={16} />
+      </Pressable>
+      {isOpen && explained}
+    </>
   )
 }
 
 const styles = StyleSheet.create({
   card: { gap: space.lg },
-  entry: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md },
-  paper: { ...SWATCH_SIZE, borderRadius: radius.badge, overflow: 'hidden', backgroundColor: colors.paper },
-  words: { flex: 1, gap: 2 },
-  scale: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, marginTop: space.sm },
-  step: { minWidth: 88, flexDirection: 'row', alignItems: 'center', gap: 6 },
-  colour: { width: 20, height: 14, borderRadius: 3 },
+  fill: { flex: 1 },
+  warning: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm },
+  fold: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: space.md,
+    marginTop: -space.sm,
+    borderRadius: radius.control,
+    backgroundColor: colors.raised,
+  },
+  pressed: { backgroundColor: colors.pressed },
 })

@@ -17,6 +17,7 @@ export const AppStack = memo(function AppStack(): ReactNode {
           <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
           <Stack.Screen name="paywall" options={{ headerShown: false, animation: 'slide_from_bottom' }} />
           <Stack.Screen name="guide/[id]" options={{ presentation: 'modal' }} />
+          <Stack.Screen name="glossary" options={{ presentation: 'modal' }} />
         </Stack>
       </ThemeProvider>
     </QueryClientProvider>

@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { Screen } from '@/components/ui/Screen'
 import { colors, TOUCH_TARGET } from '@/constants/theme'
-import { useIsShort } from '@/lib/platform/window'
+import { useIsShort, useIsTablet } from '@/lib/platform/window'
 
 import { ActionBar } from './ActionBar'
 
@@ -21,6 +21,8 @@ interface Props {
   isBusy?: boolean
   /** With text of any length among its controls, which then scroll before the caption does. */
   isWordy?: boolean
+  /** Shares the screen with the chart: beside it on a tablet, and in place of the controls and actions on a phone. */
+  guide?: ReactNode
   children: ReactNode
   testID?: string
 }
@@ -34,11 +36,14 @@ export function ChartLayout({
   actions,
   isBusy,
   isWordy,
+  guide,
   children,
   testID,
 }: Props): ReactNode {
   const { width, height } = useWindowDimensions()
   const isBeside = useIsShort() || (isBusy && width > height)
+  const isTablet = useIsTablet()
+  const guidePlace = !guide ? null : isBeside ? 'side' : isTablet ? 'right' : 'below'
   const bar = (
     <ActionBar>
       {actions}
@@ -46,37 +51,49 @@ export function ChartLayout({
     </ActionBar>
   )
   return (
-    <Screen title={title} footer={!isBeside && bar} testID={testID}>
-      <View style={[styles.fill, isBeside && styles.row]}>
-        {!isBeside && caption && (
-          <Band>
-            <View style={styles.captioned}>
-              <View style={styles.fill}>{caption}</View>
-              {!isBusy && credit}
-            </View>
-          </Band>
-        )}
-        <View style={[styles.fill, !isBeside && { minHeight: height * LEAST_SHARE }]}>{children}</View>
-        {isBeside ? (
-          <View style={[styles.side, caption ? styles.panel : styles.rail]}>
-            {caption && (
-              <ScrollView tabIndex={0}>
-                {caption}
-                {controls}
-                {credit}
-              </ScrollView>
-            )}
-            {bar}
+    <Screen title={title} footer={!isBeside && guidePlace !== 'below' && bar} testID={testID}>
+      <View style={[styles.fill, styles.row]}>
+        <View style={[styles.fill, isBeside && styles.row]}>
+          {!isBeside && caption && (
+            <Band>
+              <View style={styles.captioned}>
+                <View style={styles.fill}>{caption}</View>
+                {!isBusy && credit}
+              </View>
+            </Band>
+          )}
+          <View style={[styles.fill, !isBeside && guidePlace !== 'below' && { minHeight: height * LEAST_SHARE }]}>
+            {children}
           </View>
-        ) : (
-          <ScrollView
-            tabIndex={0}
-            alwaysBounceVertical={false}
-            style={[styles.below, isBusy && styles.firm, isWordy && styles.yielding]}
-          >
-            {controls}
-          </ScrollView>
-        )}
+          {guidePlace === 'below' ? (
+            <View style={{ height: height / 2 }}>{guide}</View>
+          ) : guidePlace === 'side' ? (
+            <View style={[styles.side, styles.panel]}>
+              <Band>{caption}</Band>
+              {guide}
+            </View>
+          ) : isBeside ? (
+            <View style={[styles.side, caption ? styles.panel : styles.rail]}>
+              {caption && (
+                <ScrollView tabIndex={0}>
+                  {caption}
+                  {controls}
+                  {credit}
+                </ScrollView>
+              )}
+              {bar}
+            </View>
+          ) : (
+            <ScrollView
+              tabIndex={0}
+              alwaysBounceVertical={false}
+              style={[styles.below, isBusy && styles.firm, isWordy && styles.yielding]}
+            >
+              {controls}
+            </ScrollView>
+          )}
+        </View>
+        {guidePlace === 'right' && <View style={styles.panel}>{guide}</View>}
       </View>
     </Screen>
   )

@@ -1,17 +1,19 @@
 // The Chart Viewer. Offline it shows the cached picture with its date, or says that there is none.
 import { chartLabel, neighboursOf, type ChartDef } from '@chart-viewer/core'
 import { router, Stack } from 'expo-router'
-import { useMemo, type ReactNode } from 'react'
+import { useState, type ReactNode } from 'react'
 
+import { GuideBesideChart } from '@/components/guide/GuideBesideChart'
 import { PinStepper } from '@/components/pins/PinStepper'
 import { IconButton } from '@/components/ui/IconButton'
 import { useWords } from '@/lib/i18n/language'
 import { usePinRound } from '@/lib/pins/usePinRound'
 import { withAccess } from '@/lib/plan/access'
-import { openGuide } from '@/lib/shell/navigation'
 import { useCanSplit } from '@/lib/split/useCanSplit'
 import { useChartView, type ChartView } from '@/lib/viewer/useChartView'
 import { stepTo } from '@/lib/viewer/viewActions'
+import { viewOfPanel } from '@/lib/viewer/viewBoxes'
+import { WHOLE_VIEW } from '@/lib/viewer/zoomMath'
 
 import { Action } from './ActionBar'
 import { ChartCaption } from './ChartCaption'
@@ -34,7 +36,8 @@ export function ChartViewer({ chart, time, panel, fromHome }: Props): ReactNode 
   const { t, language } = useWords()
   const { state, actionsWith, timePicker } = useViewerParts(chart, time, showTime)
   const view = useChartView(chart, state.image, panel)
-  const header = useMemo(() => ({ headerRight: () => <GuideButton chart={chart} /> }), [chart])
+  const [isGuideOpen, setIsGuideOpen] = useState(false)
+  const header = { headerRight: () => <GuideButton onPress={() => setIsGuideOpen((isOpen) => !isOpen)} /> }
   const round = usePinRound(chart.id, fromHome, state.image !== undefined)
   const canSplit = useCanSplit()
   const split = (): void =>
@@ -53,6 +56,17 @@ export function ChartViewer({ chart, time, panel, fromHome }: Props): ReactNode 
         </>
       }
       credit={<Credit chart={chart} />}
+      guide={
+        isGuideOpen && (
+          <GuideBesideChart
+            chart={chart}
+            panels={view.panels}
+            panel={view.panel}
+            onPanel={(chosen) => view.show(chosen && view.stage ? viewOfPanel(chosen, view.stage) : WHOLE_VIEW)}
+            onClose={() => setIsGuideOpen(false)}
+          />
+        )
+      }
       actions={
         <>
           <SeriesStep way="previous" chart={chart} view={view} />
@@ -78,16 +92,10 @@ export function ChartViewer({ chart, time, panel, fromHome }: Props): ReactNode 
   )
 }
 
-function GuideButton({ chart }: { chart: ChartDef }): ReactNode {
+function GuideButton({ onPress }: { onPress: () => void }): ReactNode {
   const { t } = useWords()
   return (
-    <IconButton
-      icon="book-outline"
-      label={t('viewer.guide')}
-      testID="open-guide"
-      repeats={false}
-      onPress={() => openGuide(chart.id)}
-    />
+    <IconButton icon="book-outline" label={t('viewer.guide')} testID="open-guide" repeats={false} onPress={onPress} />
   )
 }
 

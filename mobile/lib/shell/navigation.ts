@@ -22,3 +22,5 @@ export function openChart(chartId: string, opening: Opening = {}): void {
 /** A guide opens for a locked chart too. */
 export const openGuide = (chartId: string): void =>
   router.navigate({ pathname: '/guide/[id]', params: { id: chartId } })
+
+export const openGlossary = (): void => router.navigate('/glossary')
