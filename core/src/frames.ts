@@ -1,8 +1,6 @@
 // Where a map puts each point of the Earth, and the plain geometry of pages.
 import { clamp } from './basics'
 
-export * from './overlay'
-
 export interface Size {
   width: number
   height: number

@@ -51,6 +51,8 @@ export interface Panel {
   elements: Element[]
   /** 0 on an analysis; null where it has no one lead time. */
   leadHours: number | null
+  /** For a panel of a period: its start and end, in hours after an issue that is on the timetable. */
+  periodHours?: [from: number, to: number]
   /** In 0 to 1 of the page; null without evidence. To lay it on a picture, ask `placedPanels`. */
   box: Box | null
   /** A 4:3 part of `box`, around Japan. */

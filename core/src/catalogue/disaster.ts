@@ -24,13 +24,16 @@ const HOURLY_RAIN = plot('rain', both('1 h rain', '1時間雨量'), both('Rain i
   'hourlyRain',
 ])
 const NOTES = both('Notes', '解説')
-const ashPeriod = (period: number): Plot =>
-  plot(
+const ashPeriod = (period: number): Plot => ({
+  ...plot(
     `period-${period}`,
     both(`Period ${period}`, `期間${period}`),
     both('Ash above and small stones below, for three hours', '3時間ごとの降灰（上）と小さな噴石（下）'),
     ['ashArea', 'stoneArea'],
-  )
+  ),
+  // The report of 14:00 JST begins with 15:00 to 18:00.
+  periodHours: [3 * period - 2, 3 * period + 1],
+})
 
 export const disasterCharts = defineFamily('disaster', [
   {

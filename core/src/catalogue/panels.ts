@@ -1,5 +1,5 @@
 // Where a chart's panels lie on a given picture of it.
-import { hasProportions, scaleFrame, type Box, type MapFrame, type Size } from '../frames'
+import { hasProportions, scaleFrame, type Box, type MapFrame, type Point, type Size } from '../frames'
 import type { Issue } from '../issue'
 import type { ChartDef, Panel } from './chart'
 
@@ -27,6 +27,12 @@ export const framedPanels = (chart: ChartDef, picture: IssuePicture): FramedPane
 /** The panel whose `tileBox` a tile shows at first, or null for the whole sheet. */
 export const tilePanel = (chart: ChartDef, picture: Size): PlacedPanel | null =>
   placedPanels(chart, picture).find(({ id }) => id === chart.mainPanel?.id) ?? null
+
+/** How far one panel lies from another, in fractions of the page. Undefined unless the two are of one size. */
+export function shiftBetween({ box: from }: PlacedPanel, { box: to }: PlacedPanel): Point | undefined {
+  const [x, y] = [to.left - from.left, to.top - from.top]
+  return Math.hypot(to.right - from.right - x, to.bottom - from.bottom - y) < 0.01 ? { x, y } : undefined
+}
 
 const area = ({ left, top, right, bottom }: Box): number => Math.max(0, right - left) * Math.max(0, bottom - top)
 const overlap = (a: Box, b: Box): Box => ({
