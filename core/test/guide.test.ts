@@ -74,7 +74,7 @@ describe('what the guides say', () => {
   })
 
   test('all reaches some chart', () => {
-    const guides = CATALOGUE.map(guideTo)
+    const guides = CATALOGUE.map((chart) => guideTo(chart))
     const shown = new Set(guides.flatMap((guide) => [...guide.tips, ...entriesOf(guide).map(({ text }) => text)]))
     expect(said.filter(({ text }) => !shown.has(text))).toEqual([])
   })
