@@ -5,6 +5,8 @@ import * as fc from 'fast-check'
 import sharp from 'sharp'
 import { describe, expect, test } from 'vitest'
 
+import { squareClip } from '@/lib/render/pdf-clips'
+import { copyInto, startPdfium } from '@/lib/render/pdfium'
 import { render } from '@/lib/render/render'
 import { gridFor, MAX_SIDE } from '@/lib/render/sheet'
 
@@ -74,6 +76,32 @@ describe('a PDF', () => {
     const whole = deflateSync(redCorner.content, { level: 0, finishFlush: constants.Z_FULL_FLUSH }).toString('latin1')
     const document = pdfOf({ ...redCorner, content: `${whole}\x07damaged`, filter: 'FlateDecode' })
     await expect(render({ document }).then(() => 'drawn')).rejects.toThrow('part of the PDF')
+  })
+})
+
+describe('a clip', () => {
+  const clipped = (corners: string) => ({
+    ...redCorner,
+    content: `${corners} h W n 1 0 0 rg -9 -9 999 999 re f`,
+  })
+
+  test('that is a rectangle but for rounding is squared up, and still clips', async () => {
+    const document = pdfOf(clipped('0.00006 0 m 36.0001 0.0002 l 36 36.0002 l -0.0001 36 l 0.00006 0 l'))
+    const engine = await startPdfium()
+    const page = engine.FPDF_LoadPage(engine.FPDF_LoadMemDocument(copyInto(engine, document), document.length, ''), 0)
+    const [object, scratch] = [engine.FPDFPage_GetObject(page, 0), copyInto(engine, new Uint8Array(8))]
+    squareClip(engine, object, scratch)
+    const corner = engine.FPDFClipPath_GetPathSegment(engine.FPDFPageObj_GetClipPath(object), 0, 1)
+    engine.FPDFPathSegment_GetPoint(corner, scratch, scratch + 4)
+    expect([scratch, scratch + 4].map((at) => engine.pdfium.getValue(at, 'float'))).toEqual([36, 0])
+
+    const sheet = await rendered({ document })
+    expect([sheet.at(98, 401), sheet.at(101, 401), sheet.at(98, 398)]).toEqual([RED, WHITE, WHITE])
+  })
+
+  test('that slants keeps its shape', async () => {
+    const sheet = await rendered({ document: pdfOf(clipped('0 0 m 36 0 l 72 36 l 36 36 l 0 0 l')) })
+    expect([sheet.at(10, 410), sheet.at(150, 410), sheet.at(190, 490)]).toEqual([WHITE, RED, WHITE])
   })
 })
 

@@ -1,79 +1,77 @@
 // Draws every page of a PDF on one sheet, at 200 dpi where that fits.
-import { createRequire } from 'node:module'
-import { dirname } from 'node:path'
+import type { Point, Size } from '@chart-viewer/core'
 
-import type { Size } from '@chart-viewer/core'
-import type { SKRSContext2D } from '@napi-rs/canvas'
-import { getDocument, type PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs'
-
-import { blankPaper, checkPixels, finish, gridFor, MAX_PIXELS, paste, releasePixels, shrunk, type Sheet } from './sheet'
+import { squareClip } from './pdf-clips'
+import { checkEnd, checkImage, checkStreams } from './pdf-damage'
+import { copyInto, memoryOf, startPdfium, type Pdfium } from './pdfium'
+import { checkPixels, gridFor, shrunk, type Sheet } from './sheet'
 
 const PIXELS_PER_POINT = 200 / 72
 const MAX_PAGES = 16
-const CONTENT_LOST =
-  /Image exceeded maximum|Unable to decode image|Invalid stream|ignoring (errors during|XObject|sub-stream|the rest of the image)/
-const PDFJS = dirname(createRequire(import.meta.url).resolve('pdfjs-dist/package.json'))
+const WHITE = 0xffffffff
+const PAGE_BORDER = 0xffdfdfdf
 
-function sizeOf(page: PDFPageProxy): Size {
-  const { width, height } = page.getViewport({ scale: PIXELS_PER_POINT })
-  return { width: Math.round(width), height: Math.round(height) }
+// PDFium's own constants.
+const OBJECT = { image: 3, form: 5 }
+const WITH_ANNOTATIONS = 0x01
+const AS_RGBA = 0x10
+const NOT_ENCRYPTED = -1
+
+function openPages(engine: Pdfium, file: Buffer): number[] {
+  const pdf = engine.FPDF_LoadMemDocument(copyInto(engine, file), file.length, '')
+  if (!pdf) throw new Error('the PDF is damaged, or needs a password')
+  if (engine.FPDF_GetSecurityHandlerRevision(pdf) === NOT_ENCRYPTED) checkStreams(file)
+  const count = engine.FPDF_GetPageCount(pdf)
+  if (count > MAX_PAGES) throw new Error(`the PDF has more than ${MAX_PAGES} pages`)
+  const pages = Array.from({ length: count }, (_, index) => engine.FPDF_LoadPage(pdf, index))
+  if (count === 0 || pages.includes(0)) throw new Error('a page of the PDF is missing')
+  return pages
 }
 
-async function drawPage(page: PDFPageProxy, scale: number): Promise<SKRSContext2D> {
-  const size = shrunk(sizeOf(page), scale)
-  const paper = blankPaper(size)
-  const viewport = page.getViewport({ scale: 1 })
-  // Filling whole pixels exactly keeps a scanned page from being resampled.
-  const transform = [size.width / viewport.width, 0, 0, size.height / viewport.height, 0, 0]
-  await page.render({ canvas: paper.canvas as unknown as HTMLCanvasElement, viewport, transform }).promise
-  return paper
+const sizeOf = (engine: Pdfium, page: number): Size => ({
+  width: Math.round(engine.FPDF_GetPageWidthF(page) * PIXELS_PER_POINT),
+  height: Math.round(engine.FPDF_GetPageHeightF(page) * PIXELS_PER_POINT),
+})
+
+function prepareObjects(engine: Pdfium, page: number): void {
+  const scratch = engine.pdfium.wasmExports.malloc(8)
+  const prepare = (object: number): void => {
+    squareClip(engine, object, scratch)
+    const type = engine.FPDFPageObj_GetType(object)
+    if (type === OBJECT.image) checkImage(engine, object)
+    if (type !== OBJECT.form) return
+    for (let at = 0; at < engine.FPDFFormObj_CountObjects(object); at++)
+      prepare(engine.FPDFFormObj_GetObject(object, at))
+  }
+  for (let at = 0; at < engine.FPDFPage_CountObjects(page); at++) prepare(engine.FPDFPage_GetObject(page, at))
 }
 
-async function drawPages(pages: PDFPageProxy[]): Promise<Sheet> {
-  const sizes = pages.map(sizeOf)
+function drawBorder(engine: Pdfium, bitmap: number, { x, y, width, height }: Point & Size): void {
+  for (const top of [y, y + height - 1]) engine.FPDFBitmap_FillRect(bitmap, x, top, width, 1, PAGE_BORDER)
+  for (const left of [x, x + width - 1]) engine.FPDFBitmap_FillRect(bitmap, left, y, 1, height, PAGE_BORDER)
+}
+
+export async function drawPdf(file: Buffer): Promise<Sheet> {
+  checkEnd(file)
+  const engine = await startPdfium()
+  const pages = openPages(engine, file)
+  const sizes = pages.map((page) => sizeOf(engine, page))
   sizes.forEach(checkPixels)
   const largest = (side: keyof Size): number => Math.max(...sizes.map((size) => size[side]))
   const { columns, rows, scale, cell } = gridFor(pages.length, { width: largest('width'), height: largest('height') })
-  if (pages.length === 1) return finish(await drawPage(pages[0]!, scale))
+  const [width, height] = [columns * cell.width, rows * cell.height]
+  for (const page of pages) prepareObjects(engine, page)
 
-  const sheet = finish(blankPaper({ width: columns * cell.width, height: rows * cell.height }))
+  const bitmap = engine.FPDFBitmap_Create(width, height, 0)
+  if (!bitmap) throw new Error('the PDF needs too much memory')
+  engine.FPDFBitmap_FillRect(bitmap, 0, 0, width, height, WHITE)
   for (const [index, page] of pages.entries()) {
-    const paper = await drawPage(page, scale)
-    paper.strokeStyle = 'silver'
-    paper.strokeRect(0, 0, paper.canvas.width, paper.canvas.height)
-    paste(sheet, finish(paper), { x: (index % columns) * cell.width, y: Math.floor(index / columns) * cell.height })
-    releasePixels()
+    const [x, y] = [(index % columns) * cell.width, Math.floor(index / columns) * cell.height]
+    const size = shrunk(sizes[index]!, scale)
+    engine.FPDF_RenderPageBitmap(bitmap, page, x, y, size.width, size.height, 0, WITH_ANNOTATIONS | AS_RGBA)
+    if (pages.length > 1) drawBorder(engine, bitmap, { x, y, ...size })
+    engine.FPDF_ClosePage(page)
   }
-  return sheet
-}
-
-async function drawDocument(file: Buffer): Promise<Sheet> {
-  const loading = getDocument({
-    data: new Uint8Array(file),
-    cMapUrl: `${PDFJS}/cmaps/`,
-    standardFontDataUrl: `${PDFJS}/standard_fonts/`,
-    wasmUrl: `${PDFJS}/wasm/`,
-    maxImageSize: MAX_PIXELS,
-    isEvalSupported: false,
-  })
-  try {
-    const pdf = await loading.promise
-    if (pdf.numPages > MAX_PAGES) throw new Error(`the PDF has more than ${MAX_PAGES} pages`)
-    const pages = await Promise.all(Array.from({ length: pdf.numPages }, (_, index) => pdf.getPage(index + 1)))
-    return await drawPages(pages)
-  } finally {
-    await loading.destroy()
-  }
-}
-
-/** pdf.js draws what it can of a damaged file, and tells of the rest only in warnings. Part of a chart misleads. */
-export async function drawPdf(file: Buffer): Promise<Sheet> {
-  if (!file.subarray(-1024).includes('%%EOF')) throw new Error('the PDF is cut short')
-  const warnings: string[] = []
-  const { warn } = console
-  console.warn = (message: unknown): number => warnings.push(String(message))
-  const sheet = await drawDocument(file).finally(() => (console.warn = warn))
-  const loss = warnings.find((warning) => CONTENT_LOST.test(warning))
-  if (loss) throw new Error(`part of the PDF cannot be drawn (${loss.slice(0, 200)})`)
-  return sheet
+  const start = engine.FPDFBitmap_GetBuffer(bitmap)
+  return { width, height, pixels: memoryOf(engine).subarray(start, start + 4 * width * height) }
 }

@@ -12,8 +12,8 @@ export interface Sheet extends Size {
   pixels: Uint8Array
 }
 
-// A PDF that does not embed its fonts gets one of these families, and its Japanese would come out as boxes.
-for (const family of ['sans-serif', 'serif', 'monospace']) GlobalFonts.registerFromPath(JAPANESE_FONT, family)
+// Captions are partly Japanese, and a server may have no font of its own.
+GlobalFonts.registerFromPath(JAPANESE_FONT, 'sans-serif')
 
 export function checkPixels({ width, height }: Size): void {
   if (width * height > MAX_PIXELS) throw new Error('a page is larger than 50 megapixels')
