@@ -1,5 +1,6 @@
 // Which cached pictures must go.
 import { compareIssues, type ImageSize, type Issue } from './api'
+import { DAY, toMillis } from './time'
 
 export const MEGABYTE = 1_000_000
 export const CACHE_LIMITS = { issuesPerChart: 10, bytes: 300 * MEGABYTE }
@@ -24,6 +25,15 @@ const byIssue = (a: Issue, b: Issue): number =>
     : descending(a.issueTimeUtc, b.issueTimeUtc)
 
 export const isEarlier = (issue: Issue, than: Issue): boolean => byIssue(issue, than) > 0
+
+/** Whether the server's latest issue shows a held picture's label to be wrong: withdrawn, or dated anew. */
+export function isDisowned(held: Issue, latest: Issue): boolean {
+  if (isEarlier(latest, held)) return true
+  if (held.publishedAt !== latest.publishedAt) return false
+  // One publication under two labels: it has gained its base time, or had been put a day back.
+  const gap = toMillis(latest.issueTimeUtc) - toMillis(held.issueTimeUtc)
+  return gap === DAY || (gap < 0 && held.basis !== latest.basis)
+}
 
 export const newestFirst = (a: Evictable, b: Evictable): number =>
   byIssue(a.issue, b.issue) || descending(a.fetchedAt, b.fetchedAt)

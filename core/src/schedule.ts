@@ -17,6 +17,9 @@ export type Schedule =
   | { kind: 'interval'; period: number; delay: number }
   | { kind: 'irregular' }
 
+/** How often to ask about a chart that keeps no schedule, such as SIGMET: a warning can come at any minute. */
+export const UNSCHEDULED_INTERVAL = 10 * MINUTE
+
 export type Freshness = 'current' | 'due' | 'late'
 
 export const hours = (whole: number, minutes = 0): number => whole * HOUR + minutes * MINUTE

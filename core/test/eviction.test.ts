@@ -1,7 +1,7 @@
 import * as fc from 'fast-check'
 import { expect, test } from 'vitest'
 
-import { chooseEvictions, HOUR, toIso } from '../src'
+import { chooseEvictions, isDisowned, HOUR, toIso } from '../src'
 
 const picture = (chartDefId, hour, extra = {}) => ({
   chartDefId,
@@ -63,4 +63,26 @@ test("what is left keeps both limits, the new arrival and every pin's newest", (
     }),
     { seed: 6 },
   )
+})
+
+test.each([
+  ['a day ahead', ['10T12:00', '10T15:25'], ['09T12:00', '09T15:31'], true],
+  ['a day back', ['09T12:00', '10T13:52'], ['10T12:00', '10T13:52'], true],
+  ['"published" at a redeploy', ['10T15:25', '10T15:25', 'published'], ['10T12:00', '10T13:08'], true],
+  [
+    '"published", where the base time is now known',
+    ['10T16:37', '10T16:37', 'published'],
+    ['10T15:00', '10T16:37'],
+    true,
+  ],
+  ["yesterday's run", ['09T12:00', '09T15:36'], ['10T12:00', '10T15:36'], false],
+  ['the latest itself', ['10T12:00', '10T15:36'], ['10T12:00', '10T15:36'], false],
+])('a held label that is %s', (_, held, latest, expected) => {
+  const labelled = ([time, published, basis = 'base']) => ({
+    issueTimeUtc: `2026-10-${time}:00.000Z`,
+    publishedAt: `2026-10-${published}:00.000Z`,
+    revision: 'r',
+    basis,
+  })
+  expect(isDisowned(labelled(held), labelled(latest))).toBe(expected)
 })

@@ -14,7 +14,10 @@ test.each([
   // Published a little early, or a little late: the same release either way.
   ['fbjp', '20T23:58', '21T06:20'],
   ['fbjp', '21T00:40', '21T06:20'],
-  ['fcvx11', '15T00:30', '22T14:59'],
+  ['fcvx11', '14T22:25', '21T22:20'],
+  ['axjp140', '21T00:00', '21T13:52'],
+  ['lsigp-204', '21T00:00', '21T04:37'],
+  ['qyya83', '21T07:10', '21T19:10'],
   ['lightning', '21T07:00', '21T07:20'],
 ])('after %s of %s the next is expected at %s', (id, issued, expected) => {
   expect(toIso(nextExpectedAt(findChart(id).schedule, at(issued)))).toBe(at(expected))
@@ -27,6 +30,7 @@ test.each([
   ['asas', '21T00:00', '21T08:30', 'due'],
   ['asas', '21T00:00', '21T10:00', 'late'],
   ['asas', '18T00:00', '21T00:00', 'late'],
+  ['lsigp-204', '18T00:00', '21T00:00', 'late'],
   ['qgma98', '01T00:00', '21T00:00', 'current'],
 ])('%s of %s, at %s, is %s', (id, issued, now, expected) => {
   expect(freshness(findChart(id).schedule, at(issued), toMillis(at(now)))).toBe(expected)

@@ -122,7 +122,7 @@ export const aviationCharts = defineFamily('aviation', [
       "The forecaster's summary of bad weather in the air over Japan.",
       '国内の空域の悪天の見通しを、予報官の解説で把握します。',
     ),
-    schedule: { kind: 'irregular' },
+    schedule: dailyReleases(everyHours(12, hours(7, 10))),
     readWith: ['fbjp', 'qyya83', 'qyya86'],
   },
   {
@@ -136,7 +136,7 @@ export const aviationCharts = defineFamily('aviation', [
       "The forecaster's summary of jets, turbulence and cumulonimbus en route in the Fukuoka FIR.",
       '福岡飛行情報区の航空路上のジェット気流・乱気流・積乱雲の見通しを、予報官の解説で把握します。',
     ),
-    schedule: dailyReleases(everyHours(12, hours(8))),
+    schedule: dailyReleases(everyHours(12, hours(7, 10))),
     topics: ['commentary', 'jet', 'turbulence', 'sigwx'],
     readWith: ['qgma98', 'sigwx-high-asia', 'qyya82'],
   },

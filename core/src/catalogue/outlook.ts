@@ -8,8 +8,8 @@ import { PAGES } from './pages'
 import { plot } from './plots'
 
 const EVENING = dailyReleases([hours(22, 30)])
-// No hour is known, so the sheets are expected by the end of Thursday in Japan.
-const THURSDAYS: Schedule = { kind: 'releases', period: 7 * DAY, runs: [{ at: hours(14, 59), delay: 0 }] }
+// Wednesday evening in UTC, which is Thursday morning in Japan. A week starts on Thursday.
+const THURSDAYS: Schedule = { kind: 'releases', period: 7 * DAY, runs: [{ at: 6 * DAY + hours(22, 20), delay: 0 }] }
 
 const shows = (
   tag: Bilingual,
@@ -128,7 +128,7 @@ export const outlookCharts = defineFamily('outlook', [
       "The coming week's pressure pattern and rain areas, a day to a map.",
       '向こう1週間の気圧配置と降水域を、1日ごとに見渡します。',
     ),
-    schedule: dailyReleases([hours(2)]),
+    schedule: dailyReleases([hours(23, 30)]),
     topics: ['pressure', 'rain', 'ensemble'],
     readWith: ['fzcx50', 'fxxn519', 'commentary-week'],
   },

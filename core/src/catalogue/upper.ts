@@ -171,6 +171,7 @@ export const upperCharts = defineFamily('upper', [
   {
     ...twice,
     ...coded('AXJP140'),
+    schedule: dailyRuns(everyHours(12), hours(1, 52)),
     names: both('Cross-sections along 130°E and 140°E', '高層断面図（風・気温・露点等）東経130度／140度解析'),
     shortNames: both('Cross-sections', '高層断面図'),
     subtitle: both('Jet cores and fronts along 140°E and 130°E', '東経140度・130度のジェット気流と前線面'),
