@@ -6,7 +6,7 @@ import type { AddressInfo } from 'node:net'
 import { extname } from 'node:path'
 import { setTimeout as sleep } from 'node:timers/promises'
 
-import { HOUR, toMillis } from '@chart-viewer/core'
+import { everyHours, HOUR, toDigits, toMillis } from '@chart-viewer/core'
 import { LRUCache } from 'lru-cache'
 
 import { airAnalysis } from './agency/air-analysis'
@@ -15,6 +15,7 @@ import { overwritten } from './agency/overwritten'
 import { rain, weeklyCommentary, yellowSand } from './agency/parts'
 import { openRecording } from './agency/recording'
 import type { Published } from './agency/site'
+import { withStatedTime } from './agency/stated-time'
 import { surface } from './agency/surface'
 import { weather } from './agency/weather'
 import { encode, type Format } from './sheets/encode'
@@ -100,21 +101,33 @@ export async function startAgency(options: AgencyOptions = {}): Promise<Agency> 
   const overrides = new Map<string, Served>()
   const drawn = new LRUCache<string, Promise<Uint8Array>>({ max: 200 })
 
+  /** Beside a recorded slot, the other slots stop at its time, so that no sample is newer than the real sheet. */
+  function sampleClock(url: string): number {
+    const sisters = everyHours(3).map((at) => url.replace(/_\d\d\./, `_${toDigits(at).slice(8, 10)}.`))
+    const recorded = sisters.flatMap((sister) => recording?.section(sister, now())?.modified ?? [])
+    return recorded.length > 0 ? Math.max(...recorded) : now()
+  }
+
   function publishedAt(url: string): Served | undefined {
     if (overrides.has(url)) return overrides.get(url)
     // A sample must not be taken for Part 2 of a recorded aerodrome forecast.
     if (recording?.has(url) || recording?.has(url.replace('QMCJ98', 'QMCD98'))) return recording.section(url, now())
-    const file = SECTIONS.reduce<Published | undefined>((found, section) => found ?? section(url, now()), undefined)
+    const time = recording ? sampleClock(url) : now()
+    const file = SECTIONS.reduce<Published | undefined>((found, section) => found ?? section(url, time), undefined)
     if (!file) return undefined
-    const key = `${url} ${file.modified}`
-    const { stamp } = file
-    if (options.isSimulated && stamp !== undefined) return { ...file, bytes: () => sketch(key, stamp) }
+    const { modified, stamp, made } = file
+    const key = `${url} ${modified}`
+    const isSketch = options.isSimulated && stamp !== undefined
+    const draw = async (): Promise<Uint8Array> => {
+      const sheet = isSketch ? sketch(key, stamp) : await file.bytes()
+      return made === undefined ? sheet : withStatedTime(sheet, made)
+    }
     const bytes = (): Promise<Uint8Array> => {
-      const drawing = drawn.get(key) ?? Promise.resolve(file.bytes())
+      const drawing = drawn.get(key) ?? draw()
       drawn.set(key, drawing)
       return drawing
     }
-    return { modified: file.modified, bytes }
+    return { modified, bytes }
   }
 
   let link = Promise.resolve()

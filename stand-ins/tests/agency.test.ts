@@ -25,9 +25,9 @@ const modified = async (path: string, from = agency) =>
   new Date((await get(path, { method: 'HEAD' }, from)).headers.get('last-modified')!).toISOString()
 
 test("a slot holds yesterday's run until today's is out", async () => {
-  expect(await modified(`${MODEL}/aupq35_00.pdf`)).toBe('2026-01-20T03:30:00.000Z')
+  expect(await modified(`${MODEL}/aupq35_00.pdf`)).toBe('2026-01-20T03:36:00.000Z')
   agency.setClock('2026-01-21T07:00Z')
-  expect(await modified(`${MODEL}/aupq35_00.pdf`)).toBe('2026-01-21T03:30:00.000Z')
+  expect(await modified(`${MODEL}/aupq35_00.pdf`)).toBe('2026-01-21T03:36:00.000Z')
   expect((await get(`${MODEL}/auxn50_00.pdf`)).status).toBe(404)
 })
 
@@ -82,7 +82,7 @@ describe.skipIf(!existsSync(recording))('with a recording', () => {
   test('recorded addresses follow the manifest, and the rest get samples', async () => {
     const replay = await startAgency({ recording })
     expect(await modified(FBJP, replay)).toBe('2026-01-21T06:24:00.000Z')
-    expect(await modified(`${MODEL}/aupa20_00.pdf`, replay)).toBe('2026-01-21T03:30:00.000Z')
+    expect(await modified(`${MODEL}/aupa20_00.pdf`, replay)).toBe('2026-01-21T03:36:00.000Z')
     replay.setClock('2026-01-20T21:00Z')
     expect((await get(FBJP, undefined, replay)).status).toBe(404)
     await replay.close()

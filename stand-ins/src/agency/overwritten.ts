@@ -1,5 +1,5 @@
 // Addresses that each new edition overwrites: a slot for each hour of a run, or one fixed address.
-import { DAY } from '@chart-viewer/core'
+import { DAY, toDigits } from '@chart-viewer/core'
 
 import { A4, layoutOf, plainLayout, type Layout } from '../sheets/layouts'
 import { at, daily, DATA, every, idsFrom, latestEdition, sheetFile, WWW, type Section, type Timetable } from './site'
@@ -15,58 +15,54 @@ function fixed(id: string, url: string, timetable: Timetable, unmeasured?: Layou
   addresses.set(url, { id, timetable, layout: layoutOf(id, unmeasured) })
 }
 
-function slots(
-  ids: string,
-  folder: string,
-  extension: string,
-  hours: number[],
-  delay: number,
-  unmeasured?: Layout,
-): void {
+function slots(ids: string, address: string, { runs, ...timetable }: Timetable, unmeasured?: Layout): void {
   for (const id of ids.split(' ')) {
-    for (const hour of hours) {
-      fixed(id, `${folder}/${id}_${String(hour).padStart(2, '0')}.${extension}`, daily([hour], delay), unmeasured)
+    for (const run of runs) {
+      const url = address.replace('{slot}', `${id}_${toDigits(run.offset).slice(8, 10)}`)
+      fixed(id, url, { ...timetable, runs: [run] }, unmeasured)
     }
   }
 }
 
-const model = (ids: string, hours = [0, 12], delay = at(3, 30)): void => slots(ids, MODEL, 'pdf', hours, delay)
+const model = (ids: string, hours = [0, 12], delay = at(3, 36)): void =>
+  slots(ids, `${MODEL}/{slot}.pdf`, { ...daily(hours, delay), upload: at(0, 5) })
 
-model('aupa20 aupa25 aupn30 aupq35 aupq78 axfe578 axjp140 fupa252 fupa302 fupa402 fupa502')
+model('axjp140', [0, 12], at(1, 52))
+model('aupa20 aupa25 aupn30 aupq35 aupq78 axfe578 fupa252 fupa302 fupa402 fupa502')
 model('fxfe502 fxfe504 fxfe507 fxfe5782 fxfe5784 fxfe577 fxjp854')
 model('auxn50 feas50', [12])
 model('feas502 feas504 feas507 feas509 feas512 feas514 feas516 feas519 feas521 feas524 feas526', [12], at(10))
 
 const OUTLOOK = plainLayout(2048, 2600, 2, 3)
-fixed('fefe19', `${MODEL}/fefe19.png`, every(DAY, at(1, 50)), OUTLOOK)
+fixed('fefe19', `${MODEL}/fefe19.png`, every(DAY, at(23, 20)), OUTLOOK)
 for (const id of ['fzcx50', 'fxxn519']) fixed(id, `${MODEL}/${id}.png`, every(DAY, at(22, 20)), OUTLOOK)
 for (const id of ['fcvx21', 'fcvx22', 'fcvx23', 'fcvx24']) {
   fixed(id, `${LONG_RANGE}/${id}_12.png`, every(DAY, at(22, 20)), OUTLOOK)
 }
 for (const id of ['fcvx11', 'fcvx12', 'fcvx13', 'fcvx14', 'fcvx15']) {
-  fixed(id, `${LONG_RANGE}/${id}_12.png`, every(7 * DAY, at(0, 30)), OUTLOOK)
+  fixed(id, `${LONG_RANGE}/${id}_12.png`, every(7 * DAY, 6 * DAY + at(22, 20)), OUTLOOK)
 }
 
 const SIGWX = plainLayout(1525, 1130)
 const AERODROME = plainLayout(1200, 780)
-const THREE_HOURLY = [0, 3, 6, 9, 12, 15, 18, 21]
+const THREE_HOURLY = { ...daily([0, 3, 6, 9, 12, 15, 18, 21], at(2, 15)), upload: at(0, 16) }
 fixed('fbjp', `${AVIATION}/fbjp/fbjp.png`, every(at(6), at(0, 20)))
-slots('fbjp112', `${AVIATION}/nwp`, 'png', THREE_HOURLY, at(2, 15), SIGWX)
-slots('fxjp106', `${AVIATION}/nwp`, 'png', THREE_HOURLY, at(2, 15))
+slots('fbjp112', `${AVIATION}/nwp/{slot}.png`, THREE_HOURLY, SIGWX)
+slots('fxjp106', `${AVIATION}/nwp/{slot}.png`, THREE_HOURLY)
 for (const region of ['fbsp', 'fbsn', 'fbtk', 'fbos', 'fbkg', 'fbok']) {
   for (const id of ['03', '06', '09', '39'].map((step) => region + step)) {
-    fixed(id, `${AVIATION}/low-level_sigwx/${id}.png`, every(at(3), 0, at(1, 30)))
+    fixed(id, `${AVIATION}/low-level_sigwx/${id}.png`, { ...every(at(3), 0, at(1, 20)), upload: at(0, 12) })
   }
 }
-fixed('qyya82', `${AVIATION}/ajpn_cmnt/qyya82.png`, every(at(12), at(7, 30)), SIGWX)
+fixed('qyya82', `${AVIATION}/ajpn_cmnt/qyya82.png`, every(at(12), at(7, 10)), SIGWX)
 fixed('qyya86', `${AVIATION}/ajpn_cmnt/qyya86-0.png`, every(at(12), at(7)), SIGWX)
-fixed('qyya83', `${AVIATION}/ajpn_cmnt/qyya83.png`, every(at(12), at(7, 30)), SIGWX)
-fixed('qgma98', `${AVIATION}/sigmet/QGMA98.png`, every(at(4, 47)), plainLayout(1000, 734))
+fixed('qyya83', `${AVIATION}/ajpn_cmnt/qyya83.png`, every(at(12), at(7, 10)), SIGWX)
+fixed('qgma98', `${AVIATION}/sigmet/QGMA98.png`, every(at(3, 7)), plainLayout(1000, 734))
 for (const id of idsFrom('lsigp-')) {
   fixed(
     id,
     `${AVIATION}/low-level_sigwx_p/Lsigp_Fig${id.slice(-3)}.png`,
-    every(at(3), at(1, 30)),
+    { ...every(at(3), 0, at(1, 37)), upload: 0 },
     plainLayout(1000, 734),
   )
 }

@@ -12,6 +12,8 @@ export interface Published {
   modified: number
   /** The time that is stamped on a sheet. */
   stamp?: number
+  /** The time of making that the file states inside itself, where the agency's does. */
+  made?: number
   /** Drawn only for a GET. */
   bytes: () => Promise<Uint8Array> | Uint8Array
 }
@@ -25,10 +27,13 @@ export const at = (hour: number, minute = 0): number => hour * HOUR + minute * M
 export interface Timetable {
   period: number
   runs: { offset: number; delay: number }[]
+  /** How long before its publication a file is made. Given only where the agency's files state that time. */
+  upload?: number
 }
 export interface Edition {
   time: number
   published: number
+  made?: number
 }
 
 export const every = (period: number, offset = 0, delay = 0): Timetable => ({ period, runs: [{ offset, delay }] })
@@ -38,11 +43,11 @@ export const daily = (hours: number[], delay: number): Timetable => ({
   runs: hours.map((hour) => ({ offset: at(hour), delay })),
 })
 
-export function latestEdition({ period, runs }: Timetable, now: number): Edition {
+export function latestEdition({ period, runs, upload }: Timetable, now: number): Edition {
   return runs
     .map(({ offset, delay }) => {
       const time = Math.floor((now - delay - offset) / period) * period + offset
-      return { time, published: time + delay }
+      return { time, published: time + delay, made: upload === undefined ? undefined : time + delay - upload }
     })
     .reduce((newest, edition) => (edition.time > newest.time ? edition : newest))
 }
@@ -63,12 +68,13 @@ export const idsFrom = (prefix: string): string[] => CHARTS.map(({ id }) => id).
 export const sheetFile = (
   url: string,
   id: string,
-  { time, published }: Edition,
+  { time, published, made }: Edition,
   layout: Layout,
   note = '',
 ): Published => ({
   modified: published,
   stamp: time,
+  made,
   bytes: () => encode(url.slice(-3).toLowerCase() as Format, sampleSheet(id, time, layout, note)),
 })
 

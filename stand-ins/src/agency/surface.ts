@@ -8,10 +8,12 @@ import type { Edition, Published, Section, Timetable } from './site'
 const INDEX = `${WWW}/bosai/weather_map/data`
 const QUICK = `${DATA}/yoho/data/wxchart/quick`
 
-const SPAS = daily([0, 3, 6, 9, 12, 18, 21], at(2, 10))
-const ASAS = daily([0, 6, 12, 18], at(2, 30))
+const UPLOAD = at(0, 1)
+const SPAS = { ...daily([0, 3, 6, 9, 12, 18, 21], at(2, 10)), upload: UPLOAD }
+const ASAS = { ...daily([0, 6, 12, 18], at(2, 30)), upload: UPLOAD }
 const twiceDaily = (delay00: number, delay12: number): Timetable => ({
   period: DAY,
+  upload: UPLOAD,
   runs: [...daily([0], delay00).runs, ...daily([12], delay12).runs],
 })
 const FSAS24 = twiceDaily(at(5, 30), at(6, 50))
@@ -48,7 +50,7 @@ function smallPng(url: string, now: number): Published | undefined {
       url.replace(`${INDEX}/png/`, ''),
     ) ?? []
   const chart = LISTED.find((listed) => listed.tag === tag)
-  const edition = { time: fromDigits(time), published: fromDigits(published) }
+  const edition = { time: fromDigits(time), published: fromDigits(published), made: fromDigits(published) - UPLOAD }
   if (!chart || !(edition.published <= now)) return undefined
   return sheetFile(url, chart.id, edition, chart.area === 'near' ? INDEX_NEAR : INDEX_ASIA)
 }
