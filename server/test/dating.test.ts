@@ -1,10 +1,8 @@
 // No header can put a picture under the wrong time. The clock is simulated, and each label is held against the stamp.
-import { DAY, findChart, HOUR, MINUTE, toIso, toMillis } from '@chart-viewer/core'
+import { DAY, HOUR, MINUTE, toIso, toMillis } from '@chart-viewer/core'
 import { sketch } from '@chart-viewer/stand-ins/sheets/sketch'
 import * as fc from 'fast-check'
 import { describe, expect, onTestFinished, test, vi } from 'vitest'
-
-import { addressOf } from '@/lib/sources/addresses'
 
 import { DATA, FBJP, INDEX, indexName, lowLevel, march, slot, WWW } from './support/charts'
 import { chartsOf, memoryTables, simulate } from './support/simulation'
@@ -14,7 +12,7 @@ const log = vi.spyOn(console, 'error').mockImplementation(() => {})
 async function site(time: string) {
   const simulation = await simulate(march(time))
   onTestFinished(simulation.agency.close)
-  /** Serves a sheet stamped with one time as modified at another. */
+  /** Serves a sheet that states no time of its own, stamped with one time and modified at another. */
   const serve = (url: string, stamped: string, modified: string) =>
     simulation.agency.override(url, { body: sketch(url, toMillis(march(stamped))), lastModified: modified })
   return { ...simulation, serve, server: simulation.start() }
@@ -22,7 +20,7 @@ async function site(time: string) {
 
 const runOf = (time: string) => ({ basis: 'base', issueTimeUtc: march(time), stamped: march(time) })
 
-describe("yesterday's slot under a new Last-Modified", () => {
+describe("yesterday's slot, which states no time, under a new Last-Modified", () => {
   test.each(['10T00:40', '10T02:00'])('modified at %s, it cannot be a run that was not out', async (modified) => {
     const { serve, open, server } = await site('10T02:40')
     serve(slot('aupq35_00'), '09T00:00', march(modified))
@@ -38,23 +36,26 @@ describe("yesterday's slot under a new Last-Modified", () => {
     const restarted = start()
     expect(await open(restarted, 'aupq35')).toMatchObject(runOf('09T12:00'))
     agency.override(slot('aupq35_00'), null)
-    moveTo(march('10T03:31'))
+    moveTo(march('10T03:37'))
     expect(await open(restarted, 'aupq35')).toMatchObject(runOf('10T00:00'))
   })
 
-  test('a cold server sees a redeploy in the other slots, and still believes a run that is early', async () => {
-    const { agency, serve, open, server, start } = await site('10T02:40')
+  test('on a cold server, an early file waits until its run is due, and is then only "published"', async () => {
+    const { serve, open, server, pass } = await site('10T02:40')
     serve(slot('aupq78_00'), '10T00:00', march('10T02:20'))
-    expect(await open(server, 'aupq78')).toMatchObject(runOf('10T00:00'))
-    agency.redeploy(march('10T02:30'))
-    expect(await open(start(), 'aupq35')).toMatchObject(runOf('09T12:00'))
+    expect(await open(server, 'aupq78')).toMatchObject(runOf('09T12:00'))
+    await pass(HOUR, MINUTE, [server])
+    const published = { basis: 'published', issueTimeUtc: march('10T02:20'), stamped: march('10T00:00') }
+    expect(await open(server, 'aupq78')).toMatchObject(published)
   })
 
-  test('a chart with one slot is then only "published", until its run arrives', async () => {
-    const { agency, open, server, pass } = await site('10T16:00')
-    agency.redeploy()
+  test('a chart with one slot is only "published", until its run arrives', async () => {
+    const { agency, serve, open, server, pass } = await site('10T16:00')
+    serve(slot('feas502_12'), '09T12:00', march('10T16:00'))
     expect(await open(server, 'feas502')).toMatchObject({ basis: 'published', issueTimeUtc: march('10T16:00') })
-    await pass(6.25 * HOUR, MINUTE, [server])
+    await pass(5 * HOUR, 30 * MINUTE, [server])
+    agency.override(slot('feas502_12'), null)
+    await pass(1.25 * HOUR, MINUTE, [server])
     expect(await open(server, 'feas502')).toMatchObject(runOf('10T12:00'))
   })
 })
@@ -133,9 +134,10 @@ describe('base and valid times follow from the timetable only where the file fit
   })
 
   test('a run replaces a file that was only "published" after that run\'s hour', async () => {
-    const { agency, open, server, pass } = await site('10T06:30')
-    agency.redeploy()
+    const { agency, serve, open, server, pass } = await site('10T06:30')
+    serve(lowLevel('fbos39'), '10T03:00', march('10T06:30'))
     expect(await open(server, 'fbos39')).toMatchObject({ basis: 'published' })
+    agency.override(lowLevel('fbos39'), null)
     await pass(62 * MINUTE, MINUTE, [server])
     expect(await open(server, 'fbos39')).toMatchObject(runOf('10T06:00'))
   })
@@ -214,13 +216,9 @@ describe('the whole site is redeployed at random moments', () => {
     await fc.assert(property, { seed: 12, numRuns: 6 })
   })
 
-  test('a cold server gives a wrong run only inside the documented window', async () => {
+  test('a cold server gives no wrong run', async () => {
     const { agency, open, moveTo, start: restart } = await site('10T00:00')
     const charts = chartsOf()
-    const isInWindow = (id: string, at: number) =>
-      addressOf(findChart(id)!).source.kind === 'fixed' &&
-      at % (3 * HOUR) >= 75 * MINUTE &&
-      at % (3 * HOUR) < 90 * MINUTE
     const property = fc.asyncProperty(minutes(1440), minutes(200), async (offset, later) => {
       const redeployed = start + 2 * DAY + offset
       agency.redeploy(toIso(redeployed))
@@ -228,7 +226,7 @@ describe('the whole site is redeployed at random moments', () => {
       const server = restart(memoryTables())
       const checks = charts.map(async ({ id }) => {
         const { basis, issueTimeUtc, stamped } = await open(server, id)
-        if (issueTimeUtc === stamped || isInWindow(id, redeployed)) return
+        if (issueTimeUtc === stamped) return
         expect([id, basis, issueTimeUtc]).toEqual([id, 'published', toIso(redeployed)])
       })
       await Promise.all(checks)

@@ -1,8 +1,9 @@
 // What is known of one chart, as it is stored and shared between processes, and which issues follow from it.
-import { compareIssues, ERROR_STATUS, issueSchema, MINUTE, nextReleaseAfter, toMillis } from '@chart-viewer/core'
+import { compareIssues, DAY, ERROR_STATUS, issueSchema, MINUTE, nextReleaseAfter, toMillis } from '@chart-viewer/core'
 import { timeFields, usualTimes, type ChartDef, type ErrorCode, type Issue } from '@chart-viewer/core'
 import * as z from 'zod/mini'
 
+import { timingOf } from '../sources/runs'
 import { documentSchema, newestFirst, type Source } from '../sources/source'
 import { CLOCK_SKEW, seenFileSchema } from '../sources/source-reader'
 
@@ -12,13 +13,14 @@ const heldSchema = z.object({
   issue: issueSchema,
   /** Of the document that it was drawn from. */
   digest: z.optional(z.string()),
-  /** It was stored before records were kept, and stands only until the source gives a picture. */
+  /** An earlier release labelled it from headers alone, so it stands only until the source gives a picture. */
   isInherited: z.optional(z.boolean()),
 })
 export type Held = z.output<typeof heldSchema>
 
 const recordSchema = z.object({
-  version: z.literal(1),
+  /** In version 1, no file had been read for the time that it states. */
+  version: z.literal([1, 2]),
   /** Counts the saves, so that a process can tell whether another has been further. */
   serial: z.int(),
   /** The issues whose picture is stored, newest first. */
@@ -38,7 +40,7 @@ const recordSchema = z.object({
 export type ChartRecord = z.output<typeof recordSchema>
 
 export const EMPTY_RECORD: ChartRecord = {
-  version: 1,
+  version: 2,
   serial: 0,
   held: [],
   listed: [],
@@ -50,7 +52,21 @@ export const EMPTY_RECORD: ChartRecord = {
   lastFailure: null,
 }
 
-export const parseRecord = (text: string): ChartRecord => recordSchema.parse(JSON.parse(text))
+export function parseRecord(chart: ChartDef, source: Source, text: string): ChartRecord {
+  const record = recordSchema.parse(JSON.parse(text))
+  if (record.version === 2 || source.kind === 'index' || source.kind === 'probe') return { ...record, version: 2 }
+  const held = record.held.filter(({ issue }) => issue.basis !== 'base' || fitsItsRun(chart, issue))
+  // Without its digest, the same file can be taken again under its true time.
+  return { ...record, version: 2, held: held.map(({ issue }) => ({ issue, isInherited: true })) }
+}
+
+/** Whether a header alone would give this run today. One that would not may be a day out, and is not served at all. */
+function fitsItsRun({ schedule }: ChartDef, { issueTimeUtc, publishedAt }: Issue): boolean {
+  const time = toMillis(issueTimeUtc)
+  const timetable = 'runs' in schedule && schedule.runs.find(({ at }) => at === time % DAY)
+  const timing = timetable && timingOf(toMillis(publishedAt), timetable, DAY)
+  return !!timing && timing.run === time && (timing.phase === 'onTime' || timing.phase === 'late')
+}
 
 /** The source lists 72 hours, which is 22 issues of the most frequent chart with past times. */
 export const issuesKept = (chart: ChartDef): number => (chart.supportsPast ? 32 : 3)

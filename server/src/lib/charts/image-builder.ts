@@ -6,7 +6,8 @@ import { ApiError, isApiError } from '../errors'
 import type { Rendered, RenderJob } from '../render/job'
 import type { Renderer } from '../render/renderer'
 import { digestOf, type IssueDocument, type Listed } from '../sources/source'
-import { writtenAt, type SourceReader } from '../sources/source-reader'
+import type { SourceReader } from '../sources/source-reader'
+import { isOfIssue } from '../sources/surface'
 import { asFallback, at, type Held } from './chart-record'
 
 const TIME_FOR_FALLBACK = 2000
@@ -57,9 +58,10 @@ export class ImageBuilder {
     return this.build(issue, { document: (await this.reader.get(address)).bytes })
   }
 
-  private async download({ address, writtenFrom, writtenTo }: IssueDocument, spare: number): Promise<RenderJob> {
+  private async download(document: IssueDocument, spare: number): Promise<RenderJob> {
+    const { address } = document
     const file = await this.reader.look(address, spare)
-    if (writtenFrom !== undefined && (writtenAt(file) < writtenFrom || writtenAt(file) > (writtenTo ?? Infinity))) {
+    if (!isOfIssue(file, document)) {
       throw new ApiError('not_published', `The source's file is of another issue (${address}).`)
     }
     return { document: await file.bytes() }

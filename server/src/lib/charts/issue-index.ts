@@ -186,6 +186,7 @@ export class IssueIndex {
   private async readRecord(): Promise<ChartRecord> {
     const { records, images, now } = this.parts
     const text = await records.read(this.chart.id)
-    return text ? parseRecord(text) : inheritedRecord(this.chart, this.source, await images.issues(this.chart), now())
+    if (text) return parseRecord(this.chart, this.source, text)
+    return inheritedRecord(this.chart, this.source, await images.issues(this.chart), now())
   }
 }

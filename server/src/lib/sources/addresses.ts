@@ -1,12 +1,12 @@
 // The address table: where each chart comes from, and how well that address is attested.
-import { DAY, hours, toDigits, toIso, type ChartDef } from '@chart-viewer/core'
+import { DAY, hours, toDigits, type ChartDef } from '@chart-viewer/core'
 
 import { AVIATION, BOSAI, DATA, NOAA } from '../upstream/hosts'
 import { aerodrome } from './aerodrome'
 import { airAnalysis } from './air-analysis'
 import { ashfall } from './ashfall'
 import { layered } from './layered'
-import { byTimetable, fixed, slots } from './overwritten'
+import { fixed, fixedRuns, fixedValidAtNext, slots } from './overwritten'
 import { probe } from './probe'
 import { amended, type Source } from './source'
 import { datedPdf, overwrittenPdf, surface } from './surface'
@@ -26,30 +26,15 @@ const at =
   (chart: ChartDef): Source =>
     fixed(chart, address.replace('{id}', chart.id))
 
-const model = (chart: ChartDef): Source =>
-  slots(chart, `${NUMERICAL}/${chart.id}_{HH}.pdf`, hours(2), `${NUMERICAL}/aupq35_00.pdf`)
-
-const aviationRuns = (chart: ChartDef): Source => slots(chart, `${AVIATION}/nwp/${chart.id}_{HH}.png`, hours(1, 55))
-
-function lowLevel(chart: ChartDef): Source {
-  const dating = byTimetable(hours(3), [hours(1, 15), hours(1, 50)], (base) => ({ time: base }))
-  return fixed(chart, `${AVIATION}/low-level_sigwx/${chart.id}.png`, dating)
-}
-
-/** The sheet prints the time of its publication and its valid time, and no base time. */
-function fbjp(chart: ChartDef): Source {
-  const dating = byTimetable(hours(6), [hours(0, 10), hours(0, 50)], (base, written) => ({
-    time: written,
-    times: { basis: 'published', valid: [toIso(base + hours(6))] },
-  }))
-  return amended(fixed(chart, `${AVIATION}/fbjp/fbjp.png`, dating))
-}
-
-/** With no timetable known, it is checked as often as a chart that can be amended. */
-const unscheduled = (chart: ChartDef, path: string): Source => amended(fixed(chart, `${AVIATION}/${path}`))
+const model = (chart: ChartDef): Source => slots(chart, `${NUMERICAL}/${chart.id}_{HH}.pdf`)
+const aviationRuns = (chart: ChartDef): Source => slots(chart, `${AVIATION}/nwp/${chart.id}_{HH}.png`)
+const lowLevel = (chart: ChartDef): Source => fixedRuns(chart, `${AVIATION}/low-level_sigwx/${chart.id}.png`)
 
 const prefecture = (chart: ChartDef): Source =>
-  unscheduled(chart, `low-level_sigwx_p/Lsigp_Fig${chart.id.slice(-3)}.png`)
+  fixedRuns(chart, `${AVIATION}/low-level_sigwx_p/Lsigp_Fig${chart.id.slice(-3)}.png`)
+
+const fbjp = (chart: ChartDef): Source => amended(fixedValidAtNext(chart, `${AVIATION}/fbjp/fbjp.png`))
+const sigmet = (chart: ChartDef): Source => amended(fixed(chart, `${AVIATION}/sigmet/${chart.code}.png`))
 
 const wave =
   (extension: string) =>
@@ -57,7 +42,7 @@ const wave =
     probe(chart, {
       address: `${DATA}/waveinf/data/chart/${chart.id}{YYMMDDHH}.${extension}`,
       period: hours(12),
-      earliest: hours(4),
+      earliest: chart.supportsPast ? hours(2, 15) : hours(4),
       addressesAt(time) {
         const stem = `waveinf/data/chart/${chart.id}${toDigits(time).slice(2, 10)}`
         return [`${DATA}/${stem}.${extension}`, `${DATA}/${stem}_col.pdf`, `${DATA}/gmd/${stem}.${extension}`]
@@ -79,12 +64,7 @@ const ROWS: Row[] = [
   ['asas', (chart) => surface(chart, 'asia.now', datedPdf('ASAS')), 'fetched'],
   ['fsas24-japan', (chart) => surface(chart, 'near.ft24'), 'fetched', '600 px only'],
   ['fsas48-japan', (chart) => surface(chart, 'near.ft48'), 'fetched', '600 px only'],
-  [
-    'fsas24',
-    (chart) => surface(chart, 'asia.ft24', overwrittenPdf('FSAS24')),
-    'fetched',
-    'rule that dates the PDF: once',
-  ],
+  ['fsas24', (chart) => surface(chart, 'asia.ft24', overwrittenPdf('FSAS24')), 'fetched', 'index to PDF: inferred'],
   ['fsas48', (chart) => surface(chart, 'asia.ft48', overwrittenPdf('FSAS48')), 'fetched', 'large PDF: several'],
 
   ['upper|numerical', model, 'fetched'],
@@ -100,13 +80,13 @@ const ROWS: Row[] = [
   ['fbjp112', aviationRuns, 'several'],
   ['fxjp106', aviationRuns, 'fetched'],
   ['fb(sp|sn|tk|os|kg|ok)\\d\\d', lowLevel, 'fetched'],
-  ['lsigp-\\d{3}', prefecture, 'once', 'the pattern: several'],
-  ['qyya82', (chart) => unscheduled(chart, 'ajpn_cmnt/qyya82.png'), 'several'],
-  ['qyya83', at(`${AVIATION}/ajpn_cmnt/qyya83.png`), 'several'],
+  ['lsigp-20[46]', prefecture, 'fetched'],
+  ['lsigp-\\d{3}', prefecture, 'once', 'the pattern was fetched for Miyagi'],
+  ['qyya82', at(`${AVIATION}/ajpn_cmnt/qyya82.png`), 'fetched', 'its times: one sheet, and those of QYYA83'],
+  ['qyya83', at(`${AVIATION}/ajpn_cmnt/qyya83.png`), 'fetched'],
   ['qyya86', at(`${AVIATION}/ajpn_cmnt/qyya86-0.png`), 'once'],
-  ['qgma98', (chart) => unscheduled(chart, 'sigmet/QGMA98.png'), 'once'],
-  ['qmcd98-rjfk', aerodrome, 'fetched'],
-  ['qmcd98-rjss', aerodrome, 'several'],
+  ['qgma98', sigmet, 'fetched'],
+  ['qmcd98-(rjfk|rjss)', aerodrome, 'fetched'],
   ['qmcd98-rjs[fnciyk]', aerodrome, 'once'],
   ['qmcd98-\\w{4}', aerodrome, 'inferred', 'the pattern was fetched for RJFK'],
   ['wanlf1\\d\\d', airAnalysis, 'several'],

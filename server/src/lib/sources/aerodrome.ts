@@ -19,8 +19,9 @@ export function aerodrome(chart: ChartDef): Source {
   /** Null where they are not of one issue. */
   function issueOfBoth(first: SeenFile, second: SeenFile | null | undefined): Issue | null {
     const time = writtenAt(first)
-    if (!second?.written || Math.abs(second.written - time) > TOGETHER) return null
-    return issueOf(chart, { time, published: Math.max(time, second.written), identity: [first.digest, second.digest] })
+    const secondTime = second?.stated ?? second?.written
+    if (!second || !secondTime || Math.abs(secondTime - time) > TOGETHER) return null
+    return issueOf(chart, { time, published: Math.max(time, secondTime), identity: [first.digest, second.digest] })
   }
 
   async function download(reader: SourceReader, first: SourceFile, issue: Issue): Promise<RenderJob> {

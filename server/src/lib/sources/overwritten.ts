@@ -1,83 +1,81 @@
-// Addresses that each new issue overwrites, and that only `Last-Modified` and the timetable can date.
-import { DAY, HOUR, latestAt, MINUTE, toIso, toMillis, usualTimes } from '@chart-viewer/core'
-import type { ChartDef, Issue, IssueTimes, Run } from '@chart-viewer/core'
+// Addresses that each new issue overwrites, so that only the file and the timetable can date it.
+import { DAY, HOUR, latestAt, MINUTE, spacing, toIso, toMillis } from '@chart-viewer/core'
+import type { ChartDef, IssueTimes, Run } from '@chart-viewer/core'
 
+import { earliestOf, runOf, timingOf } from './runs'
 import { issueOf, type IssueFacts, type Listed, type Source } from './source'
-import { writtenAt, type SourceFile, type SourceReader } from './source-reader'
+import { publishedAt, writtenAt, type SeenFile, type SourceFile, type SourceReader } from './source-reader'
 
 /** A slot is read a little before its run can be out, so that the old run's bytes are known when they are replaced. */
 const FIRST_LOOK = 15 * MINUTE
-/** A site's files are all rewritten within this when it is redeployed. */
-const ONE_REDEPLOY = 10 * MINUTE
-const PUBLISHED: IssueTimes = { basis: 'published', valid: [] }
 
-/** Gives an issue's time, and what it means, from the moment at which its file was written. */
-export type Dating = (written: number) => Pick<IssueFacts, 'time' | 'times'>
+type Label = Pick<IssueFacts, 'time' | 'times'>
+type Dating = (file: SeenFile) => Label
 
-const byPublication: Dating = (written) => ({ time: written, times: PUBLISHED })
+function byPublication(file: SeenFile, valid: IssueTimes['valid'] = []): Label {
+  return { time: writtenAt(file), times: { basis: 'published', valid } }
+}
 
-/** A file written between `from` and `to` after a multiple of `period` belongs to it. Any other is only "published". */
-export const byTimetable =
-  (
-    period: number,
-    [from, to]: [number, number],
-    dateOf: (base: number, written: number) => ReturnType<Dating>,
-  ): Dating =>
-  (written) => {
-    const base = latestAt(0, period, written - from)
-    return written - base <= to ? dateOf(base, written) : byPublication(written)
-  }
+const byRun = (file: SeenFile, run: number | null): Label => (run === null ? byPublication(file) : { time: run })
 
-function listFile(chart: ChartDef, file: SourceFile, dating: Dating): Listed {
-  const published = writtenAt(file)
-  const issue = issueOf(chart, { ...dating(published), published, identity: file.digest })
+const runsOf = ({ schedule }: ChartDef): Run[] => ('runs' in schedule ? schedule.runs : [])
+
+function listFile(chart: ChartDef, file: SourceFile, label: Label): Listed {
+  const issue = issueOf(chart, { ...label, published: publishedAt(file), identity: file.digest })
   return { issue, files: async () => ({ document: await file.bytes() }) }
 }
 
 /** One address. */
-export const fixed = (chart: ChartDef, address: string, dating = byPublication): Source => ({
+export const fixed = (chart: ChartDef, address: string, dating: Dating = byPublication): Source => ({
   kind: 'fixed',
   address,
-  list: async (reader) => [listFile(chart, await reader.look(address), dating)],
+  async list(reader) {
+    const file = await reader.look(address)
+    return [listFile(chart, file, dating(file))]
+  },
 })
+
+/** One address for all of a chart's evenly spaced runs. */
+export const fixedRuns = (chart: ChartDef, address: string): Source =>
+  fixed(chart, address, (file) => byRun(file, runOf(file, runsOf(chart)[0]!, spacing(chart.schedule), ['onTime'])))
+
+/** A sheet that prints no base time, and is valid at the next of its hours. An amendment's valid time is not known. */
+export const fixedValidAtNext = (chart: ChartDef, address: string): Source =>
+  fixed(chart, address, (file) => {
+    const period = spacing(chart.schedule)
+    const { run, phase } = timingOf(writtenAt(file), { at: 0, delay: runsOf(chart)[0]!.at }, period)
+    return byPublication(file, phase === 'onTime' ? [toIso(run + period)] : [])
+  })
 
 interface Slot extends Run {
   address: string
 }
 
-/**
- * An address for each run hour, `{HH}`. No run is out until `earliest` after its hour. A redeploy of the site shows in
- * the slot of the run before or, for a chart with one slot, in `witness`: a file written at another time of day.
- */
-export function slots(chart: ChartDef, address: string, earliest: number, witness?: string): Source {
-  const all = ('runs' in chart.schedule ? chart.schedule.runs : []).map((run): Slot => ({
+/** An address for each run hour, `{HH}`, which holds yesterday's run until today's is out. */
+export function slots(chart: ChartDef, address: string): Source {
+  const all = runsOf(chart).map((run): Slot => ({
     ...run,
     address: address.replace('{HH}', String(run.at / HOUR).padStart(2, '0')),
   }))
 
-  /** Bytes that were not seen to arrive, while their run may still be to come, can be yesterday's, rewritten. */
-  async function isDoubtful(reader: SourceReader, slot: Slot, file: SourceFile, run: number): Promise<boolean> {
-    const other = all.length > 1 ? all.at(all.indexOf(slot) - 1)?.address : witness
-    if (!other || (file.replacedAfter ?? 0) > run || file.firstSeen > run + slot.delay + HOUR) return false
-    const rewritten = (await reader.look(other).catch(() => null))?.lastModified ?? 0
-    return rewritten > writtenAt(file) - ONE_REDEPLOY
-  }
-
-  async function listSlot(reader: SourceReader, slot: Slot, newest?: Issue): Promise<Listed | null> {
+  async function listSlot(reader: SourceReader, slot: Slot): Promise<Listed | null> {
     const file = await reader.look(slot.address)
-    const time = latestAt(slot.at, DAY, writtenAt(file) - earliest - 1)
-    if (newest?.issueTimeUtc !== toIso(time) && (await isDoubtful(reader, slot, file, time))) {
-      return all.length > 1 ? null : listFile(chart, file, byPublication)
+    const run = runOf(file, slot, DAY, ['onTime', 'late'])
+    if (run === null && file.stated == null && all.length > 1) {
+      // It may be yesterday's, rewritten, and so older than the other slot. It is shown once nothing better has come.
+      const timing = timingOf(writtenAt(file), slot, DAY)
+      if (timing.phase === 'tooSoon' || reader.now() < timing.run + slot.delay) return null
     }
-    return listFile(chart, file, () => ({ time, times: usualTimes(chart, toIso(time)) }))
+    return listFile(chart, file, byRun(file, run))
   }
 
   return {
     kind: 'slot',
     address,
-    early: Math.max(...all.map(({ delay }) => delay)) - earliest,
+    // Watching eight runs a day from their earliest would cost the source too many requests.
+    early: all.length > 2 ? 0 : Math.max(...all.map((slot) => slot.delay - earliestOf(slot))),
     async list(reader, newest) {
-      const expected = (slot: Slot): number => latestAt(slot.at, DAY, reader.now() - earliest + FIRST_LOOK)
+      const expected = (slot: Slot): number => latestAt(slot.at, DAY, reader.now() - earliestOf(slot) + FIRST_LOOK)
       const [latest, ...earlier] = all.toSorted((a, b) => expected(b) - expected(a))
       const listed: Listed[] = []
       const isBetterThanKnown = (slot: Slot): boolean =>
@@ -86,7 +84,7 @@ export function slots(chart: ChartDef, address: string, earliest: number, witnes
         )
       for (const slot of [latest!, ...earlier]) {
         if (slot !== latest && !isBetterThanKnown(slot)) break
-        const entry = await reader.tolerate(listSlot(reader, slot, newest))
+        const entry = await reader.tolerate(listSlot(reader, slot))
         if (entry) listed.push(entry)
       }
       return listed

@@ -1,15 +1,21 @@
-// How a source reads its files during one check. Headers do not re-date a file: bytes keep the date they first had.
-import { MINUTE } from '@chart-viewer/core'
+// How a source reads its files during one check. A file is dated by the time that it states, or else by the first
+// `Last-Modified` that came with its bytes. Later headers do not re-date it.
+import { DAY, MINUTE } from '@chart-viewer/core'
 import * as z from 'zod/mini'
 
 import { ApiError, isApiError } from '../errors'
 import { invalidSource, parseJson, PATIENCE } from '../upstream/upstream'
 import type { Download, RequestOptions, Upstream } from '../upstream/upstream'
 import { digestOf } from './source'
+import { statedTime } from './stated-time'
 
 /** How far the source's clock may run ahead of the server's. */
 export const CLOCK_SKEW = 2 * MINUTE
 const FILES_REMEMBERED = 48
+/** A stated time older than this comes from a template or an unset clock. */
+const OLDEST_STATED = 365 * DAY
+/** A file reaches the site within this of its making. */
+const LONGEST_UPLOAD = 30 * MINUTE
 
 const moment = z.nullable(z.number())
 
@@ -17,7 +23,9 @@ const moment = z.nullable(z.number())
 export const seenFileSchema = z.object({
   address: z.string(),
   digest: z.string(),
-  /** When these bytes were written: the first believable `Last-Modified` that came with them. */
+  /** When the file says that it was made. Missing where its bytes have yet to be read for that. */
+  stated: z.optional(moment),
+  /** The first believable `Last-Modified` that came with these bytes. */
   written: moment,
   /** The headers as they were last sent. */
   lastModified: moment,
@@ -34,10 +42,18 @@ export interface SourceFile extends SeenFile {
   bytes: () => Promise<Buffer>
 }
 
-export function writtenAt({ address, written, lastModified }: SeenFile): number {
-  if (written !== null) return written
+export function writtenAt({ address, stated, written, lastModified }: SeenFile): number {
+  const time = stated ?? written
+  if (time !== null) return time
   const fault = lastModified === null ? 'no Last-Modified' : 'a Last-Modified in the future'
   throw invalidSource(address, `${fault}, so the chart cannot be dated`)
+}
+
+/** When the file reached the site. A header from long after its making is a redeploy's. */
+export function publishedAt(file: SeenFile): number {
+  const made = writtenAt(file)
+  const upload = (file.written ?? made) - made
+  return upload > 0 && upload <= LONGEST_UPLOAD ? made + upload : made
 }
 
 export class SourceReader {
@@ -91,24 +107,37 @@ export class SourceReader {
     })
   }
 
+  private lastAt(address: string): SeenFile | undefined {
+    return this.seen.find((file) => file.address === address)
+  }
+
   private async lookOnce(address: string, spare: number): Promise<SourceFile> {
-    const last = this.seen.find((file) => file.address === address)
+    const last = this.lastAt(address)
+    const isRead = last?.stated !== undefined && (last.stated ?? last.written) !== null
     // A date in the future would make every later file look unchanged.
-    const unless = last && last.written !== null && (last.lastModified ?? 0) <= last.lastSeen ? last : undefined
+    const unless = isRead && (last.lastModified ?? 0) <= last.lastSeen ? last : undefined
     const download = await this.get(address, { unless, spare })
-    const file = this.remember(unless && download.isUnchanged ? unless : this.identify(address, download, last))
+    const file = this.remember(
+      unless && download.isUnchanged
+        ? { ...unless, lastModified: download.lastModified ?? unless.lastModified }
+        : await this.identify(address, download),
+    )
     return { ...file, bytes: async () => (download.isUnchanged ? this.downloadAgain(file) : download.bytes) }
   }
 
-  private identify(address: string, { bytes, lastModified, etag }: Download, last: SeenFile | undefined): SeenFile {
+  private async identify(address: string, { bytes, lastModified, etag }: Download): Promise<SeenFile> {
     const now = this.now()
     const digest = digestOf(bytes)
-    const known = this.seen.find((file) => file.digest === digest)
+    const known = this.seen.find((file) => file.address === address && file.digest === digest)
+    const firstSeen = known?.firstSeen ?? now
+    const stated = await statedTime(bytes)
+    const isSensible = stated !== null && stated <= firstSeen + CLOCK_SKEW && stated > firstSeen - OLDEST_STATED
     // A date that was once in the future stays no date when the clock reaches it.
     const isBelievable =
       lastModified !== null && lastModified <= now + CLOCK_SKEW && lastModified !== known?.lastModified
     return {
-      ...(known ?? { digest, firstSeen: now, replacedAfter: last?.lastSeen ?? null }),
+      ...(known ?? { digest, firstSeen, replacedAfter: this.lastAt(address)?.lastSeen ?? null }),
+      stated: isSensible ? Math.min(stated, firstSeen) : null,
       written: known?.written ?? (isBelievable ? Math.min(lastModified, now) : null),
       address,
       lastModified,
@@ -128,8 +157,7 @@ export class SourceReader {
     const download = await this.get(address)
     if (digestOf(download.bytes) === digest) return download.bytes
     // What was seen before may have been part of a file, sent under the whole file's headers.
-    const last = this.seen.find((file) => file.address === address)
-    this.remember(this.identify(address, download, last))
+    this.remember(await this.identify(address, download))
     throw new ApiError('not_published', `The source is rewriting this file (${address}).`)
   }
 }

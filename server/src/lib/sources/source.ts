@@ -11,7 +11,10 @@ import type { SourceReader } from './source-reader'
 /** An issue that is one file. Plain data, so that any process can fetch a past issue when a reader asks for it. */
 export const documentSchema = z.object({
   address: z.string(),
-  /** The file is this issue's only if it was written between these moments. */
+  /** A file that states its time of making is this issue's only if that is between these moments. */
+  madeFrom: z.optional(z.number()),
+  madeTo: z.optional(z.number()),
+  /** The same for the `Last-Modified` of a file that states none. */
   writtenFrom: z.optional(z.number()),
   writtenTo: z.optional(z.number()),
   /** A surface chart's index picture, which also stands in while the file cannot be had. */

@@ -1,7 +1,8 @@
 // The yellow sand forecast: the noon frames of one run, on one sheet.
-import { formatTime, HOUR, type ChartDef } from '@chart-viewer/core'
+import { formatDay, formatTime, HOUR, MINUTE, type ChartDef } from '@chart-viewer/core'
 
-import type { Frame } from '../render/job'
+import { ApiError } from '../errors'
+import type { Frame, Legend } from '../render/job'
 import { DATA } from '../upstream/hosts'
 import { invalidSource } from '../upstream/upstream'
 import { composedSheet } from './composed'
@@ -14,6 +15,8 @@ const INDEX = `${FOLDER}/list_js/s_jpjp_list.js`
 const MAX_FRAMES = 6
 /** Runs are a day apart, and one run's files are written within minutes. */
 const ONE_RUN = 3 * HOUR
+/** For this long after a run's first frame, the sheet before stands while the other frames arrive. */
+const STILL_ARRIVING = 30 * MINUTE
 
 interface FrameFile {
   address: string
@@ -31,12 +34,18 @@ export function noonFrames(script: string): FrameFile[] {
   })
 }
 
-async function newestRun(reader: SourceReader): Promise<DatedFile[]> {
+async function lookAtFrames(reader: SourceReader): Promise<DatedFile[]> {
   const frames = noonFrames(await reader.text(INDEX))
   if (frames.length === 0) throw invalidSource(INDEX, 'a list without noon frames')
-  const files = await Promise.all(frames.map(async (frame) => ({ ...frame, ...(await reader.look(frame.address)) })))
-  const newest = Math.max(...files.map(writtenAt))
-  return files.filter((file) => newest - writtenAt(file) < ONE_RUN)
+  return Promise.all(frames.map(async (frame) => ({ ...frame, ...(await reader.look(frame.address)) })))
+}
+
+function leftOutNote(frames: FrameFile[]): Legend | undefined {
+  if (frames.length === 0) return undefined
+  const [en, ja] = (['en', 'ja'] as const).map((language) =>
+    frames.map(({ valid }) => formatDay(valid, 'JST', language)).join(', '),
+  )
+  return { title: `Left out, as not yet renewed: ${en} / 未更新のため省略：${ja}`, swatches: [] }
 }
 
 const frameOf = async ({ valid, bytes }: DatedFile): Promise<Frame> => ({
@@ -47,9 +56,21 @@ const frameOf = async ({ valid, bytes }: DatedFile): Promise<Frame> => ({
 export const yellowSand = (chart: ChartDef): Source => ({
   kind: 'index',
   address: INDEX,
-  async list(reader) {
-    const run = await newestRun(reader)
-    const issue = issueOf(chart, { time: Math.min(...run.map(writtenAt)), identity: run.map(({ digest }) => digest) })
-    return [{ issue, files: async () => composedSheet(chart, await Promise.all(run.map(frameOf))) }]
+  async list(reader, inHand) {
+    const files = await lookAtFrames(reader)
+    const runFrom = Math.max(...files.map(writtenAt)) - ONE_RUN
+    const time = Math.min(...files.map(writtenAt).filter((written) => written > runFrom))
+    // A frame without dust can be written again with yesterday's bytes, so only its header shows that it is renewed.
+    const run = files.filter((file) => Math.max(writtenAt(file), file.lastModified ?? 0) > runFrom)
+    const leftOut = files.filter((file) => !run.includes(file))
+    if (leftOut[0]) {
+      // As a failure, it is looked for again soon.
+      reader.problem ??= new ApiError('not_published', `A frame is still of the run before (${leftOut[0].address}).`)
+      if (inHand && reader.now() - time < STILL_ARRIVING) return []
+    }
+    const issue = issueOf(chart, { time, identity: run.map(({ digest }) => digest) })
+    return [
+      { issue, files: async () => composedSheet(chart, await Promise.all(run.map(frameOf)), leftOutNote(leftOut)) },
+    ]
   },
 })
