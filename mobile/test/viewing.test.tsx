@@ -4,6 +4,7 @@ import { Image } from 'expo-image'
 import { router } from 'expo-router'
 import * as fc from 'fast-check'
 import { PixelRatio, Platform, StyleSheet } from 'react-native'
+import { getAnimatedStyle } from 'react-native-reanimated'
 
 import { http } from '@/lib/api/client'
 import { usedTrials } from '@/lib/plan/trials'
@@ -105,6 +106,22 @@ describe('the viewer', () => {
     expect(screen.getByTestId('times-failure')).toHaveTextContent(/Only the times saved on this device/)
     await press(`time-${TWELVE_BEFORE}`)
     expect(await drawn()).toEqual([`asas ${TWELVE_BEFORE}`])
+  })
+
+  test('on Android a sheet and its small copy never show together, which would darken a translucent layer', async () => {
+    await start({}, '/overlay')
+    await layOutPanes()
+    const opacities = () =>
+      ['full-copy', 'small-copy'].flatMap((id) =>
+        inside('scene-layer')
+          .queryAllByTestId(id)
+          .map((view) => getAnimatedStyle(view).opacity),
+      )
+    if (Platform.OS !== 'android') return expect(opacities()).toEqual([])
+    expect(opacities()).toEqual([1, 0])
+    act(() => within(inside('scene-layer').getByTestId('small-copy')).UNSAFE_getByType(Image).props.onDisplay())
+    await settle()
+    expect(opacities()).toEqual([0, 1])
   })
 
   test('a sheet is decoded whole, and in an overlay no view is larger than its picture', async () => {

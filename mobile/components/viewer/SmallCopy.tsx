@@ -1,5 +1,5 @@
 // Android draws a bitmap with no mipmaps, so a sheet's thin lines break up until it is magnified.
-import { createContext, use, type ReactNode } from 'react'
+import { createContext, use, useState, type ReactNode } from 'react'
 import { Platform, StyleSheet } from 'react-native'
 import Animated, { useAnimatedStyle } from 'react-native-reanimated'
 
@@ -18,26 +18,37 @@ interface Props {
   uri: string
   /** The picture's size on screen before any zoom, over its size in layout. */
   drawnAt: number
+  /** The full picture. */
+  children: ReactNode
 }
 
-/** Lies over the sheet while it is small on screen. */
+/** Takes the place of the full picture while that is small on screen. */
 export function SmallCopy(props: Props): ReactNode {
   const zoom = use(SurfaceZoom)
-  return Platform.OS === 'android' && zoom && <Copy {...props} zoom={zoom} />
+  return Platform.OS === 'android' && zoom ? <Copy {...props} zoom={zoom} /> : props.children
 }
 
-function Copy({ uri, drawnAt, zoom }: Props & { zoom: Zoom }): ReactNode {
+// Only one of the two shows at a time. Android fades each child of a translucent view separately, so together they
+// would make a 50% overlay 75%. `needsOffscreenAlphaCompositing` would mend that, but blurs the layer under zoom.
+function Copy({ uri, drawnAt, zoom, children }: Props & { zoom: Zoom }): ReactNode {
+  const [isLoaded, setIsLoaded] = useState(false)
   const share = drawnAt * DETAIL
   const side = `${share * 100}%` as const
-  const shown = useAnimatedStyle(() => ({ opacity: zoom.get().scale < GIVES_WAY_AT ? 1 : 0 }))
+  const full = useAnimatedStyle(() => ({ opacity: isLoaded && zoom.get().scale < GIVES_WAY_AT ? 0 : 1 }))
+  const small = useAnimatedStyle(() => ({ opacity: isLoaded && zoom.get().scale < GIVES_WAY_AT ? 1 : 0 }))
   return (
-    <Animated.View
-      testID="small-copy"
-      style={[styles.copy, { width: side, height: side, transform: [{ scale: 1 / share }] }, shown]}
-    >
-      {/* `contain` decodes at the view's size, averaging as it goes. */}
-      <Bitmap uri={uri} contentFit="contain" />
-    </Animated.View>
+    <>
+      <Animated.View testID="full-copy" style={[StyleSheet.absoluteFill, full]}>
+        {children}
+      </Animated.View>
+      <Animated.View
+        testID="small-copy"
+        style={[styles.copy, { width: side, height: side, transform: [{ scale: 1 / share }] }, small]}
+      >
+        {/* `contain` decodes at the view's size, averaging as it goes. */}
+        <Bitmap uri={uri} contentFit="contain" onDisplay={() => setIsLoaded(true)} />
+      </Animated.View>
+    </>
   )
 }
 

@@ -1,6 +1,6 @@
-// A browser shrinks pictures well. This twin also keeps the animation library out of the code that comes before Home.
-import { createContext } from 'react'
+// A browser scales a picture down well, so it needs no small copy.
+import { createContext, type ReactNode } from 'react'
 
 export const SurfaceZoom = createContext(null)
 
-export const SmallCopy = (): null => null
+export const SmallCopy = ({ children }: { children: ReactNode }): ReactNode => children

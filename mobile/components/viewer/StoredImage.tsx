@@ -1,5 +1,5 @@
 // Draws a stored file. Keyed by its path, so that one picture never lingers under the next one's label.
-import { Fragment, useCallback, type ReactNode } from 'react'
+import { useCallback, type ReactNode } from 'react'
 
 import { forgetImage } from '@/lib/charts/imageCache'
 import { noteFailedWrite } from '@/lib/storage/disk'
@@ -18,10 +18,11 @@ export function StoredImage({ path, contentFit = 'fill', drawnAt = 1, onDisplay 
   const forget = useCallback(() => void forgetImage(path).catch(noteFailedWrite), [path])
   const { uri } = useFileUri(path, forget)
   if (!uri) return null
+  const bitmap = <Bitmap key={path} uri={uri} contentFit={contentFit} onDisplay={onDisplay} />
+  if (contentFit !== 'fill') return bitmap
   return (
-    <Fragment key={path}>
-      <Bitmap uri={uri} contentFit={contentFit} onDisplay={onDisplay} />
-      {contentFit === 'fill' && <SmallCopy uri={uri} drawnAt={drawnAt} />}
-    </Fragment>
+    <SmallCopy key={path} uri={uri} drawnAt={drawnAt}>
+      {bitmap}
+    </SmallCopy>
   )
 }
