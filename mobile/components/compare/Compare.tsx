@@ -16,20 +16,22 @@ import { TimePicker } from '@/components/viewer/TimePicker'
 import { useComparison } from '@/lib/compare/useComparison'
 import { useWords } from '@/lib/i18n/language'
 import { useSpendTrial } from '@/lib/viewer/trialVisit'
-import { useZoom } from '@/lib/viewer/useZoom'
+import { useHandedZoom } from '@/lib/viewer/useZoom'
 import { hoursApart } from '@/lib/viewer/wording'
 
 import { DividedCharts } from './DividedCharts'
 import { Panes, SideBySide } from './Panes'
 
+const NO_PICTURE = { width: 0, height: 0 }
+
 export function Compare({ chart, time }: { chart: ChartDef; time: string | undefined }): ReactNode {
   const { t, language } = useWords()
   const [wantsDivider, setWantsDivider] = useState(false)
   const [isPicking, setIsPicking] = useState(false)
-  const zoom = useZoom()
   // Held here, since the divided view goes while another earlier chart loads.
   const divider = useSharedValue(0.5)
   const { latest, earlier, choices, latestTime, earlierTime } = useComparison(chart, time)
+  const zoom = useHandedZoom(latest.image ?? earlier.image ?? NO_PICTURE)
   const both = latest.image && earlier.image && { latest: latest.image, earlier: earlier.image }
   useSpendTrial('compare', both !== undefined)
 

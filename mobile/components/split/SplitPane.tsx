@@ -12,22 +12,22 @@ import { Credit } from '@/components/viewer/Credit'
 import { useViewerParts } from '@/components/viewer/useViewerParts'
 import { space } from '@/constants/theme'
 import { useWords } from '@/lib/i18n/language'
-import { useZoom } from '@/lib/viewer/useZoom'
+import type { Zoom } from '@/lib/viewer/useZoom'
 
 import { ChartChooser } from './ChartChooser'
 
 interface Props {
   chart: ChartDef
   time: string | undefined
+  zoom: Zoom
   onChange: (chartId: string, time?: string) => void
   testID: string
 }
 
-export function SplitPane({ chart, time, onChange, testID }: Props): ReactNode {
+export function SplitPane({ chart, time, zoom, onChange, testID }: Props): ReactNode {
   const { t, language } = useWords()
   const { state, actionsWith, timePicker } = useViewerParts(chart, time, (chosen) => onChange(chart.id, chosen))
   const [isChoosing, setIsChoosing] = useState(false)
-  const zoom = useZoom()
   const name = chartLabel(chart, language)
   return (
     <View testID={testID} style={styles.pane}>

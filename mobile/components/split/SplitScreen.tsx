@@ -12,6 +12,8 @@ import { space } from '@/constants/theme'
 import { useWords } from '@/lib/i18n/language'
 import { useReadablePins } from '@/lib/pins/readable'
 import { useCanSplit } from '@/lib/split/useCanSplit'
+import { useZoom } from '@/lib/viewer/useZoom'
+import { WHOLE_VIEW } from '@/lib/viewer/zoomMath'
 
 import { SplitPane } from './SplitPane'
 
@@ -39,6 +41,12 @@ function Split(): ReactNode {
     return { left, right: usual.find((id) => id !== left) }
   })
   const idOf = (side: Side): string => String(params[side] || first[side])
+  // Held here, since the panes go while a small tablet is turned upright.
+  const zooms = { left: useZoom(), right: useZoom() }
+  function change(side: Side, id: string, time?: string): void {
+    if (id !== idOf(side)) zooms[side].set(WHOLE_VIEW)
+    router.setParams({ [side]: id, [`${side}Time`]: time })
+  }
   const unknown = SIDES.map(idOf).find((id) => !findChart(id))
   if (unknown) return <NotFound chartId={unknown} />
   if (!canSplit) return <NotOffered title={t('split.title')} reason={t('split.tooNarrow')} />
@@ -55,7 +63,8 @@ function Split(): ReactNode {
             testID={`split-${side}`}
             chart={charts[index]!}
             time={params[`${side}Time`] || undefined}
-            onChange={(id, time) => router.setParams({ [side]: id, [`${side}Time`]: time })}
+            zoom={zooms[side]}
+            onChange={(id, time) => change(side, id, time)}
           />
         ))}
       </View>

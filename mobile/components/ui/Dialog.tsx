@@ -1,5 +1,5 @@
 // A panel over the screen: from the bottom on a phone, centred on a tablet. Mount it to open it.
-import type { ReactNode } from 'react'
+import type { ReactNode, Ref } from 'react'
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
@@ -17,10 +17,12 @@ interface Props {
   children: ReactNode
   /** Stays in view under the scrolling content. */
   footer?: ReactNode
+  /** For content that scrolls itself into view. */
+  scrollRef?: Ref<ScrollView>
   testID?: string
 }
 
-export function Dialog({ title, onClose, children, footer, testID }: Props): ReactNode {
+export function Dialog({ title, onClose, children, footer, scrollRef, testID }: Props): ReactNode {
   const { t } = useWords()
   const insets = useSafeAreaInsets()
   const isTablet = useIsTablet()
@@ -41,7 +43,12 @@ export function Dialog({ title, onClose, children, footer, testID }: Props): Rea
             </Text>
             <IconButton icon="close" label={t('common.close')} repeats={false} onPress={onClose} testID="sheet-close" />
           </View>
-          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            ref={scrollRef}
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
             {children}
           </ScrollView>
           {footer && <View style={styles.footer}>{footer}</View>}

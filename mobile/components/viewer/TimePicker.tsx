@@ -1,7 +1,7 @@
 // The Time Picker. Offline it lists the cached times, and says so.
 import { formatTime } from '@chart-viewer/core'
-import type { ReactNode } from 'react'
-import { StyleSheet } from 'react-native'
+import { useRef, type ReactNode } from 'react'
+import { StyleSheet, type LayoutChangeEvent, type ScrollView } from 'react-native'
 
 import { Button } from '@/components/ui/Button'
 import { Card } from '@/components/ui/Card'
@@ -29,6 +29,7 @@ export function TimePicker({ title, choices, chosen, before, onChoose, onClose }
   const { t, language } = useWords()
   const { isListed, failure, retry } = choices
   const times = choices.times.filter((time) => !before || time < before)
+  const scroller = useRef<ScrollView>(null)
   const newest = before ?? times[0]
 
   function ageOf(time: string): string {
@@ -36,8 +37,15 @@ export function TimePicker({ title, choices, chosen, before, onChoose, onClose }
     return t(isListed ? 'viewer.latest' : 'viewer.newestCached')
   }
 
+  /** Leaves the row before the chosen one in view, to show that the list goes on above. */
+  function scrollToChosen({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    const rowsAbove = times.indexOf(chosen ?? '') - 1
+    if (rowsAbove > 0)
+      scroller.current?.scrollTo({ y: layout.y + (layout.height * rowsAbove) / times.length, animated: false })
+  }
+
   return (
-    <Dialog title={title} onClose={onClose} testID="time-picker">
+    <Dialog title={title} onClose={onClose} scrollRef={scroller} testID="time-picker">
       {failure && (
         <>
           <Text size="small" tone="quiet" testID="times-failure">
@@ -47,7 +55,7 @@ export function TimePicker({ title, choices, chosen, before, onChoose, onClose }
         </>
       )}
       {times.length > 0 && (
-        <Card flush role="radiogroup" aria-label={title}>
+        <Card flush role="radiogroup" aria-label={title} onLayout={scrollToChosen}>
           {times.map((time) => (
             <Row
               key={time}

@@ -9,7 +9,7 @@ import { useWords } from '@/lib/i18n/language'
 import { useRefusal, withAccess } from '@/lib/plan/access'
 import { useIsPro } from '@/lib/plan/entitlement'
 import { plainScene } from '@/lib/viewer/scene'
-import type { Zoom } from '@/lib/viewer/useZoom'
+import { handViewOn, type Zoom } from '@/lib/viewer/useZoom'
 
 import { Action } from './ActionBar'
 import { AnnotateAction } from './AnnotateAction'
@@ -33,9 +33,10 @@ export function ViewerActions({ chart, image, zoom, time, onTimes }: Props): Rea
   const overlay = (): void =>
     withAccess({ action: 'overlay' }, () => router.navigate({ pathname: '/overlay', params: { chart: id, time } }))
   const compare = (): void =>
-    withAccess({ action: 'compare', chartId: id }, () =>
-      router.navigate({ pathname: '/compare/[id]', params: { id, time } }),
-    )
+    withAccess({ action: 'compare', chartId: id }, () => {
+      if (image) handViewOn(zoom, image)
+      router.navigate({ pathname: '/compare/[id]', params: { id, time } })
+    })
   return (
     <>
       {chart.supportsPast && (
