@@ -1,6 +1,13 @@
 // How every call reaches the backend: the install token, the time limit, and one re-registration on a 401.
 import { installReplySchema } from '@chart-viewer/core'
-import { create, getAdapter, isAxiosError, type AxiosRequestConfig, type AxiosResponse } from 'axios'
+import {
+  create,
+  getAdapter,
+  isAxiosError,
+  type AxiosRequestConfig,
+  type AxiosResponse,
+  type InternalAxiosRequestConfig,
+} from 'axios'
 import type * as z from 'zod/mini'
 
 import { secrets } from '@/lib/platform/secrets'
@@ -12,9 +19,20 @@ import { fetchInParts } from './fetchInParts'
 /** How long a transfer may go without progress. One that is moving is never cut off. */
 export const STALL_LIMIT = 15_000
 
+declare module 'axios' {
+  interface AxiosRequestConfig {
+    /** A file with the same bytes as `data`. A phone sends that, since it would turn `data` into base64 in JavaScript. */
+    dataUri?: string
+  }
+}
+
+function sendWhole({ dataUri, ...config }: InternalAxiosRequestConfig): Promise<AxiosResponse> {
+  return getAdapter('xhr')(dataUri ? { ...config, data: { uri: dataUri } } : config)
+}
+
 export const http = create({
   baseURL: `${serverAddress.replace(/\/+$/, '')}/api`,
-  adapter: (config) => (config.onPart ? fetchInParts(config) : getAdapter('xhr')(config)),
+  adapter: (config) => (config.onPart ? fetchInParts(config) : sendWhole(config)),
 })
 
 async function whileMoving<T>({ signal, ...config }: AxiosRequestConfig): Promise<AxiosResponse<T>> {
