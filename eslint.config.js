@@ -28,7 +28,6 @@ const LIB_FLOORS = [
   ['platform'],
 ]
 const COMPONENT_FLOORS = [
-  ['browser'],
   ['home', 'reports', 'settings', 'overlay', 'compare', 'split', 'weather'],
   ['catalogue', 'export', 'sync', 'offline'],
   ['ink'],

@@ -3,6 +3,6 @@ module.exports = (api) =>
     ? {
         presets: [['babel-preset-expo', { worklets: false, reanimated: false }]],
         // A browser has no second runtime to give a worklet's source to.
-        plugins: ['./plugins/laterScreens', ['react-native-worklets/plugin', { omitNativeOnlyData: true }]],
+        plugins: [['react-native-worklets/plugin', { omitNativeOnlyData: true }]],
       }
     : { presets: ['babel-preset-expo'] }

@@ -4,6 +4,14 @@ const project = (platform) => {
   return {
     ...preset,
     displayName: platform,
+    // The app's own code goes through React Compiler, as it does in a build. The first pattern that matches wins.
+    transform: {
+      'mobile[/\\\\](app|components|lib)[/\\\\].*\\.tsx?$': [
+        'babel-jest',
+        { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+      ],
+      ...preset.transform,
+    },
     testMatch: ['<rootDir>/test/**/*.test.ts?(x)'],
     resolver: '<rootDir>/test/support/resolver.js',
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],

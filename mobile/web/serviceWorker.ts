@@ -10,8 +10,9 @@ declare const self: ServiceWorkerGlobalScope
 const OUTDATED = 'outdated'
 const PATIENCE = 4000
 
-// Files come one at a time, and each waits while a page is bringing charts.
-addPlugins([{ requestWillFetch: ({ request }) => navigator.locks.request(LINK_LOCK, async () => request) }])
+// A new release's files wait while a page is downloading charts. A first visit's are in the browser's cache already.
+if (self.registration.active)
+  addPlugins([{ requestWillFetch: ({ request }) => navigator.locks.request(LINK_LOCK, async () => request) }])
 
 const keptPage = (): ReturnType<typeof createHandlerBoundToURL> => createHandlerBoundToURL('/index.html')
 

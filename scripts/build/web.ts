@@ -1,7 +1,7 @@
 // The web app's build: Expo's export with its icons and service worker, compressed ahead of time, put where the launcher serves it.
 import { createHash } from 'node:crypto'
 import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises'
-import { basename, dirname, join } from 'node:path'
+import { dirname, join } from 'node:path'
 import { promisify } from 'node:util'
 import { brotliCompress, constants, gzip } from 'node:zlib'
 
@@ -14,17 +14,6 @@ import { APP_INPUTS, EXPO_ENV, ROOT, runTool, type Step } from './step'
 
 // Expo exports only to a folder inside the app.
 const DRAFT = join(ROOT, 'mobile', 'dist', 'web')
-
-/** Metro has the page load whatever two screens share. The app is given the list instead, to load after Home. */
-async function postponeScripts(): Promise<void> {
-  const file = join(DRAFT, 'index.html')
-  const page = await readFile(file, 'utf8')
-  const [tag, shared] = /<script src="([^"]*__common-[^"]*)" defer><\/script>/.exec(page) ?? []
-  if (!tag) throw new Error('The exported page does not load a shared script in the way that this build knows.')
-  const scripts = (await glob('_expo/**/*.js', { cwd: DRAFT })).map((path) => `/${path}`).sort()
-  const list = JSON.stringify([shared, ...scripts.filter((path) => !page.includes(path))])
-  await writeFile(file, page.replace(tag, `<script id="later-scripts" type="application/json">${list}</script>`))
-}
 
 const drawIcon = (size: number): Promise<unknown> =>
   sharp(join(ROOT, 'mobile', 'assets', 'icon.png'))
@@ -51,15 +40,15 @@ async function bundleServiceWorker(): Promise<void> {
 
 async function compress(file: string): Promise<void> {
   const bytes = await readFile(file)
-  // The top quality takes ten times as long, which only the script before Home is worth.
-  const params = { [constants.BROTLI_PARAM_QUALITY]: basename(file).startsWith('index-') ? 11 : 9 }
+  // The top quality takes ten times as long, for a tenth fewer bytes.
+  const params = { [constants.BROTLI_PARAM_QUALITY]: 9 }
   await writeFile(`${file}.br`, await promisify(brotliCompress)(bytes, { params }))
   await writeFile(`${file}.gz`, await promisify(gzip)(bytes, { level: 9 }))
 }
 
 async function exportWebApp(): Promise<void> {
   await runTool('mobile', 'expo', ['export', '--platform', 'web', '--output-dir', 'dist/web'], EXPO_ENV)
-  await Promise.all([postponeScripts(), drawIcon(192), drawIcon(512)])
+  await Promise.all([drawIcon(192), drawIcon(512)])
   await bundleServiceWorker()
   const files = await glob('**/*.{js,css,html,json,svg,ttf,ico}', { cwd: DRAFT, absolute: true, dot: true })
   await Promise.all(files.map(compress))

@@ -15,7 +15,7 @@ import { unpinEverywhere } from '@/lib/pins/actions'
 import { selectPins } from '@/lib/pins/editing'
 import { useReadableSet } from '@/lib/pins/readable'
 import { usePinnedIds, useShownIds } from '@/lib/pins/store'
-import { isLocked } from '@/lib/plan/access'
+import { useLockedIds } from '@/lib/plan/access'
 import { useIsPro } from '@/lib/plan/entitlement'
 
 interface Props {
@@ -89,7 +89,7 @@ export function LapseNotice(): ReactNode {
   const { t } = useWords()
   const isPro = useIsPro()
   const chartIds = usePinnedIds()
-  const locked = chartIds.filter(isLocked)
+  const locked = useLockedIds(chartIds)
   const isOverLimit = chartIds.length > FREE_PIN_LIMIT
   if (isPro || (locked.length === 0 && !isOverLimit)) return null
   const facts = [

@@ -1,21 +1,205 @@
-// Home's route.
-import { Stack } from 'expo-router'
-import type { ReactNode } from 'react'
-import { Platform } from 'react-native'
+// Home. It paints from disk before any request, so offline every tile keeps its last picture and date.
+import { clamp } from '@chart-viewer/core'
+import { BlurView } from 'expo-blur'
+import { LinearGradient } from 'expo-linear-gradient'
+import { router, Stack, useIsFocused } from 'expo-router'
+import { useEffect, useRef, useState, type ReactNode } from 'react'
+import { RefreshControl, StyleSheet, useWindowDimensions, View } from 'react-native'
+import Animated, { useAnimatedRef } from 'react-native-reanimated'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useStore } from 'zustand'
 
-import { usePlace } from '@/components/ui/Screen'
+import { SavedSummary } from '@/components/offline/SavedSummary'
+import { SetTabs } from '@/components/pins/SetTabs'
+import { Button } from '@/components/ui/Button'
+import { Card } from '@/components/ui/Card'
+import { Icon } from '@/components/ui/Icon'
+import { Notice } from '@/components/ui/Notice'
+import { Row } from '@/components/ui/Row'
+import { Screen } from '@/components/ui/Screen'
+import { Text } from '@/components/ui/Text'
+import { colors, space } from '@/constants/theme'
+import { useWords } from '@/lib/i18n/language'
+import { refreshPins, refreshPinsIfStale } from '@/lib/offline/refresh'
+import { stopEditing } from '@/lib/pins/editing'
+import { gridLayout, MARGIN, type GridLayout } from '@/lib/pins/gridLayout'
+import { chartsIn } from '@/lib/pins/sets'
+import type { Starter } from '@/lib/pins/starterSets'
+import { homeView, showSet, usePinnedIds, useSets, useShownSet } from '@/lib/pins/store'
+import { lightHaptic } from '@/lib/platform/haptics'
+import { useIsTablet } from '@/lib/platform/window'
 
-import { Home } from './Home'
+import { EditBar } from './EditBar'
+import { HomeHeader, LapseNotice } from './HomeHeader'
+import { PinGrid } from './PinGrid'
+import { SetsDialog } from './SetsDialog'
+import { StarterList } from './StarterSets'
 
-const HEADERLESS = { headerShown: false }
+function useGridLayout(): GridLayout {
+  const window = useWindowDimensions()
+  const insets = useSafeAreaInsets()
+  const width = window.width - insets.left - insets.right
+  const height = window.height - insets.top - insets.bottom
+  const fontScale = Math.min(window.fontScale, 2)
+  const hasTabs = useSets().length > 1
+  const isCompact = useStore(homeView, (view) => view.isCompact)
+  return gridLayout({ width, height, fontScale, hasTabs, isCompact })
+}
 
 export function HomeScreen(): ReactNode {
-  const place = usePlace()
+  const isFocused = useIsFocused()
+  const { t } = useWords()
+  const { top } = useSafeAreaInsets()
+  const set = useShownSet()
+  const chartIds = chartsIn(set)
+  const hasPins = usePinnedIds().length > 0
+  const isEmpty = chartIds.length === 0
+  const layout = useGridLayout()
+  const isWide = useIsTablet()
+  const [isRefreshing, setRefreshing] = useState(false)
+  const [dialog, setDialog] = useState<{ opensOn: Starter | null }>()
+
+  const scroller = useAnimatedRef<Animated.ScrollView>()
+  const place = useRef({ offset: 0, height: 0, headHeight: 0 })
+  const [hasScrolled, setScrolled] = useState(false)
+  function reveal(from: number, to: number): void {
+    const { offset, height, headHeight } = place.current
+    const highest = headHeight + from - top - MARGIN
+    const y = clamp(offset, headHeight + to + MARGIN - height, highest)
+    if (y !== offset) scroller.current?.scrollTo({ y: from === 0 && y < offset ? 0 : y })
+  }
+
+  // Edit mode ends on leaving Home, and with a set's last pin.
+  useEffect(() => stopEditing, [isFocused, isEmpty])
+  useEffect(() => {
+    if (isFocused) refreshPinsIfStale()
+  }, [isFocused])
+
+  function refresh(): void {
+    lightHaptic()
+    setRefreshing(true)
+    void refreshPins().finally(() => setRefreshing(false))
+  }
+
   return (
-    <>
-      <Stack.Screen options={HEADERLESS} />
-      {/* A browser's root draws Home over this route. */}
-      {Platform.OS !== 'web' && <Home {...place} />}
-    </>
+    <Screen title={t('pins.home')} footer={<EditBar />}>
+      <Stack.Screen options={{ headerShown: false }} />
+      <Animated.ScrollView
+        ref={scroller}
+        testID="home-scroll"
+        contentContainerStyle={styles.content}
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent }) => {
+          place.current.offset = nativeEvent.contentOffset.y
+          setScrolled(true)
+        }}
+        onLayout={({ nativeEvent }) => (place.current.height = nativeEvent.layout.height)}
+        refreshControl={
+          <RefreshControl
+            refreshing={isRefreshing}
+            onRefresh={refresh}
+            progressViewOffset={top}
+            tintColor={colors.accent}
+          />
+        }
+      >
+        <View
+          style={[styles.head, { paddingTop: top + space.xs }]}
+          onLayout={({ nativeEvent }) => (place.current.headHeight = nativeEvent.layout.height)}
+        >
+          <HomeHeader isRefreshing={isRefreshing} onRefresh={refresh} onArrange={() => setDialog({ opensOn: null })} />
+          <LapseNotice />
+          <View style={isWide ? styles.beside : styles.stacked}>
+            <SetTabs chosenId={set.id} onChoose={showSet} />
+            <View style={isWide && styles.line}>
+              <SavedSummary chartIds={chartIds} />
+            </View>
+          </View>
+        </View>
+        {!isEmpty && (
+          <PinGrid
+            key={set.id}
+            chartIds={chartIds}
+            layout={layout}
+            scroller={scroller}
+            hasScrolled={hasScrolled}
+            reveal={reveal}
+          />
+        )}
+        <Cards
+          emptyMessage={isEmpty ? t(hasPins ? 'pins.sets.empty' : 'pins.empty') : undefined}
+          onStarter={(opensOn) => setDialog({ opensOn })}
+        />
+      </Animated.ScrollView>
+      {top > 0 && (
+        <View style={styles.veil}>
+          <BlurView tint="dark" intensity={80} style={{ height: top }} />
+          <LinearGradient colors={[colors.screenVeil, colors.clear]} style={styles.fade} />
+        </View>
+      )}
+      {dialog && <SetsDialog opensOn={dialog.opensOn} onClose={() => setDialog(undefined)} />}
+    </Screen>
   )
 }
+
+interface CardsProps {
+  emptyMessage: string | undefined
+  onStarter: (starter: Starter) => void
+}
+
+/** What follows the tiles, or stands in their place. */
+function Cards({ emptyMessage, onStarter }: CardsProps): ReactNode {
+  const { t } = useWords()
+  const browse = (
+    <Button
+      kind={emptyMessage ? 'primary' : 'secondary'}
+      icon="albums-outline"
+      label={t('pins.browse')}
+      testID="browse-charts"
+      onPress={() => router.navigate('/catalogue')}
+    />
+  )
+  return (
+    <View style={[styles.cards, !emptyMessage && styles.afterTiles]}>
+      {emptyMessage ? (
+        <Card flush>
+          <Notice icon="pin-outline" title={emptyMessage} testID="home-empty">
+            {browse}
+          </Notice>
+        </Card>
+      ) : (
+        browse
+      )}
+      <Card flush>
+        <Row
+          icon="partly-sunny"
+          title={t('pins.weather')}
+          subtitle={t('pins.weatherHint')}
+          testID="weather-card"
+          onPress={() => router.push('/weather')}
+        />
+      </Card>
+      {emptyMessage && <StarterList heading={t('pins.starter.heading')} onOpen={onStarter} />}
+      <Card testID="disclaimer-banner" style={styles.banner}>
+        <Icon name="alert-circle" size={18} tone="warning" />
+        <Text size="caption" tone="quiet" style={styles.advice}>
+          {t('common.disclaimer.banner')}
+        </Text>
+      </Card>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: MARGIN, paddingBottom: space.lg },
+  head: { gap: space.xs, paddingBottom: space.sm },
+  stacked: { gap: 6 },
+  beside: { flexDirection: 'row', gap: space.sm },
+  line: { flexGrow: 1, flexShrink: 0, flexBasis: '45%' },
+  cards: { gap: space.md },
+  afterTiles: { marginTop: space.md },
+  banner: { flexDirection: 'row', alignItems: 'center', paddingVertical: space.md },
+  advice: { flex: 1 },
+  veil: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
+  fade: { height: space.sm },
+})

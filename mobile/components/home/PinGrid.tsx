@@ -45,7 +45,6 @@ interface Props {
   layout: GridLayout
   scroller: AnimatedRef<Animated.ScrollView>
   hasScrolled: boolean
-  isFocused: boolean
   /** Scrolls to a span, measured from the grid's top. */
   reveal: (top: number, bottom: number) => void
 }

@@ -8,7 +8,7 @@ import { useItemContext } from 'react-native-sortables'
 import { Icon } from '@/components/ui/Icon'
 import { admitTap, Pressable } from '@/components/ui/Pressable'
 import { colors, radius, space, TOUCH_TARGET } from '@/constants/theme'
-import { labelOf } from '@/lib/charts/wording'
+import { labelIn } from '@/lib/charts/wording'
 import { useWords } from '@/lib/i18n/language'
 import { movePins, unpin } from '@/lib/pins/actions'
 import { editing, selectPins, toggleSelected, useEditing } from '@/lib/pins/editing'
@@ -59,7 +59,7 @@ interface Props {
 }
 
 export const PinTile = memo(function PinTile({ chartId, layout, heights }: Props): ReactNode {
-  const { t } = useWords()
+  const { t, language } = useWords()
   const tile = useTile(chartId, layout.isCompact)
   const isEditing = useEditing((state) => state.isEditing)
   const isSelected = useEditing((state) => state.selectedIds.includes(chartId))
@@ -119,7 +119,7 @@ export const PinTile = memo(function PinTile({ chartId, layout, heights }: Props
       {(isEditing || !tile.state.chart) && !isLifted && (
         <Pressable
           role="button"
-          aria-label={t('pins.remove', { chart: labelOf(chartId) })}
+          aria-label={t('pins.remove', { chart: labelIn(language, chartId) })}
           testID={`pin-remove-${chartId}`}
           onPress={actions.remove}
           style={({ pressed }) => [styles.remove, pressed && styles.pressed]}

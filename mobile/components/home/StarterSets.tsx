@@ -11,7 +11,7 @@ import { Heading } from '@/components/ui/Heading'
 import type { IconName } from '@/components/ui/Icon'
 import { Row } from '@/components/ui/Row'
 import { Strip } from '@/components/ui/Strip'
-import { labelOf } from '@/lib/charts/wording'
+import { labelIn } from '@/lib/charts/wording'
 import { useWords } from '@/lib/i18n/language'
 import { holds } from '@/lib/pins/sets'
 import {
@@ -26,7 +26,7 @@ import {
   type Places,
   type Starter,
 } from '@/lib/pins/starterSets'
-import { findSet, nameOf, useSets } from '@/lib/pins/store'
+import { findSet, nameOf, usePins, useSets } from '@/lib/pins/store'
 import { useIsPro } from '@/lib/plan/entitlement'
 
 const ICONS: Record<Starter, IconName> = { exam: 'school', sea: 'boat', air: 'airplane', week: 'calendar' }
@@ -86,14 +86,14 @@ export function useStarterPage(starter: Starter | null, onAdded: () => void): Pa
   const sets = useSets()
   const [places, setPlaces] = useState<Places>({})
   const [chosenSets, setChosenSets] = useState<Partial<Record<Starter, string>>>({})
+  const set = usePins(() => (starter ? findSet(chosenSets[starter] ?? likelySet(starter)?.id ?? NEW_SET) : undefined))
+  const newSet = usePins(() => (starter ? newSetFor(starter) : undefined))
+  const all = starter ? chartsOf(starter, places) : []
+  const allowed = usePins(() => allowedOf(all))
   if (!starter) return null
 
-  const set = findSet(chosenSets[starter] ?? likelySet(starter)?.id ?? NEW_SET)
-  const newSet = newSetFor(starter)
   const destination = set ? { setId: set.id } : newSet
   const unanswered = placesAskedBy(starter).find((place) => !places[place])
-  const all = chartsOf(starter, places)
-  const allowed = allowedOf(all)
   const isThere = (chartId: string): boolean => set !== undefined && holds(set, chartId)
   const freeToAdd = allowed.filter((id) => !isThere(id)).length
   const isComplete = !unanswered && all.every(isThere)
@@ -130,10 +130,12 @@ export function useStarterPage(starter: Starter | null, onAdded: () => void): Pa
       <Card flush>
         {charts(all).map(({ id, family, tier }) => {
           if (isThere(id))
-            return <Row key={id} icon="checkmark" tone="good" title={labelOf(id)} subtitle={t('pins.pinned')} />
-          if (allowed.includes(id)) return <Row key={id} icon={FAMILY_ICONS[family]} title={labelOf(id)} />
+            return (
+              <Row key={id} icon="checkmark" tone="good" title={labelIn(language, id)} subtitle={t('pins.pinned')} />
+            )
+          if (allowed.includes(id)) return <Row key={id} icon={FAMILY_ICONS[family]} title={labelIn(language, id)} />
           const reason = t(tier === 'pro' ? 'charts.state.locked' : 'pins.starter.overLimit')
-          return <Row key={id} icon="lock-closed" tone="quiet" title={labelOf(id)} subtitle={reason} />
+          return <Row key={id} icon="lock-closed" tone="quiet" title={labelIn(language, id)} subtitle={reason} />
         })}
       </Card>
     </>

@@ -9,7 +9,7 @@ import { createStore, useStore, type StoreApi } from 'zustand'
 import { SceneView } from '@/components/viewer/SceneView'
 import { ZoomSurface } from '@/components/viewer/ZoomSurface'
 import { ERASER_TRAIL } from '@/constants/ink'
-import { labelOf } from '@/lib/charts/wording'
+import { labelIn } from '@/lib/charts/wording'
 import { showToast } from '@/lib/feedback/toast'
 import { useWords, words } from '@/lib/i18n/language'
 import type { Editor } from '@/lib/ink/editor'
@@ -25,7 +25,7 @@ import { StylusInput } from './StylusInput'
 type Live = StoreApi<Stroke | null>
 
 export function InkCanvas({ editor, scene }: { editor: Editor; scene: Scene }): ReactNode {
-  const { t } = useWords()
+  const { t, language } = useWords()
   const zoom = useHandedZoom(scene.base)
   const [live] = useState(() => createStore<Stroke | null>(() => null))
   const hand = useMemo(() => {
@@ -41,7 +41,7 @@ export function InkCanvas({ editor, scene }: { editor: Editor; scene: Scene }): 
         picture={scene.base}
         gestureFor={hand.gestureOn}
         testID="ink-canvas"
-        label={t('ink.canvas', { chart: labelOf(scene.base.chartDefId) })}
+        label={t('ink.canvas', { chart: labelIn(language, scene.base.chartDefId) })}
         above={(stage) => <PaneInk editor={editor} live={live} picture={scene.base} zoom={zoom} stage={stage} />}
       >
         {({ fitted }) => <SceneView scene={scene} width={fitted.width} />}

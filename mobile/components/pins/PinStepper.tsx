@@ -7,7 +7,7 @@ import { Pressable } from '@/components/ui/Pressable'
 import { Strip } from '@/components/ui/Strip'
 import { Text } from '@/components/ui/Text'
 import { colors, space, TOUCH_TARGET } from '@/constants/theme'
-import { labelOf } from '@/lib/charts/wording'
+import { labelIn } from '@/lib/charts/wording'
 import { useWords } from '@/lib/i18n/language'
 import type { PinRound } from '@/lib/pins/usePinRound'
 
@@ -27,7 +27,7 @@ export function PinStepper({ round: { charts, chartId, step, open } }: { round: 
           <Pressable
             role="radio"
             aria-checked={id === chartId}
-            aria-label={labelOf(id)}
+            aria-label={labelIn(language, id)}
             testID={`pin-step-${id}`}
             onPress={() => open(id)}
             style={({ pressed }) => [styles.code, id === chartId && styles.present, pressed && styles.pressed]}

@@ -2,7 +2,7 @@
 import type { ReactNode } from 'react'
 
 import { IconButton } from '@/components/ui/IconButton'
-import { labelOf } from '@/lib/charts/wording'
+import { labelIn } from '@/lib/charts/wording'
 import { useWords } from '@/lib/i18n/language'
 import { togglePin } from '@/lib/pins/actions'
 import { holds } from '@/lib/pins/sets'
@@ -16,13 +16,13 @@ interface Props {
 
 export function PinToggle({ chartId, testID, captioned }: Props): ReactNode {
   const words = useWords()
-  const { t } = words
+  const { t, language } = words
   const { isPinned, isInAnySet, set } = usePins(() => ({
     isPinned: holds(shownSet(), chartId),
     isInAnySet: pins.getState().some((one) => holds(one, chartId)),
     set: pins.getState().length > 1 ? nameOf(shownSet(), words) : null,
   }))
-  const chart = labelOf(chartId)
+  const chart = labelIn(language, chartId)
   const label = set ? t(isInAnySet && !isPinned ? 'pins.toggleAlsoIn' : 'pins.toggleIn', { chart, set }) : null
   return (
     <IconButton

@@ -1,4 +1,4 @@
-// Asks which set some pins should go to. It stands at the app's root, since a toast on any screen can open it.
+// Asks which set some pins should go to. The screen in front draws it, since a toast on any screen can open it.
 import { useState, type ReactNode } from 'react'
 import { useStore } from 'zustand'
 

@@ -13,10 +13,10 @@ import { Row } from '@/components/ui/Row'
 import { Text } from '@/components/ui/Text'
 import { colors, space } from '@/constants/theme'
 import { unbroken } from '@/lib/catalogue/unbroken'
-import { labelOf } from '@/lib/charts/wording'
+import { labelIn } from '@/lib/charts/wording'
 import { useWords } from '@/lib/i18n/language'
 import { canSwapPin, swapPin } from '@/lib/pins/actions'
-import { usePinnedIds } from '@/lib/pins/store'
+import { pinnedIds, usePins } from '@/lib/pins/store'
 import { useRefusal } from '@/lib/plan/access'
 import { usePlanStatus } from '@/lib/plan/entitlement'
 import { offerFacts, refusalWords } from '@/lib/plan/wording'
@@ -50,15 +50,15 @@ function AskedChart({ chart }: { chart: ChartDef }): ReactNode {
 
 /** The free way past the pin limit: give up one pin for the new one. */
 function PinSwap({ chartId, onSwapped }: { chartId: string; onSwapped: () => void }): ReactNode {
-  const { t } = useWords()
-  const candidates = usePinnedIds().filter((outId) => canSwapPin(outId, chartId))
+  const { t, language } = useWords()
+  const candidates = usePins(() => pinnedIds().filter((outId) => canSwapPin(outId, chartId)))
   if (candidates.length === 0) return null
   return (
     <Card flush heading={t('plan.swapHeading')}>
       {candidates.map((outId) => (
         <Row
           key={outId}
-          title={t('plan.swapOut', { chart: labelOf(outId) })}
+          title={t('plan.swapOut', { chart: labelIn(language, outId) })}
           testID={`swap-${outId}`}
           onPress={() => {
             swapPin(outId, chartId)

@@ -9,7 +9,6 @@ import { Screen } from '@/components/ui/Screen'
 import { colors } from '@/constants/theme'
 import { logFault } from '@/lib/feedback/log'
 import { useWords } from '@/lib/i18n/language'
-import { frontTab } from '@/lib/shell/frontTab'
 
 function Fault({
   error,
@@ -48,18 +47,12 @@ export function ScreenFault(props: ErrorBoundaryProps): ReactNode {
   )
 }
 
-export function BareFault(props: ErrorBoundaryProps & { where: string }): ReactNode {
+export function AppFault(props: ErrorBoundaryProps): ReactNode {
   return (
     <View style={styles.app}>
-      <Fault {...props} />
+      <Fault {...props} where="app" />
     </View>
   )
-}
-
-export function AppFault(props: ErrorBoundaryProps): ReactNode {
-  // A browser's Home would otherwise cover it.
-  useEffect(() => frontTab.setState({ route: null }), [])
-  return <BareFault {...props} where="app" />
 }
 
 const styles = StyleSheet.create({ app: { flex: 1, backgroundColor: colors.screen } })

@@ -1,13 +1,14 @@
-// The tab bar on Android.
+// The tab bar on Android and in a browser.
 import { Tabs } from 'expo-router/js-tabs'
 import type { ReactNode } from 'react'
 
+import { Icon } from '@/components/ui/Icon'
 import { admitTap } from '@/components/ui/Pressable'
 import { fonts } from '@/constants/fonts'
 import { colors, typeScale } from '@/constants/theme'
 import { useWords } from '@/lib/i18n/language'
 
-import { TabIcon, TABS, tabTestId } from './tabs'
+import { TABS } from './tabs'
 
 export function TabBar(): ReactNode {
   const { t } = useWords()
@@ -33,8 +34,10 @@ export function TabBar(): ReactNode {
           options={{
             title: t(label),
             tabBarAccessibilityLabel: t(label),
-            tabBarButtonTestID: tabTestId(route),
-            tabBarIcon: ({ focused }) => <TabIcon icon={icon} isFocused={focused} />,
+            tabBarButtonTestID: `tab-${route.replace(/\W/g, '')}`,
+            tabBarIcon: ({ focused }) => (
+              <Icon name={focused ? icon : `${icon}-outline`} size={22} tone={focused ? 'accent' : 'quiet'} />
+            ),
           }}
         />
       ))}

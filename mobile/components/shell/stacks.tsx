@@ -1,6 +1,6 @@
 // The options of every stack, in the user’s language, and the stack inside each tab.
 import { router, Stack, useIsFocused, type NativeStackNavigationOptions } from 'expo-router'
-import { useEffect, useMemo, useState, type ReactNode } from 'react'
+import { useEffect, useState, type ReactNode } from 'react'
 import { Platform } from 'react-native'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 
@@ -10,26 +10,24 @@ import { useWords } from '@/lib/i18n/language'
 
 export function useStackOptions(): NativeStackNavigationOptions {
   const { t, language } = useWords()
-  return useMemo(() => {
-    const label = t('common.back')
-    // Left alone, the back arrow is read out by the name of the route behind it, and in a browser in English.
-    const back: NativeStackNavigationOptions =
-      Platform.OS === 'web'
-        ? {
-            headerLeft: ({ canGoBack }) =>
-              canGoBack && (
-                <IconButton
-                  icon="arrow-back"
-                  label={label}
-                  repeats={false}
-                  testID="header-back"
-                  onPress={() => router.back()}
-                />
-              ),
-          }
-        : { headerBackTitle: label }
-    return { ...stackOptions(language), ...back }
-  }, [t, language])
+  const label = t('common.back')
+  // Left alone, the back arrow is read out by the name of the route behind it, and in a browser in English.
+  const back: NativeStackNavigationOptions =
+    Platform.OS === 'web'
+      ? {
+          headerLeft: ({ canGoBack }) =>
+            canGoBack && (
+              <IconButton
+                icon="arrow-back"
+                label={label}
+                repeats={false}
+                testID="header-back"
+                onPress={() => router.back()}
+              />
+            ),
+        }
+      : { headerBackTitle: label }
+  return { ...stackOptions(language), ...back }
 }
 
 /** iOS's tab bar draws every tab at launch. Those out of sight wait this long, so that Home comes first. */

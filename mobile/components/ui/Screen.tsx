@@ -1,7 +1,7 @@
 // The frame of every screen: its title, safe edges, an optional footer, and the toast and question of the moment.
 import { Stack, useIsFocused } from 'expo-router'
 import { BottomTabBarHeightContext } from 'expo-router/js-tabs'
-import { use, useMemo, type ReactNode } from 'react'
+import { use, type ReactNode } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { SafeAreaView } from 'react-native-safe-area-context'
 
@@ -10,6 +10,7 @@ import { colors, readingColumn, space } from '@/constants/theme'
 import { QuestionDialog, ToastBar } from './feedback'
 
 interface Props {
+  title: string
   children: ReactNode
   /** Lays the children out as a padded, scrolling column of reading width. */
   scrolls?: boolean
@@ -17,38 +18,17 @@ interface Props {
   testID?: string
 }
 
-/** What the router knows of a screen. */
-export interface Place {
-  isFocused: boolean
-  isAboveTabBar: boolean
-}
-
-/** Our own tab bar keeps clear of the home bar itself. iOS's lies over the screen, as part of its inset. */
-export const usePlace = (): Place => ({
-  isFocused: useIsFocused(),
-  isAboveTabBar: use(BottomTabBarHeightContext) !== undefined,
-})
-
-export function Screen({ title, ...props }: Props & { title: string }): ReactNode {
-  const place = usePlace()
-  // New options would redraw the whole stack.
-  const options = useMemo(() => ({ title }), [title])
-  return (
-    <>
-      <Stack.Screen options={options} />
-      <ScreenBody {...props} {...place} />
-    </>
-  )
-}
-
-/** The part that needs no router. */
-export function ScreenBody({ children, scrolls, footer, testID, isFocused, isAboveTabBar }: Props & Place): ReactNode {
+export function Screen({ title, children, scrolls, footer, testID }: Props): ReactNode {
+  const isFocused = useIsFocused()
+  // The router's tab bar keeps clear of the home bar itself. iOS's lies over the screen, as part of its inset.
+  const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined
   return (
     <SafeAreaView
       edges={isAboveTabBar ? ['left', 'right'] : ['left', 'right', 'bottom']}
       testID={testID}
       style={styles.screen}
     >
+      <Stack.Screen options={{ title }} />
       <View style={styles.body}>
         {scrolls ? (
           <ScrollView

@@ -22,10 +22,13 @@ import {
 import { words, type Words } from '@/lib/i18n/language'
 
 /** Also names a chart that has left the catalogue. */
-export function labelOf(chartId: string): string {
+export function labelIn(language: Language, chartId: string): string {
   const chart = findChart(chartId)
-  return chart ? chartLabel(chart, words().language) : chartId.toUpperCase()
+  return chart ? chartLabel(chart, language) : chartId.toUpperCase()
 }
+
+/** For code outside components. A component takes the language from `useWords`, and calls `labelIn`. */
+export const labelOf = (chartId: string): string => labelIn(words().language, chartId)
 
 function kindOf(chart: ChartDef, issue: Issue): 'analysis' | 'run' | 'published' | 'day' {
   const { basis, valid } = issueTimes(chart, issue)

@@ -1,20 +1,18 @@
 // The pins that are pictures the user may open: what Home refreshes, saves, steps through and exports.
 import { findChart, type ChartDef } from '@chart-viewer/core'
-import { useMemo } from 'react'
 
-import { isLocked } from '@/lib/plan/access'
-import { useIsPro } from '@/lib/plan/entitlement'
+import { isLocked, useLockedIds } from '@/lib/plan/access'
 
 import { chartsIn } from './sets'
 import { findSet, shownSet, usePinnedIds, usePins } from './store'
 
-export const readableCharts = (ids: string[]): ChartDef[] =>
-  ids.flatMap((id) => findChart(id) ?? []).filter((chart) => !chart.isExternalPage && !isLocked(chart.id))
+const picturesAmong = (ids: string[], lockedIds: string[]): ChartDef[] =>
+  ids.flatMap((id) => findChart(id) ?? []).filter((chart) => !chart.isExternalPage && !lockedIds.includes(chart.id))
+
+export const readableCharts = (ids: string[]): ChartDef[] => picturesAmong(ids, ids.filter(isLocked))
 
 function useReadable(ids: string[]): ChartDef[] {
-  const isPro = useIsPro()
-  // eslint-disable-next-line react-hooks/exhaustive-deps -- the plan decides which charts are locked
-  return useMemo(() => readableCharts(ids), [ids, isPro])
+  return picturesAmong(ids, useLockedIds(ids))
 }
 
 /** Of every set, the shown one's first. */

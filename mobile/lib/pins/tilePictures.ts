@@ -18,7 +18,7 @@ import { cacheIndex, type ChartImage } from '@/lib/charts/cacheIndex'
 import { heldOf, type Held } from '@/lib/charts/chartState'
 import { TILE_ASPECT, tileViews, useTileView, type TileView } from '@/lib/charts/views'
 import { files } from '@/lib/platform/files'
-import { preloadPicture, shrinkPicture } from '@/lib/platform/pictures'
+import { shrinkPicture } from '@/lib/platform/pictures'
 import { onAnyChange, stoppingAll } from '@/lib/platform/watching'
 
 import { chartsIn } from './sets'
@@ -140,8 +140,7 @@ export async function warmTiles(count: number): Promise<void> {
     const path = wantedCrop(chartId)?.path
     return path && crops.getState()[path] === 'made' ? path : heldOf(chartId).thumbnail?.localUri
   }
-  const uris = await Promise.all(chartsIn(shownSet()).slice(0, count).map(pathOf).map(warm))
-  await Promise.all(uris.map((uri) => uri && preloadPicture(uri)))
+  await Promise.all(chartsIn(shownSet()).slice(0, count).map(pathOf).map(warm))
 }
 
 /** At launch, before Home draws. */

@@ -3,6 +3,7 @@ import { decide, type Intent, type Refusal, type PlanState, type Verdict } from 
 import { router } from 'expo-router'
 import { useSyncExternalStore } from 'react'
 import { createStore } from 'zustand'
+import { useShallow } from 'zustand/react/shallow'
 
 import { onAnyChange, stoppingAll, type Watchable } from '@/lib/platform/watching'
 
@@ -49,6 +50,13 @@ export const useRefusal = (intent: Intent): Refusal | null =>
   useSyncExternalStore(onPlanStateChange, () => refusalOf(intent))
 
 export const useIsLocked = (chartId: string): boolean => useRefusal({ action: 'open', chartId }) !== null
+
+/** Those of the charts that the user may not open. */
+export function useLockedIds(chartIds: string[]): string[] {
+  const lockedOf = useShallow((ids: string[]) => ids.filter(isLocked))
+  return useSyncExternalStore(onPlanStateChange, () => lockedOf(chartIds))
+}
+
 export const isLocked = (chartId: string): boolean => refusalOf({ action: 'open', chartId }) !== null
 
 /** What the Paywall interrupted, to name it and to carry on after a purchase. */

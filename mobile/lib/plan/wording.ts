@@ -1,7 +1,7 @@
 // The plan's facts and refusals, in words.
 import { CHARTS, findChart, FREE_PIN_LIMIT, FREE_REPORT_LIMIT, type Intent, type Refusal } from '@chart-viewer/core'
 
-import { labelOf } from '@/lib/charts/wording'
+import { labelIn } from '@/lib/charts/wording'
 import type { Words } from '@/lib/i18n/language'
 
 export const offerFacts = {
@@ -12,9 +12,9 @@ export const offerFacts = {
 }
 
 /** Names what was asked for and why it is refused. */
-export function refusalWords(intent: Intent, refusal: Refusal, { t }: Words): string {
+export function refusalWords(intent: Intent, refusal: Refusal, { t, language }: Words): string {
   const chartId = 'chartId' in intent ? intent.chartId : ''
   // The Paywall gives a paid chart's full name just above.
-  const chart = (refusal === 'paidChart' && findChart(chartId)?.code) || labelOf(chartId)
+  const chart = (refusal === 'paidChart' && findChart(chartId)?.code) || labelIn(language, chartId)
   return t(`plan.refusal.${refusal}`, { ...offerFacts, chart, feature: t(`plan.action.${intent.action}`) })
 }

@@ -1,6 +1,6 @@
-// The app's own code. On a phone all of it is installed; a browser's twin must fetch and keep it.
+// Keeps the app's own code for a start with no network. On a phone it is installed already.
 
-/** `onTraffic` subscribes to signs that charts are coming over the link. */
+/** `onTraffic` subscribes to the progress of chart downloads. */
 export function keepAppCode(_onTraffic: (listener: () => void) => () => void): () => void {
   return () => undefined
 }

@@ -27,6 +27,3 @@ export async function shrinkPicture(
     context.release()
   }
 }
-
-/** A phone reads a file on another thread, as its view is laid out. */
-export const preloadPicture = async (_uri: string): Promise<unknown> => undefined

@@ -18,7 +18,3 @@ export async function shrinkPicture(
   canvas.getContext('bitmaprenderer')!.transferFromImageBitmap(bitmap)
   return new Uint8Array(await (await canvas.convertToBlob()).arrayBuffer())
 }
-
-/** An element that is then given the same address draws it in its first frame. It never rejects. */
-export const preloadPicture = (uri: string): Promise<unknown> =>
-  new Promise((resolve) => Object.assign(new Image(), { onload: resolve, onerror: resolve, src: uri }))

@@ -1,10 +1,9 @@
 // Work that must not hold up the frame that is being drawn.
-import { startTransition, useEffect, useState } from 'react'
 
 /** A hidden tab draws no frames. */
 const LONGEST_WAIT = 1000
 
-/** Returns the way to call it off. */
+/** Returns a function that cancels it. */
 export function afterPaint(work: () => void): () => void {
   let timer = setTimeout(run, LONGEST_WAIT)
   const frame = requestAnimationFrame(() => {
@@ -20,10 +19,4 @@ export function afterPaint(work: () => void): () => void {
     work()
   }
   return cancel
-}
-
-export function useHasPainted(): boolean {
-  const [hasPainted, setPainted] = useState(false)
-  useEffect(() => afterPaint(() => startTransition(() => setPainted(true))), [])
-  return hasPainted
 }

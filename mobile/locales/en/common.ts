@@ -25,7 +25,6 @@ export const common = {
     title: 'This screen could not be shown',
     message: 'Your pins and saved reports are safe. If it happens again, Settings has a log that you can copy.',
     home: 'Go to Home',
-    notLoaded: 'This screen has not been downloaded yet. Check your connection.',
   },
   storage: {
     damaged: 'Some saved data could not be read and was set aside. The rest has loaded.',
