@@ -1,4 +1,5 @@
 // Modules run when they are first used, which keeps the launch short. A release build must have the backend's address.
+const { getConfig } = require('expo/config')
 const { getDefaultConfig } = require('expo/metro-config')
 
 const config = getDefaultConfig(__dirname)
@@ -7,9 +8,10 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 })
 
-// The address and app.json are written into the code, which Metro would otherwise take from its cache.
+// These are written into the code, which Metro would otherwise take from its cache. A change empties the whole cache.
 const address = process.env.EXPO_PUBLIC_API_URL ?? ''
-config.cacheVersion += address + JSON.stringify(require('./app.json'))
+const { version, extra } = getConfig(__dirname).exp
+config.cacheVersion += JSON.stringify([address, version, extra.router])
 
 function checkAddress({ dev }, platform) {
   const isForPhone = platform === 'ios' || platform === 'android'

@@ -36,6 +36,7 @@ afterAll(() => rmSync(copy, { recursive: true }))
 
 describe('iOS', () => {
   const info = () => plist.parse(text('ios/WeatherChartViewer/Info.plist'))
+  const purposeKeys = () => Object.keys(info()).filter((key) => key.endsWith('UsageDescription'))
   const delegate = () => text('ios/WeatherChartViewer/AppDelegate.swift')
 
   test('has the scene life cycle that iOS 27 requires', () => {
@@ -52,16 +53,32 @@ describe('iOS', () => {
   })
 
   test('asks only for an approximate position while in use, and allows no plain http', () => {
-    expect(Object.keys(info()).filter((key) => key.endsWith('UsageDescription'))).toEqual([
-      'NSLocationWhenInUseUsageDescription',
-    ])
+    expect(purposeKeys().filter((key) => key.includes('Location'))).toEqual(['NSLocationWhenInUseUsageDescription'])
     expect(info().NSLocationDefaultAccuracyReduced).toBe(true)
     expect(info().NSAppTransportSecurity.NSAllowsArbitraryLoads).toBe(false)
   })
 
-  test('may save charts in the background, and not read a position there', () => {
-    expect(info().UIBackgroundModes).toContain('processing')
-    expect(info().UIBackgroundModes).not.toContain('location')
+  test('gives a purpose, in both languages, for all that it links or the share sheet can reach', () => {
+    // The App Store refuses a build that links CoreMotion without one, and Save Image ends an app that has none.
+    const expected = [
+      'NSLocationWhenInUseUsageDescription',
+      'NSMotionUsageDescription',
+      'NSPhotoLibraryAddUsageDescription',
+    ]
+    expect(purposeKeys().sort()).toEqual(expected)
+    const japanese = text('ios/WeatherChartViewer/Supporting/ja.lproj/InfoPlist.strings')
+    for (const key of expected) {
+      expect(info()[key]).not.toContain('PRODUCT_NAME')
+      expect(japanese).toMatch(new RegExp(`${key}"? = ".+。"`))
+    }
+  })
+
+  test('starts its JavaScript when a launch brings no scene', () => {
+    expect(delegate()).toMatch(/let factory = [^]*guard self\.window == nil[^]*initializeReactHost[^]*return super/)
+  })
+
+  test('may save charts in the background, and do nothing else there', () => {
+    expect(info().UIBackgroundModes).toEqual(['processing'])
     expect(info().BGTaskSchedulerPermittedIdentifiers).toEqual(['com.expo.modules.backgroundtask.processing'])
   })
 })

@@ -5,11 +5,12 @@ const { dirname, join } = require('node:path')
 const {
   AndroidConfig,
   withAndroidManifest,
-  withAppDelegate,
   withDangerousMod,
   withInfoPlist,
   withPlugins,
 } = require('expo/config-plugins')
+
+const { withLaunchCode } = require('./appDelegate')
 
 // Both are in the documents folder, which the system never purges.
 const CACHE_FOLDERS = ['charts', 'tiles']
@@ -32,16 +33,8 @@ const EXCLUDE_CACHE = `    for name in [${CACHE_FOLDERS.map((name) => `"${name}"
     }
 
 `
-const END_OF_LAUNCH = '    return super.application(application, didFinishLaunchingWithOptions: launchOptions)'
 
-const withoutIosCache = (config) =>
-  withAppDelegate(config, (mod) => {
-    const { contents } = mod.modResults
-    if (!contents.includes(END_OF_LAUNCH)) throw new Error('withBackupRules does not know this AppDelegate.swift.')
-    if (!contents.includes(EXCLUDE_CACHE))
-      mod.modResults.contents = contents.replace(END_OF_LAUNCH, EXCLUDE_CACHE + END_OF_LAUNCH)
-    return mod
-  })
+const withoutIosCache = (config) => withLaunchCode(config, EXCLUDE_CACHE)
 
 // Android keeps only what is included, so the cache and the keystore's secrets stay out. Past 25 MB its cloud backup
 // keeps nothing at all, which a dozen reports' pictures would reach: they go only from phone to phone.
