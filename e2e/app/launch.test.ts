@@ -157,6 +157,23 @@ test('if Home fails to draw, it says so, the other tabs work, and it can be trie
   expect(await page.getByTestId('fault').count()).toBe(0)
 })
 
+test.each(['/settings', '/chart/asas', '/guide/asas'])(
+  'with a top inset, %s shows its title under it',
+  async (path) => {
+    const page = await open('/api/health', DEVICE)
+    const session = await page.context().newCDPSession(page)
+    await session.send('Emulation.setSafeAreaInsetsOverride', { insets: { top: 59 } })
+    await page.goto(path)
+    const title = page.getByRole('heading', { level: 1 }).first()
+    await expect.poll(async () => (await title.boundingBox()).y).toBeGreaterThanOrEqual(59)
+    const isOnTop = (element) => {
+      const { left, bottom } = element.getBoundingClientRect()
+      return element.contains(document.elementFromPoint(left + 2, bottom - 2))
+    }
+    expect(await title.evaluate(isOnTop)).toBe(true)
+  },
+)
+
 test('the tabs are links, so that they can be opened in another tab of the browser', async () => {
   const page = await open('/', DEVICE)
   await tile(page, 'asas').waitFor()

@@ -12,6 +12,9 @@ export const MOBILE = fileURLToPath(new URL('../../mobile', import.meta.url))
 const fromApp = createRequire(join(MOBILE, 'package.json'))
 const traverse = (babelTraverse as unknown as { default?: typeof babelTraverse }).default ?? babelTraverse
 
+/** It runs first in a build, and can move a function out of the worklet that calls it. */
+const REACT_COMPILER = createRequire(fromApp.resolve('babel-preset-expo')).resolve('babel-plugin-react-compiler')
+
 /** Their functions are made for the UI thread. */
 const SAFE_LIBRARY = /^react-native-(reanimated|worklets)$/
 
@@ -39,7 +42,7 @@ export function checkWorklets(files: string[], read = (file: string) => readFile
         cwd: MOBILE,
         configFile: false,
         parserOpts: { plugins: ['typescript', 'jsx'] },
-        plugins: [['react-native-worklets/plugin', { disableSourceMaps: true }]],
+        plugins: [REACT_COMPILER, ['react-native-worklets/plugin', { disableSourceMaps: true }]],
       })
       const tree = parse(code, { sourceType: 'module', plugins: ['typescript', 'jsx'] })
       traverse(tree, { Program: (program) => void programs.set(filename, program) })
@@ -103,13 +106,15 @@ export function checkWorklets(files: string[], read = (file: string) => readFile
     return binding?.path.findParent(isFactory) ? undefined : binding
   }
 
-  const runsOnJs = (factory: NodePath): boolean =>
-    /\.runOnJS\(true\)/.test(
-      String(
-        factory.find((path) => path.parentPath?.isCallExpression() === true && path.listKey === 'arguments')
-          ?.parentPath ?? '',
-      ),
+  function runsOnJs(factory: NodePath): boolean {
+    const made = factory.parentPath!
+    // React Compiler keeps a callback in a variable, and passes that.
+    const holder = made.parentPath!.isAssignmentExpression() && String(made.parentPath.get('left'))
+    const uses = holder ? made.scope.getBinding(holder)!.referencePaths : [made]
+    return uses.some(
+      ({ listKey, parentPath }) => listKey === 'arguments' && /\.runOnJS\(true\)/.test(String(parentPath)),
     )
+  }
 
   const findings: Findings = { worklets: 0, faults: [] }
   for (const file of files.filter((one) => /worklet|reanimated|gesture-handler/.test(read(one)))) {

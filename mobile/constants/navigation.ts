@@ -18,14 +18,20 @@ export const navigationTheme: Theme = {
   },
 }
 
-// A browser's header is 64 high unless told, which is more than a phone's and comes out of the chart.
-const WEB_HEADER = { height: 48, backgroundColor: colors.bar }
+/** iOS shows these as sheets, with the screen under them still in view. */
+export const SHEET_ROUTES = ['guide/[id]', 'glossary']
 
-export const stackOptions = (language: Language): NativeStackNavigationOptions => ({
+// A browser's header is 64 high unless told, which is more than a phone's. The height given must include the top inset.
+const webHeader = (topInset: number): { height: number; backgroundColor: string } => ({
+  height: 48 + topInset,
+  backgroundColor: colors.bar,
+})
+
+export const stackOptions = (language: Language, topInset: number): NativeStackNavigationOptions => ({
   headerShadowVisible: false,
   // From iOS 26 a drag to the right anywhere goes back unless this is set. The swipe from the edge stays.
   fullScreenGestureEnabled: false,
-  ...(Platform.OS === 'web' && { headerStyle: WEB_HEADER }),
+  ...(Platform.OS === 'web' && { headerStyle: webHeader(topInset) }),
   headerBackButtonDisplayMode: 'minimal',
   headerTintColor: colors.accent,
   headerTitleStyle: { color: colors.text, fontSize: typeScale.title.fontSize, ...strongFaces[language] },

@@ -17,7 +17,7 @@ const issueOf = (id, time, times = usualTimes(findChart(id), time)) => [
 ]
 const RUN = '2026-01-21T00:00:00.000Z'
 
-test('a covered viewer holds no sheet, and has it again once it is in front', async () => {
+test('a viewer holds its sheet behind a guide, none while it is hidden, and has it again once it is in front', async () => {
   await start({}, '/chart/asas')
   await layOutPanes()
   const sheets = () =>
@@ -25,6 +25,10 @@ test('a covered viewer holds no sheet, and has it again once it is in front', as
       (label) => !label.endsWith('thumb'),
     )
   expect(sheets()).toHaveLength(1)
+  act(() => router.navigate('/guide/asas'))
+  await settle(1000)
+  expect(sheets()).toHaveLength(1)
+  await press('guide-close')
   await press('action-export')
   await settle(1000)
   expect(sheets()).toEqual([])

@@ -21,12 +21,13 @@ import { Text } from '@/components/ui/Text'
 import { colors, space } from '@/constants/theme'
 import { useWords } from '@/lib/i18n/language'
 import { refreshPins, refreshPinsIfStale } from '@/lib/offline/refresh'
-import { stopEditing } from '@/lib/pins/editing'
+import { stopEditing, useEditing } from '@/lib/pins/editing'
 import { gridLayout, MARGIN, type GridLayout } from '@/lib/pins/gridLayout'
 import { chartsIn } from '@/lib/pins/sets'
 import type { Starter } from '@/lib/pins/starterSets'
 import { homeView, showSet, usePinnedIds, useSets, useShownSet } from '@/lib/pins/store'
 import { lightHaptic } from '@/lib/platform/haptics'
+import { onBackButton } from '@/lib/platform/host'
 import { useIsTablet } from '@/lib/platform/window'
 
 import { EditBar } from './EditBar'
@@ -69,7 +70,9 @@ export function HomeScreen(): ReactNode {
     if (y !== offset) scroller.current?.scrollTo({ y: from === 0 && y < offset ? 0 : y })
   }
 
-  // Edit mode ends on leaving Home, and with a set's last pin.
+  // Edit mode ends on Android's Back, on leaving Home, and with a set's last pin.
+  const isEditing = useEditing((state) => state.isEditing)
+  useEffect(() => (isEditing ? onBackButton(stopEditing) : undefined), [isEditing])
   useEffect(() => stopEditing, [isFocused, isEmpty])
   useEffect(() => {
     if (isFocused) refreshPinsIfStale()

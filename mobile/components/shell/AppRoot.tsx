@@ -1,6 +1,6 @@
 // The root on every platform. Nothing renders until storage has loaded, and no screen until the disclaimer is accepted.
 import { QueryClientProvider } from '@tanstack/react-query'
-import { Stack, ThemeProvider, useIsFocused } from 'expo-router'
+import { Stack, ThemeProvider } from 'expo-router'
 import * as SplashScreen from 'expo-splash-screen'
 import { StatusBar } from 'expo-status-bar'
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react'
@@ -12,10 +12,10 @@ import { SendDialog } from '@/components/pins/SendDialog'
 import { Button } from '@/components/ui/Button'
 import { Notice } from '@/components/ui/Notice'
 import { tapWatch } from '@/components/ui/Pressable'
-import { navigationTheme } from '@/constants/navigation'
+import { navigationTheme, SHEET_ROUTES } from '@/constants/navigation'
 import { colors } from '@/constants/theme'
 import { queryClient } from '@/lib/api/queryClient'
-import { useWords } from '@/lib/i18n/language'
+import { useDeviceLanguage, useWords } from '@/lib/i18n/language'
 import { useTypefaces } from '@/lib/platform/typefaces'
 import { disclaimerAccepted } from '@/lib/shell/disclaimer'
 import { prepareToDraw, startServices } from '@/lib/shell/startServices'
@@ -28,6 +28,7 @@ void SplashScreen.preventAutoHideAsync()
 export function AppRoot(): ReactNode {
   // Started before the first render, so that the disk is read in the meantime.
   const [preparing, setPreparing] = useState(prepareToDraw)
+  useDeviceLanguage()
   const { t } = useWords()
   const [storage, setStorage] = useState<'loading' | 'loaded' | 'failed'>('loading')
   const isReady = useTypefaces() && storage !== 'loading'
@@ -68,23 +69,21 @@ function LoadedApp(): ReactNode {
         <Stack screenOptions={options} screenLayout={withSharedDialogs}>
           <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
           <Stack.Screen name="paywall" options={{ headerShown: false, animation: 'slide_from_bottom' }} />
-          <Stack.Screen name="guide/[id]" options={{ presentation: 'modal' }} />
+          {SHEET_ROUTES.map((name) => (
+            <Stack.Screen key={name} name={name} options={{ presentation: 'modal' }} />
+          ))}
         </Stack>
       </ThemeProvider>
     </QueryClientProvider>
   )
 }
 
+/** Every screen gets its own, since iOS can present a dialog only from the screen in front. */
 const withSharedDialogs = ({ children }: { children: ReactElement }): ReactElement => (
   <>
     {children}
-    <SharedDialogs />
+    <SendDialog />
   </>
 )
-
-/** iOS can show a dialog only from the screen in front. One at the root, under a guide's sheet, would freeze the app. */
-function SharedDialogs(): ReactNode {
-  return useIsFocused() && <SendDialog />
-}
 
 const styles = StyleSheet.create({ root: { flex: 1, backgroundColor: colors.screen } })

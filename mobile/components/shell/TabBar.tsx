@@ -1,6 +1,7 @@
 // The tab bar on Android and in a browser.
 import { Tabs } from 'expo-router/js-tabs'
 import type { ReactNode } from 'react'
+import { enableScreens } from 'react-native-screens'
 
 import { Icon } from '@/components/ui/Icon'
 import { admitTap } from '@/components/ui/Pressable'
@@ -9,6 +10,9 @@ import { colors, typeScale } from '@/constants/theme'
 import { useWords } from '@/lib/i18n/language'
 
 import { TABS } from './tabs'
+
+// Already so on a phone. A browser would otherwise leave the other tabs behind this one, where the keyboard reaches them.
+enableScreens()
 
 export function TabBar(): ReactNode {
   const { t } = useWords()

@@ -2,7 +2,7 @@
 import { router, Stack, useIsFocused, type NativeStackNavigationOptions } from 'expo-router'
 import { useEffect, useState, type ReactNode } from 'react'
 import { Platform } from 'react-native'
-import { SafeAreaProvider } from 'react-native-safe-area-context'
+import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { IconButton } from '@/components/ui/IconButton'
 import { stackOptions } from '@/constants/navigation'
@@ -10,6 +10,7 @@ import { useWords } from '@/lib/i18n/language'
 
 export function useStackOptions(): NativeStackNavigationOptions {
   const { t, language } = useWords()
+  const { top } = useSafeAreaInsets()
   const label = t('common.back')
   // Left alone, the back arrow is read out by the name of the route behind it, and in a browser in English.
   const back: NativeStackNavigationOptions =
@@ -27,7 +28,7 @@ export function useStackOptions(): NativeStackNavigationOptions {
             ),
         }
       : { headerBackTitle: label }
-  return { ...stackOptions(language), ...back }
+  return { ...stackOptions(language, top), ...back }
 }
 
 /** iOS's tab bar draws every tab at launch. Those out of sight wait this long, so that Home comes first. */

@@ -1,4 +1,6 @@
 // A panel over the screen: from the bottom on a phone, centred on a tablet. Mount it to open it.
+// It shows only while its screen is in front.
+import { useIsFocused } from 'expo-router'
 import type { ReactNode, Ref } from 'react'
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -26,6 +28,9 @@ export function Dialog({ title, onClose, children, footer, scrollRef, testID }: 
   const { t } = useWords()
   const insets = useSafeAreaInsets()
   const isTablet = useIsTablet()
+  // iOS cannot present a dialog from a screen under a sheet, and the attempt blocks every touch.
+  const isFocused = useIsFocused()
+  if (!isFocused) return null
   return (
     <Modal
       transparent

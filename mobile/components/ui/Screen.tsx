@@ -45,7 +45,7 @@ export function Screen({ title, children, scrolls, footer, testID }: Props): Rea
         {isFocused && <ToastBar />}
       </View>
       {footer}
-      {isFocused && <QuestionDialog />}
+      <QuestionDialog />
     </SafeAreaView>
   )
 }

@@ -1,9 +1,10 @@
 // The language in use: the user's choice, or the device's.
 import { LANGUAGES, type Language } from '@chart-viewer/core'
-import { getLocales } from 'expo-localization'
+import { getLocales, useLocales } from 'expo-localization'
 import { createInstance, type TFunction } from 'i18next'
+import { useEffect } from 'react'
 import * as z from 'zod/mini'
-import { useStore } from 'zustand'
+import { createStore, useStore } from 'zustand'
 
 import { declareLanguage } from '@/lib/platform/host'
 import { storedValue } from '@/lib/storage/storedValue'
@@ -19,7 +20,7 @@ declare module 'i18next' {
 export const LANGUAGE_CHOICES = ['device', ...LANGUAGES] as const
 export const languageChoice = storedValue('language', 'device', { version: 1, schema: z.enum(LANGUAGE_CHOICES) })
 
-const deviceLanguage: Language =
+const deviceLanguage = (): Language =>
   getLocales().flatMap(({ languageCode }) => LANGUAGES.filter((language) => language === languageCode))[0] ?? 'en'
 
 const i18n = createInstance()
@@ -40,11 +41,22 @@ const WORDS: Record<Language, Words> = {
   en: { t: i18n.getFixedT('en'), language: 'en' },
   ja: { t: i18n.getFixedT('ja'), language: 'ja' },
 }
-const wordsFor = (choice: Language | 'device'): Words => WORDS[choice === 'device' ? deviceLanguage : choice]
+const wordsInUse = createStore(() => WORDS[deviceLanguage()])
 
-/** For code outside components. */
-export const words = (): Words => wordsFor(languageChoice.getState())
-export const useWords = (): Words => useStore(languageChoice, wordsFor)
+/** For code outside components. React Compiler would keep its first answer in one. */
+export const words = (): Words => wordsInUse.getState()
+export const useWords = (): Words => useStore(wordsInUse)
 
-declareLanguage(deviceLanguage)
-languageChoice.subscribe(() => declareLanguage(words().language))
+function applyLanguage(): void {
+  const choice = languageChoice.getState()
+  const language = choice === 'device' ? deviceLanguage() : choice
+  wordsInUse.setState(WORDS[language], true)
+  declareLanguage(language)
+}
+languageChoice.subscribe(applyLanguage)
+
+/** For the root. Android and browsers can change their language while the app runs. */
+export function useDeviceLanguage(): void {
+  const locales = useLocales()
+  useEffect(applyLanguage, [locales])
+}

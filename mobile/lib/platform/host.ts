@@ -1,6 +1,6 @@
 // What the app asks of the place where it runs. A phone needs little of it; a browser’s twin does the rest.
 import { openSettings, openURL } from 'expo-linking'
-import { AccessibilityInfo } from 'react-native'
+import { AccessibilityInfo, BackHandler } from 'react-native'
 
 export function declareLanguage(_language: string): void {}
 
@@ -15,6 +15,15 @@ export function watchUncaughtErrors(onError: (error: unknown) => void): () => vo
     usual(error, isFatal)
   })
   return () => ErrorUtils.setGlobalHandler(usual)
+}
+
+/** Has Android's Back do this instead of leaving the screen. Returns a function that stops it. */
+export function onBackButton(action: () => void): () => void {
+  const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+    action()
+    return true
+  })
+  return () => subscription.remove()
 }
 
 /** Speaks a message through the screen reader. */

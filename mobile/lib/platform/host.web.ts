@@ -15,6 +15,9 @@ export function watchUncaughtErrors(onError: (error: unknown) => void): () => vo
   return () => watching.abort()
 }
 
+/** A browser's Back belongs to its history. */
+export const onBackButton = (_action: () => void) => (): void => undefined
+
 const region = document.createElement('div')
 region.setAttribute('aria-live', 'polite')
 region.id = 'announcements'
