@@ -17,7 +17,7 @@ import { labelIn } from '@/lib/charts/wording'
 import { useWords } from '@/lib/i18n/language'
 import { canSwapPin, swapPin } from '@/lib/pins/actions'
 import { pinnedIds, usePins } from '@/lib/pins/store'
-import { useRefusal } from '@/lib/plan/access'
+import { useRefusal, useReportsToDelete } from '@/lib/plan/access'
 import { usePlanStatus } from '@/lib/plan/entitlement'
 import { offerFacts, refusalWords } from '@/lib/plan/wording'
 import { useIsShort } from '@/lib/platform/window'
@@ -75,6 +75,7 @@ function PinSwap({ chartId, onSwapped }: { chartId: string; onSwapped: () => voi
 function Asked({ intent, onClose }: { intent: Intent; onClose: () => void }): ReactNode {
   const words = useWords()
   const refusal = useRefusal(intent)
+  const toDelete = useReportsToDelete()
   if (!refusal) return null
   const chart = refusal === 'paidChart' && 'chartId' in intent && findChart(intent.chartId)
   return (
@@ -89,7 +90,7 @@ function Asked({ intent, onClose }: { intent: Intent; onClose: () => void }): Re
         </View>
         {refusal === 'reportLimit' && (
           <Button
-            label={words.t('plan.toReports')}
+            label={toDelete > 1 ? words.t('plan.toManyReports', { number: toDelete }) : words.t('plan.toReports')}
             testID="paywall-reports"
             onPress={() => router.dismissTo('/reports')}
           />

@@ -1,5 +1,5 @@
 // Feeds the user's plan and holdings to the one plan rule, and sends refusals to the Paywall.
-import { decide, type Intent, type Refusal, type PlanState, type Verdict } from '@chart-viewer/core'
+import { decide, FREE_REPORT_LIMIT, type Intent, type Refusal, type PlanState, type Verdict } from '@chart-viewer/core'
 import { router } from 'expo-router'
 import { useSyncExternalStore } from 'react'
 import { createStore } from 'zustand'
@@ -48,6 +48,12 @@ const onPlanStateChange = (listener: () => void): (() => void) =>
 /** Why the user may not do this now, or null if they may. */
 export const useRefusal = (intent: Intent): Refusal | null =>
   useSyncExternalStore(onPlanStateChange, () => refusalOf(intent))
+
+/** How many reports must go before the plan has room for a new one. After a lapse it can be many. */
+export const useReportsToDelete = (): number =>
+  useSyncExternalStore(onPlanStateChange, () =>
+    refusalOf({ action: 'saveReport' }) ? holdings.reportCount() - FREE_REPORT_LIMIT + 1 : 0,
+  )
 
 export const useIsLocked = (chartId: string): boolean => useRefusal({ action: 'open', chartId }) !== null
 

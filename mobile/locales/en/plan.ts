@@ -22,6 +22,7 @@ export const plan = {
       'You are on the monthly plan. The one-time unlock makes Pro yours for good. It does not end the monthly plan: cancel that in the store.',
     lifetime: 'You own the one-time unlock. There is nothing more to buy.',
   },
+  toManyReports: 'Delete {{number}} reports to make room',
   toReports: 'Delete a report to make room',
   features: {
     charts: { name: 'Charts', free: '{{freeCharts}}', pro: '{{allCharts}}' },

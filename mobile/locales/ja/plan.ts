@@ -24,6 +24,7 @@ export const plan: typeof english = {
       '月額プランをご利用中です。買い切りで購入すると、期限なく使えます。月額プランは自動では終了しないため、ストアで解約してください。',
     lifetime: '買い切りで購入済みです。追加の購入は必要ありません。',
   },
+  toManyReports: 'レポートを{{number}}件削除して空きを作る',
   toReports: 'レポートを削除して空きを作る',
   features: {
     charts: { name: '天気図', free: '{{freeCharts}}種類', pro: '{{allCharts}}種類' },
