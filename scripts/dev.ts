@@ -2,7 +2,8 @@
 import { spawn } from 'node:child_process'
 import { join } from 'node:path'
 
-import { ROOT } from './build/step'
+import { landStep } from './build/land'
+import { buildIfChanged, ROOT } from './build/step'
 
 // Next.js reloads the routes by itself. A change to what the launcher holds restarts the server.
 const RESTART_ON = ['server/src/lib', 'server/src/launcher', 'server/migrations', 'core/src', 'stand-ins/src']
@@ -19,6 +20,8 @@ const run = (folder: string, tool: string, args: string[], stdin: 'inherit' | 'i
     stdio: [stdin, 'inherit', 'inherit'],
     shell: process.platform === 'win32',
   })
+
+await buildIfChanged(landStep)
 
 const watching = ['watch', '--clear-screen=false', ...RESTART_ON.map((folder) => `--include=${folder}/**`)]
 const children = [

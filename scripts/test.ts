@@ -18,6 +18,7 @@ const vitest = (only = ''): string =>
   `pnpm exec vitest run ${only} --reporter=default --reporter=json --outputFile.json="${nodeReport}"`
 
 const WHOLE: Step[] = [
+  { name: 'land shapes', command: 'pnpm run build land' },
   { name: 'lint', command: 'pnpm run lint' },
   { name: 'types', command: 'pnpm run types' },
   { name: 'server, web and phone builds', command: 'pnpm run build server web phone' },
@@ -25,6 +26,7 @@ const WHOLE: Step[] = [
   { name: 'rules, server, browser and phone bundles', command: vitest(), report: nodeReport },
 ]
 const QUICK: Step[] = [
+  { name: 'land shapes', command: 'pnpm run build land' },
   { name: 'lint', command: 'pnpm run lint --cache --cache-location node_modules/.cache/eslint/' },
   { name: 'types', command: 'pnpm run types' },
   // The app's tests that draw nothing end in .ts.

@@ -30,21 +30,23 @@ export interface MapFrame {
   radius: number
   /** The longitude that points straight down, in degrees east. */
   meridian: number
+  /** Its scale across over its scale down. The agency squeezes its small index pictures; elsewhere this is 1. */
+  stretch: number
   /** The map's own border, without its caption. */
   box: Box
 }
 
 export const RADIANS = Math.PI / 180
 
-export function project({ pole, radius, meridian }: MapFrame, { latitude, longitude }: Coordinates): Point {
+export function project({ pole, radius, meridian, stretch }: MapFrame, { latitude, longitude }: Coordinates): Point {
   const distance = radius * Math.tan(((90 - latitude) / 2) * RADIANS)
   const angle = (longitude - meridian) * RADIANS
-  return { x: pole.x + distance * Math.sin(angle), y: pole.y + distance * Math.cos(angle) }
+  return { x: pole.x + stretch * distance * Math.sin(angle), y: pole.y + distance * Math.cos(angle) }
 }
 
 /** The inverse of `project`. The longitude runs from 0 to 360, so that it has no jump in the Pacific. */
-export function unproject({ pole, radius, meridian }: MapFrame, { x, y }: Point): Coordinates {
-  const [across, down] = [x - pole.x, y - pole.y]
+export function unproject({ pole, radius, meridian, stretch }: MapFrame, { x, y }: Point): Coordinates {
+  const [across, down] = [(x - pole.x) / stretch, y - pole.y]
   return {
     latitude: 90 - (2 * Math.atan(Math.hypot(across, down) / radius)) / RADIANS,
     longitude: (meridian + Math.atan2(across, down) / RADIANS + 360) % 360,
@@ -52,13 +54,17 @@ export function unproject({ pole, radius, meridian }: MapFrame, { x, y }: Point)
 }
 
 /** The same map, on a larger or smaller picture of its page. */
-export function scaleFrame({ page, pole, radius, meridian, box }: MapFrame, { width, height }: Size): MapFrame {
+export function scaleFrame(
+  { page, pole, radius, meridian, stretch, box }: MapFrame,
+  { width, height }: Size,
+): MapFrame {
   const [across, down] = [width / page.width, height / page.height]
   return {
     page: { width, height },
     pole: { x: pole.x * across, y: pole.y * down },
     radius: radius * across,
     meridian,
+    stretch,
     box: { left: box.left * across, top: box.top * down, right: box.right * across, bottom: box.bottom * down },
   }
 }

@@ -100,7 +100,10 @@ test('a picture more than half a percent out of proportion is placed neither as 
 
 test('the charts near Japan lie one to one on their index pictures, and not on a large sheet', () => {
   const small = (chartDefId: string) => ({ chartDefId, width: 600, height: 581, issue: {} })
-  expect(placeLayer(small('spas'), small('fsas24-japan'))).toEqual(inPlace(small('spas')))
+  expect(placeLayer(small('spas'), small('fsas24-japan'))).toEqual({
+    ...inPlace(small('spas')),
+    crop: frameOf('fsas24-japan').box,
+  })
   expect(placeLayer({ chartDefId: 'spas', width: 2339, height: 1653, issue: {} }, small('fsas24-japan'))).toBeNull()
 })
 

@@ -25,6 +25,7 @@ describe('panels', () => {
     ['fxfe502', ['500 T=12', '500 T=24', 'Surface T=12', 'Surface T=24']],
     ['fxjp854', ['T=12', 'T=24', 'T=36', 'T=48']],
     ['fxjp106', ['T=6', 'T=12']],
+    ['lsigp-204', ['T=2', 'T=3', 'T=4', 'T=5', 'T=6', 'T=7', 'T=8', 'T=9']],
     ['axjp140', ['140°E', '130°E']],
   ])('%s has them in the order of its sheet', (id, labels) => expect(chips(id)).toEqual(labels))
 
@@ -50,8 +51,10 @@ describe('panels', () => {
     }
   })
 
-  test('a tile holds Sapporo, Tokyo and Naha wherever the map frame is known', () => {
-    for (const { id, frame, tileBox } of CHARTS.flatMap(({ panels }) => panels.filter(({ frame }) => frame))) {
+  test('a tile holds Sapporo, Tokyo and Naha on every framed map of the whole country', () => {
+    for (const { id, frame, tileBox } of CHARTS.flatMap(({ panels, place }) =>
+      panels.filter(({ frame }) => frame && !place),
+    )) {
       for (const [latitude, longitude] of [
         [43.1, 141.3],
         [35.7, 139.7],

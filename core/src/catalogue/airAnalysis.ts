@@ -38,6 +38,7 @@ const levelCharts = Array.from({ length: 17 }, (_, index): ChartEntry => {
       `日本上空の${level}の風・気温・鉛直シアーを、最新の解析で確かめます。`,
     ),
     panels: atLeads([plot('level', label, common.subtitle, ['analysedLevel', 'barbs'])], [0]),
+    layout: ['05', '35'].includes(tens) ? LAYOUTS.airAnalysisLevel : inferredFrom(LAYOUTS.airAnalysisLevel),
     topics: ['wind', 'temperature', 'shear', 'turbulence'],
     member: { series: levels, label },
     step: { along: levels.id, label },

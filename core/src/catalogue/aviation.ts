@@ -165,6 +165,7 @@ export const aviationCharts = defineFamily('aviation', [
     ),
     pages,
     panels: [plot('sigmet', both('FIR', '福岡FIR'), both('SIGMET areas', 'シグメットの対象空域'), ['sigmetAreas'])],
+    layout: LAYOUTS.sigmet,
     schedule: { kind: 'irregular' },
     topics: ['turbulence', 'icing', 'thunder', 'volcano', 'typhoon'],
     readWith: ['fbjp', 'satellite', 'lightning'],

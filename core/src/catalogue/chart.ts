@@ -3,7 +3,7 @@ import type { Box, MapFrame } from '../frames'
 import { both, type Bilingual } from '../language'
 import type { Schedule } from '../schedule'
 import type { Element } from './elements'
-import type { Layout } from './layouts'
+import type { Layout } from './layout'
 import type { Plot } from './plots'
 import type { Topic } from './topics'
 
@@ -85,7 +85,7 @@ export interface ChartDef {
   /** The panel that stands for the chart on a tile. */
   mainPanel: Panel | null
   /** The page for which the panels' boxes hold. */
-  layout: Pick<Layout, 'page' | 'evidence'> | null
+  layout: Pick<Layout, 'page' | 'evidence' | 'isBlackAndWhite'> | null
   pages: Bilingual
   levels: Level[]
   leadHours: number[]
@@ -109,7 +109,7 @@ export interface ChartDef {
 }
 
 type Essentials = 'id' | 'names' | 'shortNames' | 'subtitle' | 'purpose' | 'schedule' | 'pages'
-type Derived = 'family' | 'name' | 'sourcePath' | 'tier' | 'isExternalPage' | 'levels' | 'leadHours'
+type Derived = 'family' | 'name' | 'sourcePath' | 'isExternalPage' | 'levels' | 'leadHours'
 type Placed = 'panels' | 'mainPanel' | 'layout'
 export type ChartEntry = Pick<ChartDef, Essentials> &
   Partial<Omit<ChartDef, Essentials | Derived | Placed>> & {
@@ -142,7 +142,7 @@ function defineChart(family: Family, { panels: plots, layout, main = 0, ...entry
     code: null,
     panels,
     mainPanel: panels[main] ?? null,
-    layout: layout ? { page: layout.page, evidence: layout.evidence } : null,
+    layout: layout ? { page: layout.page, evidence: layout.evidence, isBlackAndWhite: layout.isBlackAndWhite } : null,
     levels: [...new Set(panels.flatMap(({ levels }) => levels))].sort(fromGroundUp),
     leadHours: [...new Set(panels.flatMap(({ leadHours }) => leadHours || []))],
     timeBasis: entry.schedule.kind === 'runs' ? 'base' : 'published',

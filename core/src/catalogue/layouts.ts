@@ -1,79 +1,14 @@
-// Where the panels lie on each kind of page. Written in pixels of the page, and handed out in 0 to 1.
-import type { Box, MapFrame, Point, Size } from '../frames'
-
-/** `measured` on a real sheet of this chart, or `inferred` from a sister sheet. */
-export type LayoutEvidence = 'measured' | 'inferred'
-
-export interface Layout {
-  page: Size
-  evidence: LayoutEvidence
-  /** In reading order. A box takes in the caption under its map, since that holds the valid time. */
-  boxes: Box[]
-  /** For each box, a 4:3 part of it around Japan. */
-  tileBoxes: Box[]
-  /** For each box, its map's frame, in pixels. Empty for a page of tables or sections. */
-  frames: MapFrame[]
-}
-
-type Edges = [left: number, top: number, right: number, bottom: number]
-interface Measures {
-  size: [width: number, height: number]
-  /** Of the first panel. */
-  box: Edges
-  tile: Edges
-  map?: { border: Edges; pole: [x: number, y: number]; radius: number; meridian: number }
-  /** How far each column and row lies from the first. */
-  columns?: number[]
-  rows?: number[]
-}
-
-function layout(evidence: LayoutEvidence, { size, box, tile, map, columns = [0], rows = [0] }: Measures): Layout {
-  const page = { width: size[0], height: size[1] }
-  const offsets = rows.flatMap((y) => columns.map((x) => ({ x, y })))
-  const moved = (
-    [left, top, right, bottom]: Edges,
-    { x, y }: Point,
-    { width, height } = { width: 1, height: 1 },
-  ): Box => ({
-    left: (left + x) / width,
-    top: (top + y) / height,
-    right: (right + x) / width,
-    bottom: (bottom + y) / height,
-  })
-  const frames =
-    map &&
-    offsets.map((offset) => ({
-      page,
-      pole: { x: map.pole[0] + offset.x, y: map.pole[1] + offset.y },
-      radius: map.radius,
-      meridian: map.meridian,
-      box: moved(map.border, offset),
-    }))
-  return {
-    page,
-    evidence,
-    boxes: offsets.map((offset) => moved(box, offset, page)),
-    tileBoxes: offsets.map((offset) => moved(tile, offset, page)),
-    frames: frames ?? [],
-  }
-}
+// The measured pages. A map's frame is fitted to the printed graticule and coast of a real sheet.
+import { layout, type Layout } from './layout'
 
 export const inferredFrom = (sister: Layout): Layout => ({ ...sister, evidence: 'inferred' })
-
-const lowLevelMaps = layout('measured', {
-  size: [1000, 734],
-  box: [26, 22, 499, 496],
-  tile: [30, 84, 494, 432],
-  columns: [0, 474],
-})
-const lowLevelTable = layout('measured', { size: [1000, 734], box: [286, 497, 973, 710], tile: [290, 500, 566, 707] })
 
 export const LAYOUTS = {
   nearJapan: layout('measured', {
     size: [600, 581],
     box: [0, 0, 600, 581],
     tile: [8, 70, 588, 505],
-    map: { border: [0, 0, 600, 581], pole: [342.5, -287.5], radius: 1098, meridian: 140 },
+    map: { border: [7, 5, 587, 572], pole: [342.8, -287.2], radius: 1098.1, meridian: 140, stretch: 0.9622 },
   }),
   asiaSurface: layout('measured', {
     size: [3309, 2339],
@@ -83,29 +18,38 @@ export const LAYOUTS = {
   }),
   pacificUpper: layout('measured', {
     size: [2048, 1760],
-    box: [102, 185, 2026, 1740],
+    box: [92, 170, 2036, 1750],
     tile: [520, 750, 1520, 1500],
     map: { border: [102, 185, 2026, 1740], pole: [1070.5, 296.2], radius: 1633.9, meridian: 141 },
+    isBlackAndWhite: true,
   }),
-  hemisphere: layout('measured', { size: [2048, 1763], box: [92, 80, 2036, 1734], tile: [220, 918, 1220, 1668] }),
+  hemisphere: layout('measured', {
+    size: [2048, 1763],
+    box: [92, 80, 2036, 1734],
+    tile: [380, 1040, 1100, 1580],
+    map: { border: [102, 89, 2026, 1669], pole: [1282.7, 923.4], radius: 1364, meridian: 190 },
+    isBlackAndWhite: true,
+  }),
   asiaUpper: layout('measured', {
     size: [2016, 2946],
     box: [44, 109, 1970, 1468],
     tile: [720, 350, 1760, 1130],
     map: { border: [54, 119, 1960, 1419], pole: [1355, -357.3], radius: 2177.1, meridian: 140 },
+    isBlackAndWhite: true,
     rows: [0, 1393.7],
   }),
   sections: layout('measured', {
     size: [2048, 2789],
-    box: [30, 90, 2018, 1435],
-    tile: [204, 200, 1844, 1430],
-    rows: [0, 1345],
+    box: [34, 132, 2008, 1430],
+    tile: [40, 138, 1756, 1425],
+    rows: [0, 1346],
   }),
   farEastFour: layout('measured', {
     size: [2544, 2016],
     box: [106, 14, 1299, 980],
     tile: [380, 182, 1260, 842],
     map: { border: [117, 24, 1290, 930], pole: [912.4, -536.1], radius: 2035, meridian: 140 },
+    isBlackAndWhite: true,
     columns: [0, 1212.5],
     rows: [0, 968.6],
   }),
@@ -114,6 +58,7 @@ export const LAYOUTS = {
     box: [165, 23, 2000, 1510],
     tile: [586, 281, 1938, 1295],
     map: { border: [180, 38, 1985, 1431], pole: [1403.3, -824.6], radius: 3130.3, meridian: 140 },
+    isBlackAndWhite: true,
     rows: [0, 1490],
   }),
   asiaModel: layout('measured', {
@@ -121,6 +66,7 @@ export const LAYOUTS = {
     box: [103, 132, 1943, 1332],
     tile: [956, 470, 1836, 1130],
     map: { border: [118, 147, 1928, 1211], pole: [921.5, 147], radius: 1585.2, meridian: 100 },
+    isBlackAndWhite: true,
     rows: [0, 1256.2],
   }),
   japanFour: layout('measured', {
@@ -128,26 +74,21 @@ export const LAYOUTS = {
     box: [15, 109, 1005, 1142],
     tile: [22, 230, 998, 962],
     map: { border: [22, 119, 999, 1096], pole: [731.5, -725.1], radius: 2530.4, meridian: 140 },
+    isBlackAndWhite: true,
     columns: [0, 992],
     rows: [0, 1071],
   }),
-  domesticSigwx: layout('measured', { size: [1525, 1130], box: [45, 40, 1479, 1089], tile: [346, 60, 1478, 909] }),
+  domesticSigwx: layout('measured', {
+    size: [1525, 1130],
+    box: [45, 40, 1479, 1089],
+    tile: [346, 60, 1478, 909],
+    map: { border: [345, 40, 1479, 1089], pole: [1184.7, -1503.3], radius: 3900.2, meridian: 140 },
+  }),
   airwaySections: layout('measured', {
     size: [2048, 2545],
     box: [36, 128, 2005, 1306],
-    tile: [280, 138, 1824, 1296],
+    tile: [40, 132, 1600, 1302],
     rows: [0, 1203],
-  }),
-  lowLevel: {
-    ...lowLevelMaps,
-    boxes: [...lowLevelMaps.boxes, ...lowLevelTable.boxes],
-    tileBoxes: [...lowLevelMaps.tileBoxes, ...lowLevelTable.tileBoxes],
-  },
-  lowLevelSeries: layout('measured', {
-    size: [1000, 734],
-    box: [27, 23, 341, 657],
-    tile: [30, 60, 338, 291],
-    columns: [0, 315, 630],
   }),
   // The server sets Part 2 under Part 1.
   aerodrome: layout('measured', {
@@ -156,11 +97,23 @@ export const LAYOUTS = {
     tile: [40, 8, 776, 560],
     rows: [0, 780],
   }),
-  airAnalysisSection: layout('measured', { size: [1000, 580], box: [0, 0, 1000, 580], tile: [12, 0, 784, 579] }),
+  airAnalysisSection: layout('measured', { size: [1000, 580], box: [0, 0, 1000, 580], tile: [0, 0, 772, 579] }),
+  airAnalysisLevel: layout('measured', {
+    size: [780, 580],
+    box: [0, 0, 780, 580],
+    tile: [24, 70, 608, 508],
+    map: { border: [23, 35, 609, 536], pole: [480.4, -818.9], radius: 2121.3, meridian: 140 },
+  }),
+  sigmet: layout('measured', {
+    size: [1200, 800],
+    box: [0, 0, 1200, 800],
+    tile: [0, 0, 900, 675],
+    map: { border: [0, 0, 900, 675], pole: [402.5, -528.1], radius: 1679.7, meridian: 140 },
+  }),
   ashfall: layout('measured', {
     size: [1653, 2337],
     box: [90, 456, 579, 1289],
-    tile: [99, 552, 571, 906],
+    tile: [90, 456, 578, 822],
     columns: [0, 494, 989],
     rows: [0, 889],
   }),

@@ -2,7 +2,7 @@
 import { both, type Bilingual } from '../language'
 import { dailyRuns, everyHours, hours } from '../schedule'
 import { coded, leadLabel, type ChartEntry, type Series } from './chart'
-import { inferredFrom, LAYOUTS } from './layouts'
+import { prefectureLayout, regionalLayout } from './lowLevelLayouts'
 import { PAGES } from './pages'
 import { atLeads, plot } from './plots'
 
@@ -24,6 +24,7 @@ const PROFILES = plot(
   both('Wind, temperature and cloud over each aerodrome', '各飛行場上空の風・気温・雲'),
   ['aerodromeProfiles'],
 )
+const DETAIL = plot('detail', both('Detail', '詳細版'), both('Low-level weather', '下層の悪天'), ['prefectureHazards'])
 const WEATHER_OVER_CLOUD = {
   ...WEATHER,
   title: both('Weather above, cloud and visibility below', '上段 降水・雷・乱気流、下段 雲・視程'),
@@ -45,20 +46,17 @@ const STEPS = [
     label: leadLabel([lead]),
     span: `${lead} h`,
     panels: atLeads([WEATHER, CLOUD, PROFILES], [lead]),
-    layout: LAYOUTS.lowLevel,
   })),
   {
     suffix: '39',
     label: both('time series', '時系列'),
     span: '3–9 h',
     panels: atLeads([WEATHER_OVER_CLOUD], [3, 6, 9]),
-    layout: LAYOUTS.lowLevelSeries,
   },
 ]
-const MEASURED = ['FBTK06', 'FBOS39']
 
 export const regionalCharts = REGIONS.flatMap(({ id, prefix, names, airport }) =>
-  STEPS.map(({ suffix, label, span, panels, layout }): ChartEntry => {
+  STEPS.map(({ suffix, label, span, panels }): ChartEntry => {
     const isSeries = suffix === '39'
     return {
       ...coded(prefix + suffix),
@@ -71,7 +69,7 @@ export const regionalCharts = REGIONS.flatMap(({ id, prefix, names, airport }) =
       ),
       pages: PAGES.aviation,
       panels,
-      layout: MEASURED.includes(prefix + suffix) ? layout : inferredFrom(layout),
+      layout: regionalLayout(prefix, suffix),
       schedule: dailyRuns(everyHours(3), hours(1, 20)),
       topics: ['sigwx', 'rain', 'snow', 'thunder', 'turbulence', 'visibility', ...(isSeries ? [] : ['wind' as const])],
       member: { series: lowLevel, group: names, label },
@@ -117,7 +115,8 @@ export const prefectureCharts = PREFECTURES.map(([figure, names, regional]): Cha
     `${names.ja}県の下層の悪天を、地域別の図より詳しく確かめます。`,
   ),
   pages: PAGES.aviation,
-  panels: [plot('detail', both('Detail', '詳細版'), both('Low-level weather', '下層の悪天'), ['prefectureHazards'])],
+  panels: atLeads([DETAIL], [2, 3, 4, 5, 6, 7, 8, 9]),
+  layout: prefectureLayout(figure),
   schedule: dailyRuns(everyHours(3), hours(1, 37)),
   topics: ['sigwx', 'visibility'],
   member: { series: detailed, label: names },

@@ -1,11 +1,13 @@
-// Each sheet's page size and map panels. The measured frames are written out again here, to check core's against.
-import { findChart, type Box, type Point, type Size } from '@chart-viewer/core'
+// Each sheet's page size and map panels. The overlay's three frames are written out again here, to check core's against.
+import { findChart, type Box, type MapFrame, type Point, type Size } from '@chart-viewer/core'
 
 export interface Panel {
   box: Box
   pole: Point
   radius: number
   meridian: number
+  /** The catalogue's frame, where the panel is drawn from that. */
+  frame?: MapFrame
 }
 export interface Layout extends Size {
   /** The first is the one that an overlay uses. */
@@ -54,7 +56,6 @@ export const PACIFIC_UPPER: Layout = {
   height: 1760,
   panels: [{ box: box(102, 185, 2026, 1740), pole: { x: 1070.5, y: 296.2 }, radius: 1633.9, meridian: 141 }],
 }
-export const INDEX_NEAR = plainLayout(600, 581)
 export const INDEX_ASIA = plainLayout(600, 512)
 export const A4 = plainLayout(1653, 2339, 1, 2)
 export const A4_LANDSCAPE = plainLayout(2339, 1653)
@@ -75,9 +76,13 @@ export function layoutOf(id: string, otherwise = A4_LANDSCAPE): Layout {
     FRAMED.find(({ width, height }) => width === page.width && height === page.height) ?? {
       ...page,
       panels: chart.panels.map((panel) =>
-        aroundJapan(inPixels(panel.box!, page.width / 200), inPixels(panel.tileBox!)),
+        panel.frame
+          ? { ...panel.frame, frame: panel.frame }
+          : aroundJapan(inPixels(panel.box!, page.width / 200), inPixels(panel.tileBox!)),
       ),
     }
   layouts.set(page, layout)
   return layout
 }
+
+export const INDEX_NEAR = layoutOf('spas')

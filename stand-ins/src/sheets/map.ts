@@ -1,5 +1,6 @@
 // The parts of a map panel: coasts, graticule, and contours of a made-up field that drifts east with time.
 import { HOUR } from '@chart-viewer/core'
+import { coastsOf } from '@chart-viewer/core/land'
 import { contours } from 'd3-contour'
 import { geoGraticule10, geoIdentity, geoPath, geoStereographic, type GeoProjection } from 'd3-geo'
 import { feature } from 'topojson-client'
@@ -24,19 +25,32 @@ const projectionOf = ({ box, pole, radius, meridian }: Panel): GeoProjection =>
       [box.right, box.bottom],
     ])
 
+/** d3 has one scale for both directions, so a squeezed map is squeezed afterwards. */
+const squeezed = ({ pole, frame }: Panel, x: number): number => pole.x + (x - pole.x) * (frame?.stretch ?? 1)
+
 const coastPaths = new WeakMap<Panel, string>()
 
+function traceCoasts(panel: Panel): string {
+  if (!panel.frame) return geoPath(projectionOf(panel)).digits(1)(land) ?? ''
+  return coastsOf(panel.frame)
+    .map((corners) => `M${corners.map(({ x, y }) => `${x},${y}`).join('L')}Z`)
+    .join('')
+}
+
 export function coasts(panel: Panel): string {
-  if (!coastPaths.has(panel)) coastPaths.set(panel, geoPath(projectionOf(panel)).digits(1)(land) ?? '')
+  if (!coastPaths.has(panel)) coastPaths.set(panel, traceCoasts(panel))
   return coastPaths.get(panel) ?? ''
 }
 
-export const graticule = (panel: Panel): string => geoPath(projectionOf(panel).precision(0.1))(geoGraticule10()) ?? ''
+export const graticule = (panel: Panel): string =>
+  (geoPath(projectionOf(panel).precision(0.1))(geoGraticule10()) ?? '').replace(/[-\d.]+(?=,)/g, (x) =>
+    squeezed(panel, Number(x)).toFixed(2),
+  )
 
 export const crossingDots = (panel: Panel, radius: number): Shape[] =>
   Object.values(CROSSINGS).map(({ latitude, longitude, colour }) => {
     const [x, y] = projectionOf(panel)([longitude, latitude]) ?? [0, 0]
-    return { path: disc(x, y, radius), fill: colour }
+    return { path: disc(squeezed(panel, x), y, radius), fill: colour }
   })
 
 function fieldAt(longitude: number, latitude: number, time: number, seed: number): number {

@@ -9,8 +9,8 @@ import { INK, PAPER, rectangle, text, textWidth, type Drawing, type Shape } from
 import { RAIN_MAP, type Layout, type Panel } from './layouts'
 import { coasts, contourPaths, crossingDots, graticule } from './map'
 
-const LAND = '#f1ecdc'
-const COAST = '#8a9a78'
+const IN_COLOUR = { land: '#f1ecdc', coast: '#55684a', graticule: '#9aa4b0' }
+const BLACK_ON_WHITE = { land: undefined, coast: INK, graticule: INK }
 const SAMPLE_RED = '#b8452e'
 const ISOLINES = Array.from({ length: 17 }, (_, index) => index / 4 - 2)
 
@@ -29,9 +29,13 @@ function caption(id: string, time: number, note: string, { box }: Panel, size: n
   ]
 }
 
+/** On a small framed map, it must leave enough of the coast for the server's check. */
+const captionSize = ({ box, frame }: Panel, pageWidth: number): number =>
+  Math.min(pageWidth / 45, frame ? (box.right - box.left) / 30 : Infinity)
+
 function marks(id: string, time: number, note: string, { width, panels }: Layout): Shape[] {
   return [
-    ...panels.slice(0, 1).flatMap((panel) => caption(id, time, note, panel, width / 45)),
+    ...panels.slice(0, 1).flatMap((panel) => caption(id, time, note, panel, captionSize(panel, width))),
     ...barcode(id, time, 0.23 * width, 0.003 * width, 0.54 * width),
   ]
 }
@@ -53,10 +57,11 @@ function panelNames(id: string, layout: Layout): Shape[] {
 
 /** A different `note` gives a different picture of the same issue, as a correction does. */
 export function sampleSheet(id: string, time: number, layout: Layout, note = ''): Drawing {
-  const pen = Math.max(0.7, layout.width / 1300)
+  const pen = Math.max(1, layout.width / 1300)
+  const inks = findChart(id)?.layout?.isBlackAndWhite ? BLACK_ON_WHITE : IN_COLOUR
   const maps = layout.panels.flatMap((panel, index): Shape[] => [
-    { path: coasts(panel), fill: LAND, stroke: COAST, width: 0.7 * pen },
-    { path: graticule(panel), stroke: '#9aa4b0', width: 0.7 * pen },
+    { path: coasts(panel), fill: inks.land, stroke: inks.coast, width: 0.7 * pen },
+    { path: graticule(panel), stroke: inks.graticule, width: 0.7 * pen },
     ...contourPaths(panel, time, seedOf(id + note) + index, ISOLINES).map((path, level) => ({
       path,
       stroke: INK,

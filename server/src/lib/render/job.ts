@@ -17,12 +17,17 @@ export interface Composition {
   credit: string
 }
 
-/** A document is a PDF, PNG or GIF. Parts are PNGs or GIFs, each of which goes below the one before. */
-export type RenderJob = { document: Uint8Array } | { parts: Uint8Array[] } | Composition
+/**
+ * A document is a PDF, PNG or GIF, and is checked against the map frames of the chart that is named.
+ * Parts are PNGs or GIFs, each of which goes below the one before.
+ */
+export type RenderJob = { document: Uint8Array; chartId?: string } | { parts: Uint8Array[] } | Composition
 
 export interface Rendered {
   full: Buffer
   thumb: Buffer
+  /** A map is not where its frame says. */
+  isOffFrame?: boolean
 }
 
 export type WorkerReply = Rendered | { refusal: string }
