@@ -1,157 +1,116 @@
 // Answers a question with charts, best first, and says why. An entry point of its own keeps it out of the app's launch.
-import type { ChartDef, Panel } from './catalogue/chart'
+import { distinct } from './basics'
+import type { ChartDef } from './catalogue/chart'
+import { GLOSSARY, type GlossaryEntry } from './glossary'
 import type { Bilingual } from './language'
-import { createDictionary } from './search/dictionary'
-import { weighByTargets, type Meaning } from './search/meaning'
+import { scheduledRun, type RunOf } from './runs'
+import { buildDictionary, type Dictionary, type Steps } from './search/dictionary'
+import type { Absent, Meaning, Validity } from './search/meaning'
+import { panelFor } from './search/panels'
+import { resolvePlaces } from './search/places'
 import { readQuestion, type Term } from './search/question'
-import { keyOf } from './search/text'
+import { buildRanking, type Ranked } from './search/ranking'
+import { resolveTime } from './search/validTimes'
+
+export type { Absent, Steps }
 
 export const QUERY_LIMIT = 100
 
 export interface Match {
   chart: ChartDef
-  /** What the chart has that was asked for. */
+  /** What the chart has that was asked for, but for a day or an hour. */
   reasons: Bilingual[]
-  /** The panel of the level and lead that were asked for. */
+  /** The panel of the level and time that were asked for. */
   panel?: number
+  /** When the chart is valid, if a day or an hour was asked for. */
+  valid?: Validity
 }
 
 export interface Answer {
   matches: Match[]
   /** The typed words that none of the matches answers. */
   leftOut: string[]
+  /** What was asked for and the app lacks. With a hazard among these there are no matches. */
+  absent: Absent[]
+  /** The glossary's entries for the mark that was asked about. */
+  marks: GlossaryEntry[]
 }
 
-export type Search = (question: string, now?: number) => Answer
+/** Without `runOf`, valid times follow from the timetable. */
+export type Search = (question: string, now?: number, runOf?: RunOf) => Answer
 
-const IMPORTANCE = { subject: 1, time: 0.8, hint: 0.25 }
-/** A chart that misses a word which the best one has must score this share of the best. */
-const NEAR_ENOUGH = 0.85
-const SECOND_MEANING = 0.1
-const SAME_PANEL = 0.2
-const SAME_SERIES = 0.04
-const EXACT_NAME = 10
-
-/** Breaks ties: the charts that most readers want, and the sheet that sums up its series. */
-const favour = weighByTargets('spas asas fsas* aupq* axfe578 fxfe* fxjp854 fbjp fb??39')
-const priorOf = (chart: ChartDef): number => 0.03 * favour(chart) + (chart.member ? 0 : 0.02)
-
-/** The parts of a panel's title, each of one level: `850hPa 気温・風`, `700hPa 鉛直流`. */
-const fieldsOf = ({ title }: Panel): string[] => title.ja.split('、')
-
-/** Whether the panel draws an element that was asked for at a level that was asked for. */
-const pairs = (panel: Panel, meanings: Meaning[]): boolean =>
-  meanings.some(
-    (level) =>
-      level.level &&
-      fieldsOf(panel).some(
-        (field) =>
-          field.includes(level.label.ja) && meanings.some((other) => !other.level && field.includes(other.label.ja)),
-      ),
-  )
-
-/** The one panel that a level or a lead singles out. */
-function panelFor({ panels }: ChartDef, meanings: Meaning[]): number | undefined {
-  if (panels.length < 2 || !meanings.some(({ level, lead }) => level ?? lead)) return undefined
-  const fits = panels.map(
-    ({ levels, leadHours }) =>
-      meanings.filter(({ level, lead }) => (level ? levels.includes(level) : lead === leadHours)).length,
-  )
-  const best = fits.indexOf(Math.max(...fits))
-  return best === fits.lastIndexOf(Math.max(...fits)) ? best : undefined
-}
+const NOTHING: Answer = { matches: [], leftOut: [], absent: [], marks: [] }
 
 /** A hint is worth naming only where nothing else matched. */
-function reasonsFor(meanings: Meaning[]): Bilingual[] {
+function reasonsFor(meanings: Meaning[], valid: Validity | undefined): Bilingual[] {
   const telling = meanings.filter(({ role }) => role !== 'hint')
-  return [...new Set((telling.length > 0 ? telling : meanings).map(({ label }) => label))]
+  const named = (telling.length > 0 ? telling : meanings).filter(({ validity }) => !(valid && validity))
+  return distinct(named.map(({ label }) => label))
 }
 
-/** A term's weight for each chart, and the meaning that gave it. */
-interface Weighed {
-  term: Term
-  isHint: boolean
-  weights: Float32Array
-  because: (Meaning | undefined)[]
+function matchOf({ chart, meanings }: Ranked, time: Meaning | undefined): Match {
+  const valid = time?.validity?.(chart) ?? undefined
+  return { chart, reasons: reasonsFor(meanings, valid), panel: panelFor(chart, meanings, valid?.lead), valid }
 }
 
-export function createSearch(charts: readonly ChartDef[]): Search {
-  const dictionary = createDictionary(charts)
-  const priors = charts.map(priorOf)
-  const nameKeys = charts.map(({ names, shortNames }) => [names, shortNames].flatMap(Object.values).map(keyOf))
-  const hitsByMeaning = new WeakMap<Meaning, [index: number, weight: number][]>()
+/** A mark is explained where it is all that was asked, or where the word means nothing else. */
+function marksAsked(question: string, terms: Term[], dictionary: Dictionary): Meaning[] {
+  const whole = dictionary.marks(question)
+  if (whole.length > 0) return whole
+  return terms.flatMap(({ text, meanings }) => {
+    if (terms.length === 1 && dictionary.marks(text).length > 0) return dictionary.marks(text)
+    return meanings?.every(({ mark }) => mark) ? meanings : []
+  })
+}
 
-  function hitsOf(meaning: Meaning): [number, number][] {
-    let hits = hitsByMeaning.get(meaning)
-    if (!hits) {
-      hits = []
-      for (const [index, chart] of charts.entries()) {
-        const weight = meaning.weigh(chart)
-        if (weight > 0) hits.push([index, weight * IMPORTANCE[meaning.role ?? 'subject']])
-      }
-      hitsByMeaning.set(meaning, hits)
-    }
-    return hits
-  }
+/** The time itself, where no chart is valid then. An outlook that spans it counts as valid. */
+function missedTime(time: Meaning | undefined, ranked: Ranked[]): Absent[] {
+  if (!time) return []
+  const answers = ({ chart, meanings }: Ranked): boolean =>
+    meanings.includes(time) && (time.validity?.(chart)?.isExact ?? true)
+  return ranked.some(answers) ? [] : [{ name: time.label, isTime: true }]
+}
 
-  function weigh(term: Term, isAlone: boolean): Weighed {
-    const meanings = (term.meanings ?? []).filter(({ isBackdrop }) => !(isBackdrop && isAlone))
-    const weights = new Float32Array(charts.length)
-    const because: Weighed['because'] = new Array(charts.length)
-    const isRepeated = new Uint8Array(charts.length)
-    for (const meaning of meanings) {
-      for (const [index, weight] of hitsOf(meaning)) {
-        if (because[index]) isRepeated[index] = 1
-        if (weight <= (weights[index] ?? 0)) continue
-        weights[index] = weight
-        because[index] = meaning
-      }
-    }
-    isRepeated.forEach((repeated, index) => (weights[index] = (weights[index] ?? 0) * (1 + repeated * SECOND_MEANING)))
-    return { term, weights, because, isHint: meanings.length > 0 && meanings.every(({ role }) => role === 'hint') }
-  }
+export function* buildSearch(
+  charts: readonly ChartDef[],
+  glossary: readonly GlossaryEntry[] = GLOSSARY,
+): Steps<Search> {
+  const dictionary = yield* buildDictionary(charts, glossary)
+  const { rank, bestFor } = yield* buildRanking(charts)
+  const isAviation = (term: Term): boolean =>
+    !term.meanings?.[0]?.validity && bestFor(term).some(({ family }) => family === 'aviation')
 
-  return (question, now = Date.now()) => {
-    if (question.trim() === '') return { matches: charts.map((chart) => ({ chart, reasons: [] })), leftOut: [] }
-    if (question.length > QUERY_LIMIT) return { matches: [], leftOut: [] }
-    const terms = readQuestion(question, dictionary, now)
-    const weighed = terms.map((term) => weigh(term, terms.length === 1))
-    const telling = weighed.filter(({ isHint, weights }) => !isHint && weights.some(Boolean))
-    const finders = telling.length > 0 ? telling : weighed
-    const key = keyOf(question)
+  return (question, now = Date.now(), runOf = (chart) => scheduledRun(chart, now)) => {
+    if (question.trim() === '') return { ...NOTHING, matches: charts.map((chart) => ({ chart, reasons: [] })) }
+    if (question.length > QUERY_LIMIT) return NOTHING
+    const read = resolvePlaces(resolveTime(readQuestion(question, dictionary, now), now, runOf), isAviation)
+    const meanings = read.flatMap((term) => term.meanings ?? [])
+    const lacked = [...new Map(meanings.flatMap(({ absent }) => (absent ? [[absent.name.en, absent]] : []))).values()]
+    const hazards = lacked.filter(({ isHazard }) => isHazard)
+    if (hazards.length > 0) return { ...NOTHING, absent: hazards }
 
-    const scored = charts.flatMap((chart, index) => {
-      const isNamed = nameKeys[index]?.includes(key) ?? false
-      const isFound = finders.some(({ because }) => because[index] && !because[index].isBackdrop)
-      if (!isNamed && !isFound) return []
-      const meanings = weighed.flatMap(({ because }) => because[index] ?? [])
-      const bonus = (priors[index] ?? 0) + (chart.panels.some((panel) => pairs(panel, meanings)) ? SAME_PANEL : 0)
-      const sum = weighed.reduce((total, { weights }) => total + (weights[index] ?? 0), bonus)
-      return { chart, index, meanings, sum, score: sum + (isNamed ? EXACT_NAME : 0) }
-    })
-    const byScore = (a: { score: number }, b: { score: number }): number => b.score - a.score
-    const best = scored.sort(byScore)[0]
-    if (!best) return { matches: [], leftOut: [] }
-
-    const required = finders.filter(({ because }) => because[best.index])
-    const kept = scored.filter(
-      ({ index, score }) => required.every(({ because }) => because[index]) || score >= best.sum * NEAR_ENOUGH,
-    )
-    // One series must not fill the first rows by a hair.
-    const seen = new Set<string>()
-    for (const entry of kept) {
-      const series = entry.chart.member?.series.id
-      if (series && seen.has(series)) entry.score -= SAME_SERIES
-      if (series) seen.add(series)
-    }
-    const unanswered = weighed.filter(({ isHint, because }) => !isHint && !kept.some(({ index }) => because[index]))
+    const marks = lacked.length > 0 ? [] : marksAsked(question, read, dictionary)
+    // A mark's name or symbol, in words that search does not otherwise know, finds the charts that carry it.
+    const isUnread = dictionary.marks(question).length > 0 && (read.length === 0 || read.some((term) => !term.meanings))
+    const terms = isUnread ? [{ text: question, meanings: marks }] : read
+    const { ranked, unanswered } = rank(question, terms)
+    const time = meanings.find(({ validity }) => validity)
+    const isExplained = (term: Term): boolean =>
+      term.meanings?.some(({ absent, validity, mark }) => absent ?? validity ?? mark) ?? false
     return {
-      matches: kept.sort(byScore).map(({ chart, meanings }) => ({
-        chart,
-        reasons: reasonsFor(meanings),
-        panel: panelFor(chart, meanings),
-      })),
-      leftOut: best.score > best.sum ? [] : [...new Set(unanswered.map(({ term }) => term.text))],
+      matches: ranked.map((entry) => matchOf(entry, time)),
+      leftOut: distinct(unanswered.filter((term) => !isExplained(term)).map(({ text }) => text)),
+      absent: [...lacked, ...missedTime(time, ranked)],
+      marks: distinct(marks.flatMap(({ mark }) => mark ?? [])),
     }
+  }
+}
+
+/** Builds the index in one go. */
+export function createSearch(...sources: Parameters<typeof buildSearch>): Search {
+  const steps = buildSearch(...sources)
+  for (;;) {
+    const step = steps.next()
+    if (step.done) return step.value
   }
 }

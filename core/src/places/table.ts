@@ -109,6 +109,7 @@ area 東日本 East-Japan ひがしにほん Eastern-Japan Higashinihon
   part 関東 Kanto かんとう 首都圏 関東甲信
   part 甲信 Koshin こうしん 甲信越
   part 東海 Tokai とうかい
+  part 中部 Chubu ちゅうぶ
   part 北陸 Hokuriku ほくりく
 area 茨城 Ibaraki いばらき
   city 水戸 Mito みと mito 36.35 140.45
@@ -248,6 +249,7 @@ area 三重 Mie みえ
   port 四日市 Yokkaichi よっかいち port-yokkaichi 34.96 136.65`,
   FBOS: `
 area 西日本 West-Japan にしにほん Western-Japan Nishinihon
+  part 関西 Kansai かんさい
   part 近畿 Kinki きんき
   part 中国地方 Chugoku ちゅうごくちほう
   part 山陰 Sanin さんいん

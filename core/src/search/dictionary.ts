@@ -3,13 +3,15 @@ import SearchableMap from 'minisearch/SearchableMap'
 
 import { FAMILY_NAMES } from '../catalogue'
 import { FAMILIES, type ChartDef } from '../catalogue/chart'
+import { carries, type GlossaryEntry } from '../glossary'
 import { both } from '../language'
-import { PLACES } from '../places/gazetteer'
-import { atLevel } from './figures'
+import { ABSENT } from './absent'
+import { createFigureReader, type FiguresAt } from './figures'
+import { atLevel } from './levelsAndLeads'
 import { meaningOf, weighByTargets, type Meaning } from './meaning'
-import { meaningsOf, wordsOf } from './places'
+import { meaningsOf, placeWords } from './places'
 import { inKana, japaneseWords } from './readings'
-import { isKana, isLatin, keyOf, soundOf, stemsOf } from './text'
+import { isKana, isLatin, keyOf, soundOf, stemsOf, tidy } from './text'
 import { FILLER, HINTS, PERIODS, SUBJECTS, type Subject } from './vocabulary'
 
 /** Each lookup gives null for a word that is not known, and no meanings for one that asks for nothing. */
@@ -20,7 +22,13 @@ export interface Dictionary {
   despiteSlip: (key: string) => Meaning[] | null
   /** Codes that begin with the key, or hold it if it is a number. */
   inCodes: (key: string) => Meaning | null
+  /** The glossary's entries that are called so. */
+  marks: (text: string) => Meaning[]
+  figuresAt: FiguresAt
 }
+
+/** Work that pauses often, so that its caller can spread it over several frames. */
+export type Steps<Result> = Generator<void, Result, void>
 
 const BY_CODE = both('Its code', 'コードが一致')
 const MOST_COMPLETIONS = 10
@@ -30,23 +38,48 @@ const IN_PURPOSE = 0.4
 const codesOf = ({ code, id, aliases }: ChartDef): string[] =>
   code ? [code, id, ...code.split(' '), ...aliases.filter((alias) => /^[A-Z]+\d+$/.test(alias))].map(keyOf) : []
 
-const wordsIn = (text: string): string[] => [...(text.match(/[A-Za-z]{3,}/g) ?? []), ...japaneseWords(text)]
+const wordsIn = (text: string): string[] => [
+  ...(text.match(/[A-Za-z]{3,}/g) ?? []),
+  ...(/[ぁ-\u9fff]/.test(text) ? japaneseWords(text) : []),
+]
 
-function chartsByWord(charts: readonly ChartDef[], read: (chart: ChartDef) => string[]): Map<string, Set<ChartDef>> {
+function* chartsByWord(
+  charts: readonly ChartDef[],
+  read: (chart: ChartDef) => string[],
+): Steps<Map<string, Set<ChartDef>>> {
   const found = new Map<string, Set<ChartDef>>()
+  // The charts of a series share most of their sentences.
+  const wordsByText = new Map<string, string[]>()
   for (const chart of charts) {
-    for (const word of read(chart).flatMap(wordsIn)) {
-      const plain = word.toLowerCase()
-      found.set(plain, (found.get(plain) ?? new Set<ChartDef>()).add(chart))
+    for (const text of read(chart)) {
+      const words = wordsByText.get(text) ?? wordsIn(text).map((word) => word.toLowerCase())
+      wordsByText.set(text, words)
+      for (const word of words) found.set(word, (found.get(word) ?? new Set<ChartDef>()).add(chart))
     }
+    yield
   }
   return found
+}
+
+/** A symbol such as × has no key, and stands for itself. */
+const markKeyOf = (text: string): string => keyOf(text) || tidy(text).trim()
+
+const markOf = (mark: GlossaryEntry): Meaning => ({
+  label: mark.name,
+  mark,
+  weigh: ({ panels }) => (panels.some((panel) => carries(panel, mark)) ? 1 : 0),
+})
+
+/** A guess says that the app lacks something only where it can be nothing else. */
+function possibleOf(guesses: Meaning[]): Meaning[] | null {
+  const had = guesses.filter(({ absent }) => !absent)
+  return guesses.length > 0 ? [...new Set(had.length > 0 ? had : guesses)] : null
 }
 
 const swapsOf = (key: string): string[] =>
   [...key.slice(1)].map((letter, at) => key.slice(0, at) + letter + key.charAt(at) + key.slice(at + 2))
 
-export function createDictionary(charts: readonly ChartDef[]): Dictionary {
+export function* buildDictionary(charts: readonly ChartDef[], glossary: readonly GlossaryEntry[]): Steps<Dictionary> {
   const words = new SearchableMap<Meaning[]>()
   const sounds = new Map<string, Meaning[]>()
   const join = (map: Map<string, Meaning[]> | typeof words, key: string, meanings: Meaning[]): void =>
@@ -61,15 +94,17 @@ export function createDictionary(charts: readonly ChartDef[]): Dictionary {
     join(words, reading, meanings)
     join(sounds, soundOf(reading), meanings)
   }
-  function addSubject(subject: Subject, role?: Meaning['role']): void {
-    const [english, japanese, others] = subject
-    const meaning = meaningOf(subject, role)
-    for (const word of [english, japanese, ...(others.match(/\S+/g) ?? [])]) add(word, meaning)
+  function* addSubjects(subjects: [Subject, Meaning][]): Steps<void> {
+    for (const [[english, japanese, others], meaning] of subjects) {
+      for (const word of [english, japanese, ...(others.match(/\S+/g) ?? [])]) add(word, meaning)
+      yield
+    }
   }
 
-  for (const subject of SUBJECTS) addSubject(subject)
-  for (const period of PERIODS) addSubject(period, 'time')
-  for (const hint of HINTS) addSubject(hint, 'hint')
+  yield* addSubjects(SUBJECTS.map((subject) => [subject, meaningOf(subject)]))
+  yield* addSubjects(PERIODS.map((period) => [period, meaningOf(period, 'time')]))
+  yield* addSubjects(HINTS.map((hint) => [hint, meaningOf(hint, 'hint')]))
+  yield* addSubjects(ABSENT)
   const surface = atLevel('surface')
   for (const word of ['surface', 'sfc', 'ground', '地上', '地表']) add(word, surface)
   for (const family of FAMILIES) {
@@ -77,14 +112,27 @@ export function createDictionary(charts: readonly ChartDef[]): Dictionary {
     const meaning = { label, weigh: weighByTargets(`@${family}`) }
     for (const word of [label.en, label.ja]) if (!words.has(keyOf(word))) add(word, meaning)
   }
-  const placeKeys = new Set(PLACES.flatMap((place) => wordsOf(place).map(keyOf)))
-  for (const place of PLACES) {
-    const meanings = meaningsOf(place)
-    for (const word of wordsOf(place)) add(word, ...meanings)
-    join(sounds, soundOf(place.reading), meanings)
+  const placeKeys = new Set<string>()
+  for (const { place, words: townWords, airportWords } of placeWords()) {
+    for (const own of [townWords, airportWords].filter(({ length }) => length > 0)) {
+      const meanings = meaningsOf(place, own === airportWords)
+      for (const key of own.map(keyOf)) {
+        placeKeys.add(key)
+        join(words, key, meanings)
+      }
+      if (!own.includes(place.shortNames.ja)) continue
+      join(sounds, soundOf(place.reading), meanings)
+      // A shorter reading would turn up inside other words.
+      if (place.reading.length > 3) join(words, place.reading, meanings)
+    }
+    yield
   }
 
-  const codes = new Map(charts.map((chart) => [chart, codesOf(chart)]))
+  const codes = new Map<ChartDef, string[]>()
+  for (const chart of charts) {
+    codes.set(chart, codesOf(chart))
+    yield
+  }
   const allCodes = [...new Set([...codes.values()].flat())]
   function inCodes(key: string): Meaning | null {
     // Letters inside a code mean nothing (`as` in FEAS), but its digits do (`5782`).
@@ -106,19 +154,35 @@ export function createDictionary(charts: readonly ChartDef[]): Dictionary {
     )[0] ??
     null
 
-  for (const [word, named] of chartsByWord(charts, ({ names, shortNames }) => [
+  for (const [word, named] of yield* chartsByWord(charts, ({ names, shortNames }) => [
     ...Object.values(names),
     ...Object.values(shortNames),
   ])) {
     const known = whole(keyOf(word))
-    if (known?.length === 0 || placeKeys.has(keyOf(word))) continue
+    yield
+    if (known?.length === 0 || known?.[0]?.absent || placeKeys.has(keyOf(word))) continue
     const label = known?.[0]?.label ?? both(`“${word}” in its name`, `名称に「${word}」`)
     add(word, ...(known ?? []), { label, role: known?.[0]?.role, weigh: (chart) => (named.has(chart) ? IN_NAME : 0) })
   }
+  // A mark's word finds the charts that carry it, unless the word has a meaning already.
+  const marks = new Map<string, Meaning[]>()
+  for (const entry of glossary) {
+    const meaning = markOf(entry)
+    for (const name of Object.values(entry.name)) join(marks, markKeyOf(name), [meaning])
+    for (const word of entry.words) {
+      const key = markKeyOf(word)
+      join(marks, key, [meaning])
+      const isShort = key.length < (/^[a-z\d]*$/.test(key) ? 3 : 2)
+      const isFree = whole(key)?.[0]?.mark ?? (!whole(key) && !inCodes(key) && !/^\d+$/.test(key))
+      if (isFree && !isShort) add(word, meaning)
+    }
+    yield
+  }
   // The purposes are prose, so a word of theirs counts only where it has no other meaning.
-  for (const [word, described] of chartsByWord(charts, ({ purpose, subtitle }) =>
+  for (const [word, described] of yield* chartsByWord(charts, ({ purpose, subtitle }) =>
     [purpose, subtitle].flatMap(Object.values),
   )) {
+    yield
     if (whole(keyOf(word)) || isKana(word) || inCodes(word)) continue
     const label = both(`“${word}” in its description`, `説明に「${word}」`)
     add(word, { label, role: 'hint', weigh: (chart) => (described.has(chart) ? IN_PURPOSE : 0) })
@@ -140,7 +204,7 @@ export function createDictionary(charts: readonly ChartDef[]): Dictionary {
       ...nearIn(codeKeys).flatMap((code) => inCodes(code) ?? []),
       ...nearIn(words).flatMap((word) => words.get(word) ?? []),
     ]
-    return meanings.length > 0 ? meanings : null
+    return possibleOf(meanings)
   }
 
   function byStart(key: string): Meaning[] | null {
@@ -148,10 +212,16 @@ export function createDictionary(charts: readonly ChartDef[]): Dictionary {
     // A first letter or two are more often a code's than a word's.
     const longer = code && key.length < 3 ? [] : [...words.atPrefix(key)]
     const nearest = longer.sort(([a], [b]) => a.length - b.length).slice(0, MOST_COMPLETIONS)
-    const meanings = new Set(nearest.flatMap(([, meant]) => meant))
-    if (code) meanings.add(code)
-    return meanings.size > 0 ? [...meanings] : null
+    return possibleOf([...nearest.flatMap(([, meant]) => meant), ...(code ? [code] : [])])
   }
 
-  return { whole, bySound: (kana) => sounds.get(soundOf(kana)) ?? null, byStart, despiteSlip, inCodes }
+  return {
+    whole,
+    bySound: (kana) => sounds.get(soundOf(kana)) ?? null,
+    byStart,
+    despiteSlip,
+    inCodes,
+    marks: (text) => marks.get(markKeyOf(text)) ?? [],
+    figuresAt: createFigureReader(),
+  }
 }

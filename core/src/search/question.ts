@@ -1,6 +1,5 @@
 // Splits a question into the words that search knows. Japanese has no spaces, so the cheapest split wins.
 import type { Dictionary } from './dictionary'
-import { figuresAt } from './figures'
 import type { Meaning } from './meaning'
 import { fromRomaji } from './romaji'
 import { fold, isKana, isLatin, stemsOf, tidy, unitsOf } from './text'
@@ -22,6 +21,9 @@ interface Step {
 
 const COST = { figure: 0.9, word: 1, sound: 1.2, start: 1.6, slip: 2.2, unknown: 3 }
 const MOST_UNITS = 16
+const VERB_ENDING = /^[ぁ-ゖ]{0,2}(?:[るういくすむつぶぐたて]|そう|ます)(?![ぁ-ゖ])/
+/** A stray kana or two, or a plain verb such as 続く. */
+const NOT_WORTH_NAMING = /^(?:[ぁ-ゖ]{1,3}|[\u4e00-\u9fff]?[ぁ-ゖ]{0,5}[るういくすむつぶぐたて])$/
 
 const scriptOf = (letter = ''): string =>
   /[ァ-ヴー]/.test(letter)
@@ -64,7 +66,9 @@ export function readQuestion(question: string, dictionary: Dictionary, now: numb
   // A keyboard in mid-composition leaves a consonant after the kana: うずd.
   const text = fold(typed).replace(/(?<=[ぁ-ゖ])[bcdfghjkmnprstwyz]{1,2}$/, '')
   const units = unitsOf(text)
+  const isFinished = /[?!。]\s*$/.test(text)
   const scriptAt = (index: number): string => scriptOf(typed[units[index]?.start ?? -1])
+  const typedAt = (from: number, to: number): string => typed.slice(units[from]?.start, units[to - 1]?.end)
   const touches = (index: number): boolean => index > 0 && units[index - 1]?.end === units[index]?.start
   /** Whether one script runs on across the gap before this unit. */
   const runsOn = (index: number): boolean =>
@@ -85,15 +89,25 @@ export function readQuestion(question: string, dictionary: Dictionary, now: numb
     if (known?.length) return { cost: COST.word, meanings: known }
     // Alone, `a` or `to` is the start of something.
     if (known && units.length > 1) return { cost: COST.word, meanings: known }
+    // An abbreviation of a letter or two, such as GW, counts among other words only in capitals.
+    const isAlone = span.length === units.length
+    const marks = key.length < 3 && (isAlone || /^[A-Z]{2}$/.test(typedAt(from, to))) ? dictionary.marks(key) : []
+    if (marks.length > 0) {
+      const isCapitals = /[A-Z]/.test(typedAt(from, to))
+      return { cost: COST.word, meanings: [...marks, ...((!isCapitals && dictionary.byStart(key)) || [])] }
+    }
     // A character or two could begin too many words to narrow the ones before it.
     if (isLast && from > 0 && /^[a-z\d]{1,2}$/.test(key)) return { cost: COST.start, meanings: [] }
     if (code && (key.length > 3 || /\d/.test(key))) return { cost: COST.word, meanings: [code] }
 
     const heard = isKana(key) && key.length > 1 && (key.length > 3 || standsApart) ? dictionary.bySound(key) : null
     if (heard) return { cost: COST.sound, meanings: heard }
-    const mayBeCutShort = isLast ? from === 0 || key.length > 2 || !runsOn(from) : span.length === 1 && key.length > 3
+    // Kana straight after another word is that word's ending, as in 曇る, and begins nothing.
+    const isAttached = runsOn(from) || (touches(from) && scriptAt(from) === 'kana')
+    const mayBeCutShort =
+      isLast && !isFinished ? from === 0 || key.length > 2 || !isAttached : span.length === 1 && key.length > 3
     const begun = mayBeCutShort ? dictionary.byStart(key) : null
-    if (begun) return { cost: COST.start, meanings: begun }
+    if (begun && (isLast || !begun[0]?.absent)) return { cost: COST.start, meanings: begun }
     // A slip is looked for in one word of one script, or in a code.
     const isOneScript = standsApart && span.every((_, index) => index === 0 || runsOn(from + index))
     const maySlip =
@@ -105,7 +119,7 @@ export function readQuestion(question: string, dictionary: Dictionary, now: numb
 
   const steps = cheapest(units.length, (from) => {
     const found: Step[] = [{ from, to: from + 1, cost: COST.unknown, meanings: null }]
-    for (const { end, meaning } of figuresAt(text, units[from]?.start ?? 0, now)) {
+    for (const { end, meaning } of dictionary.figuresAt(text, units[from]?.start ?? 0, now)) {
       found.push({ from, to: units.filter((unit) => unit.end <= end).length, cost: COST.figure, meanings: [meaning] })
     }
     for (let to = from + 1; to <= Math.min(units.length, from + MOST_UNITS); to++) {
@@ -115,15 +129,25 @@ export function readQuestion(question: string, dictionary: Dictionary, now: numb
     return found
   })
 
-  // A short word in the midst of unknown kana is an accident: きり in はっきり.
-  const isAccident = ({ from, to }: Step, index: number): boolean =>
-    to - from < 3 &&
-    scriptAt(from) === 'kana' &&
-    ((runsOn(from) && steps[index - 1]?.meanings === null) || (runsOn(to) && steps[index + 1]?.meanings === null))
+  const isUnknown = (step: Step | undefined): boolean => step?.meanings === null
+  const isOneKanji = (step: Step | undefined): step is Step =>
+    !!step && step.to - step.from === 1 && scriptAt(step.from) === 'kanji'
+  const isVerb = (step: Step): boolean => isOneKanji(step) && VERB_ENDING.test(text.slice(units[step.from]?.end))
+
+  /** Whether a known word is only a part of another: きり in はっきり, 波 in 電波, and both halves of 風船. */
+  function isAccident(step: Step, index: number): boolean {
+    const { from, to, meanings } = step
+    const [before, after] = [runsOn(from) ? steps[index - 1] : undefined, runsOn(to) ? steps[index + 1] : undefined]
+    if (scriptAt(from) === 'kana') return to - from < 3 && (isUnknown(before) || isUnknown(after))
+    if (!isOneKanji(step)) return false
+    const joins = (other: Step | undefined): boolean =>
+      isOneKanji(other) && (isUnknown(other) || (!!meanings?.length && !!other.meanings?.length))
+    return joins(before) || (joins(after) && !isVerb(after!))
+  }
 
   const terms: Term[] = []
   steps.forEach((step, index) => {
-    const shown = typed.slice(units[step.from]?.start, units[step.to - 1]?.end)
+    const shown = typedAt(step.from, step.to)
     const meanings = isAccident(step, index) ? null : step.meanings
     const spoken = !meanings && isLatin(fold(shown)) ? readRomaji(fold(shown), dictionary) : []
     const last = terms.at(-1)
@@ -131,6 +155,5 @@ export function readQuestion(question: string, dictionary: Dictionary, now: numb
     else if (!meanings && last?.meanings === null && touches(step.from)) last.text += shown
     else terms.push({ text: shown, meanings })
   })
-  // A stray kana or two is the ending of a word, and not worth a mention.
-  return terms.filter(({ text: word, meanings }) => (meanings ? meanings.length > 0 : !/^[ぁ-ゖ]{1,3}$/.test(word)))
+  return terms.filter(({ text: word, meanings }) => (meanings ? meanings.length > 0 : !NOT_WORTH_NAMING.test(word)))
 }

@@ -21,6 +21,7 @@ const WORDS = `
 空港:くうこう 船舶:せんぱく 漁業:ぎょぎょう 黒潮:くろしお 洪水:こうずい 土砂:どしゃ 災害:さいがい 進路:しんろ
 赤外:せきがい 登山:とざん 不安定:ふあんてい 今日:きょう 明日:あした 明後日:あさって 昨日:きのう 来週:らいしゅう
 今週:こんしゅう 週末:しゅうまつ 来月:らいげつ 今夜:こんや 現在:げんざい 最新:さいしん 過去:かこ 専門:せんもん
+津波:つなみ 地震:じしん 震度:しんど 高潮:たかしお 雪崩:なだれ 花粉:かふん 紫外線:しがいせん 潮汐:ちょうせき 矢羽:やばね
 濃霧:のうむ 時化:しけ 釣り:つり 高さ:たかさ 揺れ:ゆれ 雷:かみなり 風:かぜ 雨:あめ 雪:ゆき 波:なみ 海:うみ 雲:くも
 霧:きり 谷:たに 渦:うず 船:ふね 今:いま 図:ず 報:ほう 域:いき 量:りょう 流:りゅう 軸:じく 線:せん 等:とう 差:さ 版:ばん`
 
@@ -29,12 +30,28 @@ const READINGS = new Map(
     .split(/\s+/)
     .map((pair) => pair.split(':') as [string, string]),
 )
-const KNOWN = [...READINGS.keys()].sort((a, b) => b.length - a.length).join('|')
-const KNOWN_WORD = new RegExp(KNOWN, 'g')
-const NAME_WORD = new RegExp(`${KNOWN}|[ァ-ヴー]+|[ぁ-ゖ]{3,}|(?:(?!${KNOWN})[\\u4e00-\\u9fff])+`, 'g')
+const LONGEST = Math.max(...[...READINGS.keys()].map(({ length }) => length))
 
-export const inKana = (text: string): string => text.replace(KNOWN_WORD, (word) => READINGS.get(word) ?? word)
+/** Cuts text at its known words, the longest first. One pattern of them all is many times slower without a JIT. */
+function split(text: string): string[] {
+  const parts = ['']
+  for (let at = 0; at < text.length;) {
+    let length = Math.min(LONGEST, text.length - at)
+    while (length > 0 && !READINGS.has(text.slice(at, at + length))) length--
+    if (length > 0) parts.push(text.slice(at, at + length), '')
+    else parts[parts.length - 1] += text.charAt(at)
+    at += Math.max(length, 1)
+  }
+  return parts
+}
+
+export const inKana = (text: string): string =>
+  split(text)
+    .map((part) => READINGS.get(part) ?? part)
+    .join('')
 
 /** The words of a Japanese name or sentence. One character alone says too little. */
 export const japaneseWords = (text: string): string[] =>
-  (text.match(NAME_WORD) ?? []).filter(({ length }) => length > 1)
+  split(text)
+    .flatMap((part) => (READINGS.has(part) ? part : (part.match(/[ァ-ヴー]+|[ぁ-ゖ]{3,}|[\u4e00-\u9fff]+/g) ?? [])))
+    .filter(({ length }) => length > 1)

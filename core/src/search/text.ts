@@ -9,17 +9,19 @@ export interface Unit {
   end: number
 }
 
+const FULL_WIDTH_OFFSET = 0xfee0
 /** Text that normalising would leave as it is. */
-const ALREADY_TIDY = /^[ -~θ°–、。々〜ぁ-ゖァ-ー\u4e00-\u9fff]*$/
+const ALREADY_TIDY = /^[ -~θ°×–−→·、。々〜ぁ-ゖァ-ー\u4e00-\u9fff]*$/
 
 /** One width, and no accents on Latin letters. Android's Hermes sends each `normalize` to Java, so most text skips it. */
-export const tidy = (text: string): string =>
-  ALREADY_TIDY.test(text)
-    ? text
-    : text
-        .normalize('NFKD')
-        .replace(/[\u0300-\u036f]/g, '')
-        .normalize('NFC')
+export function tidy(text: string): string {
+  const narrow = text.replace(/[！-～]/g, (letter) => String.fromCharCode(letter.charCodeAt(0) - FULL_WIDTH_OFFSET))
+  if (ALREADY_TIDY.test(narrow)) return narrow
+  return narrow
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .normalize('NFC')
+}
 
 /** One case and one kana. Tidy text keeps its length, so a place in one is a place in the other. */
 export const fold = (tidyText: string): string =>
