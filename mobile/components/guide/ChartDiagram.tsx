@@ -1,6 +1,6 @@
 // A small square diagram of a chart's panels. It is drawn from the catalogue, so a locked chart has one too.
 import type { ChartDef } from '@chart-viewer/core'
-import { memo, type ReactNode } from 'react'
+import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Svg, { Path, Text as SvgText } from 'react-native-svg'
 
@@ -18,7 +18,7 @@ interface Props {
   labels?: string[]
 }
 
-export const ChartDiagram = memo(function ChartDiagram({ chart, size, labels }: Props): ReactNode {
+export function ChartDiagram({ chart, size, labels }: Props): ReactNode {
   const { frames, lines, accent, caption, corners } = diagramOf(chart)
   // About a point wide in a row, and under two when large.
   const pen = 0.4 + 85 / size
@@ -58,7 +58,7 @@ export const ChartDiagram = memo(function ChartDiagram({ chart, size, labels }: 
       ))}
     </View>
   )
-})
+}
 
 const styles = StyleSheet.create({
   square: {

@@ -29,7 +29,9 @@ interface Props {
   onLeave?: () => void
 }
 
-export function ChartGuide({ chart, onChoose = ({ id }) => openGuide(id), onLeave }: Props): ReactNode {
+const showGuide = ({ id }: ChartDef): void => openGuide(id)
+
+export function ChartGuide({ chart, onChoose = showGuide, onLeave }: Props): ReactNode {
   const { t, language } = useWords()
   const guide = guideTo(chart)
   const isLocked = useIsLocked(chart.id)

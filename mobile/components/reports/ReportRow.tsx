@@ -1,6 +1,6 @@
 // One report in the list. A swipe to the left asks to delete it.
 import { formatTimeWithYear } from '@chart-viewer/core'
-import { memo, useRef, type ReactNode } from 'react'
+import { useRef, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable'
 
@@ -18,7 +18,7 @@ import type { Report } from '@chart-viewer/core/reportRecord'
 
 import { ReportPills } from './ReportPills'
 
-export const ReportRow = memo(function ReportRow({ report }: { report: Report }): ReactNode {
+export function ReportRow({ report }: { report: Report }): ReactNode {
   const words = useWords()
   const { t, language } = words
   const swipeable = useRef<SwipeableMethods>(null)
@@ -65,7 +65,7 @@ export const ReportRow = memo(function ReportRow({ report }: { report: Report })
       </Pressable>
     </Swipeable>
   )
-})
+}
 
 const styles = StyleSheet.create({
   frame: { marginBottom: space.md, borderRadius: radius.card, borderCurve: 'continuous' },

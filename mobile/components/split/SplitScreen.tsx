@@ -45,7 +45,8 @@ function Split(): ReactNode {
   const zooms = { left: useZoom(), right: useZoom() }
   function change(side: Side, id: string, time?: string): void {
     if (id !== idOf(side)) zooms[side].set(WHOLE_VIEW)
-    router.setParams({ [side]: id, [`${side}Time`]: time })
+    const timeParam = `${side}Time`
+    router.setParams({ [side]: id, [timeParam]: time })
   }
   const unknown = SIDES.map(idOf).find((id) => !findChart(id))
   if (unknown) return <NotFound chartId={unknown} />

@@ -1,5 +1,5 @@
 // A row of a grouped card: icon square, title, subtitle, and a chevron or a control.
-import { memo, type ReactNode } from 'react'
+import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { colors, radius, space, type Tone } from '@/constants/theme'
@@ -53,13 +53,13 @@ export function Row({ title, subtitle, icon, tone, onPress, chosen, trailing, te
   )
 }
 
-const IconSquare = memo(function IconSquare({ name, tone }: { name: IconName; tone?: Tone }): ReactNode {
+function IconSquare({ name, tone }: { name: IconName; tone?: Tone }): ReactNode {
   return (
     <View style={styles.square}>
       <Icon name={name} tone={tone} />
     </View>
   )
-})
+}
 
 const styles = StyleSheet.create({
   row: {

@@ -1,6 +1,6 @@
 // The one zoomable surface. Its children are drawn at the fitted size, and moved as a whole.
 import type { Size } from '@chart-viewer/core'
-import { useLayoutEffect, useMemo, type ReactNode } from 'react'
+import { useLayoutEffect, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Gesture, GestureDetector, type GestureType } from 'react-native-gesture-handler'
 import Animated, { useAnimatedStyle } from 'react-native-reanimated'
@@ -34,7 +34,7 @@ interface Props extends ZoomOptions {
 
 export function ZoomSurface({ picture: { width, height }, ...props }: Props): ReactNode {
   const { size: pane, ref, onLayout } = useMeasuredSize()
-  const stage = useMemo(() => pane && stageFor(pane, { width, height }), [pane, width, height])
+  const stage = pane && stageFor(pane, { width, height })
   return (
     <View ref={ref} testID="zoom-pane" style={styles.pane} onLayout={onLayout}>
       {stage && <Staged {...props} stage={stage} />}
@@ -57,10 +57,8 @@ function Staged({
 }: Omit<Props, 'picture'> & { stage: Stage }): ReactNode {
   const isCovered = useIsCovered()
   useLayoutEffect(() => onStage?.(stage), [onStage, stage])
-  const gesture = useMemo(() => {
-    const zooming = zoomGestures(zoom, stage, { twoFingers, onSwipe })
-    return gestureFor ? Gesture.Simultaneous(zooming, gestureFor(stage)) : zooming
-  }, [zoom, stage, twoFingers, onSwipe, gestureFor])
+  const zooming = zoomGestures(zoom, stage, { twoFingers, onSwipe })
+  const gesture = gestureFor ? Gesture.Simultaneous(zooming, gestureFor(stage)) : zooming
   const placement = useAnimatedStyle(() => {
     const { scale, x, y } = held(zoom.get(), stage)
     const { width, height } = stage.fitted
