@@ -28,8 +28,8 @@ export function SyncSettings(): ReactNode {
     if (problem) showToast(t(`sync.problem.${problem}`))
     else onSuccess?.()
   }
-  // A new code is shown at once: it is the only way back to the reports.
-  const turnOn = (): void => void run(turnSyncOn, () => code ?? setDialog('code'))
+  // A new code is shown at once: it is the only way back to the reports. iOS cannot swap an open dialog for it.
+  const turnOn = (): void => void run(turnSyncOn, () => code ?? setDialog((open) => open ?? 'code'))
   async function askToDelete(): Promise<void> {
     const question = { title: t('sync.erase.title'), message: t('sync.erase.message') }
     if (!(await confirm({ ...question, confirmLabel: t('sync.erase.confirm') }))) return
