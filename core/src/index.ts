@@ -1,3 +1,4 @@
+export * from './age'
 export * from './api'
 export * from './area'
 export * from './areaOnMap'

@@ -10,11 +10,12 @@ import * as fc from 'fast-check'
 import { watchNetwork } from '@/lib/api/network'
 import { queryClient } from '@/lib/api/queryClient'
 import { allImages } from '@/lib/charts/cacheIndex'
+import { watchForFalseLabels } from '@/lib/charts/falseLabels'
 import { history } from '@/lib/charts/history'
-import { forgetImage } from '@/lib/charts/imageCache'
+import { removeImages } from '@/lib/charts/imageCache'
 import { useOpenedChart } from '@/lib/charts/useChartImage'
-import { savingChoice } from '@/lib/offline/allowance'
-import { keepPinsFresh, refreshPins } from '@/lib/offline/refresh'
+import { savingChoice } from '@/lib/charts/allowance'
+import { keepPinsSaved, refreshPins } from '@/lib/offline/saving'
 import { chartStateOf } from '@/lib/offline/useChartState'
 import { files } from '@/lib/platform/files'
 import { prepareToDraw } from '@/lib/shell/startServices'
@@ -270,7 +271,7 @@ test('through refreshes, outages, new runs and evictions, whatever a tile names 
     close()
     queryClient.clear()
     await prepareToDraw()
-    stops = [watchNetwork(), keepPinsFresh()]
+    stops = [watchNetwork(), watchForFalseLabels(), keepPinsSaved()]
   }
 
   async function tapOffline(id, isKnown) {
@@ -311,7 +312,7 @@ test('through refreshes, outages, new runs and evictions, whatever a tile names 
             ['', '/image', `/${id}/image`][number % 3],
           )
         if (action === 'mend') api.setFault(null)
-        if (action === 'evict') await forgetImage(allImages()[number % allImages().length]?.localUri)
+        if (action === 'evict') await removeImages(allImages().filter((_, at, all) => at === number % all.length))
         if (action === 'choose') await savingChoice.save(number % 3 ? 'off' : 'always')
         if (action === 'restart') await open()
         if (action === 'tap') await tapOffline(id, number % 3 === 0)

@@ -71,7 +71,7 @@ test.each(samples)('%s opens whole with no server, and then syncs', async (_, sa
   expect(usedTrials()).toEqual(['overlay'])
   expect(history.getState().map(({ chartDefId }) => chartDefId)).toEqual(['asas', 'aupq35', 'spas'])
   expect(serverState.getState()).toMatchObject({ clockOffset: 1200, demo: false })
-  expect(queryClient.getQueryData(['times', 'asas'])).toHaveLength(3)
+  expect(queryClient.getQueryData(['times', 'asas']).issues).toHaveLength(3)
 
   await press('toast-action')
   await layOutPanes()

@@ -7,7 +7,7 @@ import { Heading } from '@/components/ui/Heading'
 import { Text } from '@/components/ui/Text'
 import { colors, radius, space } from '@/constants/theme'
 import type { Item } from '@/lib/catalogue/items'
-import { issueOf, useLatest, type Latest } from '@/lib/charts/issues'
+import { useLatestIssues, type LatestIssues } from '@/lib/charts/issues'
 import { useWords } from '@/lib/i18n/language'
 import { useGradualCount } from '@/lib/shell/useGradualCount'
 
@@ -27,7 +27,7 @@ interface ItemProps extends Shared {
   item: Item
   opensCard: boolean
   closesCard: boolean
-  latest: Latest | undefined
+  latest: LatestIssues
 }
 
 const ListItem = memo(function ListItem(props: ItemProps): ReactNode {
@@ -66,7 +66,7 @@ const ListItem = memo(function ListItem(props: ItemProps): ReactNode {
               key={column}
               chart={match.chart}
               inSeries={item.inSeries}
-              validAt={issueOf(latest?.[match.chart.id])?.validFrom}
+              validAt={latest[match.chart.id]?.validFrom}
               why={match.reasons.map((reason) => reason[language]).join(' · ')}
               panel={match.panel}
               isTyping={isTyping}
@@ -109,7 +109,7 @@ const datedMembers = (items: Item[]): string[] =>
 export const CatalogueList = memo(function CatalogueList({ items, question, header, ...shared }: Props): ReactNode {
   const list = useRef<ScrollView>(null)
   const { height } = useWindowDimensions()
-  const { data: latest } = useLatest(datedMembers(items))
+  const latest = useLatestIssues(datedMembers(items))
   const [scrolledFor, setScrolledFor] = useState<object>()
   const isPaused = shared.isTyping && scrolledFor !== question
   const subject = useMemo(() => ({ question, isPaused }), [question, isPaused])

@@ -16,7 +16,7 @@ import { Heading } from '@/components/ui/Heading'
 import { Notice } from '@/components/ui/Notice'
 import { Screen } from '@/components/ui/Screen'
 import { readingColumn, space } from '@/constants/theme'
-import { issueOf, useLatest } from '@/lib/charts/issues'
+import { useLatestIssues } from '@/lib/charts/issues'
 import type { Choice } from '@/lib/export/gather'
 import { useExporter, withoutMissing } from '@/lib/export/exporter'
 import { useWords } from '@/lib/i18n/language'
@@ -50,7 +50,7 @@ function ExportForm({ current }: { current?: Choice }): ReactNode {
   const idsOf = (some: Choice[]): string[] => some.map(({ chart }) => chart.id)
   const [tickedIds, setChosenIds] = useState<string[]>()
   const chosenIds = tickedIds ?? idsOf(current ? [current] : choices)
-  const latest = useLatest(idsOf(choices))
+  const latest = useLatestIssues(idsOf(choices))
   const [format, setFormat] = useState<ExportFormat>('pdf')
   const exporter = useExporter()
   const chosen = choices.filter(({ chart }) => chosenIds.includes(chart.id))
@@ -125,7 +125,7 @@ function ExportForm({ current }: { current?: Choice }): ReactNode {
           <ChoiceRow
             key={choice.chart.id}
             choice={choice}
-            latest={latest.isError ? undefined : issueOf(latest.data?.[choice.chart.id])}
+            latest={latest[choice.chart.id]}
             isChosen={chosen.includes(choice)}
             onToggle={() => toggle(choice.chart.id)}
           />

@@ -8,33 +8,14 @@ import { Pill } from '@/components/ui/Pill'
 import { Skeleton } from '@/components/ui/Skeleton'
 import { Text } from '@/components/ui/Text'
 import { StoredImage } from '@/components/viewer/StoredImage'
-import { colors, radius, space, type Tone } from '@/constants/theme'
+import { colors, radius, space } from '@/constants/theme'
 import { unbroken } from '@/lib/catalogue/unbroken'
-import { briefTimes } from '@/lib/charts/wording'
+import { briefTimes, useDatedWords } from '@/lib/charts/wording'
 import { useZone } from '@/lib/charts/zone'
-import { useWords, type Words } from '@/lib/i18n/language'
-import { stateWords, statusWords, useChartState, type ChartState, type ChartStatus } from '@/lib/offline/useChartState'
+import { useChartState, type ChartState, type ChartStatus } from '@/lib/offline/useChartState'
+import { stateWords, statusWords, tileBadge, type Badge } from '@/lib/offline/wording'
 import { CAPTION_PADDING, type GridLayout } from '@/lib/pins/gridLayout'
 import { useTilePicture, type Part, type TilePicture } from '@/lib/pins/tilePictures'
-
-interface Badge {
-  label: string
-  /** New has none. */
-  look?: { icon: IconName; tone: Tone }
-}
-
-/** One at most, the gravest. A tile with no picture says why in its caption. */
-function badgeOf(state: ChartState, words: Words): Badge | undefined {
-  const { issue, status, isSaved, isNew, hold } = state
-  if (!issue) return
-  const notSaved = { label: words.t('offline.notSaved'), look: { icon: 'cloud-offline', tone: 'warning' } } as const
-  if (status === 'previewOnly') return notSaved
-  if (status === 'late') return { label: statusWords(state, words), look: { icon: 'warning', tone: 'danger' } }
-  if (status === 'newerReport')
-    return { label: statusWords(state, words), look: { icon: 'alert-circle', tone: 'warning' } }
-  if (isNew) return { label: words.t('offline.new') }
-  return !isSaved && hold ? notSaved : undefined
-}
 
 interface Tile {
   state: ChartState
@@ -53,7 +34,7 @@ interface Tile {
 
 /** The picture and the times come from one issue. */
 export function useTile(chartId: string, isCompact: boolean): Tile {
-  const words = useWords()
+  const words = useDatedWords()
   const zone = useZone()
   const state = useChartState(chartId)
   const picture = useTilePicture(chartId, state)
@@ -69,7 +50,7 @@ export function useTile(chartId: string, isCompact: boolean): Tile {
     valid: times?.valid ?? undefined,
     issued: times?.issue ?? (status === 'retired' ? words.t('pins.retired') : statusWords(state, words)),
   }
-  const badge = badgeOf(state, words)
+  const badge = tileBadge(state, words)
   const inFull = stateWords(state, words)
   const said = [...Object.values(shown), badge && !inFull.startsWith(badge.label) && badge.label, inFull, name]
   return { state, picture, ...shown, badge, spoken: [...new Set(said.filter(Boolean))].join(', ') }

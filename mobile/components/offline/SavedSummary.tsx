@@ -8,7 +8,7 @@ import { ProgressEdge } from '@/components/ui/ProgressEdge'
 import { Text } from '@/components/ui/Text'
 import { colors, radius, space, TOUCH_TARGET, type Tone } from '@/constants/theme'
 import { useWords } from '@/lib/i18n/language'
-import { savePinsNow } from '@/lib/offline/refresh'
+import { savePinsNow } from '@/lib/offline/saving'
 import { useSummary, type Summary } from '@/lib/offline/summary'
 import { lightHaptic } from '@/lib/platform/haptics'
 
@@ -16,6 +16,7 @@ const LOOKS: Record<Summary['kind'], { name: IconName; tone: Tone }> = {
   saved: { name: 'checkmark-circle', tone: 'good' },
   checking: { name: 'sync', tone: 'quiet' },
   saving: { name: 'download', tone: 'accent' },
+  old: { name: 'time', tone: 'danger' },
   held: { name: 'pause-circle', tone: 'warning' },
   failed: { name: 'warning', tone: 'warning' },
   cutOff: { name: 'cloud-offline', tone: 'warning' },

@@ -6,8 +6,8 @@ import { useStore } from 'zustand'
 
 import { Card } from '@/components/ui/Card'
 import { Row } from '@/components/ui/Row'
+import { METERED_LIMIT, SAVING_CHOICES, savingChoice, useBytesThisMonth } from '@/lib/charts/allowance'
 import { useWords } from '@/lib/i18n/language'
-import { METERED_LIMIT, SAVING_CHOICES, savingChoice, useBytesThisMonth } from '@/lib/offline/allowance'
 
 export function SavingSection(): ReactNode {
   const { t } = useWords()

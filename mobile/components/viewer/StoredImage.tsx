@@ -1,7 +1,7 @@
 // Draws a stored file. Keyed by its path, so that one picture never lingers under the next one's label.
 import { useCallback, type ReactNode } from 'react'
 
-import { forgetImage } from '@/lib/charts/imageCache'
+import { forgetIfMissing } from '@/lib/charts/imageCache'
 import { noteFailedWrite } from '@/lib/storage/disk'
 import { useFileUri } from '@/lib/storage/useFileUri'
 
@@ -15,7 +15,7 @@ interface Props extends Partial<Omit<BitmapProps, 'uri'>> {
 }
 
 export function StoredImage({ path, contentFit = 'fill', drawnAt = 1, onDisplay }: Props): ReactNode {
-  const forget = useCallback(() => void forgetImage(path).catch(noteFailedWrite), [path])
+  const forget = useCallback(() => void forgetIfMissing(path).catch(noteFailedWrite), [path])
   const { uri } = useFileUri(path, forget)
   if (!uri) return null
   const bitmap = <Bitmap key={path} uri={uri} contentFit={contentFit} onDisplay={onDisplay} />

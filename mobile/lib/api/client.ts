@@ -13,7 +13,7 @@ import type * as z from 'zod/mini'
 import { secrets } from '@/lib/platform/secrets'
 import { serverAddress } from '@/lib/platform/serverAddress'
 
-import { Failure, toFailure } from './failure'
+import { Failure, isFromPortal, toFailure } from './failure'
 import { fetchInParts } from './fetchInParts'
 
 /** How long a transfer may go without progress. One that is moving is never cut off. */
@@ -49,7 +49,9 @@ async function whileMoving<T>({ signal, ...config }: AxiosRequestConfig): Promis
   restartTimer()
   try {
     const watching = { onUploadProgress: restartTimer, onDownloadProgress: restartTimer }
-    return await http.request<T>({ ...config, ...watching, signal: call.signal })
+    const reply = await http.request<T>({ ...config, ...watching, signal: call.signal })
+    if (isFromPortal(reply)) throw new Failure('portal', 'A web page came in place of the reply')
+    return reply
   } finally {
     isOver = true
     clearTimeout(timer)

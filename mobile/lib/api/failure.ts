@@ -1,6 +1,6 @@
 // Why a call failed, in the few kinds that a reader is told apart.
 import { errorReplySchema } from '@chart-viewer/core'
-import { isAxiosError } from 'axios'
+import { isAxiosError, type AxiosResponse } from 'axios'
 
 import { isStruggling, looksOffline } from './network'
 
@@ -9,8 +9,10 @@ export type FailureKind =
   | 'offline'
   /** No answer came, though the device has a network. */
   | 'unreachable'
-  /** The server was sending, and the link let it down. */
+  /** The server was sending, and the link stalled. */
   | 'slow'
+  /** A page came in place of our server's answer: the network wants a sign-in. */
+  | 'portal'
   /** Our server's answer was no use. */
   | 'server'
   | 'notPublished'
@@ -18,6 +20,8 @@ export type FailureKind =
   /** The agency's site is slow, down or sending something that is not the chart. */
   | 'source'
   | 'diskFull'
+  /** The device's storage failed for another reason, which may pass. */
+  | 'storage'
 
 export class Failure extends Error {
   constructor(
@@ -45,11 +49,18 @@ function errorBody(data: unknown): unknown {
   }
 }
 
+const NETWORK_AUTHENTICATION_REQUIRED = 511
+
+/** The API never sends a page. An error page is a proxy's, and means that our server is at fault. */
+export const isFromPortal = ({ status, headers }: Pick<AxiosResponse, 'status' | 'headers'>): boolean =>
+  status === NETWORK_AUTHENTICATION_REQUIRED || (status < 400 && String(headers['content-type']).includes('text/html'))
+
 export function toFailure(error: unknown): Failure {
   if (error instanceof Failure) return error
   if (!isAxiosError(error)) return new Failure('server', String(error))
   if (!error.response)
     return new Failure(looksOffline() ? 'offline' : isStruggling() ? 'slow' : 'unreachable', error.message)
+  if (isFromPortal(error.response)) return new Failure('portal', error.message)
   const { code, message } = errorReplySchema.safeParse(errorBody(error.response.data)).data?.error ?? {
     code: 'internal',
     message: error.message,
@@ -57,7 +68,7 @@ export function toFailure(error: unknown): Failure {
   return new Failure(kindOfCode(code), message, { code, status: error.response.status })
 }
 
-export const isDisconnected = (kind: FailureKind): boolean => kind === 'offline' || kind === 'unreachable'
+export const isDisconnected = (kind: FailureKind): boolean => ['offline', 'unreachable', 'portal'].includes(kind)
 
 /** Whether the call ended with no whole answer, good or bad. */
 export const isUnanswered = (kind: FailureKind): boolean => isDisconnected(kind) || kind === 'slow'

@@ -1,6 +1,7 @@
 // What is known of the link: the device's hint, and the speed that downloads have had. Neither blocks a request.
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo'
 import { createStore } from 'zustand'
+import { shallow } from 'zustand/shallow'
 
 import { watchOnlineEvents } from '@/lib/platform/onlineEvents'
 
@@ -9,18 +10,19 @@ NetInfo.configure({ reachabilityShouldRun: () => false, useNativeReachability: f
 
 interface Hint {
   isConnected: boolean
-  isMetered: boolean
+  /** Also while the kind of link is unknown, as it can be for a moment after the system wakes the app. */
+  mayBeMetered: boolean
   /** Wi-Fi, cellular and so on. Undefined until the device has said. */
   type?: string
 }
 
-const NO_HINT: Hint = { isConnected: true, isMetered: false }
+const NO_HINT: Hint = { isConnected: true, mayBeMetered: true }
 
 export const networkHint = createStore<Hint>(() => NO_HINT)
 
 export const looksOffline = (): boolean => !networkHint.getState().isConnected
 
-/** When the link comes, goes or changes its kind. The device's first word is no change. */
+/** When the link comes, goes or changes its kind. The device's first report is not a change. */
 export const onLinkChange = (listener: () => void): (() => void) =>
   networkHint.subscribe((now, before) => now.type && before.type && listener())
 
@@ -50,7 +52,7 @@ export function noteTraffic(bytes: number, since: number | undefined): void {
 
 const LATELY = 30_000
 
-/** Whether the server has lately been sending, over a thin link. A silence is then the link's. */
+/** Whether bytes have lately come over a thin link. A timeout is then blamed on the link, not the server. */
 export const isStruggling = (): boolean => isThin() && Date.now() - traffic.lastAt < LATELY
 
 function forgetSpeed(): void {
@@ -58,11 +60,13 @@ function forgetSpeed(): void {
   linkSpeed.setState('unknown', true)
 }
 
+const MAY_BE_METERED: string[] = ['cellular', 'unknown', 'none']
+
 function noteHint({ type, isConnected, details }: NetInfoState): void {
   const known = networkHint.getState()
-  const isMetered = type === 'cellular' || details?.isConnectionExpensive === true
-  const hint = { type: type ?? 'unknown', isConnected: isConnected !== false, isMetered }
-  if (hint.type === known.type && hint.isConnected === known.isConnected && isMetered === known.isMetered) return
+  const mayBeMetered = MAY_BE_METERED.includes(type ?? 'unknown') || details?.isConnectionExpensive === true
+  const hint = { type: type ?? 'unknown', isConnected: isConnected !== false, mayBeMetered }
+  if (shallow<Hint>(hint, known)) return
   if (hint.type !== known.type) forgetSpeed()
   networkHint.setState(hint, true)
 }

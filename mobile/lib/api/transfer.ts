@@ -1,9 +1,9 @@
-// A download that keeps what it has received, and after a drop or a pause asks only for the rest.
+// A download that keeps what it has received, and when it is run again asks only for the rest.
 import { joinBytes } from '@chart-viewer/core'
 import type { AxiosRequestConfig } from 'axios'
 
-import { request, STALL_LIMIT } from './client'
-import { Failure, isUnanswered, toFailure } from './failure'
+import { request } from './client'
+import { Failure, isFromPortal, isUnanswered, toFailure } from './failure'
 import type { ReplyHead } from './fetchInParts'
 import { noteTraffic } from './network'
 
@@ -20,10 +20,9 @@ export interface Received {
   headers: ReplyHead['headers']
 }
 
-/** Runs until the file is whole, the signal aborts or the link gives out. Called again, it carries on. */
+/** Makes one request, and rejects only with a `Failure`. Called again after a break or an abort, it carries on. */
 export type Transfer = (signal: AbortSignal, onProgress: (progress: Progress) => void) => Promise<Received>
 
-const RECONNECT_WAIT = 500
 const PARTIAL_CONTENT = 206
 
 export function createTransfer(config: AxiosRequestConfig): Transfer {
@@ -39,57 +38,40 @@ export function createTransfer(config: AxiosRequestConfig): Transfer {
     tag = head?.headers.etag
   }
 
-  const fitsOn = ({ headers }: ReplyHead): boolean =>
+  const isTheRest = ({ headers }: ReplyHead): boolean =>
     headers.etag === tag && String(headers['content-range']).startsWith(`bytes ${received}-`)
 
-  async function attempt(signal: AbortSignal, onProgress: (progress: Progress) => void): Promise<Received> {
+  return async (signal, onProgress) => {
     // Without a tag there is no telling that the rest is of the same file.
     if (!tag || received === total) startOver()
     const before = [...parts]
     let lastPartAt: number | undefined
-    let isMisfit = false
+    let isOfAnotherFile = false
     const { data, status, headers } = await request<ArrayBuffer>({
       ...config,
       signal,
       responseType: 'arraybuffer',
       headers: received > 0 ? { Range: `bytes=${received}-`, 'If-Range': tag } : {},
       onPart(part, head) {
+        if (isFromPortal(head)) return
         if (lastPartAt === undefined) {
-          isMisfit = head.status === PARTIAL_CONTENT && !fitsOn(head)
-          if (head.status !== PARTIAL_CONTENT || isMisfit) startOver(isMisfit ? undefined : head)
+          isOfAnotherFile = head.status === PARTIAL_CONTENT && !isTheRest(head)
+          if (head.status !== PARTIAL_CONTENT || isOfAnotherFile) startOver(isOfAnotherFile ? undefined : head)
         }
         noteTraffic(part.length, lastPartAt)
         lastPartAt = Date.now()
-        if (isMisfit || signal.aborted) return
+        if (isOfAnotherFile || signal.aborted) return
         parts.push(part)
         received += part.length
         onProgress({ added: part.length, received, total })
       },
+    }).catch((error: unknown) => {
+      if (!isUnanswered(toFailure(error).kind)) startOver()
+      throw error
     })
-    if (isMisfit) throw new Failure('server', 'The rest that came is of another file')
-    return { bytes: joinBytes([...(status === PARTIAL_CONTENT ? before : []), new Uint8Array(data)]), headers }
-  }
-
-  return async (signal, onProgress) => {
-    let furthest = received
-    let movedAt: number | undefined
-    const noteProgress = (progress: Progress): void => {
-      // Bytes that had come once before are no progress, or a server that cannot resume would be asked for ever.
-      if (received > furthest) movedAt = Date.now()
-      furthest = Math.max(furthest, received)
-      onProgress(progress)
-    }
-    for (;;) {
-      try {
-        return await attempt(signal, noteProgress)
-      } catch (error) {
-        const failure = toFailure(error)
-        if (!isUnanswered(failure.kind)) startOver()
-        if (signal.aborted || movedAt === undefined || failure.kind === 'offline' || !isUnanswered(failure.kind))
-          throw failure
-        if (Date.now() - movedAt >= STALL_LIMIT) throw new Failure('slow', failure.message)
-        await new Promise((resolve) => setTimeout(resolve, RECONNECT_WAIT))
-      }
-    }
+    startOver()
+    if (isOfAnotherFile) throw new Failure('server', 'The rest that came is of another file')
+    const bytes = new Uint8Array(data)
+    return { bytes: status === PARTIAL_CONTENT ? joinBytes([...before, bytes]) : bytes, headers }
   }
 }

@@ -1,6 +1,5 @@
 // The index of cached pictures. Each entry carries its own issue, so that a label can only come from its pixels.
 import { IMAGE_SIZES, isoTime, issueSchema, newestFirst, type ImageSize, type Issue } from '@chart-viewer/core'
-import { useMemo } from 'react'
 import * as z from 'zod/mini'
 import { useStore } from 'zustand'
 
@@ -20,6 +19,8 @@ const chartImageSchema = z.object({
   width: z.int(),
   height: z.int(),
   demo: z.boolean(),
+  /** The revision that was asked for, where the server had already replaced it with this one. */
+  replaces: z.optional(z.string()),
 })
 export type ChartImage = z.output<typeof chartImageSchema>
 
@@ -29,27 +30,51 @@ export const cacheIndex = storedCollection('cache', { version: 1, schema: z.arra
 export const allImages = (index: Records<ChartImage[]> = cacheIndex.getState()): ChartImage[] =>
   Object.values(index).flat()
 
-const inMode = (images: ChartImage[] = [], demo: boolean): ChartImage[] =>
-  images.filter((image) => image.demo === demo).sort(newestFirst)
+const NO_IMAGES: ChartImage[] = []
+/** Each stored list is sorted once, however often it is read. */
+const sorted = new WeakMap<ChartImage[], Record<'demo' | 'live', ChartImage[]>>()
 
-/** Newest first. A demo's pictures and real ones never appear together. */
+function inMode(stored: ChartImage[] = NO_IMAGES, isDemo: boolean): ChartImage[] {
+  let modes = sorted.get(stored)
+  if (!modes) {
+    const all = [...stored].sort(newestFirst)
+    modes = { demo: all.filter(({ demo }) => demo), live: all.filter(({ demo }) => !demo) }
+    sorted.set(stored, modes)
+  }
+  return isDemo ? modes.demo : modes.live
+}
+
+/** Newest first, and the same array until it changes. A demo's pictures and real ones never appear together. */
 export const imagesOf = (chartId: string): ChartImage[] =>
   inMode(cacheIndex.getState()[chartId], serverState.getState().demo)
 
 export function useImagesOf(chartId: string): ChartImage[] {
-  const images = useStore(cacheIndex, (index) => index[chartId])
-  const demo = useIsDemo()
-  return useMemo(() => inMode(images, demo), [images, demo])
+  const isDemo = useIsDemo()
+  return useStore(cacheIndex, (index) => inMode(index[chartId], isDemo))
 }
 
-export const issueKey = (issue: Issue): string => `${issue.issueTimeUtc} ${issue.revision}`
+/** Names a picture, whether or not it is on the device. */
+export interface PictureId {
+  chartId: string
+  issue: Issue
+  size: ImageSize
+}
+
+export const pictureKey = ({ chartId, issue, size }: PictureId): string =>
+  `${chartId} ${issue.issueTimeUtc} ${issue.revision} ${size}`
+
+/** Whether a picture is of this very issue and revision, or is what the server sent in its place. */
+export const isOfIssue = ({ issue, replaces }: ChartImage, { issueTimeUtc, revision }: Issue): boolean =>
+  issue.issueTimeUtc === issueTimeUtc && (issue.revision === revision || replaces === revision)
 
 export const findImage = (images: ChartImage[], issue: Issue, size: ImageSize): ChartImage | undefined =>
-  images.find((image) => image.size === size && issueKey(image.issue) === issueKey(issue))
+  images.find((image) => image.size === size && isOfIssue(image, issue))
 
 /** The full picture of a time, of any revision; with no time, the first in the list. */
 export const findSheet = (images: ChartImage[], time?: string): ChartImage | undefined =>
   images.find(({ size, issue }) => size === 'full' && (!time || issue.issueTimeUtc === time))
 
-export const useCacheBytes = (): number =>
-  useStore(cacheIndex, (index) => allImages(index).reduce((sum, { bytes }) => sum + bytes, 0))
+export const cacheBytes = (index: Records<ChartImage[]> = cacheIndex.getState()): number =>
+  allImages(index).reduce((sum, { bytes }) => sum + bytes, 0)
+
+export const useCacheBytes = (): number => useStore(cacheIndex, cacheBytes)

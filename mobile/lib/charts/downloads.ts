@@ -1,188 +1,265 @@
-// Brings pictures into the cache, the most urgent first. Only a whole picture of the issue asked for gets in.
-import {
-  DEMO_HEADER,
-  ISSUE_HEADER,
-  issueSchema,
-  toIso,
-  wholePngSize,
-  wholeWebpSize,
-  type ImageSize,
-  type Issue,
-} from '@chart-viewer/core'
+// The one queue of pictures. It puts them in order, applies the saving rules, and tries again after a failure.
+import { replaceEqualDeep } from '@tanstack/react-query'
 import { createStore } from 'zustand'
 
+import { STALL_LIMIT } from '@/lib/api/client'
 import { pictureTransfer } from '@/lib/api/endpoints'
-import { Failure, isUnanswered, toFailure, type FailureKind } from '@/lib/api/failure'
-import { isThin, linkSpeed } from '@/lib/api/network'
-import type { Progress, Received, Transfer } from '@/lib/api/transfer'
-import { files } from '@/lib/platform/files'
+import { isUnanswered, toFailure, type FailureKind } from '@/lib/api/failure'
+import { isThin, linkSpeed, networkHint } from '@/lib/api/network'
+import type { Progress, Transfer } from '@/lib/api/transfer'
+import { clock } from '@/lib/platform/clock'
+import { onAnyChange } from '@/lib/platform/watching'
 
-import { findImage, imagesOf, issueKey, type ChartImage } from './cacheIndex'
-import { noteRevision } from './checks'
-import { storeImage } from './imageCache'
+import { holdOn, noteSpent, savingChoice, type Hold } from './allowance'
+import { findImage, imagesOf, pictureKey, type ChartImage, type PictureId } from './cacheIndex'
+import { storeDownload } from './imageCache'
+import { backOff } from './issueQuery'
 
-export interface Picture {
-  chartId: string
-  issue: Issue
-  size: ImageSize
+/** Most urgent first. A more urgent download pauses the others, which carry on afterwards. */
+const PRIORITIES = ['opened', 'tile', 'neighbour', 'pin', 'extra'] as const
+export type Priority = (typeof PRIORITIES)[number]
+
+export interface DownloadRequest extends PictureId {
+  priority: Priority
+  /** The user has asked to save it now, which lifts the saving rules. An opened picture never meets them. */
+  isAsked?: boolean
+  /** Called with the picture, or with each failure. */
+  onOutcome?: (outcome: ChartImage | FailureKind) => void
 }
 
-/** A more urgent download pauses the less urgent, which carry on afterwards. */
-const URGENCIES = ['opened', 'tile', 'ahead'] as const
+type Queued = DownloadRequest & { key: string; rank: number }
 
-export interface Wish {
-  urgency?: (typeof URGENCIES)[number]
-  /** The download stops once nobody wants it. */
-  signal?: AbortSignal
-  onProgress?: (progress: Progress) => void
+/** One picture's download, which all the requests for it share. */
+interface Job {
+  transfer: Transfer
+  running?: { request: Queued; download: AbortController }
+  /** The most bytes that it has had, and when it got that far. */
+  furthest?: { received: number; at: number }
+  /** Once its size is known: the bytes that it has yet to add to the month's count. */
+  cost?: number
+  /** It stands until the picture arrives, or bytes disprove it. */
+  failure?: FailureKind
+  failures: number
+  retry?: ReturnType<typeof setTimeout>
 }
 
-interface Waiter extends Wish {
-  resolve: (image: ChartImage) => void
-  reject: (failure: Failure) => void
+export interface Obstacle {
+  failure?: FailureKind
+  hold?: Hold
 }
+export type Obstacles = Record<string, Obstacle | undefined>
 
-interface Job extends Picture {
-  key: string
-  waiters: Set<Waiter>
-  running?: AbortController
-}
-
-export const pictureKey = ({ chartId, issue, size }: Picture): string => `${chartId} ${issueKey(issue)} ${size}`
-
-/** By picture: the part of it that has arrived, from 0 to 1. */
+/** By chart, then by picture: why a picture that is wanted is not coming. */
+export const obstacles = createStore<Record<string, Obstacles | undefined>>(() => ({}))
+/** By picture, while it is coming: the part that has arrived, from 0 to 1. */
 export const downloadProgress = createStore<Record<string, number | undefined>>(() => ({}))
-/** By picture: why its last download failed, until the next one moves. */
-export const downloadFailures = createStore<Record<string, FailureKind | undefined>>(() => ({}))
-
-export function forgetFailure(key: string): void {
-  if (downloadFailures.getState()[key]) downloadFailures.setState(({ [key]: _gone, ...rest }) => rest, true)
-}
 
 // A browser's sixth connection is left for the lists.
 const AT_ONCE = 5
 const UNFINISHED_KEPT = 12
 const PROGRESS_STEPS = 50
+const RECONNECT_WAIT = 500
 
-const jobs = new Map<string, Job>()
-const transfers = new Map<string, Transfer>()
+const queue = { requests: new Set<Queued>(), jobs: new Map<string, Job>(), isTurnDue: false }
+const { requests, jobs } = queue
 
-function forgetTransfer(key: string): void {
-  transfers.delete(key)
-  downloadProgress.setState(({ [key]: _gone, ...rest }) => rest, true)
+const isUnasked = ({ priority, isAsked }: DownloadRequest): boolean => priority !== 'opened' && !isAsked
+
+/** A sheet draws its tile as well, so a thumbnail that has waited behind the sheets is no longer needed. */
+function cachedFor({ chartId, issue, size, priority }: DownloadRequest): ChartImage | undefined {
+  const images = imagesOf(chartId)
+  return (
+    findImage(images, issue, size) ??
+    (size === 'thumb' && priority === 'pin' ? findImage(images, issue, 'full') : undefined)
+  )
 }
 
-function transferFor({ key, chartId, issue, size }: Job): Transfer {
-  const transfer = transfers.get(key) ?? pictureTransfer(chartId, issue, size)
-  transfers.set(key, transfer)
-  const abandoned = [...transfers.keys()].filter((other) => !jobs.has(other))
-  abandoned.slice(0, -UNFINISHED_KEPT).forEach(forgetTransfer)
-  return transfer
+function fulfil(request: Queued, image: ChartImage): void {
+  requests.delete(request)
+  request.onOutcome?.(image)
 }
 
-async function store({ chartId, issue: wanted, size }: Picture, { bytes, headers }: Received): Promise<ChartImage> {
-  const pixels = size === 'thumb' ? wholeWebpSize(bytes) : wholePngSize(bytes)
-  if (!pixels) throw new Failure('server', 'The reply is not a whole picture')
-  const issue = issueSchema.parse(JSON.parse(String(headers[ISSUE_HEADER])))
-  if (issue.issueTimeUtc !== wanted.issueTimeUtc) throw new Failure('server', 'The reply is of another issue')
-  const demo = headers[DEMO_HEADER] === 'true'
-  const described = { chartDefId: chartId, issue, size, demo, bytes: bytes.length, fetchedAt: toIso(Date.now()) }
-  const image = await storeImage({ ...described, ...pixels }, bytes).catch((error: unknown) => {
-    throw new Failure('diskFull', String(error))
-  })
-  noteRevision(chartId, wanted, issue)
-  return image
+const requestsFor = (key: string): Queued[] => [...requests].filter((request) => request.key === key)
+
+function showProgress(key: string, part: number | undefined): void {
+  if (downloadProgress.getState()[key] === part) return
+  downloadProgress.setState(({ [key]: _old, ...rest }) => (part === undefined ? rest : { ...rest, [key]: part }), true)
 }
 
-function noteProgress({ key, waiters }: Job, progress: Progress): void {
-  const part = Math.floor((PROGRESS_STEPS * progress.received) / (progress.total ?? Infinity)) / PROGRESS_STEPS
-  if (downloadProgress.getState()[key] !== part) downloadProgress.setState({ [key]: part })
-  // Bytes disprove a broken link, but not a full disk or a bad file.
-  const failure = downloadFailures.getState()[key]
-  if (failure && isUnanswered(failure)) forgetFailure(key)
-  for (const waiter of waiters) waiter.onProgress?.(progress)
+function retryAfter(job: Job, wait: number): void {
+  job.retry = setTimeout(() => {
+    job.retry = undefined
+    takeTurnSoon()
+  }, wait)
 }
 
-async function run(job: Job): Promise<void> {
-  const { key, waiters } = job
-  const { signal } = (job.running = new AbortController())
-  try {
-    const received = await transferFor(job)(signal, (progress) => noteProgress(job, progress))
-    const image = await store(job, received).finally(() => forgetTransfer(key))
-    forgetFailure(key)
-    jobs.delete(key)
-    for (const waiter of waiters) waiter.resolve(image)
-  } catch (error) {
-    if (signal.aborted) return
-    const failure = toFailure(error)
-    downloadFailures.setState({ [key]: failure.kind })
-    jobs.delete(key)
-    for (const waiter of waiters) waiter.reject(failure)
-  } finally {
-    job.running = undefined
-    takeTurns()
-  }
+function noteFailure(key: string, job: Job, kind: FailureKind): void {
+  const stalledFor =
+    job.furthest && (kind === 'unreachable' || kind === 'slow') ? Date.now() - job.furthest.at : undefined
+  // A link that drops while the picture is moving has not failed yet.
+  if (stalledFor !== undefined && stalledFor < STALL_LIMIT) return retryAfter(job, RECONNECT_WAIT)
+  job.failure = stalledFor === undefined ? kind : 'slow'
+  job.furthest = undefined
+  retryAfter(job, backOff(++job.failures))
+  for (const { onOutcome } of requestsFor(key)) onOutcome?.(job.failure)
 }
 
-/** Until the link has proved wide, an opened chart's thumbnail has it to itself. */
-function rankOf({ waiters, size }: Job): number {
-  const urgency = Math.min(...[...waiters].map(({ urgency = 'opened' }) => URGENCIES.indexOf(urgency)))
-  return 2 * urgency + Number(size !== 'thumb' && linkSpeed.getState() !== 'wide')
-}
-
-function takeTurns(): void {
-  for (const job of jobs.values()) if (job.waiters.size === 0 && !job.running) jobs.delete(job.key)
-  const wanted = [...jobs.values()].filter(({ waiters }) => waiters.size > 0)
-  const best = Math.min(...wanted.map(rankOf))
-  const chosen = wanted.filter((job) => rankOf(job) === best).slice(0, isThin() ? 1 : AT_ONCE)
-  for (const job of jobs.values()) {
-    if (!chosen.includes(job)) job.running?.abort()
-    else if (!job.running) void run(job)
-  }
-}
-
-linkSpeed.subscribe(takeTurns)
-
-const unwanted = (): Failure => new Failure('unreachable', 'The download was no longer wanted')
-
-function enqueue(picture: Picture, wish: Wish): Promise<ChartImage> {
-  if (wish.signal?.aborted) return Promise.reject(unwanted())
-  const key = pictureKey(picture)
-  const job = jobs.get(key) ?? { ...picture, key, waiters: new Set() }
+async function run(request: Queued): Promise<void> {
+  const { key, chartId, issue, size } = request
+  const job = jobs.get(key) ?? { transfer: pictureTransfer(chartId, issue, size), failures: 0 }
   jobs.set(key, job)
-  return new Promise((resolve, reject) => {
-    const waiter = { ...wish, resolve, reject }
-    job.waiters.add(waiter)
-    wish.signal?.addEventListener('abort', () => {
-      job.waiters.delete(waiter)
-      reject(unwanted())
-      takeTurns()
-    })
-    // Those who ask in one breath are ranked together.
-    void Promise.resolve().then(takeTurns)
-  })
-}
+  const running = (job.running = { request, download: new AbortController() })
+  const spent = { unasked: 0, asked: 0 }
 
-/** The cached picture, or else a download that its callers share. Rejects only with a `Failure`. */
-export async function ensureImage(picture: Picture, wish: Wish = {}): Promise<ChartImage> {
-  const cached = findImage(imagesOf(picture.chartId), picture.issue, picture.size)
-  return cached && (await files.exists(cached.localUri).catch(() => false)) ? cached : enqueue(picture, wish)
-}
-
-/** A sheet with its thumbnail, which paints first and stands on Home. The sheet does not depend on it. */
-export function ensureSheet(chartId: string, issue: Issue, wish: Wish = {}): Promise<ChartImage> {
-  ensureImage({ chartId, issue, size: 'thumb' }, wish).catch(() => undefined)
-  return ensureImage({ chartId, issue, size: 'full' }, wish)
-}
-
-export function stopDownloads(): void {
-  for (const { waiters, running } of jobs.values()) {
-    for (const waiter of waiters) waiter.reject(unwanted())
-    waiters.clear()
-    running?.abort()
+  function noteProgress({ added, received, total }: Progress): void {
+    // Bytes that had come once before are no progress, or a server that cannot resume would be asked for ever.
+    if (received > (job.furthest?.received ?? 0)) job.furthest = { received, at: Date.now() }
+    if (running.request.priority !== 'opened') spent[running.request.isAsked ? 'asked' : 'unasked'] += added
+    job.cost = spent.unasked + (total ?? received) - received
+    if (isUnasked(running.request) && holdOn(request, job.cost)) takeTurnSoon()
+    showProgress(key, Math.floor((PROGRESS_STEPS * received) / (total ?? Infinity)) / PROGRESS_STEPS)
+    // Bytes disprove a broken link, but not a full disk or a bad file.
+    if (!job.failure || !isUnanswered(job.failure)) return
+    job.failure = undefined
+    takeTurnSoon()
   }
-  jobs.clear()
-  transfers.clear()
-  downloadProgress.setState({}, true)
-  downloadFailures.setState({}, true)
+
+  if (!job.failure && !job.furthest) showProgress(key, 0)
+  try {
+    const received = await job.transfer(running.download.signal, noteProgress)
+    const image = await storeDownload(request, received, { isExtra: running.request.priority === 'extra' })
+    jobs.delete(key)
+    for (const waiting of requestsFor(key)) fulfil(waiting, image)
+  } catch (error) {
+    if (!running.download.signal.aborted) noteFailure(key, job, toFailure(error).kind)
+  }
+  noteSpent(spent)
+  job.cost = (job.cost && job.cost - spent.unasked) || undefined
+  job.running = undefined
+  // The bar holds still while the link reconnects.
+  if (!job.retry || job.failure) showProgress(key, undefined)
+  takeTurnSoon()
+}
+
+/** The most urgent request for each picture, in the order of the queue. */
+function leadingRequests(): Queued[] {
+  const leading = new Map<string, Queued>()
+  for (const request of [...requests].sort((a, b) => a.rank - b.rank)) {
+    const first = leading.get(request.key)
+    leading.set(request.key, first ? { ...first, isAsked: first.isAsked || request.isAsked } : request)
+  }
+  return [...leading.values()]
+}
+
+/** Publishes why each of the others cannot start. */
+function readyAmong(wanted: Queued[]): Queued[] {
+  // While one picture has no room, only it is tried again: the less urgent would be fetched just to be thrown away.
+  const unstored = wanted.find(({ key }) => jobs.get(key)?.failure === 'diskFull')
+  const found: Record<string, Obstacles> = {}
+  const ready = wanted.filter((request) => {
+    const job = jobs.get(request.key)
+    const hold = isUnasked(request) ? holdOn(request, job?.cost) : null
+    const hasNoRoom = unstored && request !== unstored && request.rank > 1 && request.rank >= unstored.rank
+    const failure = hasNoRoom ? 'diskFull' : job?.failure
+    if (hold || failure) (found[request.chartId] ??= {})[request.key] = hold ? { hold } : { failure }
+    return !hold && !hasNoRoom && (!job?.retry || !job.failure)
+  })
+  obstacles.setState((shown) => replaceEqualDeep(shown, found), true)
+  return ready
+}
+
+function chooseAmong(ready: Queued[]): Queued[] {
+  const equals = ready.filter(({ rank }) => rank === ready[0]?.rank)
+  // Until the link has proved fast, an opened chart's thumbnail has it to itself.
+  const thumbnails = equals.filter(({ priority, size }) => priority === 'opened' && size === 'thumb')
+  const candidates = thumbnails.length > 0 && linkSpeed.getState() !== 'wide' ? thumbnails : equals
+  const isParallel = !isThin() && ['opened', 'tile'].includes(ready[0]?.priority ?? '')
+  const isUnderWay = ({ key }: Queued): boolean => Boolean(jobs.get(key)?.running ?? jobs.get(key)?.retry)
+  return [...candidates.filter(isUnderWay), ...candidates.filter((one) => !isUnderWay(one))].slice(
+    0,
+    isParallel ? AT_ONCE : 1,
+  )
+}
+
+function forgetJob(key: string): void {
+  const job = jobs.get(key)
+  job?.running?.download.abort()
+  clearTimeout(job?.retry)
+  jobs.delete(key)
+  showProgress(key, undefined)
+}
+
+function takeTurn(): void {
+  queue.isTurnDue = false
+  const wanted = leadingRequests()
+  const chosen = chooseAmong(readyAmong(wanted))
+  for (const [key, { running }] of jobs) if (!chosen.some((request) => request.key === key)) running?.download.abort()
+  for (const request of chosen) {
+    const job = jobs.get(request.key)
+    // Another tab may have saved it meanwhile.
+    const cached = !job?.running && cachedFor(request)
+    if (cached) {
+      for (const waiting of requestsFor(request.key)) fulfil(waiting, cached)
+      takeTurnSoon()
+    } else if (job?.running) job.running.request = request
+    else if (!job?.retry) void run(request)
+  }
+  const abandoned = [...jobs.keys()].filter((key) => !wanted.some((request) => request.key === key))
+  abandoned.slice(0, -UNFINISHED_KEPT).forEach(forgetJob)
+}
+
+/** Waits a microtask, so that requests made together are ranked together. */
+function takeTurnSoon(): void {
+  if (!queue.isTurnDue) void Promise.resolve().then(takeTurn)
+  queue.isTurnDue = true
+}
+
+// Each of these can change the order, or what the saving rules allow.
+onAnyChange([linkSpeed, networkHint, savingChoice, clock], takeTurnSoon)
+
+function endWait(job: Job): void {
+  clearTimeout(job.retry)
+  job.retry = undefined
+}
+
+/** An opened chart does not wait, and its screen shows the new try in place of the last failure. */
+function startAfreshIfOpened({ key, priority }: Queued): void {
+  const job = jobs.get(key)
+  if (!job || priority !== 'opened') return
+  endWait(job)
+  job.failure = undefined
+}
+
+/** Each picture is tried until it has arrived, or the function that this returns is called. */
+export function requestDownloads(wanted: DownloadRequest[]): () => void {
+  const queued = wanted.map((one) => ({ ...one, key: pictureKey(one), rank: PRIORITIES.indexOf(one.priority) }))
+  for (const request of queued) {
+    const cached = cachedFor(request)
+    if (cached) fulfil(request, cached)
+    else requests.add(request)
+    startAfreshIfOpened(request)
+  }
+  takeTurnSoon()
+  return () => {
+    for (const request of queued) requests.delete(request)
+    takeTurnSoon()
+  }
+}
+
+/** Tries again at once whatever has failed. */
+export function resetRetries(): void {
+  jobs.forEach(endWait)
+  requests.forEach(startAfreshIfOpened)
+  takeTurnSoon()
+}
+
+/** Whether any picture is still coming. Those that have failed or are held back do not count. */
+export const isDownloading = (): boolean =>
+  queue.isTurnDue || [...jobs.values()].some(({ running, retry, failure }) => running ?? (retry && !failure))
+
+/** Also forgets the parts that have arrived. */
+export function stopDownloads(): void {
+  requests.clear()
+  for (const key of jobs.keys()) forgetJob(key)
+  takeTurnSoon()
 }

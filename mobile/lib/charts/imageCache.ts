@@ -1,81 +1,111 @@
-// Changes to the picture cache, one at a time. A file is written before its entry, and removed after it.
-import { chooseEvictions, isEarlier, toDigits, toIso, type Issue } from '@chart-viewer/core'
-import pLimit from 'p-limit'
+// Changes to the picture cache, one at a time across all tabs. A file is written before its entry, and removed after it.
+import {
+  CACHE_LIMITS,
+  chooseEvictions,
+  DEMO_HEADER,
+  ISSUE_HEADER,
+  issueSchema,
+  toDigits,
+  toIso,
+  wholePngSize,
+  wholeWebpSize,
+} from '@chart-viewer/core'
 
+import { Failure } from '@/lib/api/failure'
+import type { Received } from '@/lib/api/transfer'
 import { files } from '@/lib/platform/files'
+import { exclusively } from '@/lib/storage/exclusively'
 
-import { allImages, cacheIndex, type ChartImage } from './cacheIndex'
+import { allImages, cacheBytes, cacheIndex, type ChartImage, type PictureId } from './cacheIndex'
 
 const FOLDER = 'charts'
-const exclusively = pLimit(1)
+const inTurn = <T>(work: () => Promise<T>): Promise<T> => exclusively('chart-cache', work)
 
-let keptCharts = (): string[] => []
+/** What eviction spares: the newest pictures of these charts, and the pictures on screen. */
+const spared = { chartIds: (): string[] => [], onScreen: [] as ChartImage[] }
 
-/** Names the charts whose newest picture is never evicted. */
-export const keepNewestOf = (chartIds: () => string[]): void => void (keptCharts = chartIds)
+export const keepNewestOf = (chartIds: () => string[]): void => void (spared.chartIds = chartIds)
 
-const onScreen: ChartImage[] = []
+/** Until it is released. Two screens on old issues would otherwise evict each other's for ever. */
+export function keepWhileShown(image: ChartImage): () => void {
+  spared.onScreen.push(image)
+  return () => void spared.onScreen.splice(spared.onScreen.indexOf(image), 1)
+}
 
-/** Spares a picture from eviction until released. Two screens on old issues would otherwise evict each other's for ever. */
-export function holdImage(image: ChartImage): () => void {
-  onScreen.push(image)
-  return () => void onScreen.splice(onScreen.indexOf(image), 1)
+const without = (images: ChartImage[], gone: ChartImage[]): ChartImage[] =>
+  images.filter((image) => !gone.some(({ localUri }) => localUri === image.localUri))
+
+async function removeFiles(paths: string[]): Promise<void> {
+  // What cannot be removed now is swept at the next launch.
+  await Promise.all(paths.map((path) => files.remove(path).catch(() => undefined)))
 }
 
 async function drop(images: ChartImage[]): Promise<void> {
   for (const chartId of new Set(images.map(({ chartDefId }) => chartDefId))) {
-    const rest = cacheIndex.getState()[chartId]?.filter((image) => !images.includes(image)) ?? []
+    const rest = without(cacheIndex.getState()[chartId] ?? [], images)
     await (rest.length > 0 ? cacheIndex.put(chartId, rest) : cacheIndex.remove(chartId))
   }
-  await Promise.all(images.map(({ localUri }) => files.remove(localUri)))
+  await removeFiles(images.map(({ localUri }) => localUri))
 }
 
-export async function storeImage(described: Omit<ChartImage, 'localUri'>, bytes: Uint8Array): Promise<ChartImage> {
-  const { chartDefId, issue, size, demo } = described
-  const name = [demo ? 'demo' : 'live', chartDefId, toDigits(issue.issueTimeUtc), issue.revision, size].join('_')
-  const image = { ...described, localUri: `${FOLDER}/${name}.${size === 'thumb' ? 'webp' : 'png'}` }
-  return exclusively(async () => {
-    await files.write(image.localUri, bytes)
-    const others = cacheIndex.getState()[chartDefId]?.filter(({ localUri }) => localUri !== image.localUri) ?? []
-    await cacheIndex.put(chartDefId, [image, ...others])
-    const superseded = (old: ChartImage): boolean =>
-      old.demo === demo && old.size === size && old.issue.issueTimeUtc === issue.issueTimeUtc
-    await drop(others.filter(superseded))
-    await drop(chooseEvictions(allImages(), keptCharts(), [image, ...onScreen]))
-    return image
-  })
-}
-
-/** For a picture that would not load, so that it is fetched again. */
-export const forgetImage = (localUri: string): Promise<void> =>
-  exclusively(() => drop(allImages().filter((image) => image.localUri === localUri)))
-
-interface ServersWord {
-  demo: boolean
-  future: string
-  latest: Record<string, Issue | undefined>
-  /** By the device's clock. A picture fetched since then may be of a later issue than the answer knew. */
-  askedAt: number
-}
-
-/** Drops pictures dated in the server's future, and those ahead of its latest issue: withdrawn, or re-dated. */
-export function dropDisowned({ demo, future, latest, askedAt }: ServersWord): Promise<void> {
-  const [from, to] = [toIso(askedAt), toIso(Date.now())]
-  const isDisowned = ({ chartDefId, issue, fetchedAt, ...image }: ChartImage): boolean => {
-    const newest = fetchedAt > from && fetchedAt <= to ? undefined : latest[chartDefId]
-    return image.demo === demo && (issue.issueTimeUtc >= future || (newest !== undefined && isEarlier(newest, issue)))
+/** Only a whole picture of the time that was asked for gets in, and it takes its label from its own reply. */
+function describe({ chartId, issue: wanted, size }: PictureId, { bytes, headers }: Received): ChartImage {
+  const pixels = size === 'thumb' ? wholeWebpSize(bytes) : wholePngSize(bytes)
+  if (!pixels) throw new Failure('server', 'The reply is not a whole picture')
+  const issue = issueSchema.parse(JSON.parse(String(headers[ISSUE_HEADER])))
+  if (issue.issueTimeUtc !== wanted.issueTimeUtc) throw new Failure('server', 'The reply is of another issue')
+  const demo = headers[DEMO_HEADER] === 'true'
+  const name = [demo ? 'demo' : 'live', chartId, toDigits(issue.issueTimeUtc), issue.revision, size].join('_')
+  const isReplacement = issue.revision !== wanted.revision && issue.publishedAt >= wanted.publishedAt
+  return {
+    chartDefId: chartId,
+    issue,
+    size,
+    demo,
+    localUri: `${FOLDER}/${name}.${size === 'thumb' ? 'webp' : 'png'}`,
+    fetchedAt: toIso(Date.now()),
+    bytes: bytes.length,
+    ...pixels,
+    ...(isReplacement && { replaces: wanted.revision }),
   }
-  const disowned = allImages().filter(isDisowned)
-  return exclusively(() => drop(disowned))
 }
+
+async function write(image: ChartImage, bytes: Uint8Array): Promise<void> {
+  await files.write(image.localUri, bytes)
+  const others = without(cacheIndex.getState()[image.chartDefId] ?? [], [image])
+  const isCorrected = ({ demo, size, issue }: ChartImage): boolean =>
+    demo === image.demo && size === image.size && issue.issueTimeUtc === image.issue.issueTimeUtc
+  const kept = [image, ...others.filter((other) => !isCorrected(other))]
+  const inUse = [image, ...spared.onScreen]
+  const gone = [...others.filter(isCorrected), ...chooseEvictions(kept, spared.chartIds(), inUse)]
+  await cacheIndex.put(image.chartDefId, without(kept, gone))
+  await removeFiles(gone.map(({ localUri }) => localUri))
+  if (cacheBytes() > CACHE_LIMITS.bytes) await drop(chooseEvictions(allImages(), spared.chartIds(), inUse))
+}
+
+export async function storeDownload(wanted: PictureId, reply: Received, _: { isExtra: boolean }): Promise<ChartImage> {
+  const image = describe(wanted, reply)
+  await inTurn(() => write(image, reply.bytes)).catch((error: unknown) => {
+    throw new Failure('diskFull', String(error))
+  })
+  return image
+}
+
+export const removeImages = (images: ChartImage[]): Promise<void> => inTurn(() => drop(images))
+
+/** For a picture that would not load, so that it is fetched again. It rejects, and keeps the entry, if storage fails. */
+export const forgetIfMissing = (path: string): Promise<void> =>
+  inTurn(async () => {
+    if (!(await files.exists(path))) await drop(allImages().filter(({ localUri }) => localUri === path))
+  })
 
 async function reconcile(): Promise<void> {
   const onDisk = new Set(await files.list(FOLDER))
   await drop(allImages().filter(({ localUri }) => !onDisk.delete(localUri)))
-  await Promise.all([...onDisk].map((orphan) => files.remove(orphan)))
+  await removeFiles([...onDisk])
 }
 
 /** Drops entries whose file has gone, and files that no entry names. */
-export const repairCache = (): Promise<void> => exclusively(reconcile)
+export const repairCache = (): Promise<void> => inTurn(reconcile)
 
-export const clearCache = (): Promise<void> => exclusively(() => drop(allImages()).then(reconcile))
+export const clearCache = (): Promise<void> => inTurn(() => drop(allImages()).then(reconcile))

@@ -11,7 +11,9 @@ import {
   formatWeekday,
   HOUR,
   issueTimes,
+  toDigits,
   toMillis,
+  type Age,
   type ChartDef,
   type Instant,
   type Issue,
@@ -19,7 +21,29 @@ import {
   type Zone,
 } from '@chart-viewer/core'
 
-import { words, type Words } from '@/lib/i18n/language'
+import { useWords, words, type Words } from '@/lib/i18n/language'
+
+import { useByServerTime } from './serverState'
+
+/** With `thisYear`, a date in any other year is written with its year. */
+export type DatedWords = Words & { thisYear?: string }
+
+const yearOf = (instant: Instant, zone: Zone = 'UTC'): string => toDigits(instant, zone).slice(0, 4)
+
+export const useDatedWords = (): DatedWords => ({ ...useWords(), thisYear: useByServerTime(yearOf) })
+
+const needsYear = (instant: Instant, { thisYear }: DatedWords, zone?: Zone): boolean =>
+  thisYear !== undefined && yearOf(instant, zone) !== thisYear
+
+function dayWords(instant: Instant, zone: Zone, words: DatedWords): string {
+  const day = formatDay(instant, zone, words.language)
+  if (!needsYear(instant, words, zone)) return day
+  return words.language === 'ja' ? `${yearOf(instant, zone)}年${day}` : `${day} ${yearOf(instant, zone)}`
+}
+
+/** "Expired 4 days ago", or "5 days old". */
+export const ageWords = ({ kind, count, unit }: Age, { t }: Words): string =>
+  t(`charts.age.${kind}`, { span: t(`charts.age.${unit}`, { count }) })
 
 /** Also names a chart that has left the catalogue. */
 export function labelIn(language: Language, chartId: string): string {
@@ -37,7 +61,13 @@ function kindOf(chart: ChartDef, issue: Issue): 'analysis' | 'run' | 'published'
 }
 
 /** In both zones, saying which kind of time it is unless it is an analysis's. */
-export function issueWords(chart: ChartDef, issue: Issue, { t, language }: Words, { withYear = false } = {}): string {
+export function issueWords(
+  chart: ChartDef,
+  issue: Issue,
+  words: DatedWords,
+  { withYear = needsYear(issue.issueTimeUtc, words) } = {},
+): string {
+  const { t, language } = words
   const kind = kindOf(chart, issue)
   const { issueTimeUtc } = issue
   if (kind === 'day')
@@ -55,19 +85,23 @@ function validTimesOf(chart: ChartDef, issue: Issue, leadHours?: number): string
 }
 
 /** In both zones. Several panels are several instants, never a period. */
-export function validWords(chart: ChartDef, issue: Issue, { t, language }: Words, leadHours?: number): string | null {
+export function validWords(chart: ChartDef, issue: Issue, words: DatedWords, leadHours?: number): string | null {
+  const { t, language } = words
   const valid = validTimesOf(chart, issue, leadHours)
   if (valid[0] === undefined) return null
   const time =
     valid.length === 1
-      ? formatTime(valid[0], language)
+      ? (needsYear(valid[0], words) ? formatTimeWithYear : formatTime)(valid[0], language)
       : `${formatInstants(valid, 'UTC', language)} (${formatInstants(valid, 'JST', language)})`
   return t('charts.valid', { time })
 }
 
-export function cachedWords({ issueTimeUtc, basis }: Issue, { t, language }: Words): string {
-  const day = formatDay(issueTimeUtc, 'UTC', language)
-  return t(basis === 'day' ? 'charts.cachedDay' : 'charts.cached', { clock: formatClock(issueTimeUtc, 'UTC'), day })
+export function cachedWords({ issueTimeUtc, basis }: Issue, words: DatedWords): string {
+  const day = dayWords(issueTimeUtc, 'UTC', words)
+  return words.t(basis === 'day' ? 'charts.cachedDay' : 'charts.cached', {
+    clock: formatClock(issueTimeUtc, 'UTC'),
+    day,
+  })
 }
 
 /** Japanese says `9時` on the hour. */
@@ -76,8 +110,13 @@ function briefClock(instant: Instant, zone: Zone, language: Language): string {
   return language === 'ja' && clock.endsWith(':00') ? `${Number(clock.slice(0, 2))}時` : clock
 }
 
+const briefTime = (instant: Instant, zone: Zone, words: DatedWords): string =>
+  `${dayWords(instant, zone, words)} ${briefClock(instant, zone, words.language)} ${zone}`
+
 /** A forecast is read by its weekday: `Thu 22 00:00 UTC`, `22日(木) 9時`. Japan's own time needs no zone in Japanese. */
-function briefValidTime(instant: Instant, zone: Zone, language: Language): string {
+function briefValidTime(instant: Instant, zone: Zone, words: DatedWords): string {
+  if (needsYear(instant, words, zone)) return briefTime(instant, zone, words)
+  const { language } = words
   const weekday = formatWeekday(instant, zone, language)
   const date = parseInt(formatDay(instant, zone, 'en'), 10)
   const clock = briefClock(instant, zone, language)
@@ -86,8 +125,11 @@ function briefValidTime(instant: Instant, zone: Zone, language: Language): strin
 }
 
 /** `22 Jan 00Z`, `1/22 9時`. */
-function terseTime(instant: Instant, zone: Zone, language: Language): string {
-  const day = formatDay(instant, zone, language).replace('月', '/').replace('日', '')
+function terseTime(instant: Instant, zone: Zone, words: DatedWords): string {
+  const { language } = words
+  const day = dayWords(instant, zone, words)
+    .replace(/[年月]/g, '/')
+    .replace('日', '')
   const hour = formatClock(instant, zone).replace(/:00$/, '')
   if (zone === 'UTC') return `${day} ${hour}Z`
   return `${day} ${language === 'ja' ? briefClock(instant, zone, language) : `${hour} ${zone}`}`
@@ -102,23 +144,19 @@ export interface BriefTimes {
 export function briefTimes(
   chart: ChartDef,
   issue: Issue,
-  { t, language }: Words,
+  words: DatedWords,
   zone: Zone,
   leadHours?: number,
   /** For a compact tile. */
   isTerse = false,
 ): BriefTimes {
+  const { t } = words
   const kind = kindOf(chart, issue)
   const at = issue.issueTimeUtc
-  const time =
-    kind === 'day'
-      ? formatDay(at, 'UTC', language)
-      : isTerse
-        ? terseTime(at, zone, language)
-        : `${formatDay(at, zone, language)} ${briefClock(at, zone, language)} ${zone}`
+  const time = kind === 'day' ? dayWords(at, 'UTC', words) : (isTerse ? terseTime : briefTime)(at, zone, words)
   const [first, ...later] = validTimesOf(chart, issue, leadHours)
   const validTime = isTerse ? terseTime : briefValidTime
-  const valid = first === undefined ? null : t('charts.brief.valid', { time: validTime(first, zone, language) })
+  const valid = first === undefined ? null : t('charts.brief.valid', { time: validTime(first, zone, words) })
   return {
     issue: t(`charts.brief.${kind}`, { time }),
     valid: later.length > 0 ? t('charts.brief.moreValid', { valid, more: later.length }) : valid,

@@ -4,7 +4,7 @@ import pLimit from 'p-limit'
 
 import { isUnanswered, toFailure, type FailureKind } from '@/lib/api/failure'
 import { findSheet, imagesOf, type ChartImage } from '@/lib/charts/cacheIndex'
-import { ensureListedSheet } from '@/lib/charts/issues'
+import { fetchSheet } from '@/lib/charts/fetchSheet'
 import { verdictOn } from '@/lib/plan/access'
 import { files } from '@/lib/platform/files'
 
@@ -45,7 +45,7 @@ export function gather(choices: Choice[], onEach: () => void, signal: AbortSigna
     const cached = await cachedSheet(choice)
     if (cached && (choice.time || isServerSilent)) return { ...choice, image: cached, isUnchecked: !choice.time }
     try {
-      return { ...choice, image: await ensureListedSheet(choice.chart, choice.time, { signal }), isUnchecked: false }
+      return { ...choice, image: await fetchSheet(choice.chart, choice.time, signal), isUnchecked: false }
     } catch (error) {
       const { kind } = toFailure(error)
       isServerSilent ||= isUnanswered(kind)

@@ -1,233 +1,170 @@
-// Saving the pins: their thumbnails, then their sheets in the user's order, then what Overlay and Compare need.
-import {
-  baseFor,
-  HOUR,
-  layersFor,
-  overlaySize,
-  spacing,
-  toMillis,
-  type ChartDef,
-  type ImageSize,
-  type Issue,
-} from '@chart-viewer/core'
+// Keeps the pins checked and saved. It only says what is wanted: the queries and the download queue do the rest.
+import { MINUTE } from '@chart-viewer/core'
+import { QueriesObserver, type QueryObserverOptions } from '@tanstack/react-query'
 import { createStore } from 'zustand'
 
-import type { Failure } from '@/lib/api/failure'
-import { askForHint, isThin, networkHint } from '@/lib/api/network'
-import { findImage, findSheet, imagesOf } from '@/lib/charts/cacheIndex'
-import { askTimes, checkOf } from '@/lib/charts/checks'
-import { ensureImage, pictureKey, type Picture } from '@/lib/charts/downloads'
+import { askForHint, linkSpeed, networkHint, onLinkChange } from '@/lib/api/network'
+import { queryClient } from '@/lib/api/queryClient'
+import { choiceForbids, savingChoice } from '@/lib/charts/allowance'
+import { pictureStateOf } from '@/lib/charts/chartFacts'
+import { isDownloading, requestDownloads, resetRetries, stopDownloads } from '@/lib/charts/downloads'
+import { watchForFalseLabels } from '@/lib/charts/falseLabels'
+import {
+  askAgain,
+  askForUser,
+  askOnNewLink,
+  isAsking,
+  issuesQuery,
+  knownIssuesOf,
+  onIssuesChange,
+} from '@/lib/charts/issueQuery'
+import { serverNow } from '@/lib/charts/serverState'
 import { readableCharts } from '@/lib/pins/readable'
-import { pinnedIds } from '@/lib/pins/store'
+import { onPinsChange, pinnedIds } from '@/lib/pins/store'
+import { onPlanChange } from '@/lib/plan/entitlement'
+import { setBackgroundRefresh } from '@/lib/platform/backgroundRefresh'
+import { onAnyChange, onForeground, stoppingAll } from '@/lib/platform/watching'
 
-import { bytesLeft, choiceForbids, noteSpent } from './allowance'
+import { planSaving, type SavingOptions, type SavingPlan } from './savingPlan'
 
-export interface Saving {
-  /** The latest sheet that is on its way. */
-  current: Picture | null
-  /** The limit of a metered link has stopped the saving. */
-  isCapped: boolean
-}
+const options = createStore<SavingOptions>(() => ({ isAsked: false, tilesInView: 0 }))
 
-export const saving = createStore<Saving>(() => ({ current: null, isCapped: false }))
+export const noteTilesInView = (tilesInView: number): void => options.setState({ tilesInView })
 
 /** The pins that are pictures the user may open, those on Home first. */
-export const keptCharts = (): ChartDef[] => readableCharts(pinnedIds())
+const savedIds = (): string[] => readableCharts(pinnedIds()).map(({ id }) => id)
 
-const isCached = ({ chartId, issue, size }: Picture): boolean => findImage(imagesOf(chartId), issue, size) !== undefined
+const wasCheckedLately = (chartId: string): boolean =>
+  Math.abs(serverNow() - (knownIssuesOf(chartId).checkedAt ?? 0)) < MINUTE
 
-function latestPicture({ id: chartId }: ChartDef, size: ImageSize): Picture[] {
-  const { latest: issue, failure } = checkOf(chartId)
-  return issue && !failure ? [{ chartId, issue, size }] : []
-}
-
-function wasSavedThisHour(chart: ChartDef): boolean {
-  const sheet = spacing(chart.schedule) < HOUR && findSheet(imagesOf(chart.id))
-  return sheet ? Math.abs(Date.now() - toMillis(sheet.fetchedAt)) < HOUR : false
-}
-
-export type Hold = 'off' | 'wifi' | 'capped' | 'hourly'
-
-/** Why a chart's latest sheet is not being saved unasked. */
-export const holdOn = (chart: ChartDef): Hold | null =>
-  choiceForbids() ?? (wasSavedThisHour(chart) ? 'hourly' : saving.getState().isCapped ? 'capped' : null)
-
-/** Each picture gets one try, until `allowRetries`. */
-const tried = new Set<string>()
-let hasFailed = false
-let isDiskFull = false
-
-export function allowRetries(): void {
-  tried.clear()
-  hasFailed = isDiskFull = false
-}
-
-const isWanted = (picture: Picture): boolean => !isCached(picture) && !tried.has(pictureKey(picture))
-
-// More than any sheet of today, so that the limit is seldom met in the middle of one.
-const ROOM_FOR_A_SHEET = 1_000_000
-
-async function fetchPicture(picture: Picture, download: AbortController, isAsked: boolean): Promise<void> {
-  const isThumbnail = picture.size === 'thumb'
-  let bytes = 0
-  try {
-    await ensureImage(picture, {
-      urgency: isThumbnail ? 'tile' : 'ahead',
-      signal: download.signal,
-      onProgress({ added, received, total = received }) {
-        bytes += added
-        if (isAsked || isThumbnail || bytes + total - received <= bytesLeft()) return
-        saving.setState({ isCapped: true })
-        download.abort()
-      },
-    })
-  } catch (error) {
-    hasFailed ||= !download.signal.aborted
-    isDiskFull ||= (error as Failure).kind === 'diskFull'
+/** Calls the listener when the pins to save, their order or the choice in Settings have really changed. */
+function onSavedPinsChange(listener: () => void): () => void {
+  const describe = (): string => [savingChoice.getState(), ...savedIds()].join()
+  let last = describe()
+  function compare(): void {
+    if (describe() === last) return
+    last = describe()
+    listener()
   }
-  if (!download.signal.aborted) tried.add(pictureKey(picture))
-  // A tile has its thumbnail whatever the choice, and only saving is counted.
-  if (isAsked || !choiceForbids()) noteSpent(bytes, isAsked)
+  return stoppingAll(onPinsChange(compare), onPlanChange(compare), savingChoice.subscribe(compare))
 }
 
-let tilesInView = 0
+// Nothing is drawn from these observers, so they are told of no change.
+const queryOf = ({ chart, wantsList }: SavingPlan['watched'][number]): QueryObserverOptions =>
+  ({ ...issuesQuery(chart, { wantsList }), notifyOnChangeProps: [] }) as QueryObserverOptions
 
-/** How many tiles fill Home's first screen. */
-export const noteTilesInView = (count: number): void => void (tilesInView = count)
+/** Makes the plan again at each change, until the function that this returns is called. */
+function followPlan(): () => void {
+  const queries = new QueriesObserver(queryClient, [])
+  let state: 'idle' | 'due' | 'stopped' = 'idle'
+  let watching = ''
+  let withdraw: (() => void) | undefined
 
-const thumbnailsUnderWay = new Map<string, { download: AbortController; done: Promise<unknown> }>()
-
-/** On a thin link the tiles out of view wait for their sheets, which draw them as well. */
-async function fetchThumbnails(): Promise<void> {
-  const inView = keptCharts().slice(0, isThin() ? tilesInView : undefined)
-  const pictures = inView.flatMap((chart) => latestPicture(chart, 'thumb')).filter(isWanted)
-  const wanted = new Map(pictures.map((picture) => [pictureKey(picture), picture]))
-  for (const [key, { download }] of thumbnailsUnderWay) if (!wanted.delete(key)) download.abort()
-  for (const [key, picture] of wanted) {
-    const download = new AbortController()
-    const done = fetchPicture(picture, download, false).finally(() => thumbnailsUnderWay.delete(key))
-    thumbnailsUnderWay.set(key, { download, done })
+  function apply(): void {
+    if (state === 'stopped') return
+    state = 'idle'
+    const { watched, downloads } = planSaving(readableCharts(pinnedIds()), options.getState())
+    withdraw?.()
+    withdraw = requestDownloads(downloads)
+    const described = watched.map(({ chart, wantsList }) => `${chart.id} ${wantsList}`).join()
+    if (described !== watching) queries.setQueries(watched.map(queryOf))
+    watching = described
+    // When one pin falls due the others go in the same call, which is how a correction is heard of.
+    const ids = watched.map(({ chart }) => chart.id)
+    const others = ids.some(isAsking) ? ids.filter((id) => !isAsking(id) && !wasCheckedLately(id)) : []
+    if (others.length > 0) void askAgain(others)
   }
-  await Promise.all([...thumbnailsUnderWay.values()].map(({ done }) => done))
-}
 
-/** By pin and chart: the chart's list, asked for once for each issue of the pin. */
-const lists = new Map<string, { askedFor: string; issues: Issue[] }>()
-
-async function listOf(chartId: string, pin: Picture): Promise<Issue[]> {
-  const key = `${pin.chartId} ${chartId}`
-  const askedFor = `${pictureKey(pin)} ${chartId}`
-  if (lists.get(key)?.askedFor !== askedFor && !tried.has(askedFor)) {
-    tried.add(askedFor)
-    await askTimes(chartId).then(
-      (issues) => lists.set(key, { askedFor, issues }),
-      () => (hasFailed = true),
-    )
+  function applySoon(): void {
+    if (state !== 'idle') return
+    state = 'due'
+    void Promise.resolve().then(apply)
   }
-  const list = lists.get(key)
-  return list?.askedFor === askedFor ? list.issues : []
-}
 
-/** For Compare, the issue before; for Overlay, a base at the time of each pinned upper-air chart. */
-async function earlierSheets(chart: ChartDef, pin: Picture): Promise<Picture[]> {
-  if (!chart.supportsPast) return []
-  const layers = layersFor(chart).filter((layer) => layer.overlayRole === 'upper' && keptCharts().includes(layer))
-  const layerTimes = layers.map(({ id }) => checkOf(id).latest?.issueTimeUtc)
-  return (await listOf(chart.id, pin))
-    .filter(({ issueTimeUtc }, place) => place === 1 || layerTimes.includes(issueTimeUtc))
-    .map((issue) => ({ ...pin, issue }))
-}
-
-/** The charts near Japan are overlaid on their small pictures: the pin's own, and those of the charts that go with it. */
-async function smallPictures(chart: ChartDef, pin: Picture): Promise<Picture[]> {
-  const base = baseFor(chart)
-  const partners = (base ? [base] : layersFor(chart)).filter(
-    (partner) => (base ? overlaySize(base, chart) : overlaySize(chart, partner)) === 'small',
+  applySoon()
+  return stoppingAll(
+    () => (state = 'stopped'),
+    () => withdraw?.(),
+    queries.subscribe(() => undefined),
+    onIssuesChange(applySoon),
+    onSavedPinsChange(applySoon),
+    onAnyChange([options, linkSpeed, networkHint], applySoon),
   )
-  const pictures: Picture[] = partners.length > 0 ? [{ ...pin, size: 'small' }] : []
-  for (const partner of partners) {
-    const issue = keptCharts().includes(partner) ? checkOf(partner.id).latest : (await listOf(partner.id, pin))[0]
-    if (issue) pictures.push({ chartId: partner.id, issue, size: 'small' })
-  }
-  return pictures
 }
 
-// Any revision will do: these are listed once, and a list's revision can be behind its picture's.
-const hasTimeOf = ({ chartId, issue, size }: Picture): boolean =>
-  imagesOf(chartId).some((image) => image.size === size && image.issue.issueTimeUtc === issue.issueTimeUtc)
-
-async function companionsOf(chart: ChartDef): Promise<Picture[]> {
-  const [pin] = latestPicture(chart, 'full')
-  if (!pin || !isCached(pin)) return []
-  return [...(await smallPictures(chart, pin)), ...(await earlierSheets(chart, pin))].filter((one) => !hasTimeOf(one))
+function planBackgroundRefresh(): void {
+  // Where the system refuses, the pins are still saved whenever the app is open.
+  setBackgroundRefresh(savingChoice.getState() !== 'off' && savedIds().length > 0).catch(() => undefined)
 }
 
-interface Round {
-  isAsked: boolean
-  /** Something has changed since the round last looked for work. */
-  isStale: boolean
-  current?: { chartId: string; download: AbortController }
-  done?: Promise<void>
+/** For as long as the app is open. */
+export function keepPinsSaved(): () => void {
+  void askForHint()
+  planBackgroundRefresh()
+  return stoppingAll(
+    followPlan(),
+    onSavedPinsChange(planBackgroundRefresh),
+    onForeground(resetRetries),
+    onLinkChange(askOnNewLink),
+    onLinkChange(resetRetries),
+    () => options.setState({ isAsked: false }),
+    stopDownloads,
+  )
 }
 
-let round: Round | undefined
+/** How long an issue that the server is still preparing, or a link of unknown kind, is waited for. */
+const PATIENCE = 20_000
+const LOOK_EVERY = 250
 
-const chartsToSave = ({ isAsked }: Round): ChartDef[] =>
-  isDiskFull ? [] : keptCharts().filter((chart) => isAsked || !holdOn(chart))
-
-async function nextToSave(own: Round): Promise<Picture | undefined> {
-  const sheet = chartsToSave(own)
-    .flatMap((chart) => latestPicture(chart, 'full'))
-    .find(isWanted)
-  if (sheet) return sheet
-  const unsaved = keptCharts().filter((chart) => !latestPicture(chart, 'full').some(isCached))
-  const thumbnail = unsaved.flatMap((chart) => latestPicture(chart, 'thumb')).find(isWanted)
-  if (thumbnail || (isThin() && !own.isAsked)) return thumbnail
-  for (const chart of chartsToSave(own)) {
-    const companion = (await companionsOf(chart)).find(isWanted)
-    if (companion) return companion
-  }
+async function waitWhile(isBusy: (isPatient: boolean) => boolean): Promise<void> {
+  const until = Date.now() + PATIENCE
+  do await new Promise((resolve) => setTimeout(resolve, LOOK_EVERY))
+  while (isBusy(Date.now() < until))
 }
 
-async function saveInTurn(own: Round): Promise<void> {
-  if (!networkHint.getState().type) await askForHint()
-  saving.setState({ isCapped: false })
-  while (round === own && own.isStale) {
-    own.isStale = false
-    if (bytesLeft() < ROOM_FOR_A_SHEET) saving.setState({ isCapped: true })
-    const picture = await nextToSave(own)
-    if (!picture || round !== own) continue
-    const { chartId, issue, size } = picture
-    saving.setState({ current: size === 'full' && issue === checkOf(chartId).latest ? picture : null })
-    const download = new AbortController()
-    own.current = size === 'thumb' ? undefined : { chartId, download }
-    await (thumbnailsUnderWay.get(pictureKey(picture))?.done ?? fetchPicture(picture, download, own.isAsked))
-    own.isStale = true
-  }
-  if (round !== own) return
-  round = undefined
-  saving.setState({ current: null })
+/** Resolves once all that can be saved now is. */
+const whenSavingEnds = (): Promise<void> =>
+  waitWhile((isPatient) => {
+    const isPending = (id: string): boolean => isAsking(id) || !(knownIssuesOf(id).heardAt ?? knownIssuesOf(id).failure)
+    return isDownloading() || (isPatient && savedIds().some(isPending))
+  })
+
+/** For a pull or a button. Resolves when the server has answered, or failed to; the saving goes on. */
+export async function refreshPins(): Promise<void> {
+  await askForUser(savedIds())
+  resetRetries()
 }
 
-/**
- * Brings whatever the pins lack of the issues last heard of, and resolves to whether nothing failed. Call it at any
- * change: what is under way carries on if it is still wanted. `isAsked` lifts every limit.
- */
-export async function savePins(isAsked = false): Promise<boolean> {
-  const thumbnails = fetchThumbnails()
-  const own = (round ??= { isAsked, isStale: true })
-  own.isAsked ||= isAsked
-  own.isStale = true
-  if (!chartsToSave(own).some(({ id }) => id === own.current?.chartId)) own.current?.download.abort()
-  await Promise.all([thumbnails, (own.done ??= saveInTurn(own))])
-  return !hasFailed
+/** Saves every pin once, whatever the choice in Settings and the limits. */
+export async function savePinsNow(): Promise<void> {
+  await refreshPins()
+  options.setState({ isAsked: true })
+  await whenSavingEnds()
+  options.setState({ isAsked: false })
 }
 
-export function stopSaving(): void {
-  round?.current?.download.abort()
-  round = undefined
-  for (const { download } of thumbnailsUnderWay.values()) download.abort()
-  allowRetries()
-  lists.clear()
-  saving.setState(saving.getInitialState(), true)
+/** For when Home comes into view. It asks nothing about a pin that was heard of a moment ago. */
+export function refreshPinsIfStale(): void {
+  void askAgain(savedIds().filter((id) => knownIssuesOf(id).failure ?? !wasCheckedLately(id)))
+  resetRetries()
+  // The plan is made again, since the cache may have been cleared.
+  options.setState({})
+}
+
+/** For the system's background refresh. It asks nothing where nothing may be saved, and rejects if a pin is left behind. */
+export async function saveInBackground(): Promise<void> {
+  await askForHint()
+  const isLinkUnknown = (): boolean => (networkHint.getState().type ?? 'unknown') === 'unknown'
+  if (choiceForbids() === 'wifi' && isLinkUnknown())
+    await waitWhile((isPatient) => (void askForHint(), isPatient && isLinkUnknown()))
+  if (choiceForbids()) return
+  const stop = stoppingAll(watchForFalseLabels(), followPlan())
+  resetRetries()
+  await whenSavingEnds()
+  const behind = readableCharts(pinnedIds()).filter((chart) => {
+    const { failure, toFetch, hold } = pictureStateOf(chart)
+    return failure ?? (knownIssuesOf(chart.id).heardAt === undefined || (toFetch && !hold))
+  })
+  stop()
+  if (behind.length > 0) throw new Error(`Not saved: ${behind.map(({ id }) => id).join(', ')}`)
 }

@@ -1,20 +1,23 @@
-// Home's line about the pins: how many are saved, and what is under way, missing or next.
-import { formatInZone, type ChartDef, type Zone } from '@chart-viewer/core'
+// Home's line about the pins: how many are saved, and what is old, under way, missing or next.
+import { formatInZone, nextExpectedAt, type ChartDef, type Zone } from '@chart-viewer/core'
 import { useSyncExternalStore } from 'react'
+import { useStore } from 'zustand'
 import { useShallow } from 'zustand/react/shallow'
 
 import { isUnanswered, type FailureKind } from '@/lib/api/failure'
-import { checkOf } from '@/lib/charts/checks'
-import { downloadProgress, pictureKey } from '@/lib/charts/downloads'
+import type { Hold } from '@/lib/charts/allowance'
+import { pictureKey } from '@/lib/charts/cacheIndex'
+import { onFactsChange, pictureStateOf } from '@/lib/charts/chartFacts'
+import { downloadProgress } from '@/lib/charts/downloads'
+import type { PictureState } from '@/lib/charts/pictureState'
 import { useZone } from '@/lib/charts/zone'
 import { useWords, type Words } from '@/lib/i18n/language'
-import { stoppingAll } from '@/lib/platform/watching'
-
-import { saving, type Hold } from './saving'
-import { chartStateOf, onChartStateChange, type ChartState } from './useChartState'
+import { readableCharts } from '@/lib/pins/readable'
+import { onPlanChange } from '@/lib/plan/entitlement'
 
 export interface Summary {
-  kind: 'saved' | 'checking' | 'saving' | 'held' | 'failed' | 'cutOff'
+  /** `old` stands in for `saved`, `checking` and `saving` while any chart has expired or been replaced twice. */
+  kind: 'saved' | 'checking' | 'saving' | 'old' | 'held' | 'failed' | 'cutOff'
   /** "8 of 8 saved" */
   count: string
   detail: string
@@ -24,73 +27,100 @@ export interface Summary {
   total: number
 }
 
-type Kept = ChartState & { chart: ChartDef }
+interface Pin {
+  chart: ChartDef
+  state: PictureState
+}
+type Line = Pick<Summary, 'kind' | 'detail' | 'progress'>
 
 const NAMES_LISTED = 3
 
-function namesOf(states: Kept[], { t, language }: Words): string {
-  const names = states.slice(0, NAMES_LISTED).map(({ chart }) => chart.code ?? chart.shortNames[language])
+function namesOf(pins: Pin[], { t, language }: Words): string {
+  const names = pins.slice(0, NAMES_LISTED).map(({ chart }) => chart.code ?? chart.shortNames[language])
   const listed = names.join(t('offline.comma'))
-  return states.length > names.length ? t('offline.andMore', { listed, more: states.length - names.length }) : listed
+  return pins.length > names.length ? t('offline.andMore', { listed, more: pins.length - names.length }) : listed
 }
 
 /** The first reason that any chart has, and the charts that it holds for. */
-function trouble(states: Kept[], reasonOf: (state: Kept) => FailureKind | Hold | null, words: Words): string | null {
-  const reason = states.map(reasonOf).find(Boolean)
+function trouble(
+  pins: Pin[],
+  reasonOf: (state: PictureState) => FailureKind | Hold | null,
+  words: Words,
+): string | null {
+  const reason = pins.map(({ state }) => reasonOf(state)).find(Boolean)
   if (!reason) return null
-  const affected = states.filter((state) => reasonOf(state) === reason)
+  const affected = pins.filter(({ state }) => reasonOf(state) === reason)
   const why = words.t(`offline.reason.${reason}`)
-  const isForAll = affected.length === states.length && states.length > 1
+  const isForAll = affected.length === pins.length && pins.length > 1
   return isForAll ? why : words.t('offline.because', { charts: namesOf(affected, words), reason: why })
 }
 
-function describe(states: Kept[], words: Words, zone: Zone): Pick<Summary, 'kind' | 'detail' | 'progress'> {
-  const { t, language } = words
-  const { current } = saving.getState()
-  const inHand = states.find(({ chart }) => chart.id === current?.chartId)
-  if (current && inHand && !inHand.isUpToDate) {
-    const part = downloadProgress.getState()[pictureKey(current)] ?? 0
-    const progress = (states.filter(({ isUpToDate }) => isUpToDate).length + part) / states.length
-    const detail = t('offline.saving', { chart: namesOf([inHand], words), percent: Math.round(100 * part) })
-    return { kind: 'saving', detail, progress }
-  }
-  if (states.some(({ chart }) => checkOf(chart.id).waiting)) return { kind: 'checking', detail: t('offline.checking') }
+const isUpToDate = ({ state }: Pin): boolean => state.sheet !== undefined && !state.toFetch
 
-  const link = states.map(({ failure }) => failure).find((failure) => failure && isUnanswered(failure))
+function whileSaving(pins: Pin[], pin: Pin, part: number, words: Words): Line {
+  const detail = words.t('offline.saving', { chart: namesOf([pin], words), percent: Math.round(100 * part) })
+  return { kind: 'saving', detail, progress: (pins.filter(isUpToDate).length + part) / pins.length }
+}
+
+function whileNotSaving(pins: Pin[], words: Words, zone: Zone): Line {
+  const { t, language } = words
+  const where = (holds: (state: PictureState) => unknown): Pin[] => pins.filter(({ state }) => holds(state))
+  if (where(({ waiting }) => waiting).length > 0) return { kind: 'checking', detail: t('offline.checking') }
+
+  const link = pins.map(({ state }) => state.failure).find((failure) => failure && isUnanswered(failure))
   if (link) {
-    const unsaved = states.filter(({ isSaved }) => !isSaved)
+    const unsaved = where(({ sheet }) => !sheet)
     const missing = unsaved.length > 0 && t('offline.missing', { charts: namesOf(unsaved, words) })
     return { kind: 'cutOff', detail: [t(`offline.reason.${link}`), missing].filter(Boolean).join(' · ') }
   }
-  const failed = trouble(states, ({ failure }) => failure, words)
+  const failed = trouble(pins, ({ failure }) => failure, words)
   if (failed) return { kind: 'failed', detail: failed }
-  const held = trouble(states, ({ hold }) => hold, words)
+  const held = trouble(pins, ({ hold }) => hold, words)
   if (held) return { kind: 'held', detail: held }
-  if (states.some(({ status }) => status === 'checking')) return { kind: 'checking', detail: t('offline.checking') }
-  if (states.some(({ isUpToDate }) => !isUpToDate)) return { kind: 'checking', detail: t('offline.waiting') }
+  if (where(({ status }) => status === 'checking').length > 0)
+    return { kind: 'checking', detail: t('offline.checking') }
+  if (!pins.every(isUpToDate)) return { kind: 'checking', detail: t('offline.waiting') }
 
-  const overdue = states.filter(({ status }) => status === 'due' || status === 'late')
+  const overdue = where(({ status }) => status === 'due' || status === 'late')
   if (overdue.length > 0) return { kind: 'saved', detail: t('offline.due', { charts: namesOf(overdue, words) }) }
-  const next = Math.min(...states.map(({ nextAt }) => nextAt ?? Infinity))
-  const detail = next < Infinity ? t('offline.next', { time: formatInZone(next, zone, language) }) : ''
-  return { kind: 'saved', detail }
+  const next = Math.min(
+    ...pins.map(
+      ({ chart, state: { issue } }) => (issue && nextExpectedAt(chart.schedule, issue.issueTimeUtc)) ?? Infinity,
+    ),
+  )
+  return {
+    kind: 'saved',
+    detail: next < Infinity ? t('offline.next', { time: formatInZone(next, zone, language) }) : '',
+  }
 }
 
-function summaryOf(chartIds: readonly string[], words: Words, zone: Zone): Summary {
-  const states = chartIds
-    .map(chartStateOf)
-    .filter((state): state is Kept => !['locked', 'mapPage', 'retired'].includes(state.status))
-  const saved = states.filter(({ isSaved }) => isSaved).length
-  const total = states.length
-  return { ...describe(states, words, zone), total, count: words.t('offline.count', { saved, total }) }
+function withOldCharts(line: Line, pins: Pin[], words: Words): Line {
+  const old = pins.filter(({ state }) => state.age)
+  if (old.length === 0) return line
+  const detail = [words.t('offline.old', { charts: namesOf(old, words) }), line.detail].filter(Boolean).join(' · ')
+  const isCalm = line.kind === 'saved' || line.kind === 'checking' || line.kind === 'saving'
+  return { ...line, kind: isCalm ? 'old' : line.kind, detail }
 }
-
-const onSummaryChange = (listener: () => void): (() => void) =>
-  stoppingAll(onChartStateChange(listener), downloadProgress.subscribe(listener))
 
 export function useSummary(chartIds: readonly string[]): Summary {
   const words = useWords()
   const zone = useZone()
-  const read = useShallow((ids: readonly string[]) => summaryOf(ids, words, zone))
-  return useSyncExternalStore(onSummaryChange, () => read(chartIds))
+  const readable = useShallow(readableCharts)
+  const charts = useSyncExternalStore(onPlanChange, () => readable([...chartIds]))
+  const read = useShallow((all: ChartDef[]) => all.map((chart) => pictureStateOf(chart)))
+  const states = useSyncExternalStore(
+    (listener) => onFactsChange(chartIds, listener),
+    () => read(charts),
+  )
+  const pins = charts.flatMap((chart, at) => (states[at] ? { chart, state: states[at] } : []))
+  const keys = pins.map(
+    ({ chart, state: { toFetch } }) => toFetch && pictureKey({ chartId: chart.id, issue: toFetch, size: 'full' }),
+  )
+  const key = useStore(downloadProgress, (progress) => keys.find((one) => one && progress[one] !== undefined))
+  const part = useStore(downloadProgress, (progress) => (key && progress[key]) || 0)
+  const beingSaved = key && pins[keys.indexOf(key)]
+  const line = beingSaved ? whileSaving(pins, beingSaved, part, words) : whileNotSaving(pins, words, zone)
+  const saved = states.filter(({ sheet }) => sheet).length
+  const total = pins.length
+  return { ...withOldCharts(line, pins, words), total, count: words.t('offline.count', { saved, total }) }
 }

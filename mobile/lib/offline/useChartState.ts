@@ -1,90 +1,63 @@
-// A chart's state for a tile or a row, and the same in words.
-import { findChart, nextExpectedAt, type ChartDef } from '@chart-viewer/core'
+// A chart's state for a tile, a row and Home's line: its pictures, with what the plan and the reading history add.
+import { findChart, toMillis, type ChartDef, type Issue } from '@chart-viewer/core'
 import { useSyncExternalStore } from 'react'
 import { useShallow } from 'zustand/react/shallow'
 
-import { networkHint } from '@/lib/api/network'
-import { cacheIndex } from '@/lib/charts/cacheIndex'
-import { heldOf, statusOf, type Held, type PictureStatus } from '@/lib/charts/chartState'
-import { checkOf, checks } from '@/lib/charts/checks'
-import { downloadFailures } from '@/lib/charts/downloads'
+import { onFactsChange, pictureStateOf } from '@/lib/charts/chartFacts'
 import { history, isUnread } from '@/lib/charts/history'
-import { serverNow, serverState } from '@/lib/charts/serverState'
-import type { Words } from '@/lib/i18n/language'
+import type { PictureState, PictureStatus, ShownPictures } from '@/lib/charts/pictureState'
+import { serverState } from '@/lib/charts/serverState'
+import { pins } from '@/lib/pins/store'
 import { isLocked } from '@/lib/plan/access'
 import { onPlanChange } from '@/lib/plan/entitlement'
-import { clock } from '@/lib/platform/clock'
-import { onAnyChange, stoppingAll } from '@/lib/platform/watching'
-
-import { savingChoice } from './allowance'
-import { holdOn, saving, type Hold } from './saving'
+import { stoppingAll } from '@/lib/platform/watching'
 
 export type ChartStatus = PictureStatus | 'locked' | 'mapPage' | 'retired'
 
-export interface ChartState extends Held {
+export interface ChartState
+  extends ShownPictures, Partial<Pick<PictureState, 'failure' | 'hold' | 'hasNewer' | 'age'>> {
   chart: ChartDef | undefined
   status: ChartStatus
   /** Whether the issue named opens in full with no network. */
   isSaved: boolean
-  /** Why the latest sheet, which is not here, is not on its way either. */
-  hold: Hold | null
+  /** The issue has come out since the chart was pinned, has not been opened, and is not old. */
   isNew: boolean
-  /** When the next issue is expected, while this one is current. */
-  nextAt: number | null
 }
 
-const NOTHING = {
-  issue: undefined,
-  thumbnail: undefined,
-  sheet: undefined,
-  failure: null,
-  isUpToDate: false,
-  isSaved: false,
-  hold: null,
-  isNew: false,
-  nextAt: null,
+function isSincePinned(chartId: string, { publishedAt }: Issue): boolean {
+  const publishedByDevice = toMillis(publishedAt) - serverState.getState().clockOffset
+  return pins
+    .getState()
+    .some((set) => set.pins.some((pin) => pin.chartDefId === chartId && toMillis(pin.createdAt) < publishedByDevice))
 }
 
-export function chartStateOf(chartId: string): ChartState {
+export function chartStateOf(chartId: string, time?: string): ChartState {
   const chart = findChart(chartId)
-  if (!chart) return { ...NOTHING, chart, status: 'retired' }
-  if (isLocked(chartId)) return { ...NOTHING, chart, status: 'locked' }
-  if (chart.isExternalPage) return { ...NOTHING, chart, status: 'mapPage' }
-  const held = heldOf(chartId)
-  const { issue } = held
-  const status = statusOf(chart, held, checkOf(chartId), serverNow())
+  const bare = { chart, issue: undefined, thumbnail: undefined, sheet: undefined, isSaved: false, isNew: false }
+  if (!chart) return { ...bare, status: 'retired' }
+  if (isLocked(chartId)) return { ...bare, status: 'locked' }
+  if (chart.isExternalPage) return { ...bare, status: 'mapPage' }
+  const state = pictureStateOf(chart, { time })
+  const { issue, sheet, age, hasNewer } = state
+  const isRecent = issue !== undefined && !age && !(time && hasNewer)
   return {
-    ...held,
+    ...state,
+    // A past time is shown on purpose.
+    hasNewer: hasNewer && !time,
     chart,
-    status,
-    isSaved: held.sheet !== undefined,
-    hold: held.isUpToDate ? null : holdOn(chart),
-    isNew: issue !== undefined && isUnread(chartId, issue, serverState.getState().demo),
-    nextAt: issue && status === 'current' ? nextExpectedAt(chart.schedule, issue.issueTimeUtc) : null,
+    isSaved: sheet !== undefined,
+    isNew: isRecent && isUnread(chartId, issue, serverState.getState().demo) && isSincePinned(chartId, issue),
   }
 }
 
-export function onChartStateChange(listener: () => void): () => void {
-  const stores = [cacheIndex, checks, downloadFailures, history, serverState, clock, saving, savingChoice, networkHint]
-  return stoppingAll(onPlanChange(listener), onAnyChange(stores, listener))
-}
-
-/** It asks the server nothing: the pins are kept checked, and other charts need `useLatest`. */
-export function useChartState(chartId: string): ChartState {
-  const read = useShallow(chartStateOf)
-  return useSyncExternalStore(onChartStateChange, () => read(chartId))
-}
-
-/** Where a chart cannot be had, its status in a word or two is the reason. */
-export const statusWords = ({ status, failure }: ChartState, { t }: Words): string =>
-  status === 'missing' && failure ? t(`offline.reason.${failure}`) : t(`charts.state.${status}`)
-
-/** All that a tile's marks mean, for a screen reader. */
-export function stateWords({ status, issue, isNew, isSaved, failure }: ChartState, { t }: Words): string {
-  const marks = [
-    isNew && t('offline.new'),
-    t(`charts.state.${status}`),
-    issue && t(isSaved ? 'offline.saved' : 'offline.notSaved'),
-  ]
-  return [...marks, failure && t(`offline.reason.${failure}`)].filter(Boolean).join(t('offline.comma'))
+/**
+ * It asks the server nothing: the pins are kept checked, and other charts need `useLatestIssues`. With an `issueTime`
+ * it is the state of that issue, and `useImagesOf` tells which issues are on the device.
+ */
+export function useChartState(chartId: string, issueTime?: string): ChartState {
+  const read = useShallow((id: string) => chartStateOf(id, issueTime))
+  return useSyncExternalStore(
+    (listener) => stoppingAll(onFactsChange([chartId], listener), onPlanChange(listener), history.subscribe(listener)),
+    () => read(chartId),
+  )
 }

@@ -1,10 +1,9 @@
 // Stepping through the shown set from inside the viewer, with the neighbours fetched ahead.
 import type { ChartDef } from '@chart-viewer/core'
 import { router } from 'expo-router'
-import { useEffect, useMemo } from 'react'
+import { useMemo } from 'react'
 
-import { isThin } from '@/lib/api/network'
-import { ensureListedSheet } from '@/lib/charts/issues'
+import { useFetchAhead } from '@/lib/charts/useFetchAhead'
 import { lightHaptic } from '@/lib/platform/haptics'
 
 import { useReadableSet } from './readable'
@@ -24,19 +23,7 @@ export function usePinRound(chartId: string, enabled: boolean, isShown: boolean)
   const previous = index > 0 ? charts[index - 1] : undefined
   const next = index >= 0 ? charts[index + 1] : undefined
 
-  useEffect(() => {
-    if (!isShown || isThin()) return
-    const leaving = new AbortController()
-    const wish = { urgency: 'ahead', signal: leaving.signal } as const
-    // A neighbour that fails now reports it when it is opened.
-    for (const neighbour of [next, previous])
-      if (neighbour)
-        ensureListedSheet(neighbour, undefined, wish).then(
-          () => warmSheet(neighbour.id),
-          () => undefined,
-        )
-    return () => leaving.abort()
-  }, [isShown, next, previous])
+  useFetchAhead(isShown ? [next, previous].flatMap((chart) => chart?.id ?? []) : [], warmSheet)
 
   return useMemo(() => {
     if (!previous && !next) return null

@@ -1,5 +1,5 @@
 // What the app does when the system wakes it: with no screen drawn, it may first have to read its storage.
-import { refreshUnseen } from '@/lib/offline/refresh'
+import { saveInBackground } from '@/lib/offline/saving'
 import { defineBackgroundRefresh } from '@/lib/platform/backgroundRefresh'
 import { whenLoaded } from '@/lib/storage/disk'
 
@@ -10,5 +10,5 @@ whenLoaded(() => (isLoaded = true))
 
 defineBackgroundRefresh(async () => {
   if (!isLoaded) await prepareToDraw()
-  await refreshUnseen()
+  await saveInBackground()
 })

@@ -1,13 +1,15 @@
 // The launch: what must be ready before the first frame, and what runs for as long as the app is open.
 import { onReconnect, watchNetwork } from '@/lib/api/network'
-import { persistQueries, queryClient, restoreQueries } from '@/lib/api/queryClient'
+import { queryClient } from '@/lib/api/queryClient'
 import { downloadProgress } from '@/lib/charts/downloads'
+import { watchForFalseLabels } from '@/lib/charts/falseLabels'
 import { keepNewestOf, repairCache } from '@/lib/charts/imageCache'
+import { persistIssues, restoreIssues } from '@/lib/charts/storedIssues'
 import { logFault } from '@/lib/feedback/log'
 import { showToast } from '@/lib/feedback/toast'
 import { words } from '@/lib/i18n/language'
 import { recoverDrafts } from '@/lib/ink/recovery'
-import { keepPinsFresh } from '@/lib/offline/refresh'
+import { keepPinsSaved } from '@/lib/offline/saving'
 import { tilesAtLaunch } from '@/lib/pins/gridLayout'
 import { pinnedIds, pins } from '@/lib/pins/store'
 import { findCrops, keepCropsTidy, warmTiles } from '@/lib/pins/tilePictures'
@@ -51,7 +53,7 @@ function catchUp(): void {
 
 /** Hands the lower floors what they need from above, and reads storage. */
 export async function prepareToDraw(): Promise<void> {
-  const reading = Promise.all([findCrops(), loadStorage(), restoreQueries()])
+  const reading = Promise.all([findCrops(), loadStorage(), restoreIssues()])
   keepNewestOf(pinnedIds)
   countAgainstLimits({ pinnedIds, reportCount: countReports, stores: [pins, reports] })
   await reading
@@ -68,10 +70,10 @@ function startLateServices(): () => void {
     startClock(),
     watchExpiry(),
     watchNetwork(),
-    keepPinsFresh(),
+    keepPinsSaved(),
     keepCropsTidy(),
     onForeground(catchUp),
-    onReconnect(() => void queryClient.invalidateQueries()),
+    onReconnect(refreshScreens),
     startSync(),
   )
 }
@@ -82,7 +84,8 @@ export function startServices(): () => void {
   return stoppingAll(
     watchUncaughtErrors((error) => logFault('uncaught', error)),
     followOtherTabs(),
-    persistQueries(),
+    persistIssues(),
+    watchForFalseLabels(),
     reportStorageTrouble(),
     () => stopLate(),
   )

@@ -1,11 +1,13 @@
 // What may be saved without being asked: the user's choice, the limit on a metered link, and the month's bytes.
-import { HOUR } from '@chart-viewer/core'
+import { findChart, HOUR, spacing, toMillis } from '@chart-viewer/core'
 import * as z from 'zod/mini'
 import { useStore } from 'zustand'
 
 import { networkHint } from '@/lib/api/network'
 import { clock } from '@/lib/platform/clock'
 import { storedValue } from '@/lib/storage/storedValue'
+
+import { findSheet, imagesOf, type PictureId } from './cacheIndex'
 
 export const SAVING_CHOICES = ['always', 'wifi', 'off'] as const
 export const savingChoice = storedValue('saving', 'always', { version: 1, schema: z.enum(SAVING_CHOICES) })
@@ -45,23 +47,40 @@ function meteredSpend(now: number): { since: number; bytes: number } {
   return now >= metered.since && now - metered.since < HOUR ? metered : { since: now, bytes: 0 }
 }
 
-export const bytesLeft = (): number =>
-  networkHint.getState().isMetered ? METERED_LIMIT - meteredSpend(Date.now()).bytes : Infinity
+const bytesLeft = (): number =>
+  networkHint.getState().mayBeMetered ? METERED_LIMIT - meteredSpend(Date.now()).bytes : Infinity
 
-export function noteSpent(bytes: number, isAsked: boolean): void {
-  if (bytes === 0) return
+/** Both count towards the month. Only what was not asked for uses up a metered link's allowance. */
+export function noteSpent({ asked, unasked }: { asked: number; unasked: number }): void {
+  if (asked + unasked === 0) return
   const now = Date.now()
   const metered = meteredSpend(now)
-  const counted = !isAsked && networkHint.getState().isMetered ? bytes : 0
   void usage.save({
     month: monthOf(now),
-    bytes: bytesIn(now) + bytes,
-    metered: { ...metered, bytes: metered.bytes + counted },
+    bytes: bytesIn(now) + asked + unasked,
+    metered: { ...metered, bytes: metered.bytes + (networkHint.getState().mayBeMetered ? unasked : 0) },
   })
 }
 
 /** Why the user's choice forbids saving unasked just now. */
 export function choiceForbids(): 'off' | 'wifi' | null {
   const choice = savingChoice.getState()
-  return choice === 'off' || (choice === 'wifi' && networkHint.getState().isMetered) ? choice : null
+  return choice === 'off' || (choice === 'wifi' && networkHint.getState().mayBeMetered) ? choice : null
+}
+
+function wasSavedThisHour(chartId: string): boolean {
+  const schedule = findChart(chartId)?.schedule
+  const sheet = schedule && spacing(schedule) < HOUR && findSheet(imagesOf(chartId))
+  return sheet ? Math.abs(Date.now() - toMillis(sheet.fetchedAt)) < HOUR : false
+}
+
+// More than any sheet of today, so that the limit is seldom met in the middle of one.
+const LARGE_SHEET = 1_000_000
+
+export type Hold = 'off' | 'wifi' | 'capped' | 'hourly'
+
+/** The gate for every picture that the user has not asked for. A tile gets its thumbnail whatever the choice. */
+export function holdOn({ chartId, size }: Pick<PictureId, 'chartId' | 'size'>, bytes = LARGE_SHEET): Hold | null {
+  if (size === 'thumb') return null
+  return choiceForbids() ?? (wasSavedThisHour(chartId) ? 'hourly' : bytes > bytesLeft() ? 'capped' : null)
 }
