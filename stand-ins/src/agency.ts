@@ -58,6 +58,8 @@ export interface Agency {
   url: string
   /** Each with the source's own address: `https://host/path`. */
   requests: { method: string; url: string; userAgent: string; status?: number }[]
+  /** A sentence for each address of the recording that no chart uses. */
+  notes: string[]
   now: () => number
   setClock: (iso: string) => void
   /** A string matches any address that contains it, so '' matches all. The latest match applies. */
@@ -89,7 +91,7 @@ const pause = (milliseconds: number): Promise<void> => sleep(milliseconds, undef
 type Served = Published & Pick<AgencyReply, 'status' | 'headers'>
 
 export async function startAgency(options: AgencyOptions = {}): Promise<Agency> {
-  const recording = options.recording ? await openRecording(options.recording) : undefined
+  const recording = options.recording ? await openRecording(options.recording, SECTIONS) : undefined
   const defaultStart = recording ? Math.ceil(recording.lastMoment / HOUR) * HOUR : Date.now()
   const running = (): number => (options.isSimulated ? 0 : Date.now())
   let clockOffset = toMillis(options.clockStart ?? defaultStart) - running()
@@ -177,6 +179,7 @@ export async function startAgency(options: AgencyOptions = {}): Promise<Agency> 
   return {
     url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
     requests,
+    notes: recording?.notes ?? [],
     now,
     setClock(iso) {
       clockOffset = toMillis(iso) - running()
