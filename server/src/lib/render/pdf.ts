@@ -8,6 +8,7 @@ import { checkPixels, gridFor, shrunk, type Sheet } from './sheet'
 
 const PIXELS_PER_POINT = 200 / 72
 const MAX_PAGES = 16
+const DATE_BYTES = 128
 const WHITE = 0xffffffff
 const PAGE_BORDER = 0xffdfdfdf
 
@@ -49,6 +50,15 @@ function prepareObjects(engine: Pdfium, page: number): void {
 function drawBorder(engine: Pdfium, bitmap: number, { x, y, width, height }: Point & Size): void {
   for (const top of [y, y + height - 1]) engine.FPDFBitmap_FillRect(bitmap, x, top, width, 1, PAGE_BORDER)
   for (const left of [x, x + width - 1]) engine.FPDFBitmap_FillRect(bitmap, left, y, 1, height, PAGE_BORDER)
+}
+
+/** The text of the document's `CreationDate`. Null when it has none, or does not open. */
+export async function creationDateOf(file: Uint8Array): Promise<string | null> {
+  const engine = await startPdfium()
+  const pdf = engine.FPDF_LoadMemDocument(copyInto(engine, file), file.length, '')
+  const text = copyInto(engine, new Uint8Array(DATE_BYTES))
+  if (pdf) engine.FPDF_GetMetaText(pdf, 'CreationDate', text, DATE_BYTES)
+  return engine.pdfium.UTF16ToString(text) || null
 }
 
 export async function drawPdf(file: Buffer): Promise<Sheet> {

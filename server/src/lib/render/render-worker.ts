@@ -3,13 +3,20 @@ import sharp from 'sharp'
 
 import { rootCause } from '../errors'
 import type { RenderJob, WorkerReply } from './job'
+import { creationDateOf } from './pdf'
 import { render } from './render'
 import { releasePixels } from './sheet'
 
+export type Task = RenderJob | { dateOf: Uint8Array }
+export type DateReply = { date: string | null }
+
 sharp.cache(false)
 
-process.on('message', async (job: RenderJob) => {
-  const reply: WorkerReply = await render(job).catch((error: unknown) => ({ refusal: rootCause(error) }))
+const perform = async (task: Task): Promise<WorkerReply | DateReply> =>
+  'dateOf' in task ? { date: await creationDateOf(task.dateOf) } : render(task)
+
+process.on('message', async (task: Task) => {
+  const reply = await perform(task).catch((error: unknown) => ({ refusal: rootCause(error) }))
   process.send?.(reply)
   releasePixels()
 })

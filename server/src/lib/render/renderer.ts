@@ -2,19 +2,21 @@
 import { fork, type ChildProcess } from 'node:child_process'
 import { availableParallelism } from 'node:os'
 
-import pLimit from 'p-limit'
-
 import { ApiError } from '../errors'
 import { RENDER_WORKER } from '../paths'
-import type { Rendered, RenderJob, WorkerReply } from './job'
+import { RankedQueue, type Urgency } from '../ranked-queue'
+import type { Rendered, RenderJob } from './job'
+import type { DateReply, Task } from './render-worker'
 
 const PROCESSES = Math.min(2, availableParallelism())
 const TIME_LIMIT = 30_000
 const IDLE_LIMIT = 60_000
 
-function ask(worker: ChildProcess, job: RenderJob): Promise<WorkerReply> {
+type Refusal = { refusal: string }
+
+function ask<Reply>(worker: ChildProcess, task: Task): Promise<Reply | Refusal> {
   return new Promise((resolve) => {
-    const finish = (reply: WorkerReply): void => {
+    const finish = (reply: Reply | Refusal): void => {
       clearTimeout(timer)
       worker.off('exit', died).off('message', finish)
       resolve(reply)
@@ -22,25 +24,25 @@ function ask(worker: ChildProcess, job: RenderJob): Promise<WorkerReply> {
     const died = (): void => finish({ refusal: 'the renderer stopped before it had finished' })
     const timer = setTimeout(() => worker.kill('SIGKILL'), TIME_LIMIT)
     worker.on('exit', died).on('message', finish)
-    worker.send(job, (error) => error && died())
+    worker.send(task, (error) => error && died())
   })
 }
 
 export class Renderer {
-  private readonly limit = pLimit(PROCESSES)
+  private readonly queue = new RankedQueue(PROCESSES)
   private readonly workers = new Set<ChildProcess>()
   /** Each with the timer that will stop it. */
   private readonly idle = new Map<ChildProcess, NodeJS.Timeout>()
 
-  async render(job: RenderJob): Promise<Rendered> {
-    const reply = await this.limit(async () => {
-      const [worker = this.start()] = this.idle.keys()
-      this.wake(worker)
-      return ask(worker, job).finally(() => this.rest(worker))
-    })
-    if ('refusal' in reply) throw new ApiError('source_invalid', `The source's file cannot be shown: ${reply.refusal}.`)
+  async render(job: RenderJob, urgency: Urgency = () => 0): Promise<Rendered> {
+    const rendered = await this.perform<Rendered>(job, urgency)
     // Both are views of one message, which a thumbnail would keep whole after its sheet has left memory.
-    return { full: reply.full, thumb: Buffer.from(reply.thumb) }
+    return { ...rendered, thumb: Buffer.from(rendered.thumb) }
+  }
+
+  /** The text of a PDF's `CreationDate`, or null. It is quick, so it goes ahead of the renders that wait. */
+  async creationDate(pdf: Uint8Array): Promise<string | null> {
+    return (await this.perform<DateReply>({ dateOf: pdf }, () => Infinity)).date
   }
 
   /** Lets a process load its libraries while a file is still downloading. */
@@ -49,8 +51,18 @@ export class Renderer {
   }
 
   close(): void {
-    this.limit.clearQueue()
+    this.queue.clear()
     for (const worker of this.workers) this.stop(worker)
+  }
+
+  private async perform<Reply extends object>(task: Task, urgency: Urgency): Promise<Reply> {
+    const reply = await this.queue.run(urgency, () => {
+      const [worker = this.start()] = this.idle.keys()
+      this.wake(worker)
+      return ask<Reply>(worker, task).finally(() => this.rest(worker))
+    })
+    if ('refusal' in reply) throw new ApiError('source_invalid', `The source's file cannot be shown: ${reply.refusal}.`)
+    return reply
   }
 
   private start(): ChildProcess {
