@@ -60,7 +60,10 @@ export interface StatusReply {
   ok: boolean
   serverTime: string
   demo: boolean
-  database: 'up' | 'down'
+  /** `full`: it cannot be written to. */
+  database: 'up' | 'full' | 'down'
+  /** Whether an upload would be taken. */
+  sync: 'up' | 'full' | 'down'
   pausedHosts: { host: string; until: string }[]
   charts: Record<string, ChartStatus>
 }

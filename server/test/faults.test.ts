@@ -95,7 +95,10 @@ test.skipIf(!onLinux)('while nothing can be written charts are still served, and
   limitFiles('0')
   for (const id of ['aupq35', 'aupq78']) await expectPicture(await client.image(id), id, march('10T00:00'))
   expect(stack.server.output()).toContain('The database failed')
+  const status = async () => (await fetch(`${stack.url}/api/status`)).json()
+  expect(await status()).toMatchObject({ ok: false, database: 'full', sync: 'full' })
   limitFiles('unlimited')
+  await expect.poll(status, SLOWLY).toMatchObject({ ok: true, database: 'up', sync: 'up' })
   const after = await client.image('fxfe502')
 
   stack.agency.setFault('', 'notFound')
@@ -121,6 +124,17 @@ describe.skipIf(!canRunPostgres)('on PostgreSQL', () => {
       await db.transaction(async () => {}).catch(() => {})
     }
     expect(await db.transaction(async () => 'working')).toBe('working')
+  })
+
+  test('a database that takes no writes is full', { timeout: 400_000 }, async () => {
+    const postgres = await startPostgres()
+    onTestFinished(postgres.close)
+    const { db, state, close } = openPostgres(postgres.url)
+    onTestFinished(close)
+    await expect.poll(state, SLOWLY).toBe('up')
+    await db.execute(sql`ALTER SYSTEM SET default_transaction_read_only = on`)
+    await db.execute(sql`SELECT pg_reload_conf()`)
+    await expect.poll(state, SLOWLY).toBe('full')
   })
 
   test(

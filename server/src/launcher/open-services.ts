@@ -1,6 +1,4 @@
 // Builds what the routes work with, and takes it down again.
-import { sql } from 'drizzle-orm'
-
 import { ChartService } from '../lib/charts/chart-service'
 import { ImageStore } from '../lib/charts/image-store'
 import { ChartImages } from '../lib/db/chart-images'
@@ -14,17 +12,17 @@ import { RateLimit } from '../lib/http/rate-limit'
 import { InstallTokens } from '../lib/install-tokens'
 import { Renderer } from '../lib/render/renderer'
 import type { Services } from '../lib/services'
+import { storageStateReader } from '../lib/storage-state'
 import { SyncAccess } from '../lib/sync/access'
+import { UploadReceiver } from '../lib/sync/bodies'
 import { localPlanVerifier } from '../lib/sync/plan-verifier'
 import { startSweeping } from '../lib/sync/storage'
 import { SyncedReports } from '../lib/sync/synced-reports'
 import { Upstream } from '../lib/upstream/upstream'
-import { waitAtMost } from '../lib/wait'
 import { Weather } from '../lib/weather/weather'
 import type { Settings } from './settings'
 
 const LOOK_FOR_DUE_CHARTS = 1000
-const DATABASE_PATIENCE = 3000
 
 async function openDatabase({ databaseUrl, dataDir }: Settings): Promise<Database> {
   try {
@@ -40,16 +38,18 @@ async function openDatabase({ databaseUrl, dataDir }: Settings): Promise<Databas
 }
 
 export async function openServices(settings: Settings): Promise<{ services: Services; close: () => Promise<void> }> {
-  const { db, close: closeDatabase } = await openDatabase(settings)
+  const database = await openDatabase(settings)
+  const { db } = database
   const { now, mirror } = settings
   const isDemo = mirror !== undefined
   const upstream = new Upstream({ mirror, now, pauses: pauseTable(db, isDemo) })
   const renderer = new Renderer()
+  const uploads = new UploadReceiver()
   const services: Services = {
     upstream,
     now,
     isDemo,
-    isDatabaseUp: async () => (await waitAtMost(DATABASE_PATIENCE, db.execute(sql`SELECT 1`))) !== undefined,
+    storageState: storageStateReader(database, uploads, settings.syncStorage),
     tokens: new InstallTokens(await loadSecret(db, 'install-tokens')),
     limits: { installs: new RateLimit(1200, 'new installs'), failures: new RateLimit(3000, 'failed requests') },
     charts: new ChartService({
@@ -62,6 +62,7 @@ export async function openServices(settings: Settings): Promise<{ services: Serv
     }),
     syncAccess: new SyncAccess(db, localPlanVerifier, now, settings.syncStorage),
     reports: new SyncedReports(db, settings.syncStorage),
+    uploads,
     weather: new Weather(upstream, now),
   }
   const checking = setInterval(() => void services.charts.checkDue(), LOOK_FOR_DUE_CHARTS).unref()
@@ -72,7 +73,7 @@ export async function openServices(settings: Settings): Promise<{ services: Serv
       clearInterval(checking)
       stopSweeping()
       renderer.close()
-      await closeDatabase()
+      await database.close()
     },
   }
 }

@@ -4,6 +4,7 @@ import { createServer, type RequestListener, type Server } from 'node:http'
 import { isIPv6, type AddressInfo } from 'node:net'
 
 import { rootCause } from '../lib/errors'
+import { dropStalledClients } from '../lib/http/stalls'
 import { provideServices, type Services } from '../lib/services'
 import { waitAtMost } from '../lib/wait'
 import { startApi } from './api'
@@ -22,6 +23,7 @@ export interface Running {
 async function listen({ port, host }: Settings): Promise<Server> {
   // Outlasts the idle time of common proxies, which would otherwise reuse a connection as it closes.
   const server = createServer({ keepAliveTimeout: 65_000 })
+  dropStalledClients(server)
   await once(server.listen(port, host), 'listening').catch((error: NodeJS.ErrnoException) => {
     throw new Error(
       error.code === 'EADDRINUSE'

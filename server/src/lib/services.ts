@@ -2,7 +2,9 @@
 import type { ChartService } from './charts/chart-service'
 import type { RateLimit } from './http/rate-limit'
 import type { InstallTokens } from './install-tokens'
+import type { StorageState } from './storage-state'
 import type { SyncAccess } from './sync/access'
+import type { UploadReceiver } from './sync/bodies'
 import type { SyncedReports } from './sync/synced-reports'
 import type { Upstream } from './upstream/upstream'
 import type { Weather } from './weather/weather'
@@ -12,12 +14,13 @@ export interface Services {
   /** The server's clock, in epoch milliseconds. */
   now: () => number
   isDemo: boolean
-  isDatabaseUp: () => Promise<boolean>
+  storageState: () => Promise<StorageState>
   tokens: InstallTokens
   limits: { installs: RateLimit; failures: RateLimit }
   charts: ChartService
   syncAccess: SyncAccess
   reports: SyncedReports
+  uploads: UploadReceiver
   weather: Weather
 }
 

@@ -76,11 +76,16 @@ export async function lockSpace(transaction: Db, space: string): Promise<boolean
   return rows.length > 0
 }
 
-/** What all spaces count for. Whoever asks next, in any process, waits until this transaction has ended. */
+/** What all spaces count for against the server's cap. */
+export async function allBytes(db: Db): Promise<number> {
+  const [row] = await db.select({ total: sum(spaces.bytes) }).from(spaces)
+  return Number(row?.total ?? 0)
+}
+
+/** Whoever asks next, in any process, waits until this transaction has ended. */
 export async function lockAllBytes(transaction: Db): Promise<number> {
   await transaction.execute(sql`SELECT pg_advisory_xact_lock(hashtext('sync storage'))`)
-  const [row] = await transaction.select({ total: sum(spaces.bytes) }).from(spaces)
-  return Number(row?.total ?? 0)
+  return allBytes(transaction)
 }
 
 /** Taken under the lock, so positions commit in order whichever process takes them. */

@@ -5,12 +5,17 @@ import type * as z from 'zod/mini'
 import { ApiError } from '../errors'
 import { readAtMost } from '../limited-body'
 
-export async function readBytes(request: Request, limit: number): Promise<Buffer> {
+export const cutOff = (): ApiError => new ApiError('bad_request', 'The body was cut off.')
+
+export const tooLarge = (limit: number): ApiError =>
+  new ApiError('too_large', `The body is larger than ${limit.toLocaleString('en')} bytes.`)
+
+async function readBytes(request: Request, limit: number): Promise<Buffer> {
   const bytes = await readAtMost(limit, request).catch(() => {
-    throw new ApiError('bad_request', 'The body was cut off.')
+    throw cutOff()
   })
   if (bytes) return bytes
-  throw new ApiError('too_large', `The body is larger than ${limit.toLocaleString('en')} bytes.`)
+  throw tooLarge(limit)
 }
 
 /** Names the first field at fault. */

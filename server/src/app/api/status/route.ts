@@ -4,13 +4,17 @@ import { toIso, type StatusReply } from '@chart-viewer/core'
 import { publicRoute } from '@/lib/http/route'
 
 export const GET = publicRoute(async ({ services }) => {
-  const database = (await services.isDatabaseUp()) ? 'up' : 'down'
+  const { database, sync } = await services.storageState()
   const charts = services.charts.status()
   return Response.json({
-    ok: database === 'up' && Object.values(charts).every(({ isFailing, lateMinutes }) => !isFailing && !lateMinutes),
+    ok:
+      database === 'up' &&
+      sync === 'up' &&
+      Object.values(charts).every(({ isFailing, lateMinutes }) => !isFailing && !lateMinutes),
     serverTime: toIso(services.now()),
     demo: services.isDemo,
     database,
+    sync,
     pausedHosts: services.upstream.pausedHosts.map(({ host, pausedUntil }) => ({ host, until: toIso(pausedUntil) })),
     charts,
   } satisfies StatusReply)

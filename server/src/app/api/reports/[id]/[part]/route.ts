@@ -4,7 +4,6 @@ import * as z from 'zod/mini'
 
 import { checked } from '@/lib/http/body'
 import { readPart, readReportId, syncRoute } from '@/lib/http/sync-route'
-import { withUpload } from '@/lib/sync/bodies'
 
 type Params = { id: string; part: string }
 
@@ -19,6 +18,8 @@ export const GET = syncRoute<Params>(async ({ services, space, params, query }) 
 
 export const PUT = syncRoute<Params>(async ({ services, space, params, request }) => {
   const [report, part] = [readReportId(params.id), readPart(params.part)]
-  const digest = await withUpload(request, (bytes) => services.reports.upload({ space, report }, part, bytes))
+  const digest = await services.uploads.receive(space, request, (bytes) =>
+    services.reports.upload({ space, report }, part, bytes),
+  )
   return Response.json({ digest })
 })

@@ -1,0 +1,16 @@
+// Drops a client that has stopped sending its request or reading its reply. One that is moving is left alone.
+import type { Server } from 'node:http'
+
+import { HOUR, MINUTE } from '@chart-viewer/core'
+
+export function dropStalledClients(server: Server, silence = MINUTE): void {
+  server.timeout = silence
+  // Node's five minutes would cut off a large upload on a slow link.
+  server.requestTimeout = HOUR
+  server.prependListener('request', (request, response) => {
+    // With a listener here, Node no longer closes the connection of a client that is only waiting for its answer.
+    response.on('timeout', () => {
+      if (!request.complete || response.writableLength > 0) request.socket.resetAndDestroy()
+    })
+  })
+}
