@@ -10,6 +10,7 @@ export const colors = {
   screenVeil: 'rgba(18,9,5,0.75)',
   clear: 'rgba(18,9,5,0)',
   paper: '#ffffff',
+  land: 'rgba(222,140,20,0.3)',
 
   text: '#ece3d6',
   quiet: '#b0a28f',

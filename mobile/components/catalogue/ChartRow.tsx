@@ -6,9 +6,11 @@ import { StyleSheet, View, type PressableStateCallbackType, type StyleProp, type
 import { Icon } from '@/components/ui/Icon'
 import { Pressable } from '@/components/ui/Pressable'
 import { Text } from '@/components/ui/Text'
+import { LandTint } from '@/components/viewer/LandTint'
 import { StoredImage } from '@/components/viewer/StoredImage'
 import { colors, radius, space } from '@/constants/theme'
 import { unbroken } from '@/lib/catalogue/unbroken'
+import type { ChartImage } from '@/lib/charts/cacheIndex'
 import { briefTimes } from '@/lib/charts/wording'
 import { useZone } from '@/lib/charts/zone'
 import { useWords } from '@/lib/i18n/language'
@@ -27,7 +29,7 @@ const PICTURE = 52
 interface FaceProps {
   chart: ChartDef
   /** A stored picture to show in place of the diagram. */
-  picture?: string
+  picture?: ChartImage
   isLocked: boolean
   code: string | null
   title: string
@@ -56,7 +58,8 @@ function RowFace({
       <View style={styles.picture}>
         {picture ? (
           <View testID="row-thumbnail" style={styles.thumbnail}>
-            <StoredImage path={picture} contentFit="cover" />
+            <StoredImage path={picture.localUri} contentFit="cover" />
+            <LandTint picture={picture} contentFit="cover" isCoarse />
           </View>
         ) : (
           <LateDiagram chart={chart} size={PICTURE} isTyping={isTyping} />
@@ -133,7 +136,7 @@ export const ChartRow = memo(function ChartRow(props: ChartProps): ReactNode {
       >
         <RowFace
           chart={chart}
-          picture={thumbnail?.localUri}
+          picture={thumbnail}
           isLocked={isLocked}
           code={member && chart.code?.includes(' ') ? null : chart.code}
           title={(member?.label ?? chart.shortNames)[language]}

@@ -15,6 +15,7 @@ import { openPage } from '@/lib/platform/host'
 
 import { AboutSection } from './AboutSection'
 import { CacheSection } from './CacheSection'
+import { LandSection } from './LandSection'
 import { PlanSection } from './PlanSection'
 import { ZoneSection } from './ZoneSection'
 
@@ -39,6 +40,7 @@ export function SettingsScreen(): ReactNode {
         ))}
       </Card>
       <ZoneSection />
+      <LandSection />
       <DisclaimerCard />
       <Card flush heading={t('settings.credits')}>
         {(['agency', 'noaa'] as const).map((source) => (

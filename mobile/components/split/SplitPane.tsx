@@ -43,7 +43,7 @@ export function SplitPane({ chart, time, zoom, onChange, testID }: Props): React
         <ChartCaption chart={chart} state={state} />
       </Band>
       <ChartPicture chart={chart} state={state} zoom={zoom} onTime={(chosen) => onChange(chart.id, chosen)} />
-      <Credit chart={chart} />
+      <Credit chart={chart} picture={state.image ?? state.preview} />
       <ActionBar>{actionsWith(zoom)}</ActionBar>
       {timePicker}
       {isChoosing && (

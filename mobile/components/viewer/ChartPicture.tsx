@@ -14,6 +14,7 @@ import { pictureWords } from '@/lib/viewer/wording'
 import type { Stage } from '@/lib/viewer/zoomMath'
 
 import { ChartFailure } from './ChartFailure'
+import { LandTint } from './LandTint'
 import { StoredImage } from './StoredImage'
 import { ZoomSurface } from './ZoomSurface'
 
@@ -49,6 +50,7 @@ export function ChartPicture({ chart, state, zoom, onTime, ...surface }: Props):
             <View style={styles.paper}>
               {sharpPath !== image.localUri && thumbnail}
               <StoredImage path={image.localUri} onDisplay={() => setSharpPath(image.localUri)} />
+              <LandTint picture={image} />
             </View>
           )}
         </ZoomSurface>
@@ -59,6 +61,7 @@ export function ChartPicture({ chart, state, zoom, onTime, ...surface }: Props):
   const marked = preview && (
     <View testID="chart-preview" style={styles.preview}>
       {thumbnail}
+      <LandTint picture={preview} contentFit="contain" />
       <View style={styles.mark}>
         <Pill label={words.t(failure ? 'viewer.preview' : 'viewer.downloading')} icon="image-outline" tone="warning" />
       </View>

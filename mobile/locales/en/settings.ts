@@ -15,6 +15,11 @@ export const settings = {
     en: 'English',
     ja: '日本語',
   },
+  maps: 'Maps',
+  land: {
+    title: 'Tint the land',
+    hint: 'On black-and-white charts, with coasts from Natural Earth. Annotate, reports and exports keep the plain sheet.',
+  },
   credits: 'Data credits',
   sources: {
     agency: 'Japan Meteorological Agency website',
@@ -22,7 +27,7 @@ export const settings = {
   },
   terms: {
     agency:
-      'Charts, observations and forecasts, under the Public Data License 1.0. Overlaid, composed and annotated charts are edited.',
+      'Charts, observations and forecasts, under the Public Data License 1.0. Tinted, overlaid, composed and annotated charts are edited.',
     noaa: 'High-level significant weather and FL340 winds.',
   },
   about: 'About',

@@ -17,6 +17,11 @@ export const settings: typeof english = {
     en: 'English',
     ja: '日本語',
   },
+  maps: '地図',
+  land: {
+    title: '陸地に色を付ける',
+    hint: '白黒の図が対象です（海岸線：Natural Earth）。書き込み・レポート・書き出しは元の図のままです。',
+  },
   credits: 'データの出典',
   sources: {
     agency: '気象庁ホームページ',
@@ -24,7 +29,7 @@ export const settings: typeof english = {
   },
   terms: {
     agency:
-      '天気図・観測値・予報を、公共データ利用規約（第1.0版）に基づき利用しています。重ね合わせ・合成・書き込みをした図は加工したものです。',
+      '天気図・観測値・予報を、公共データ利用規約（第1.0版）に基づき利用しています。陸地の着色・重ね合わせ・合成・書き込みをした図は加工したものです。',
     noaa: '高高度悪天予想図とFL340の風・気温。',
   },
   about: 'このアプリについて',

@@ -30,7 +30,7 @@ import { labelledPng, labelledWebp } from './pictures'
 export interface FakeCharts {
   routes: Routes
   /** Adds an issue, or corrects the one of that time. */
-  publish: (chartId: string, issueTimeUtc: string, options?: { revision?: string }) => Issue
+  publish: (chartId: string, issueTimeUtc: string, options?: { revision?: string; isOffFrame?: boolean }) => Issue
   /** Takes back an issue that a test published. */
   withdraw: (chartId: string, issueTimeUtc: string) => void
   /** Makes the latest route give this for a chart, or with null the chart's issue again. */
@@ -154,9 +154,9 @@ export function createFakeCharts(now: () => number, isDemo: () => boolean): Fake
     withdraw(chartId, time) {
       published.set(chartId, published.get(chartId)?.filter(({ issueTimeUtc }) => issueTimeUtc !== toIso(time)) ?? [])
     },
-    publish(chartId, issueTimeUtc, { revision = `p${++revisions}` } = {}) {
+    publish(chartId, issueTimeUtc, { revision = `p${++revisions}`, ...verdict } = {}) {
       const chart = chartOf(chartId)
-      const issue = issueOf(chart, issueTimeUtc, now(), revision)
+      const issue = { ...issueOf(chart, issueTimeUtc, now(), revision), ...verdict }
       published.set(chart.id, [...(published.get(chart.id) ?? []), issue])
       return issue
     },
