@@ -2,17 +2,31 @@
 import { CHARTS } from './catalogue'
 import type { ChartDef, Panel } from './catalogue/chart'
 import type { Element } from './catalogue/elements'
-import { AVIATION_KEY } from './guide/aviation'
+import { AERODROME_KEY } from './guide/aerodrome'
+import { AIR_SECTION_KEY } from './guide/airSections'
 import { DISASTER_KEY } from './guide/disaster'
-import type { KeyEntry, Term } from './guide/key'
+import type { KeyEntry, Term } from './guide/entry'
+import { LOW_LEVEL_KEY } from './guide/lowLevel'
 import { OUTLOOK_KEY } from './guide/outlook'
 import { REFERENCES, type Reference } from './guide/references'
+import { SIGWX_KEY } from './guide/sigwx'
+import { SOUNDING_SECTION_KEY } from './guide/soundingSections'
 import { SURFACE_KEY } from './guide/surface'
+import { AERODROME_TERMS } from './guide/terms/aerodrome'
+import { AIR_SECTION_TERMS } from './guide/terms/airSections'
+import { CAPTION_TERMS } from './guide/terms/captions'
+import { DISASTER_TERMS } from './guide/terms/disaster'
+import { OUTLOOK_TERMS } from './guide/terms/outlook'
+import { SIGWX_TERMS } from './guide/terms/sigwx'
+import { STATION_PLOT_TERMS } from './guide/terms/stationPlot'
+import { SURFACE_TERMS } from './guide/terms/surface'
+import { UPPER_TERMS } from './guide/terms/upper'
+import { WAVE_TERMS } from './guide/terms/wave'
 import { UPPER_KEY } from './guide/upper'
 import { WAVE_KEY } from './guide/wave'
 import { keyOf } from './search/text'
 
-export { SWATCH_SIZE, type Figure, type Mark } from './guide/key'
+export { partLetter, SWATCH_SIZE, type Figure, type Mark } from './guide/entry'
 
 export const GLOSSARY_SECTIONS = [
   'surface',
@@ -33,21 +47,23 @@ export interface GlossaryEntry extends Term {
   words: string[]
 }
 
-const WRITTEN: Record<GlossarySection, Record<string, KeyEntry | Term | null>> = {
-  surface: SURFACE_KEY,
-  stationPlot: {},
-  upper: UPPER_KEY,
-  wave: WAVE_KEY,
-  outlook: OUTLOOK_KEY,
-  aviation: AVIATION_KEY,
-  disaster: DISASTER_KEY,
-  captions: {},
+const { stationPlots, ...surfaceKey } = SURFACE_KEY
+
+const WRITTEN: Record<GlossarySection, Record<string, KeyEntry | Term>[]> = {
+  surface: [surfaceKey, SURFACE_TERMS],
+  stationPlot: [{ stationPlots }, STATION_PLOT_TERMS],
+  upper: [UPPER_KEY, UPPER_TERMS, SOUNDING_SECTION_KEY],
+  wave: [WAVE_KEY, WAVE_TERMS],
+  outlook: [OUTLOOK_KEY, OUTLOOK_TERMS],
+  aviation: [SIGWX_KEY, LOW_LEVEL_KEY, SIGWX_TERMS, AERODROME_KEY, AERODROME_TERMS, AIR_SECTION_KEY, AIR_SECTION_TERMS],
+  disaster: [DISASTER_KEY, DISASTER_TERMS],
+  captions: [CAPTION_TERMS],
 }
 
 export const GLOSSARY: GlossaryEntry[] = GLOSSARY_SECTIONS.flatMap((section) =>
-  Object.entries(WRITTEN[section]).flatMap(([id, entry]) =>
-    entry ? { id, section, on: [id as Element], words: [], ...entry } : [],
-  ),
+  WRITTEN[section]
+    .flatMap((entries) => Object.entries(entries))
+    .map(([id, entry]) => ({ id, section, on: [id as Element], words: [], ...entry })),
 )
 
 export const carries = ({ elements }: Panel, { on }: GlossaryEntry): boolean =>

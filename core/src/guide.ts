@@ -66,26 +66,20 @@ function keyOf(panels: Panel[], carried: GlossaryEntry[]): Guide['key'] {
   ].filter(({ items }) => items.length > 0)
 }
 
-function readFromOf(chart: ChartDef): Guide['readFrom'] {
-  const id = sheetReadFor(chart)
-  if (id === null) return null
-  return id === chart.id ? 'own' : (findChart(id) ?? null)
-}
-
 /** Given a panel, the key holds only what that panel shows. */
 export function guideTo(chart: ChartDef, panel: Panel | null = null): Guide {
   const panels = panel ? [panel] : chart.panels
   const carried = GLOSSARY.filter((entry) => panels.some((each) => carries(each, entry)))
   const elements = elementsOf(chart.panels)
   const tips = TIPS.filter(({ needs }) => needs.every((element) => elements.includes(element)))
-  const readFrom = readFromOf(chart)
+  const sheet = sheetReadFor(chart)
   // An entry that is shared with other charts may rest on their sheets, which says nothing for this one.
-  const cited = [...carried, ...tips].flatMap(({ from }) => from).filter((id) => readFrom || id !== 'sheet')
+  const cited = [...carried, ...tips].flatMap(({ from }) => from).filter((id) => sheet || id !== 'sheet')
   return {
     groups: groupsOf(chart.panels),
     key: keyOf(panels, carried),
     captions: carried.filter(({ section }) => section === 'captions'),
-    readFrom,
+    readFrom: sheet === chart ? 'own' : sheet,
     tips: tips.map(({ text }) => text),
     companions: chart.readWith.flatMap((id) => findChart(id) ?? []),
     references: distinct(cited).map((id) => REFERENCES[id]),

@@ -17,7 +17,7 @@ const entriesOf = ({ key, captions }) => [
 const said = [...GLOSSARY, ...TIPS]
 
 describe('a guide', () => {
-  test('says what to look for and has a key, but for the sheets on which nothing could be sourced', () => {
+  test('says what to look for and has a key', () => {
     const without = (part) =>
       [
         ...new Set(
@@ -26,8 +26,8 @@ describe('a guide', () => {
           ),
         ),
       ].sort()
-    expect(without('key')).toEqual(['fbjp112', 'low-sigwx-detail', 'qyya82', 'qyya83'])
-    expect(without('tips')).toEqual(['low-sigwx-detail', 'qyya82', 'qyya83', 'wind-fl340-asia'])
+    expect(without('key')).toEqual([])
+    expect(without('tips')).toEqual([])
   })
 
   test('names other entries to read with it', () => {
@@ -43,9 +43,9 @@ describe('a guide', () => {
 
   test('explains an element once, under the panel that has it', () => {
     expect(keyOf('aupq35')).toEqual([
-      ['300 hPa height, temperature and wind', ['Height contours', 'Isotachs', 'Temperature']],
+      ['300 hPa height, temperature and wind', ['Height contours', 'Isotachs', 'Temperature', 'Observed temperature']],
       ['500 hPa height and temperature', ['Height contours', 'Isotherms', 'Soundings']],
-      [undefined, ['W and C', 'Wind barbs']],
+      [undefined, ['W and C', 'Wind barbs', 'High ground']],
     ])
     for (const chart of CHARTS) {
       const entries = entriesOf(guideTo(chart))
@@ -55,7 +55,7 @@ describe('a guide', () => {
 
   test('follows from an entry alone', () => {
     const aupq78 = findChart('aupq78')
-    expect(guideTo({ ...aupq78, id: 'new-chart', code: null })).toEqual(guideTo(aupq78))
+    expect(guideTo({ ...aupq78, id: 'new-chart', code: null })).toEqual({ ...guideTo(aupq78), readFrom: aupq78 })
   })
 
   test('is not loaded with the rest of core', () => {

@@ -1,8 +1,9 @@
-// The lines, hatches, colours and symbols that sheets are made of. The guide explains each once.
+// The lines, hatches, colours and symbols that sheets are made of. The glossary explains each once.
 export type SurfaceElement =
   | 'isobars'
   | 'centres'
   | 'centresInJapanese'
+  | 'typhoon'
   | 'movement'
   | 'warmFront'
   | 'coldFront'
@@ -12,35 +13,50 @@ export type SurfaceElement =
   | 'seaWarnings'
   | 'galeArea'
   | 'fogArea'
+  | 'noFogForecast'
+  | 'strongWindBarbs'
   | 'forecastCircle'
   | 'seaIce'
   | 'shipIcing'
 
 export type UpperElement =
-  | 'heights'
   | 'heights60'
   | 'heights120'
   | 'isotachs'
   | 'jetArrows'
   | 'tropopausePressure'
   | 'spotTemperatures'
+  | 'stationTemperatures'
+  | 'lowLatitudeBarbs'
+  | 'airportsAndFixes'
+  | 'runTimeOnly'
   | 'dashedIsotherms'
   | 'warmAndCold'
   | 'soundings'
   | 'barbs'
   | 'moistDots'
   | 'vorticity'
+  | 'vorticityEvery40'
+  | 'vorticityEvery20'
   | 'ascent'
   | 'isotherms850'
+  | 'dashedIsotherms850'
   | 'isotherms500'
   | 'moistHatch'
   | 'modelIsobars'
   | 'precipitation'
   | 'thetaE'
+  | 'highGround'
+
+export type SoundingSectionElement =
   | 'potentialTemperature'
   | 'sectionIsotherms'
   | 'sectionIsotachs'
   | 'tropopauseStars'
+  | 'maximumWindLevel'
+  | 'sectionSoundings'
+  | 'sectionSurfaceReports'
+  | 'sectionScales'
 
 export type WaveElement =
   | 'coastalWaveHeights'
@@ -51,6 +67,7 @@ export type WaveElement =
   | 'waveGauges'
   | 'shipReports'
   | 'crossingSeas'
+  | 'roughSeas'
 
 export type OutlookElement =
   | 'meanPressure'
@@ -59,7 +76,12 @@ export type OutlookElement =
   | 'meanThetaE'
   | 'clusterHeights'
   | 'rainFrequency'
+  | 'spreadFigure'
+  | 'clusterTemperatures'
+  | 'fiveDayAnomaly'
+  | 'weeklyIsotherms'
   | 'spread'
+  | 'spreadSeries'
   | 'temperatureSeries'
   | 'latitudeTime'
   | 'heightAnomaly'
@@ -73,46 +95,6 @@ export type OutlookElement =
   | 'indices'
   | 'longitudeTime'
 
-export type AviationElement =
-  | 'jetAxis'
-  | 'cloudArea'
-  | 'clearAirTurbulence'
-  | 'turbulence'
-  | 'icing'
-  | 'mountainWaves'
-  | 'thunderstorm'
-  | 'freezingLines'
-  | 'remarks'
-  | 'modelHazards'
-  | 'airwayThetaE'
-  | 'airwayIsotherms'
-  | 'airwayIsotachs'
-  | 'airwayShear'
-  | 'airwayMoisture'
-  | 'rainAndSnow'
-  | 'lowTurbulence'
-  | 'lowCloud'
-  | 'lowVisibility'
-  | 'freezingLevel'
-  | 'aerodromeProfiles'
-  | 'prefectureHazards'
-  | 'runwayWind'
-  | 'forecastRows'
-  | 'tintedCells'
-  | 'thunderChance'
-  | 'analysedShear'
-  | 'analysedIsotachs'
-  | 'analysedIsotherms'
-  | 'analysedTropopause'
-  | 'analysedLevel'
-  | 'sigmetAreas'
-  | 'airspaceNotes'
-  | 'enRouteNotes'
-  | 'aerodromeNotes'
-  | 'highJet'
-  | 'highHazards'
-  | 'levelWinds'
-
 export type DisasterElement =
   | 'hourlyRain'
   | 'dailyRain'
@@ -125,4 +107,66 @@ export type DisasterElement =
   | 'dust'
   | 'seaTemperature'
 
-export type Element = SurfaceElement | UpperElement | WaveElement | OutlookElement | AviationElement | DisasterElement
+export type SigwxElement =
+  | 'jetAxis'
+  | 'cloudArea'
+  | 'clearAirTurbulence'
+  | 'turbulence'
+  | 'icing'
+  | 'mountainWaves'
+  | 'thunderstorm'
+  | 'rainAndSnowSymbols'
+  | 'freezingLines'
+  | 'pressureSystems'
+  | 'remarks'
+  | 'letteredRemarks'
+  | 'airspaceNotes'
+  | 'enRouteNotes'
+  | 'modelHazards'
+  | 'sigmetAreas'
+  | 'highJet'
+  | 'highHazards'
+  | 'levelWinds'
+
+export type LowLevelElement =
+  | 'rainAndSnow'
+  | 'lowTurbulence'
+  | 'lowCloud'
+  | 'lowVisibility'
+  | 'freezingLevel'
+  | 'aerodromeProfiles'
+  | 'prefectureHazards'
+  | 'thunderArea'
+
+export type AerodromeElement =
+  | 'runwayWind'
+  | 'forecastRows'
+  | 'tintedCells'
+  | 'thunderChance'
+  | 'aerodromeCommentary'
+  | 'specialCommentary'
+  | 'aerodromeNotes'
+
+export type AirSectionElement =
+  | 'airwayThetaE'
+  | 'airwayIsotherms'
+  | 'airwayIsotachs'
+  | 'airwayShear'
+  | 'airwayMoisture'
+  | 'analysedShear'
+  | 'analysedIsotachs'
+  | 'analysedIsotherms'
+  | 'analysedTropopause'
+  | 'analysedLevel'
+
+export type Element =
+  | SurfaceElement
+  | UpperElement
+  | SoundingSectionElement
+  | WaveElement
+  | OutlookElement
+  | DisasterElement
+  | SigwxElement
+  | LowLevelElement
+  | AerodromeElement
+  | AirSectionElement

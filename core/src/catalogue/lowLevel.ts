@@ -24,7 +24,13 @@ const PROFILES = plot(
   both('Wind, temperature and cloud over each aerodrome', '各飛行場上空の風・気温・雲'),
   ['aerodromeProfiles'],
 )
-const DETAIL = plot('detail', both('Detail', '詳細版'), both('Low-level weather', '下層の悪天'), ['prefectureHazards'])
+const DETAIL = plot('detail', both('Detail', '詳細版'), both('Low-level weather', '下層の悪天'), [
+  'prefectureHazards',
+  'lowCloud',
+  'lowVisibility',
+  'thunderArea',
+  'barbs',
+])
 const WEATHER_OVER_CLOUD = {
   ...WEATHER,
   title: both('Weather above, cloud and visibility below', '上段 降水・雷・乱気流、下段 雲・視程'),

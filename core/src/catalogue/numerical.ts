@@ -4,7 +4,7 @@ import { dailyRuns, hours } from '../schedule'
 import { coded, defineFamily, leadLabel, type ChartEntry, type Series } from './chart'
 import { inferredFrom, LAYOUTS } from './layouts'
 import { PAGES } from './pages'
-import { ASCENT, atLeads, levelPlot, plot, PRESSURE_AND_850, VORTICITY, type Plot } from './plots'
+import { ASCENT, ASIA_MODEL_MAPS, atLeads, levelPlot, plot, VORTICITY, type Plot } from './plots'
 import { MODEL_RUNS } from './upper'
 
 const common = { pages: PAGES.numerical, schedule: MODEL_RUNS }
@@ -14,7 +14,7 @@ const RAIN: Plot = {
     'surface',
     both('Surface rain', '地上 降水'),
     both('Surface pressure, wind and rain', '地上気圧・風・降水量'),
-    ['modelIsobars', 'barbs', 'precipitation'],
+    ['modelIsobars', 'precipitation', 'barbs', 'highGround'],
     ['surface'],
   ),
   label: both('Surface', '地上'),
@@ -24,7 +24,7 @@ const MOISTURE: Plot = {
     '500',
     both('500 temp.', '500 気温'),
     both('500 hPa temperature, 700 hPa dew-point depression', '500hPa 気温、700hPa 湿数'),
-    ['isotherms500', 'warmAndCold', 'moistHatch'],
+    ['isotherms500', 'warmAndCold', 'moistHatch', 'highGround'],
     [700, 500],
   ),
   label: both('500', '500'),
@@ -93,7 +93,7 @@ const feasCharts = Array.from({ length: 11 }, (_, index): ChartEntry => {
       `The model's large-scale pattern on day ${day}, for following troughs and cold air through the week.`,
       `${day}日先の総観場から、トラフや寒気の動きを追います。`,
     ),
-    panels: atLeads([VORTICITY, PRESSURE_AND_850], [lead]),
+    panels: atLeads(ASIA_MODEL_MAPS, [lead]),
     layout: day === 1 || day === 11 ? LAYOUTS.asiaModel : inferredFrom(LAYOUTS.asiaModel),
     main: 1,
     schedule: dailyRuns([hours(12)], hours(10, 30)),
@@ -110,7 +110,16 @@ const fupa: Series = {
   names: both('Asia-Pacific upper height, temperature and wind, 24 h', 'アジア太平洋 高度・気温・風予想図（24時間）'),
 }
 const fupaCharts = [250, 300, 400, 500].map((level): ChartEntry => {
-  const map = levelPlot(level, both('height, temperature and wind', '高度・気温・風'), ['heights', 'barbs'])
+  const map = levelPlot(level, both('height, temperature and wind', '高度・気温・風'), [
+    'runTimeOnly',
+    level === 500 ? 'heights60' : 'heights120',
+    'isotachs',
+    'spotTemperatures',
+    'warmAndCold',
+    'lowLatitudeBarbs',
+    'barbs',
+    'airportsAndFixes',
+  ])
   return {
     ...common,
     ...coded(`FUPA${level / 10}2`),

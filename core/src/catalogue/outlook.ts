@@ -20,7 +20,7 @@ const shows = (
 
 type Part = Pick<ChartEntry, 'subtitle' | 'panels' | 'purpose' | 'topics'> & { label: Bilingual; short: Bilingual }
 
-const MEAN_FIELDS: Element[] = ['heightAnomaly', 'temperatureAnomaly', 'pressureAnomaly']
+const MEAN_FIELDS: Element[] = ['heightAnomaly', 'temperatureAnomaly', 'pressureAnomaly', 'warmAndCold']
 const ANOMALIES = both('Anomalies', '偏差')
 
 const analysis = (others: Element[] = []): Part => ({
@@ -59,7 +59,7 @@ const spread: Part = {
   ...shows(
     both('500 hPa', '500hPa'),
     both('How far the members agree at 500 hPa', '500hPa高度のばらつきと高偏差確率'),
-    ['spread', 'anomalyProbability'],
+    ['heights60', 'spread', 'anomalyProbability'],
     [500],
   ),
   purpose: both(
@@ -88,7 +88,7 @@ const timeSeries = (others: Element[] = []): Part => ({
   ...shows(
     both('850 temp.', '850 気温'),
     both('Regional temperatures and circulation indices', '地域別の気温偏差と循環指数'),
-    ['temperatureSeries', 'indices', 'spread', ...others],
+    ['temperatureSeries', 'indices', 'spreadSeries', ...others],
   ),
   purpose: both(
     'When regional temperature anomalies are expected to change.',
@@ -125,8 +125,8 @@ export const outlookCharts = defineFamily('outlook', [
       ['surface'],
     ),
     purpose: both(
-      "The coming week's pressure pattern and rain areas, a day to a map.",
-      '向こう1週間の気圧配置と降水域を、1日ごとに見渡します。',
+      'The pressure pattern and rain areas from 3 to 8 days ahead, a day to a map.',
+      '3〜8日先の気圧配置と降水域を、1日ごとに見渡します。',
     ),
     schedule: dailyReleases([hours(23, 30)]),
     topics: ['pressure', 'rain', 'ensemble'],
@@ -140,12 +140,12 @@ export const outlookCharts = defineFamily('outlook', [
     ...shows(
       both('500·850', '500・850'),
       both('Vorticity, θe, rain frequency and spread', '1週間の渦度・相当温位・降水頻度'),
-      ['meanVorticity', 'meanThetaE', 'clusterHeights', 'rainFrequency', 'spread', 'temperatureSeries'],
+      ['meanVorticity', 'meanThetaE', 'clusterHeights', 'rainFrequency', 'spreadFigure', 'clusterTemperatures'],
       [850, 500],
     ),
     purpose: both(
-      "The week's upper pattern and air masses, with the spread that shows how sure they are.",
-      '1週間の上空の場と気団の推移を、予想のばらつきとともに確かめます。',
+      'The upper pattern and air masses from 3 to 8 days ahead, with the spread that shows how sure they are.',
+      '3〜8日先の上空の場と気団の推移を、予想のばらつきとともに確かめます。',
     ),
     schedule: EVENING,
     topics: ['height', 'vorticity', 'thetaE', 'temperature', 'rain', 'ensemble'],
@@ -159,12 +159,12 @@ export const outlookCharts = defineFamily('outlook', [
     ...shows(
       both('500·850', '500・850'),
       both('500 hPa height and 850 hPa temperature', '500hPa高度と850hPa気温の推移'),
-      ['heightAnomaly', 'heights', 'isotherms850', 'latitudeTime'],
+      ['fiveDayAnomaly', 'heights60', 'weeklyIsotherms', 'warmAndCold', 'latitudeTime'],
       [850, 500],
     ),
     purpose: both(
-      "The week's long waves and low-level temperature trend.",
-      '1週間の偏西風の波と、下層の気温の傾向をつかみます。',
+      'The long waves and low-level temperatures from 3 to 8 days ahead.',
+      '3〜8日先の偏西風の波と、下層の気温の傾向をつかみます。',
     ),
     schedule: EVENING,
     topics: ['height', 'temperature', 'coldAir', 'anomaly'],

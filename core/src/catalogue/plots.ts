@@ -46,7 +46,12 @@ export const atLeads = (plots: Plot[], leads: number[]): Plot[] =>
   )
 
 export const VORTICITY: Plot = {
-  ...levelPlot(500, both('height and vorticity', '高度・渦度'), ['heights60', 'vorticity']),
+  ...levelPlot(500, both('height and vorticity', '高度・渦度'), [
+    'heights60',
+    'vorticity',
+    'vorticityEvery40',
+    'highGround',
+  ]),
   tag: both('500 vort.', '500 渦度'),
 }
 
@@ -55,16 +60,20 @@ export const ASCENT: Plot = {
     '850',
     both('850 temp.', '850 気温'),
     both('850 hPa temperature and wind, 700 hPa ascent', '850hPa 気温・風、700hPa 鉛直流'),
-    ['isotherms850', 'warmAndCold', 'barbs', 'ascent'],
+    ['isotherms850', 'warmAndCold', 'barbs', 'ascent', 'highGround'],
     [850, 700],
   ),
   label: both('850', '850'),
 }
 
-export const PRESSURE_AND_850: Plot = plot(
-  'surface',
-  both('Surface·850', '地上・850'),
-  both('Surface pressure, 850 hPa temperature', '地上気圧、850hPa 気温'),
-  ['modelIsobars', 'isotherms850'],
-  ['surface', 850],
-)
+/** The upper and lower maps of a FEAS sheet. Their lines differ from those of the Far East sheets. */
+export const ASIA_MODEL_MAPS: Plot[] = [
+  { ...VORTICITY, elements: ['heights60', 'vorticity', 'vorticityEvery20', 'highGround'] },
+  plot(
+    'surface',
+    both('Surface·850', '地上・850'),
+    both('Surface pressure, 850 hPa temperature', '地上気圧、850hPa 気温'),
+    ['modelIsobars', 'dashedIsotherms850', 'warmAndCold', 'highGround'],
+    ['surface', 850],
+  ),
+]

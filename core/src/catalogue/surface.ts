@@ -57,10 +57,17 @@ function forecasts(lead: 24 | 48, schedule: Schedule): ChartEntry[] {
       id: `fsas${lead}`,
       names: both(`${lead}-hour surface forecast, Asia-Pacific`, `${lead}時間予想天気図（アジア太平洋域）`),
       shortNames: both(`${lead} h forecast, Asia`, `${lead}時間予想（アジア）`),
-      subtitle: both('Fronts, with fog, wind and ice at sea', '前線と、海上の霧・強風・海氷'),
-      panels: surfaceMap(lead, ['centres'], ['barbs', 'fogArea', 'seaIce', 'shipIcing']),
+      subtitle:
+        lead === 24
+          ? both('Fronts, with fog, wind and ice at sea', '前線と、海上の霧・強風・海氷')
+          : both('Fronts, with wind and ice at sea', '前線と、海上の強風・海氷'),
+      panels: surfaceMap(
+        lead,
+        ['centres', 'typhoon'],
+        ['strongWindBarbs', 'barbs', lead === 24 ? 'fogArea' : 'noFogForecast', 'seaIce', 'shipIcing'],
+      ),
       layout: lead === 24 ? LAYOUTS.asiaSurface : inferredFrom(LAYOUTS.asiaSurface),
-      topics: [...TOPICS, 'wind', 'fog', 'seaIce'],
+      topics: [...TOPICS, 'wind', 'seaIce', ...(lead === 24 ? ['fog' as const] : [])],
       step: { along: 'surface-asia', label: leadLabel([lead]) },
       readWith: ['asas', model, 'fwpn', 'sea-warnings'],
     },
@@ -102,8 +109,8 @@ export const surfaceCharts = defineFamily('surface', [
     ),
     panels: surfaceMap(
       0,
-      ['centres', 'movement'],
-      ['stationPlots', 'barbs', 'seaWarnings', 'galeArea', 'fogArea', 'forecastCircle'],
+      ['centres', 'typhoon', 'movement'],
+      ['seaWarnings', 'galeArea', 'fogArea', 'shipIcing', 'forecastCircle', 'stationPlots', 'barbs'],
     ),
     layout: LAYOUTS.asiaSurface,
     schedule: dailyRuns(everyHours(6), hours(2, 30)),

@@ -5,7 +5,7 @@ import { coded, defineFamily, type ChartEntry } from './chart'
 import type { Element } from './elements'
 import { LAYOUTS } from './layouts'
 import { PAGES } from './pages'
-import { ASCENT, atLeads, levelPlot, plot, PRESSURE_AND_850, VORTICITY, type Plot } from './plots'
+import { ASCENT, ASIA_MODEL_MAPS, atLeads, levelPlot, plot, VORTICITY, type Plot } from './plots'
 
 const MODEL_DELAY = hours(3, 36)
 export const MODEL_RUNS = dailyRuns(everyHours(12), MODEL_DELAY)
@@ -13,9 +13,9 @@ export const MODEL_RUNS = dailyRuns(everyHours(12), MODEL_DELAY)
 const twice = { pages: PAGES.upper, schedule: MODEL_RUNS }
 const once = { pages: PAGES.upper, schedule: dailyRuns([hours(12)], MODEL_DELAY) }
 
-const OBSERVED: Element[] = ['heights60', 'dashedIsotherms', 'warmAndCold', 'soundings', 'barbs']
+const OBSERVED: Element[] = ['heights60', 'dashedIsotherms', 'warmAndCold', 'soundings', 'barbs', 'highGround']
 
-const jetLevel = (level: number, others: Element[] = []): Plot =>
+const jetLevel = (level: number, others: Element[]): Plot =>
   levelPlot(level, both('height, temperature and wind', '高度・気温・風'), [
     'heights120',
     'isotachs',
@@ -31,7 +31,11 @@ const section = (east: number): Plot =>
     'sectionIsotherms',
     'sectionIsotachs',
     'tropopauseStars',
+    'maximumWindLevel',
+    'sectionSoundings',
     'barbs',
+    'sectionSurfaceReports',
+    'sectionScales',
   ])
 
 const pacificStep = (level: number): ChartEntry['step'] => ({
@@ -55,7 +59,7 @@ export const upperCharts = defineFamily('upper', [
     ),
     overlayRole: 'upper',
     topics: ['height', 'temperature', 'wind', 'jet', 'tropopause'],
-    panels: [jetLevel(200, ['jetArrows', 'tropopausePressure'])],
+    panels: [jetLevel(200, ['lowLatitudeBarbs', 'jetArrows', 'tropopausePressure', 'airportsAndFixes'])],
     layout: LAYOUTS.pacificUpper,
     step: pacificStep(200),
     readWith: ['aupa25', 'aupn30', 'axjp140', 'fbjp'],
@@ -72,7 +76,7 @@ export const upperCharts = defineFamily('upper', [
     ),
     overlayRole: 'upper',
     topics: ['height', 'temperature', 'wind', 'jet'],
-    panels: [jetLevel(250)],
+    panels: [jetLevel(250, ['lowLatitudeBarbs', 'airportsAndFixes'])],
     layout: LAYOUTS.pacificUpper,
     step: pacificStep(250),
     readWith: ['aupa20', 'aupn30', 'fupa252'],
@@ -89,7 +93,7 @@ export const upperCharts = defineFamily('upper', [
     ),
     overlayRole: 'upper',
     topics: ['height', 'temperature', 'wind', 'jet'],
-    panels: [jetLevel(300)],
+    panels: [jetLevel(300, ['stationTemperatures', 'airportsAndFixes'])],
     layout: LAYOUTS.pacificUpper,
     step: pacificStep(300),
     readWith: ['aupq35', 'aupa25', 'fupa302'],
@@ -109,7 +113,10 @@ export const upperCharts = defineFamily('upper', [
     ),
     overlayRole: 'upper',
     topics: ['height', 'temperature', 'wind', 'jet', 'trough', 'coldAir'],
-    panels: [jetLevel(300), levelPlot(500, both('height and temperature', '高度・気温'), OBSERVED)],
+    panels: [
+      jetLevel(300, ['stationTemperatures', 'highGround']),
+      levelPlot(500, both('height and temperature', '高度・気温'), OBSERVED),
+    ],
     layout: LAYOUTS.asiaUpper,
     main: 1,
     readWith: ['asas', 'aupq78', 'axfe578', 'axjp140'],
@@ -129,7 +136,7 @@ export const upperCharts = defineFamily('upper', [
     ),
     topics: ['height', 'temperature', 'wind', 'moisture', 'front', 'coldAir'],
     panels: [700, 850].map((level) =>
-      levelPlot(level, both('height, temperature and moisture', '高度・気温・湿数'), [...OBSERVED, 'moistDots']),
+      levelPlot(level, both('height, temperature and moisture', '高度・気温・湿数'), ['moistDots', ...OBSERVED]),
     ),
     layout: LAYOUTS.asiaUpper,
     main: 1,
@@ -146,7 +153,14 @@ export const upperCharts = defineFamily('upper', [
       '数日先までの天候を決める偏西風の蛇行やブロッキングを見渡します。',
     ),
     topics: ['height', 'temperature', 'trough', 'coldAir'],
-    panels: [levelPlot(500, both('height and temperature', '高度・気温'), ['heights60', 'warmAndCold'])],
+    panels: [
+      levelPlot(500, both('height and temperature', '高度・気温'), [
+        'heights60',
+        'dashedIsotherms',
+        'warmAndCold',
+        'highGround',
+      ]),
+    ],
     layout: LAYOUTS.hemisphere,
     readWith: ['aupq35', 'feas50', 'fxxn519'],
   },
@@ -199,7 +213,7 @@ export const upperCharts = defineFamily('upper', [
       'FEAS予想図の出発点となる初期時刻の場を確かめます。',
     ),
     topics: ['height', 'vorticity', 'trough', 'pressure', 'temperature'],
-    panels: atLeads([VORTICITY, PRESSURE_AND_850], [0]),
+    panels: atLeads(ASIA_MODEL_MAPS, [0]),
     layout: LAYOUTS.asiaModel,
     main: 1,
     step: { along: 'feas', label: both('Initial', '初期値') },

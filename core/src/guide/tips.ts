@@ -27,10 +27,10 @@ export const TIPS: Tip[] = [
     from: ['asas'],
   },
   {
-    needs: ['shipIcing'],
+    needs: ['strongWindBarbs'],
     text: both(
       'The title box has two times: the run above, and the valid time after “FCST FOR”. For changes, go by the marine warnings.',
-      '表題の上の時刻が初期時刻、「FCST FOR」の後が予想時刻です。その後の変化は海上警報で確認します。',
+      '表題の上の時刻が初期時刻、「FCST FOR」の後が予想対象時刻です。その後の変化は海上警報で確認します。',
     ),
     from: ['sheet'],
   },
@@ -46,15 +46,15 @@ export const TIPS: Tip[] = [
     needs: ['tropopausePressure'],
     text: both(
       'Look for places where the tropopause dips, and set them against the jet and the deep troughs.',
-      '圏界面が低く垂れ下がった所を探し、ジェット軸や深いトラフとの位置関係を見ます。',
+      '圏界面が低く垂れ下がった所を探し、強風軸や深いトラフとの位置関係を見ます。',
     ),
     from: ['lab'],
   },
   {
-    needs: ['heights'],
+    needs: ['latitudeTime'],
     text: both(
       'Find the large troughs and ridges first, then the short waves within them.',
-      'まず大きなトラフとリッジをつかみ、次にその中の短い波を見ます。',
+      'まず大きなトラフとリッジをつかみ、次にその中の短波のトラフを見ます。',
     ),
     from: ['lab'],
   },
@@ -77,8 +77,8 @@ export const TIPS: Tip[] = [
   {
     needs: ['moistDots'],
     text: both(
-      'Wind across the isotherms carries warm or cold air. Warm air ahead of a trough and cold air behind it favour a deepening low.',
-      '等温線を横切る風が暖気や寒気を運びます。トラフの前面に暖気、後面に寒気が入ると、低気圧は発達しやすくなります。',
+      'Wind across the isotherms is advection. Warm advection ahead of a trough and cold advection behind it favour a deepening low.',
+      '等温線を横切る風が温度移流です。トラフの前面に暖気移流、後面に寒気移流があると、低気圧は発達しやすくなります。',
     ),
     from: ['advection'],
   },
@@ -93,10 +93,10 @@ export const TIPS: Tip[] = [
   {
     needs: ['vorticity', 'modelIsobars'],
     text: both(
-      'Set the surface low against the 500 hPa trough of the same time, to judge where it will go and whether it will deepen.',
-      '同じ時刻の地上低気圧と500hPaのトラフの位置関係から、進路と盛衰を判断します。',
+      'Set the surface low against the 500 hPa trough of the same time, to judge where it will go. It tends to deepen while the trough lies to its west.',
+      '同じ時刻の地上低気圧と500hPaのトラフの位置関係から、進路と盛衰を判断します。トラフが低気圧の西にある間は、発達しやすくなります。',
     ),
-    from: ['fxfe502'],
+    from: ['fxfe502', 'deepening'],
   },
   {
     needs: ['precipitation'],
@@ -133,8 +133,8 @@ export const TIPS: Tip[] = [
   {
     needs: ['thetaE'],
     text: both(
-      'A front often lies along the southern edge of crowded lines, though they may be only a border between moist and dry air.',
-      '前線は、等相当温位線の集中帯の南縁に解析されることが多くあります。ただし、乾湿の境目にすぎないこともあります。',
+      'A front often lies along the warm edge of crowded lines, though they may be only a border between moist and dry air.',
+      '前線は、等相当温位線の集中帯の暖気側の縁に解析されることが多くあります。ただし、乾湿の境目にすぎないこともあります。',
     ),
     from: ['fxjp854'],
   },
@@ -165,10 +165,10 @@ export const TIPS: Tip[] = [
   {
     needs: ['waveDirection'],
     text: both(
-      'Significant wave height is the mean of the highest third of the waves. Single waves are higher.',
-      '有義波高は、高いほうから3分の1の波の平均です。個々の波には、これより高いものがあります。',
+      'Significant wave height is the mean of the highest third of the waves. Some single waves are higher: one in 1,000 is nearly twice as high.',
+      '有義波高は、高いほうから3分の1の波の平均です。個々の波には、これより高いものがあり、1,000波に1波は2倍近くになります。',
     ),
-    from: ['awjp', 'coastal'],
+    from: ['awjp', 'significantWave'],
   },
   {
     needs: ['waveDirection'],
@@ -227,7 +227,7 @@ export const TIPS: Tip[] = [
     from: ['lab'],
   },
   {
-    needs: ['jetAxis'],
+    needs: ['remarks'],
     text: both(
       'The chart holds for one moment, printed as VALID. Find the areas on your route, then compare their tops and bases with your level.',
       '図はVALIDの時刻の予想です。経路にかかる悪天域を探し、その上端・下端を飛行高度と比べます。',
@@ -254,7 +254,7 @@ export const TIPS: Tip[] = [
     needs: ['airwayShear'],
     text: both(
       'The section bends along the airway, as its small map shows. Take the panel whose valid time is nearest to your flight.',
-      '断面は、右上の地図のとおり航空路に沿って折れ曲がっています。予想時刻が飛行の時刻に近い図を使います。',
+      '断面は、右上の地図のとおり航空路に沿って折れ曲がっています。予想対象時刻が飛行の時刻に近い図を使います。',
     ),
     from: ['fxjp106'],
   },
@@ -283,7 +283,7 @@ export const TIPS: Tip[] = [
     from: ['aerodrome', 'sheet'],
   },
   {
-    needs: ['analysedShear'],
+    needs: ['analysedTropopause'],
     text: both(
       'The map under the section shows where it is cut. Flight levels are on the left, and pressure on the right.',
       '断面の位置は下の地図で確かめます。左の目盛りはFL、右の目盛りは気圧です。',
@@ -365,10 +365,10 @@ export const TIPS: Tip[] = [
   {
     needs: ['dailyRain'],
     text: both(
-      'Read the total with the risk map and the warnings in force, which say what it means for each place.',
-      '積算雨量が各地でどれほど危険かは、キキクルと発表中の警報・注意報で確認します。',
+      'It is an estimate of what has fallen, from radar and gauges, and not a forecast.',
+      'レーダーと雨量計から推定した、すでに降った雨の量です。予報ではありません。',
     ),
-    from: ['rainUse'],
+    from: ['analysedRain'],
   },
   {
     needs: ['sigmetAreas'],
@@ -384,7 +384,7 @@ export const TIPS: Tip[] = [
       'It is an analysis of the present, not a forecast. Step up and down the levels to see how the wind changes with height.',
       '予想ではなく実況の解析です。上下の高度の図と見比べて、風の鉛直方向の変化をつかみます。',
     ),
-    from: ['airAnalysis'],
+    from: ['sheet'],
   },
   {
     needs: ['seaTemperature'],
@@ -393,5 +393,37 @@ export const TIPS: Tip[] = [
       '分布には海流が表れ、本州の南は黒潮で高く、東は親潮で低くなります。水温が急に変わる所は潮目の目安です。',
     ),
     from: ['seaTemperature'],
+  },
+  {
+    needs: ['spreadFigure'],
+    text: both(
+      'Compare the boxed spread from day to day, and see where the chosen contours part. Members that agree can still be wrong.',
+      '枠内のスプレッドを日ごとに比べ、特定高度線が離れる場所を探します。メンバーがそろっていても、当たるとは限りません。',
+    ),
+    from: ['sheet', 'lab'],
+  },
+  {
+    needs: ['letteredRemarks'],
+    text: both(
+      'Compare the two maps to see which areas grow or fade, then read the lettered remarks for when.',
+      '2つの図を見比べて悪天域の盛衰をつかみ、変化の時刻は英字の注記で確かめます。',
+    ),
+    from: ['sheet'],
+  },
+  {
+    needs: ['aerodromeCommentary'],
+    text: both(
+      'Read the points to watch first, then follow the coloured cells along the table. Its top row is Japan’s time, unlike the sequential forecast’s.',
+      'まず留意事項を読み、次に表の色の付いたセルを時間順に追います。飛行場時系列予報と違い、表の上端は日本時間です。',
+    ),
+    from: ['sheet'],
+  },
+  {
+    needs: ['levelWinds'],
+    text: both(
+      'It shows one level only. For turbulence and cumulonimbus there, read it with the high-level SIGWX chart.',
+      '1つの高度の風と気温だけの図です。その高度の乱気流や積乱雲は、高高度悪天予想図で確かめます。',
+    ),
+    from: ['highCloud', 'windsAloft'],
   },
 ]

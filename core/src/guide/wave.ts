@@ -1,7 +1,8 @@
 // The key to the wave charts.
 import type { WaveElement } from '../catalogue/elements'
 import { both } from '../language'
-import { boldEvery, curve, dashed, line, oval, square, TABLE, text, type KeyEntry } from './key'
+import type { KeyEntry } from './entry'
+import { boldEvery, curve, dashed, line, oval, square, TABLE, text } from './pens'
 
 const ARROW = 'M12 18h20v-6l13 10l-13 10v-6h-20Z'
 
@@ -12,6 +13,7 @@ export const WAVE_KEY: Record<WaveElement, KeyEntry> = {
       'Significant wave height every 1 m, bold every 4 m. Under 4 m, dashed lines add the half metres.',
       '有義波高を1mごとの実線で示し、4mごとに太線にします。4m未満には0.5mごとの破線を加えます。',
     ),
+    words: ['とうはこうせん'],
     swatch: [line(curve(6), 2.4), dashed(curve(18)), line(curve(30))],
     from: ['coastal', 'coastalNotes'],
   },
@@ -21,6 +23,7 @@ export const WAVE_KEY: Record<WaveElement, KeyEntry> = {
       'Significant wave height every 1 m from 2 m to 8 m, then every 2 m. Bold every 4 m.',
       '有義波高を、2〜8mは1mごと、8m以上は2mごとの実線で示し、4mごとに太線にします。',
     ),
+    words: ['とうはこうせん'],
     swatch: boldEvery('4'),
     from: ['ocean'],
   },
@@ -30,12 +33,14 @@ export const WAVE_KEY: Record<WaveElement, KeyEntry> = {
       'The open arrow points the way that the dominant waves travel. In words, a direction is where they come from.',
       '白抜きの矢印は、卓越する波が進む向きです。方位で言うときは、波が来る方角を波向とします。',
     ),
+    words: ['open arrow', '白抜き矢印', 'なみむき', '卓越波向'],
     swatch: [line(ARROW, 1.2)],
     from: ['coastal', 'ocean'],
   },
   wavePeriod: {
     name: both('Period', '周期'),
     text: both('The figure beside an arrow, in seconds.', '矢印のそばの数字で、単位は秒です。'),
+    words: ['しゅうき', '卓越周期'],
     swatch: [line(ARROW, 1.2), text('9', 53, 27, 13)],
     from: ['coastal'],
   },
@@ -69,7 +74,18 @@ export const WAVE_KEY: Record<WaveElement, KeyEntry> = {
   crossingSeas: {
     name: both('Crossing seas', '多方向から波が来る海域'),
     text: both('Horizontal hatching marks where waves arrive from several directions.', '横線のハッチで示します。'),
+    words: ['hatching', 'ハッチ', '横線'],
     swatch: [line('M10 10H54M10 16H54M10 22H54M10 28H54M10 34H54', 0.8)],
     from: ['oceanNotes'],
+  },
+  roughSeas: {
+    name: both('Seas that are hard on ships', '航行に危険な海域'),
+    text: both(
+      "The forecast also marks where an opposing current steepens the waves, and where seas cross. Wave height alone does not show either. The sheet's own legend says how they are drawn.",
+      '予想図には、逆向きの流れで波が険しくなる海域と、多方向から波が来る海域も示されます。どちらも波高だけではわかりません。描き方は図の凡例で確かめます。',
+    ),
+    words: ['三角波', 'opposing current'],
+    swatch: [line('M4 28q6 0 9 -14q3 14 9 14t9 -18q3 18 10 18t9 -14q3 14 10 14', 1.3), line('M50 36H14l5 -3v6l-5 -3')],
+    from: ['roughSeas'],
   },
 }

@@ -1,5 +1,5 @@
 // One entry of the glossary: a sample of the mark, its name and its meaning.
-import { SWATCH_SIZE, type Figure, type GlossaryEntry } from '@chart-viewer/core/glossary'
+import { partLetter, SWATCH_SIZE, type Figure, type GlossaryEntry } from '@chart-viewer/core/glossary'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
@@ -54,7 +54,7 @@ function NamedParts({ figure: { size, marks, parts } }: { figure: Figure }): Rea
         {parts.map((part, index) => (
           <View key={part.en} style={styles.row}>
             <Text size="small" face="figures" tone="accent">
-              {String(index + 1).padStart(2, '\u00a0')}
+              {partLetter(index)}
             </Text>
             <Text size="small" style={styles.words}>
               {unbroken(part[language])}

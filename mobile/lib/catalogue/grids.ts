@@ -29,6 +29,7 @@ const FIELDS = [
   ['ascent', 'ascent', 700],
   ['moistHatch', 'moisture', 700],
   ['isotherms850', 'temperature', 850],
+  ['dashedIsotherms850', 'temperature', 850],
   ['isotherms500', 'temperature', 500],
   ['precipitation', 'rain', 'surface'],
   ['modelIsobars', 'pressure', 'surface'],

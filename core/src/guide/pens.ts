@@ -1,47 +1,17 @@
-// An entry of a chart's key, and the pens with which its sample is drawn.
-import type { Element } from '../catalogue/elements'
-import type { ScaleStep } from '../catalogue/rainScales'
+// The pens with which the samples of marks are drawn.
 import type { Bilingual } from '../language'
-import type { ReferenceId } from './references'
-
-/** Samples are drawn on white paper of this size. */
-export const SWATCH_SIZE = { width: 64, height: 44 }
-
-export type Mark =
-  | { path: string; colour: string; width: number; fill?: string; dash?: string }
-  | { text: string; colour: string; x: number; y: number; size: number }
-
-/** A larger drawing, whose parts are numbered from 1 and named below it. */
-export interface Figure {
-  size: { width: number; height: number }
-  marks: Mark[]
-  parts: Bilingual[]
-}
-
-export interface KeyEntry {
-  name: Bilingual
-  /** How it is drawn, with its unit and interval. */
-  text: Bilingual
-  swatch: Mark[]
-  /** What people type for it besides its names: what the sheet prints, how it looks, and readings. */
-  words?: string[]
-  figure?: Figure
-  /** For what is told by colour. */
-  scale?: ScaleStep[]
-  from: ReferenceId[]
-}
-
-/** A symbol, abbreviation or caption word. A chart carries it if it has one of the elements in `on`. */
-export interface Term extends KeyEntry {
-  on: Element[]
-}
+import { partLetter, type Figure, type Mark } from './entry'
 
 export const BLACK = '#111111'
 export const RED = '#e00000'
 export const BLUE = '#0a1ad8'
+export const GREEN = '#0a4a0a'
+export const WINE = '#9a0033'
+export const BROWN = '#7a4a1e'
 
 export const line = (path: string, width = 1, colour = BLACK): Mark => ({ path, width, colour })
 export const dashed = (path: string, width = 1, colour = BLACK): Mark => ({ path, width, colour, dash: '4 3' })
+export const shortDashed = (path: string, width = 1, colour = BLACK): Mark => ({ path, width, colour, dash: '2.5 1.2' })
 export const filled = (path: string, fill: string, colour = fill): Mark => ({ path, width: 1, colour, fill })
 /** Centred on `x`, with its baseline at `y`. */
 export const text = (words: string, x: number, y: number, size = 10, colour = BLACK): Mark => ({
@@ -66,6 +36,26 @@ export const hatch = (left: number, right: number): Mark =>
       .map((x) => `M${x} 6V38`)
       .join(''),
     0.8,
+  )
+/** Hatching with an extreme inside it, and one of the other sign outside. */
+export const hatchedExtremes = (
+  inside: [sign: string, value: string],
+  outside: [sign: string, value: string],
+): Mark[] => [
+  hatch(4, 32),
+  filled(square(9, 12, 20, 20), '#ffffff'),
+  line('M36 5V39'),
+  text(inside[0], 19, 20),
+  text(inside[1], 19, 31),
+  text(outside[0], 50, 20),
+  text(outside[1], 50, 31),
+]
+export const slantedHatch = (left: number, right: number): Mark =>
+  line(
+    steps(left, right, 4)
+      .map((x) => `M${x} 6l12 32`)
+      .join(''),
+    0.7,
   )
 export const stipple = (colour = BLACK): Mark =>
   line(
@@ -102,3 +92,40 @@ export const fraction = (top: string, base: string, x = 32, colour = BLACK): Mar
 export const BARB = [line('M10 30H56M22 30L17 13M29 30L26.5 21.5', 1.4), filled('M10 30L6 13L16 30Z', BLACK)]
 export const PROSE = [line('M8 10H34', 2.6), line('M8 19H56M8 26H56M8 33H44', 1.2, '#777777')]
 export const TABLE = [line(`${square(6, 7, 52, 30)}M6 17H58M6 27H58M22 7V37M40 7V37`, 0.8)]
+export const pair = (left: string, right: string): Mark[] => [
+  filled(square(7, 11, 22, 22), left),
+  filled(square(35, 11, 22, 22), right),
+]
+export const cyclone = (x: number, colour: string, y = 22): Mark =>
+  line(`${oval(x, y, 5)}q0 -8 7 -11M${x + 5} ${y}q0 8 -7 11`, 1.3, colour)
+
+/** Words as the sheet prints them, on one line or two, as large as fits. */
+export function printed(words: string, colour = BLACK): Mark[] {
+  const lines = words.split('\n')
+  const size = Math.min(14, Math.floor(80 / Math.max(...lines.map(({ length }) => length))))
+  const top = 22 + size * (0.35 - 0.6 * (lines.length - 1))
+  return lines.map((each, index) => text(each, 32, top + 1.2 * size * index, size, colour))
+}
+export const label = (words: string, tint: string): Mark[] => [filled(square(5, 12, 54, 20), tint), ...printed(words)]
+
+/** A symbol of about 20 points, drawn around a given place. */
+export type Glyph = (x: number, y: number) => Mark[]
+
+/** `path` is relative to the symbol's centre. */
+export const glyph =
+  (path: string, colour = BLACK): Glyph =>
+  (x, y) => [line(`M${x} ${y}${path}`, 1.3, colour)]
+
+export const inARow = (glyphs: Glyph[]): Mark[] => glyphs.flatMap((draw, index) => draw(11 + 21 * index, 22))
+
+const CELL = { width: 48, height: 52, perRow: 5 }
+
+export const lettered = (glyphs: readonly Glyph[], parts: Bilingual[]): Figure => ({
+  size: { width: CELL.width * CELL.perRow, height: CELL.height * Math.ceil(glyphs.length / CELL.perRow) + 4 },
+  marks: glyphs.flatMap((draw, index) => {
+    const x = CELL.width * ((index % CELL.perRow) + 0.5)
+    const y = CELL.height * Math.floor(index / CELL.perRow) + 21
+    return [...draw(x, y), text(partLetter(index), x, y + 26, 12, RED)]
+  }),
+  parts,
+})
