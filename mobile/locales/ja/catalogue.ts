@@ -15,7 +15,7 @@ export const catalogue: typeof english = {
   membersPinned: '{{pinned}}種類をピン留め中',
   validDay: '{{day}}（{{weekday}}）の予想 {{zone}}',
   quoted: '「{{word}}」',
-  leftOut: '{{words}}を除いて検索しました。',
+  leftOut: '{{words}}に合う図はないため、残りの言葉で検索しました。',
   noMatch: '「{{query}}」に合う天気図はありません。',
   noMatchHint: 'FXFE502などのコードのほか、「寒冷前線」「明日の850hPa」「仙台」のような言葉でも探せます。',
   nonePinned: 'ピン留めした図はまだありません。',

@@ -4,7 +4,7 @@ export const charts: typeof english = {
   demo: 'デモデータ',
   published: '発表 {{time}}',
   run: '初期時刻 {{time}}',
-  valid: '予想時刻 {{time}}',
+  valid: '予想対象時刻 {{time}}',
   brief: {
     analysis: '{{time}} 実況',
     run: '{{time}} 初期値',

@@ -15,7 +15,7 @@ export const common: typeof english = {
   noSuchPage: 'このリンク先のページはありません。',
   disclaimer: {
     title: '免責事項',
-    accept: '理解しました',
+    accept: '確認しました',
     unofficial: 'このアプリは非公式です。気象庁とは関係がなく、気象庁の承認を受けたものでもありません。',
     check: '安全・航行・業務に関わる判断の前には、必ず公式の情報を確認してください。',
     limits:

@@ -1,7 +1,7 @@
 // The abbreviations of the significant weather charts and SIGMETs.
 import { both } from '../../language'
 import type { Term } from '../entry'
-import { BLUE, BROWN, cyclone, fraction, glyph, GREEN, line, lettered, printed, RED } from '../pens'
+import { BLUE, BROWN, cyclone, fraction, glyph, GREEN, lettered, line, printed, RED } from '../pens'
 
 const THUNDER = 'm-6 8v-16h12l-6 8l6 8m-4 0h4v-4'
 const SIGMET_FIGURE = lettered(

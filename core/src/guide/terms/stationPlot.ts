@@ -2,7 +2,7 @@
 import type { Element } from '../../catalogue/elements'
 import { both } from '../../language'
 import type { Term } from '../entry'
-import { inARow, line, lettered, oval, text } from '../pens'
+import { inARow, lettered, line, oval, text } from '../pens'
 import {
   HIGH_CLOUD,
   LOW_CLOUD,
