@@ -52,7 +52,7 @@ export const AERODROME_KEY: Record<AerodromeElement, KeyEntry> = {
   aerodromeCommentary: {
     name: both('The regular commentary', '定時の気象解説情報'),
     text: both(
-      'In Japanese, 留意事項 gives the points to watch and サブシナリオ another course that the weather may take; なし is none. The table is in three-hour columns, with JST at the top and UTC at the foot. Beside it are a surface chart, and the expected temperatures and amounts (量的予想).',
+      'In Japanese, 留意事項 gives the points to watch and サブシナリオ another course that the weather may take. The table is in three-hour columns, with JST at the top and UTC at the foot. Beside it are a surface chart, and the expected temperatures and amounts (量的予想).',
       '「留意事項」は注意点、「サブシナリオ」は別の経過をたどる場合の見通しです。表は3時間ごとで、上端が日本時間、下端がUTCです。右には地上天気図と、気温や降雪量などの量的予想があります。',
     ),
     words: ['AERODROME WX COMMENTARY', '留意事項', 'サブシナリオ', '量的予想', '時系列予想'],

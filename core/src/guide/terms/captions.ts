@@ -330,12 +330,12 @@ export const CAPTION_TERMS: Record<string, Term> = {
     from: ['sheet'],
   },
   models: {
-    name: both('GSM, MSM and LFM', 'GSM・MSM・LFM（数値予報モデル）'),
+    name: both('GSM', 'GSM（全球モデル）'),
     text: both(
-      "The agency's global model, its mesoscale model on a 5 km grid, and its local model on a finer grid still.",
-      '気象庁の全球モデル（GSM）、5km格子のメソモデル（MSM）、さらに細かい格子の局地モデル（LFM）です。',
+      "The agency's global model. The commentary also names MSM, its mesoscale model on a 5 km grid, and LFM, its finer local model.",
+      '気象庁の全球モデルです。解説資料に出てくるMSMは5km格子のメソモデル、LFMはさらに細かい格子の局地モデルです。',
     ),
-    words: ['GSM', 'MSM', 'LFM', 'PRODUCT BY GSM'],
+    words: ['GSM', 'PRODUCT BY GSM'],
     swatch: printed('GSM'),
     on: ['shortNotes', 'fiveDayAnomaly'],
     from: ['sheet', 'models'],
