@@ -1,13 +1,7 @@
-// Reads and writes a PNG's chunks, and rewrites a full-colour picture with a palette, at a third of its weight or less.
-import { Unzlib, Zlib } from 'fflate'
-
+// Reads and writes a PNG's chunks, without decoding its pixels.
 import { joinBytes } from './basics'
 import type { Size } from './frames'
 import { wholePngSize } from './image'
-import { choosePalette } from './palette'
-
-// Every runtime has it, but core is compiled without any runtime's types.
-declare const setTimeout: (run: (value: unknown) => void, delay: number) => unknown
 
 export const PNG_COLOURS = { grey: 0, rgb: 2, indexed: 3, rgba: 6 } as const
 
@@ -56,136 +50,13 @@ interface Indexed extends Size {
   palette: number[]
   /** The rows, as the pieces of one zlib stream. */
   deflated: Uint8Array[]
-  profiles?: Uint8Array[]
 }
 
-export const indexedPngFile = ({ width, height, depth, palette, deflated, profiles = [] }: Indexed): Uint8Array =>
+export const indexedPngFile = ({ width, height, depth, palette, deflated }: Indexed): Uint8Array =>
   joinBytes([
     SIGNATURE,
     chunk('IHDR', Uint8Array.of(...uint32(width), ...uint32(height), depth, PNG_COLOURS.indexed, 0, 0, 0)),
-    ...profiles.map((profile) => chunk('iCCP', profile)),
     chunk('PLTE', Uint8Array.from(palette)),
     chunk('IDAT', joinBytes(deflated)),
     chunk('IEND', new Uint8Array()),
   ])
-
-const WORK_MS = 30
-
-/** A phone takes seconds over a sheet, so the work stops now and then to let a touch through. */
-function breather(): () => Promise<void> {
-  let since = Date.now()
-  return async () => {
-    if (Date.now() - since < WORK_MS) return
-    await new Promise((resume) => setTimeout(resume, 0))
-    since = Date.now()
-  }
-}
-
-/** In place. Both rows begin with `step` zeros, which stand for what lies left of the picture. */
-function unfilter(filter: number, row: Uint8Array, above: Uint8Array, step: number): void {
-  const { length } = row
-  if (filter === 1) for (let at = step; at < length; at++) row[at]! += row[at - step]!
-  if (filter === 2) for (let at = step; at < length; at++) row[at]! += above[at]!
-  if (filter === 3) for (let at = step; at < length; at++) row[at]! += (row[at - step]! + above[at]!) >> 1
-  if (filter !== 4) return
-  for (let at = step; at < length; at++) {
-    const left = row[at - step]!
-    const up = above[at]!
-    const corner = above[at - step]!
-    // Most of a chart is flat, and needs none of the sums.
-    if (up === corner) row[at]! += left
-    else {
-      const toLeft = Math.abs(up - corner)
-      const toUp = Math.abs(left - corner)
-      const toCorner = Math.abs(left + up - 2 * corner)
-      row[at]! += toLeft <= toUp && toLeft <= toCorner ? left : toUp <= toCorner ? up : corner
-    }
-  }
-}
-
-interface Tally {
-  /** Each pixel's place in `colours`. */
-  pixels: Uint16Array
-  colours: number[]
-  counts: number[]
-}
-
-const MOST_COLOURS = 2 ** 16
-const SLICE_BYTES = 2048
-
-/** Alpha is dropped, since every picture here is on opaque paper. Throws on a photograph, or on damage. */
-async function tallyPixels({ width, height, depth, colourType, chunks }: Png): Promise<Tally> {
-  const sample = depth / 8
-  const step = sample * (colourType === PNG_COLOURS.rgba ? 4 : 3)
-  const tally: Tally = { pixels: new Uint16Array(width * height), colours: [], counts: [] }
-  const places = new Map<number, number>()
-  let [row, above] = [new Uint8Array((width + 1) * step), new Uint8Array((width + 1) * step)]
-  let [filled, done] = [step - 1, 0]
-
-  function endRow(): void {
-    const filter = row[step - 1]!
-    row[step - 1] = 0
-    unfilter(filter, row, above, step)
-    const { pixels, colours, counts } = tally
-    for (let at = step, last = -1, place = 0; at < row.length; at += step) {
-      const colour = (row[at]! << 16) | (row[at + sample]! << 8) | row[at + 2 * sample]!
-      if (colour !== last) {
-        last = colour
-        place = places.get(colour) ?? colours.length
-        if (place === MOST_COLOURS) throw new Error('Too many colours for a palette')
-        if (place === colours.length) {
-          places.set(colour, place)
-          colours.push(colour)
-          counts.push(0)
-        }
-      }
-      counts[place]!++
-      pixels[done++] = place
-    }
-    ;[row, above, filled] = [above, row, step - 1]
-  }
-
-  const inflater = new Unzlib((data) => {
-    for (let start = 0; start < data.length;) {
-      const piece = data.subarray(start, start + row.length - filled)
-      row.set(piece, filled)
-      start += piece.length
-      filled += piece.length
-      if (filled === row.length) endRow()
-    }
-  })
-  const breathe = breather()
-  const deflated = joinBytes(chunks('IDAT'))
-  for (let start = 0; start < deflated.length; start += SLICE_BYTES) {
-    inflater.push(deflated.subarray(start, start + SLICE_BYTES), start + SLICE_BYTES >= deflated.length)
-    await breathe()
-  }
-  if (done !== tally.pixels.length) throw new Error('The picture ends early')
-  return tally
-}
-
-async function withPalette(png: Png): Promise<Uint8Array> {
-  const { width, height } = png
-  const tally = await tallyPixels(png)
-  const { entries, entryOf } = choosePalette(tally.colours, tally.counts)
-  const deflated: Uint8Array[] = []
-  const deflater = new Zlib({ level: 6, mem: 8 }, (data) => deflated.push(data))
-  const breathe = breather()
-  for (let y = 0; y < height; y++) {
-    const row = new Uint8Array(1 + width)
-    for (let x = 0; x < width; x++) row[1 + x] = entryOf[tally.pixels[y * width + x]!]!
-    deflater.push(row, y === height - 1)
-    await breathe()
-  }
-  const palette = entries.flatMap((colour) => uint32(colour).slice(1))
-  return indexedPngFile({ width, height, depth: 8, palette, deflated, profiles: png.chunks('iCCP') })
-}
-
-/** Gives back the same bytes where it cannot make them fewer. */
-export async function compactPng(bytes: Uint8Array): Promise<Uint8Array> {
-  const png = readPng(bytes)
-  const isFullColour = png?.colourType === PNG_COLOURS.rgb || png?.colourType === PNG_COLOURS.rgba
-  if (!png || !isFullColour || png.isInterlaced) return bytes
-  const compact = await withPalette(png).catch(() => bytes)
-  return compact.length < bytes.length ? compact : bytes
-}

@@ -22,8 +22,12 @@ const textOf = (least: number, most: number): z.ZodMiniString<string> =>
 export const titleSchema = textOf(1, TITLE_LIMIT)
 export const noteSchema = textOf(0, NOTE_LIMIT)
 
+/** Keeps the fields that a later release has added, so that this one passes them on. Its type has only the known ones. */
+const keepingUnknown = <Shape extends z.core.$ZodLooseShape>(shape: Shape): z.ZodMiniObject<Shape> =>
+  z.looseObject(shape) as z.ZodMiniObject<Shape>
+
 const fraction = z.number().check(z.gte(0), z.lte(1))
-const strokeSchema = z.object({
+const strokeSchema = keepingUnknown({
   color: z.enum(INK_COLORS),
   width: z.number().check(z.positive(), z.lte(100)),
   tool: z.enum(['pen', 'eraser']),
@@ -42,8 +46,8 @@ export const strokesSchema = z.array(strokeSchema).check(
 )
 
 const pixels = z.int().check(z.positive())
-const picture = { issue: issueSchema, width: pixels, height: pixels }
-const placementSchema = z.object({
+const picture = { issue: keepingUnknown(issueSchema.shape), width: pixels, height: pixels }
+const placementSchema = keepingUnknown({
   crop: z.object({ left: z.number(), top: z.number(), right: z.number(), bottom: z.number() }),
   scale: z.number(),
   radians: z.number(),
@@ -52,7 +56,7 @@ const placementSchema = z.object({
 const chartId = z.string().check(z.regex(/^[a-z0-9-]{1,40}$/))
 
 /** Everything about a report but its strokes and pictures, which are files. */
-export const reportContentSchema = z.object({
+export const reportContentSchema = keepingUnknown({
   id: z.uuid(),
   title: titleSchema,
   note: noteSchema,
@@ -61,9 +65,9 @@ export const reportContentSchema = z.object({
   overlayChartDefId: z.nullable(chartId),
   overlayOpacity: z.int().check(z.gte(0), z.lte(100)),
   overlaySwapped: z.boolean(),
-  base: z.object(picture),
+  base: keepingUnknown(picture),
   /** The placement is kept, so that a refined map frame never moves a layer under existing ink. */
-  layer: z.nullable(z.object({ ...picture, placement: placementSchema })),
+  layer: z.nullable(keepingUnknown({ ...picture, placement: placementSchema })),
   demo: z.boolean(),
   createdAt: isoTime,
   updatedAt: isoTime,

@@ -50,7 +50,8 @@ export const syncedReportSchema = z
       /** The losing copy of a conflict, which nobody has edited or renamed since. */
       isConflictCopy: z.optional(z.boolean()),
     }),
-    files: z.object({
+    // A file of an unknown kind could not be passed on, so its report is refused, or waits for an update.
+    files: z.strictObject({
       strokes: digestSchema,
       render: digestSchema,
       thumb: digestSchema,

@@ -35,6 +35,20 @@ export const syncContract = (transport: Transport) =>
       expect((await other.call(`GET ${path}/strokes?digest=${report.files.strokes}`)).bytes).toEqual(strokesFile(3))
     })
 
+    test('fields that a later release added are kept, and a file of an unknown kind is refused', async () => {
+      const { api, report, path } = await withReport({ tags: ['typhoon'] })
+      const next = edited(report)
+      next.content = { ...next.content, base: { ...next.content.base, projection: 'polar' } }
+      expect((await api.store({ ...next, files: { ...next.files, audio: next.files.render } })).outcome).toBe(
+        '400 bad_request',
+      )
+      expect((await api.store(next)).outcome).toBe('200')
+      expect((await api.call(`GET ${path}`)).json.content).toMatchObject({
+        tags: ['typhoon'],
+        base: { projection: 'polar' },
+      })
+    })
+
     test("one key's reports are invisible to another, and out of its reach", async () => {
       const { api, report, path } = await withReport()
       const stranger = await joinedInstall(transport)

@@ -10,6 +10,7 @@ const change = fc.record({ device, which: fc.nat(20) })
 const action = fc.oneof(
   { weight: 2, arbitrary: fc.record({ type: fc.constant('create'), device }) },
   { weight: 8, arbitrary: change.map((one) => ({ type: 'edit', ...one })) },
+  { weight: 4, arbitrary: change.map((one) => ({ type: 'rename', ...one })) },
   { weight: 2, arbitrary: change.map((one) => ({ type: 'delete', ...one })) },
   { weight: 8, arbitrary: fc.record({ type: fc.constant('sync'), device }) },
   { weight: 3, arbitrary: fc.record({ type: fc.constantFrom('kill', 'editMidSync'), device, step: fc.nat(30) }) },
@@ -31,7 +32,7 @@ const skews = fc.array(fc.integer({ min: -YEAR, max: YEAR }), { minLength: 3, ma
 const viewOf = (one: TestDevice) =>
   Object.fromEntries(one.live().map(({ id, title, note, updatedAt }) => [id, { title, note, updatedAt }]))
 
-test('random edits, deletions, outages, kills, restores and skewed clocks converge and lose no edit', async () => {
+test('random edits, renames, deletions, outages, kills, restores and skewed clocks converge and lose no edit', async () => {
   const scenario = fc.asyncProperty(
     skews,
     fc.array(action, { minLength: 10, maxLength: 50 }),
@@ -40,7 +41,7 @@ test('random edits, deletions, outages, kills, restores and skewed clocks conver
       Object.assign(fake.syncLimits, { pageSize: 3, guessesPerInstall: Infinity })
       const key = newKey()
       const devices = skew.map(() => createDevice({ baseURL: '/api', adapter: fake.adapter }, key))
-      // Each edit adds a word of its own to the note. A word may vanish only with a report that a user deleted.
+      // Each edit adds a word of its own to the note, and each rename a letter to the title. A word may vanish only with a report that a user deleted.
       const mustSurvive = new Set<string>()
       let [ticks, restore] = [0, fake.backUp()]
 
@@ -61,9 +62,21 @@ test('random edits, deletions, outages, kills, restores and skewed clocks conver
         const one = devices[step.device]
         if (step.type === 'create') edit(step.device)
         if (step.type === 'edit') edit(step.device, pick(step.device, step.which))
+        if (step.type === 'rename' && one.live().length > 0) {
+          const report = pick(step.device, step.which)
+          const letter = String.fromCodePoint(0x4e00 + ++ticks)
+          const updatedAt = toIso(Date.parse(report.updatedAt) + 1)
+          one.reports[report.id] = {
+            ...report,
+            title: (letter + report.title).slice(0, 60),
+            updatedAt,
+            syncState: 'local',
+          }
+          mustSurvive.add(letter)
+        }
         if (step.type === 'delete' && one.live().length > 0) {
-          const { id, note } = pick(step.device, step.which)
-          for (const word of note.split(' ')) mustSurvive.delete(word)
+          const { id, note, title } = pick(step.device, step.which)
+          for (const word of [...note.split(' '), ...title]) mustSurvive.delete(word)
           one.remove(id)
         }
         if (step.type === 'sync') expect(await one.sync()).toEqual({ failures: new Map(), isAtRest: true })
@@ -98,7 +111,7 @@ test('random edits, deletions, outages, kills, restores and skewed clocks conver
           expect(['synced', 'conflict']).toContain(syncState)
         }
       }
-      const words = newcomer.live().flatMap(({ note }) => note.split(' '))
+      const words = newcomer.live().flatMap(({ note, title }) => [...note.split(' '), ...title])
       expect([...mustSurvive].filter((word) => !words.includes(word))).toEqual([])
     },
   )

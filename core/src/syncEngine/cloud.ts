@@ -23,6 +23,8 @@ export interface CloudRequest {
   params?: Record<string, string | undefined>
   headers?: Record<string, string>
   data?: unknown
+  /** The device's file that holds the same bytes as `data`. */
+  dataPath?: string
   responseType?: 'arraybuffer'
 }
 
@@ -54,7 +56,7 @@ export interface Cloud {
   list(since: string | null): Promise<Omit<ChangesReply, 'changes'> & { changes: Listed[] }>
   read(id: string): Promise<Listed>
   store(change: Change): Promise<void>
-  upload(id: string, part: ReportPart, bytes: Uint8Array): Promise<string>
+  upload(id: string, part: ReportPart, bytes: Uint8Array, path?: string): Promise<string>
   download(id: string, part: ReportPart, digest: string): Promise<Uint8Array>
 }
 
@@ -77,9 +79,9 @@ export function cloudOver(send: Send): Cloud {
       const params = { revision: change.revision, ancestors: change.ancestors.join(',') }
       return command({ method: 'delete', url: `/reports/${change.id}`, params })
     },
-    async upload(id, part, bytes) {
+    async upload(id, part, bytes, dataPath) {
       // axios sends a view's whole buffer, so the bytes get one of their own.
-      const body = { data: new Uint8Array(bytes).buffer, headers: { 'Content-Type': mediaTypeOf(part) } }
+      const body = { data: new Uint8Array(bytes).buffer, dataPath, headers: { 'Content-Type': mediaTypeOf(part) } }
       return (await call({ method: 'put', url: `/reports/${id}/${part}`, ...body }, uploadReplySchema)).digest
     },
     async download(id, part, digest) {

@@ -2,8 +2,21 @@
 import * as z from 'zod/mini'
 
 import type { Report, ReportStore } from '../reportRecord'
-import { digestSchema, lineageSchema, revisionSchema, SYNC_LIMITS, type Lineage } from '../sync'
+import { digestSchema, lineageSchema, revisionSchema, SYNC_LIMITS, type Lineage, type SyncedReport } from '../sync'
 import type { Cloud } from './cloud'
+import { fingerprintOf } from './merge'
+
+const baseSchema = z.object({ revision: revisionSchema, fields: z.record(z.string(), z.string()), drawing: z.string() })
+type Base = z.output<typeof baseSchema>
+
+/** Names a report's ink together with the picture made from it. */
+export const drawingOf = ({ strokes, render }: SyncedReport['files']): string => strokes + render
+
+export const baseOf = ({ revision, content, files }: Omit<SyncedReport, 'ancestors'>): Base => ({
+  revision,
+  fields: fingerprintOf(content),
+  drawing: drawingOf(files),
+})
 
 export const entrySchema = z.object({
   /** `updatedAt` ties the revision to the record, and is null for a deletion. `isShared`: the server may have it. */
@@ -12,6 +25,8 @@ export const entrySchema = z.object({
   remote: z.nullable(revisionSchema),
   /** By path, for the files that the server has been sent or has sent. */
   digests: z.record(z.string(), digestSchema),
+  /** The last revisions that passed between this device and the server, newest first, to merge later edits against. */
+  bases: z.optional(z.array(baseSchema)),
 })
 export type Entry = z.output<typeof entrySchema>
 
@@ -22,7 +37,7 @@ export interface Device extends ReportStore {
   isBeingEdited(id: string): boolean
   /** Where a received file goes. `name` is unique to the report and the revision. */
   pathFor(name: string): string
-  /** Outlasts a round, so that the next try does no work twice: fetched files by digest, shrunk renders by path. */
+  /** Fetched files by digest. It outlasts a round, so that the next try fetches nothing twice. */
   inTransit: Map<string, Uint8Array>
   ledger: {
     getState(): Readonly<Record<string, Entry>>

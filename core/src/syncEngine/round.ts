@@ -3,7 +3,7 @@ import pLimit from 'p-limit'
 
 import type { Cloud, Listed } from './cloud'
 import { entryOf, idsAt, note, progressOf, successorOf, type Device, type Progress } from './ledger'
-import { receive, send } from './transfer'
+import { noteAgreed, receive, send } from './transfer'
 import { isRace, stopsAll, troubleOf } from './trouble'
 
 const MAX_PASSES = 6
@@ -55,6 +55,7 @@ async function markChanges(device: Device): Promise<void> {
     if (progress === 'changed') {
       await note(device, id, { local: successorOf(device, report, entryOf(device, id).local) })
     }
+    if (progress === 'settled') await noteAgreed(device, report)
     // Without a cursor, the ledger may speak of another key or of a cloud copy that has gone.
     const syncState = progress === 'settled' && device.cursor.read() !== null ? 'synced' : 'pending'
     // A conflict copy keeps its mark until the user has dealt with it.

@@ -10,6 +10,7 @@ import { request } from '@/lib/api/client'
 import type { Failure } from '@/lib/api/failure'
 import { words } from '@/lib/i18n/language'
 import { entitlement } from '@/lib/plan/entitlement'
+import { uploadUri } from '@/lib/platform/uploadUri'
 import { newPath } from '@/lib/reports/files'
 import { isBeingEdited, reportStore } from '@/lib/reports/store'
 import { storedCollection } from '@/lib/storage/storedCollection'
@@ -29,9 +30,11 @@ export const cursor: Device['cursor'] = {
 
 /** Once `signal` aborts, calls fail as if the server were out of reach. */
 export const cloudFor = (key: string, signal?: AbortSignal): Cloud =>
-  cloudOver(async (config) => {
+  cloudOver(async ({ dataPath, ...config }) => {
     const proof = { [SYNC_KEY_HEADER]: key, [ENTITLEMENT_HEADER]: JSON.stringify(entitlement.getState()) }
-    const { data } = await request({ ...config, headers: { ...config.headers, ...proof }, signal }).catch(
+    // Both ways, this keeps a file clear of React Native's base64 conversion, which runs in JavaScript.
+    const transport = { dataUri: dataPath && uploadUri(dataPath), onPart: config.responseType && (() => undefined) }
+    const { data } = await request({ ...config, ...transport, headers: { ...config.headers, ...proof }, signal }).catch(
       ({ reply, message }: Failure) => {
         throw new CloudError(reply?.status === 403 ? 'plan_required' : (reply?.code ?? 'unreachable'), message)
       },

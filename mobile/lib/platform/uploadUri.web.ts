@@ -1,0 +1,2 @@
+// A browser is given the bytes.
+export const uploadUri = (_path: string): string | undefined => undefined
