@@ -78,3 +78,22 @@ test('an overlay report keeps its layer and its ink in place in a PDF, and a lon
   const [printed, saved] = await Promise.all([blurred(chart), blurred(render)])
   expect(printed.reduce((sum, grey, index) => sum + Math.abs(grey - saved[index]), 0) / saved.length).toBeLessThan(2)
 })
+
+test('Print opens the browser’s dialog on the PDF, or downloads it where a page cannot show one', async () => {
+  const page = await open('/export', { pro: true, pins: PINS })
+  await page.getByTestId('export-print').waitFor()
+  await page.evaluate(() => {
+    Object.defineProperty(navigator, 'pdfViewerEnabled', { get: () => !window.printed })
+    // The dialog itself cannot be driven, so the frame's own `print` is replaced as it loads.
+    const onLoad = ({ target }) => (target.contentWindow.print = () => (window.printed = target.src))
+    document.addEventListener('load', (event) => event.target.contentWindow && onLoad(event), true)
+  })
+  await page.getByTestId('export-print').click()
+  await page.getByText('The PDF was handed to the print dialog.').waitFor()
+  const printed = await page.evaluate(async () => (await fetch(window.printed)).text())
+  expect(printed.match(/MediaBox/g)).toHaveLength(3)
+
+  const [{ bytes }] = await download(page, 'export-print')
+  expect(await idsOn(await readPdf(bytes))).toEqual(PINS)
+  await page.getByText(/cannot print a PDF by itself/).waitFor()
+})

@@ -1,11 +1,16 @@
+import { DAY } from '@chart-viewer/core'
 import { labelOf } from '@chart-viewer/stand-ins/fake-api'
-import { screen } from '@testing-library/react-native'
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import { act, screen } from '@testing-library/react-native'
 import { Directory, File, Paths } from 'expo-file-system'
+import { printAsync } from 'expo-print'
 
+import { log } from '@/lib/feedback/log'
 import { files } from '@/lib/platform/files'
+import { reports } from '@/lib/reports/store'
 
-import { api, launch, press, settle, start } from './support/app'
-import { captureRef, letStageLoad, shareAsync, spyOn } from './support/drawing'
+import { api, launch, NOW, press, settle, start } from './support/app'
+import { captured, captureRef, letStageLoad, makeReport, shareAsync, spyOn } from './support/drawing'
 
 const PINS = ['fsas24', 'asas', 'spas']
 const UNSAVED = { saving: 'off' }
@@ -88,6 +93,7 @@ test('progress shows, a cancel sends nothing, and a failure says so', async () =
   captureRef.mockRejectedValue(new Error('No room'))
   await run()
   expect(screen.getByTestId('export-result')).toHaveTextContent(/could not be made/)
+  expect(log.getState().faults).toMatchObject([{ where: 'export' }])
   expect(shareAsync).not.toHaveBeenCalled()
 })
 
@@ -122,4 +128,79 @@ test('going on without a chart takes the format and the ticks as they are now', 
   await run('export-rest')
   expect(folder.list().map((file) => labelOf(file.bytesSync()).split(' ')[0])).toEqual(['fsas24', 'spas', 'awjp'])
   expect(shareAsync).not.toHaveBeenCalled()
+})
+
+test('Print hands the PDF to the system, whatever the format, and a closed dialog is no success', async () => {
+  await start({ pins: PINS, values: UNSAVED }, '/export')
+  await press('export-format-png')
+  await run('export-print')
+  const { uri } = printAsync.mock.calls.at(-1)[0]
+  expect(new File(uri).textSync().match(/MediaBox/g)).toHaveLength(3)
+  expect(screen.getByTestId('export-result')).toHaveTextContent('The PDF was handed to the print dialog.')
+  printAsync.mockRejectedValueOnce({ code: 'ERR_PRINT_INCOMPLETE' })
+  await run('export-print')
+  expect(screen.getByTestId('export-result')).toHaveTextContent('Export cancelled.')
+  expect(shareAsync).not.toHaveBeenCalled()
+})
+
+test('a report prints, and its note keeps every line break in a PDF and in PNGs', async () => {
+  const report = await makeReport()
+  const lines = Array.from({ length: 100 }, (_, index) => `Line ${index}`)
+  await act(() => reports.put(report.id, { ...report, note: lines.join('\n') }))
+  const folder = new Directory(Paths.document, 'picked')
+  folder.create()
+  spyOn(Directory, 'pickDirectoryAsync').mockResolvedValue(folder)
+  await launch(`/report/${report.id}`)
+  for (const button of ['report-print', 'report-export-png']) {
+    captured.length = 0
+    await run(button)
+    expect(captured.flatMap(({ text }) => text.split('\n')).filter((row) => row.startsWith('Line'))).toEqual(lines)
+  }
+  expect(printAsync.mock.calls.at(-1)[0].uri).toMatch(/_Front\.pdf$/)
+  expect(folder.list().map(({ name }) => name.replace(/.*Z_/, ''))).toEqual(['Front.png', 'Front_2.png'])
+})
+
+test('each set keeps its ticks, and its PDF takes its name', async () => {
+  const pinsOf = (ids) => ids.map((chartDefId, order) => ({ id: chartDefId, chartDefId, order, createdAt: NOW }))
+  const sets = [
+    { id: 'first', name: null, pins: pinsOf(PINS) },
+    { id: 'second', name: '朝の round', pins: pinsOf(['spas', 'asas']) },
+  ]
+  await AsyncStorage.setItem('wcv/pins', JSON.stringify({ v: 2, data: sets }))
+  await start({ values: UNSAVED }, '/export')
+  const ticked = () => screen.getAllByRole('checkbox', { checked: true }).map(({ props }) => props.testID.slice(13))
+  await press('export-chart-asas')
+  for (const tab of [0, 1, 0]) await press(`set-tab-${tab}`)
+  expect(ticked()).toEqual(['fsas24', 'spas'])
+  await press('set-tab-1')
+  await run()
+  expect(decodeURI(shareAsync.mock.calls[0][0])).toMatch(/\/SPAS_\w+_朝の-round\.pdf$/)
+})
+
+test('a chart that was just fetched is not called cached, though the request for another gets no answer', async () => {
+  const pins = ['fsas48', 'awjp', 'awpn', ...PINS]
+  await start({ pro: true, pins }, '/export')
+  await run()
+  api.setFault('unreachable', /fsas48|awjp|awpn/)
+  await run()
+  expect(sharedIds()).toEqual(pins)
+  expect(screen.getByTestId('export-result')).not.toHaveTextContent(/ASAS|SPAS|FSAS24/)
+
+  api.setFault({ delayMs: 2000 })
+  await launch('/export')
+  expect(screen.getByTestId('export-chart-asas')).not.toHaveTextContent(/Cached/)
+  api.setFault('unreachable')
+  await launch('/export')
+  expect(screen.getByTestId('export-chart-asas')).toHaveTextContent(/Cached/)
+})
+
+test('the caption of an old chart says how old it was', async () => {
+  await start({ pins: ['fsas24'] }, '/export')
+  await run()
+  expect(sharedText()).not.toContain('when exported')
+  api.setFault('unreachable')
+  jest.setSystemTime(Date.parse(NOW) + 5 * DAY)
+  await launch('/export')
+  await run()
+  expect(sharedText()).toContain('Expired 4 days ago (when exported)')
 })

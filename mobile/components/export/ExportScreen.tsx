@@ -16,12 +16,11 @@ import { Heading } from '@/components/ui/Heading'
 import { Notice } from '@/components/ui/Notice'
 import { Screen } from '@/components/ui/Screen'
 import { readingColumn, space } from '@/constants/theme'
-import { useLatestIssues } from '@/lib/charts/issues'
 import type { Choice } from '@/lib/export/gather'
-import { useExporter, withoutMissing } from '@/lib/export/exporter'
+import { useExporter, withoutMissing, type Output } from '@/lib/export/exporter'
 import { useWords } from '@/lib/i18n/language'
 import { useReadablePins, useReadableSet } from '@/lib/pins/readable'
-import { shownSet } from '@/lib/pins/store'
+import { shownSet, useSets } from '@/lib/pins/store'
 import type { ExportFormat } from '@/lib/platform/shareTypes'
 
 import { ChoiceRow } from './ChoiceRow'
@@ -48,19 +47,23 @@ function ExportForm({ current }: { current?: Choice }): ReactNode {
   const pinned = useReadableSet(setId).map((chart): Choice => (chart === current?.chart ? current : { chart }))
   const choices = current && !pinned.includes(current) ? [current, ...pinned] : pinned
   const idsOf = (some: Choice[]): string[] => some.map(({ chart }) => chart.id)
-  const [tickedIds, setChosenIds] = useState<string[]>()
-  const chosenIds = tickedIds ?? idsOf(current ? [current] : choices)
-  const latest = useLatestIssues(idsOf(choices))
+  // Each set keeps its own ticks while another is shown.
+  const [ticksBySet, setTicksBySet] = useState<Record<string, string[]>>({})
+  const chosenIds = ticksBySet[setId] ?? idsOf(current ? [current] : choices)
+  const setChosenIds = (ids: string[]): void => setTicksBySet({ ...ticksBySet, [setId]: ids })
+  const setName = useSets().find(({ id }) => id === setId)?.name
   const [format, setFormat] = useState<ExportFormat>('pdf')
+  const [isPrinting, setIsPrinting] = useState(false)
   const exporter = useExporter()
   const chosen = choices.filter(({ chart }) => chosenIds.includes(chart.id))
   const isAllChosen = chosen.length === choices.length
   const toggle = (id: string): void =>
     setChosenIds(chosenIds.includes(id) ? chosenIds.filter((other) => other !== id) : [...chosenIds, id])
   const rest = withoutMissing(chosen, exporter.state)
-  function showSet(id: string): void {
-    setSetId(id)
-    setChosenIds(undefined)
+  function run(some: Choice[], output: Output): void {
+    setIsPrinting(output === 'print')
+    const isFromSet = some.every(({ chart }) => pinned.some((one) => one.chart === chart))
+    exporter.exportCharts(some, output, (isFromSet && setName) || undefined)
   }
 
   if (!current && !hasPins) {
@@ -79,21 +82,30 @@ function ExportForm({ current }: { current?: Choice }): ReactNode {
       <ExportStatus exporter={exporter}>
         {rest.length > 0 && (
           <Button
-            label={t('exporting.withoutThem', { number: rest.length })}
+            label={t(isPrinting ? 'exporting.printWithoutThem' : 'exporting.withoutThem', { number: rest.length })}
             testID="export-rest"
-            onPress={() => exporter.exportCharts(rest, format)}
+            onPress={() => run(rest, isPrinting ? 'print' : format)}
           />
         )}
       </ExportStatus>
-      <Button
-        kind="primary"
-        icon="share-outline"
-        label={t('exporting.run', { number: chosen.length })}
-        testID="export-run"
-        disabled={chosen.length === 0 || exporter.isBusy}
-        onPress={() => exporter.exportCharts(chosen, format)}
-        style={styles.run}
-      />
+      <View style={styles.buttons}>
+        <Button
+          icon="print-outline"
+          label={t('exporting.print')}
+          testID="export-print"
+          disabled={chosen.length === 0 || exporter.isBusy}
+          onPress={() => run(chosen, 'print')}
+        />
+        <Button
+          kind="primary"
+          icon="share-outline"
+          label={t('exporting.run', { number: chosen.length })}
+          testID="export-run"
+          disabled={chosen.length === 0 || exporter.isBusy}
+          onPress={() => run(chosen, format)}
+          style={styles.run}
+        />
+      </View>
     </View>
   )
   return (
@@ -119,13 +131,12 @@ function ExportForm({ current }: { current?: Choice }): ReactNode {
           onPress={() => setChosenIds(isAllChosen ? [] : idsOf(choices))}
         />
       </View>
-      <SetTabs chosenId={setId} onChoose={showSet} />
+      <SetTabs chosenId={setId} onChoose={setSetId} />
       <Card flush>
         {choices.map((choice) => (
           <ChoiceRow
             key={choice.chart.id}
             choice={choice}
-            latest={latest[choice.chart.id]}
             isChosen={chosen.includes(choice)}
             onToggle={() => toggle(choice.chart.id)}
           />
@@ -138,5 +149,6 @@ function ExportForm({ current }: { current?: Choice }): ReactNode {
 const styles = StyleSheet.create({
   listHead: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', marginBottom: -space.sm },
   footer: readingColumn,
-  run: { margin: space.lg, marginTop: space.sm },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, margin: space.lg, marginTop: space.sm },
+  run: { flexGrow: 1 },
 })

@@ -44,7 +44,7 @@ export function ExportStatus({ exporter: { state, cancel }, children }: Props): 
       <Account
         testID="export-result"
         headline={t(`exporting.outcome.${outcome}`, { number: fileCount })}
-        isProblem={outcome === 'failed'}
+        isProblem={outcome === 'failed' || outcome === 'canvasBlocked'}
         details={
           outcome === 'cancelled'
             ? []

@@ -54,7 +54,8 @@ function useIsMissing(path: string): boolean {
   useEffect(() => {
     files.exists(path).then(
       (isThere) => setMissingPath(isThere ? undefined : path),
-      () => setMissingPath(path),
+      // A failed read says nothing about the file.
+      () => undefined,
     )
   }, [path, isSyncing])
   return missingPath === path
@@ -95,6 +96,13 @@ function ReportDetail({ report }: { report: Report }): ReactNode {
           onPress={() => exporter.exportReport(report, format)}
         />
       ))}
+      <Action
+        icon="print-outline"
+        label={t('exporting.print')}
+        testID="report-print"
+        disabled={exporter.isBusy}
+        onPress={() => exporter.exportReport(report, 'print')}
+      />
       <Action
         icon="trash-outline"
         tone="danger"

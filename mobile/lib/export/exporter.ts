@@ -2,27 +2,41 @@
 import type { Report } from '@chart-viewer/core/reportRecord'
 import { useEffect, useRef, useState } from 'react'
 
+import { logFault } from '@/lib/feedback/log'
 import { words } from '@/lib/i18n/language'
+import { CanvasBlockedError } from '@/lib/platform/canvasBlocked'
+import { print } from '@/lib/platform/print'
 import { share } from '@/lib/platform/share'
 import type { Delivery, ExportFormat, OutgoingFile } from '@/lib/platform/shareTypes'
 
-import { chartFigure, fileStem, reportFigure, type Figure } from './figure'
+import { chartFigure, fileStem, reportFigure, safeWords, type Figure } from './figure'
 import { gather, type Choice, type Found, type Missing } from './gather'
-import { pagesOf, pngOf } from './layout'
+import { pagesOf, pngsOf } from './layout'
 import { pdfFile } from './pdfFile'
 
 export type ExportState =
   | { step: 'fetching' | 'making'; done: number; total: number }
   | { step: 'missing'; missing: Missing[]; found: Found[] }
-  | { step: 'ended'; outcome: Delivery | 'failed'; fileCount?: number; unchecked?: Found[] }
+  | { step: 'ended'; outcome: Delivery | 'failed' | 'canvasBlocked'; fileCount?: number; unchecked?: Found[] }
+
+/** Print takes the PDF. */
+export type Output = ExportFormat | 'print'
 
 interface Job {
-  format: ExportFormat
+  output: Output
+  /** The name of the set that the charts are from. */
+  setName?: string
   show: (state: ExportState) => void
   signal: AbortSignal
 }
 
-async function makeFiles(figures: Figure[], { format, show, signal }: Job): Promise<OutgoingFile[]> {
+async function pngFilesOf(figure: Figure): Promise<OutgoingFile[]> {
+  const stem = fileStem(figure.scene, figure.title)
+  const pngs = await pngsOf(figure)
+  return pngs.map((bytes, index) => ({ stem: index === 0 ? stem : `${stem}_${index + 1}`, format: 'png', bytes }))
+}
+
+async function makeFiles(figures: Figure[], { output, setName = '', show, signal }: Job): Promise<OutgoingFile[]> {
   async function eachFigure<T>(make: (figure: Figure) => Promise<T>): Promise<T[]> {
     const made: T[] = []
     for (const figure of figures) {
@@ -32,17 +46,17 @@ async function makeFiles(figures: Figure[], { format, show, signal }: Job): Prom
     }
     return made
   }
-  if (format === 'png')
-    return eachFigure(async (one) => ({ stem: fileStem(one.scene, one.title), format, bytes: await pngOf(one) }))
+  if (output === 'png') return (await eachFigure(pngFilesOf)).flat()
   const { scene, title } = figures[0]!
-  const stem = fileStem(scene, figures.length > 1 ? `${figures.length} charts` : title)
-  return [{ stem, format, bytes: pdfFile((await eachFigure(pagesOf)).flat()) }]
+  const stem = fileStem(scene, figures.length > 1 ? safeWords(setName) || `${figures.length} charts` : title)
+  return [{ stem, format: 'pdf', bytes: pdfFile((await eachFigure(pagesOf)).flat()) }]
 }
 
 async function deliver(figures: Figure[], job: Job, unchecked?: Found[]): Promise<void> {
   const outgoing = await makeFiles(figures, job)
   if (job.signal.aborted) return
-  job.show({ step: 'ended', outcome: await share(outgoing, job.signal), fileCount: outgoing.length, unchecked })
+  const outcome = await (job.output === 'print' ? print(outgoing[0]!, job.signal) : share(outgoing, job.signal))
+  job.show({ step: 'ended', outcome, fileCount: outgoing.length, unchecked })
 }
 
 async function sendCharts(choices: Choice[], job: Job): Promise<void> {
@@ -69,8 +83,8 @@ export function withoutMissing(chosen: Choice[], state: ExportState | null): Cho
 export interface Exporter {
   state: ExportState | null
   isBusy: boolean
-  exportCharts: (choices: Choice[], format: ExportFormat) => void
-  exportReport: (report: Report, format: ExportFormat) => void
+  exportCharts: (choices: Choice[], output: Output, setName?: string) => void
+  exportReport: (report: Report, output: Output) => void
   cancel: () => void
 }
 
@@ -79,19 +93,23 @@ export function useExporter(): Exporter {
   const running = useRef<AbortController>(null)
   useEffect(() => () => running.current?.abort(), [])
 
-  function start(format: ExportFormat, work: (job: Job) => Promise<void>): void {
+  function start(what: Pick<Job, 'output' | 'setName'>, work: (job: Job) => Promise<void>): void {
     running.current?.abort()
     running.current = new AbortController()
     const { signal } = running.current
     const show = (next: ExportState): void => void (signal.aborted || setState(next))
-    work({ format, show, signal }).catch(() => show({ step: 'ended', outcome: 'failed' }))
+    work({ ...what, show, signal }).catch((error: unknown) => {
+      if (!signal.aborted) logFault('export', error)
+      show({ step: 'ended', outcome: error instanceof CanvasBlockedError ? 'canvasBlocked' : 'failed' })
+    })
   }
 
   return {
     state,
     isBusy: state?.step === 'fetching' || state?.step === 'making',
-    exportCharts: (choices, format) => start(format, (job) => sendCharts(choices, job)),
-    exportReport: (report, format) => start(format, async (job) => deliver([await reportFigure(report, words())], job)),
+    exportCharts: (choices, output, setName) => start({ output, setName }, (job) => sendCharts(choices, job)),
+    exportReport: (report, output) =>
+      start({ output }, async (job) => deliver([await reportFigure(report, words())], job)),
     cancel() {
       running.current?.abort()
       setState({ step: 'ended', outcome: 'cancelled' })

@@ -1,7 +1,9 @@
 // One chart or report to export: its scene and ink, the caption that must travel with it, and its file's name.
-import { creditLine, isAssumedPair, toDigits } from '@chart-viewer/core'
+import { ageOf, creditLine, isAssumedPair, toDigits } from '@chart-viewer/core'
 import type { Report } from '@chart-viewer/core/reportRecord'
 
+import { serverNow } from '@/lib/charts/serverState'
+import { ageWords } from '@/lib/charts/wording'
 import type { Words } from '@/lib/i18n/language'
 import type { Paragraph } from '@/lib/ink/captureJob'
 import { inkTracer, type InkLine } from '@/lib/ink/lines'
@@ -20,10 +22,7 @@ export interface Figure {
   title?: string
 }
 
-/** Past this many lines a note runs on, so that a PNG keeps a size that readers can open. */
-const NOTE_LINES = 60
-
-function sceneCaption(scene: Scene, words: Words, isEdited: boolean, remark?: string): Paragraph[] {
+function sceneCaption(scene: Scene, words: Words, isEdited: boolean, remarks: Paragraph[]): Paragraph[] {
   const { t, language } = words
   const credits = new Set(chartsOfScene(scene).map((chart) => creditLine(chart, language, isEdited)))
   return [
@@ -32,29 +31,33 @@ function sceneCaption(scene: Scene, words: Words, isEdited: boolean, remark?: st
       { text: [time, ...details].join(' · ') },
     ]),
     ...(scene.demo ? [{ text: t('charts.demo'), isStrong: true }] : []),
-    ...[...(remark ? [remark] : []), ...credits, t('common.disclaimer.banner')].map((text) => ({ text })),
+    ...remarks,
+    ...[...credits, t('common.disclaimer.banner')].map((text) => ({ text })),
   ]
 }
 
-export function chartFigure({ image, isUnchecked }: Found, words: Words): Figure {
+export function chartFigure({ chart, image, isUnchecked }: Found, words: Words): Figure {
   const scene = plainScene(image)
-  const remark = isUnchecked ? words.t('exporting.unchecked') : undefined
-  return { scene, lines: [], caption: sceneCaption(scene, words, false, remark) }
+  const age = ageOf(chart, image.issue, serverNow())
+  const remarks = [
+    ...(age ? [{ text: words.t('exporting.ageAtExport', { age: ageWords(age, words) }), isStrong: true }] : []),
+    ...(isUnchecked ? [{ text: words.t('exporting.unchecked') }] : []),
+  ]
+  return { scene, lines: [], caption: sceneCaption(scene, words, false, remarks) }
 }
 
 export async function reportFigure(report: Report, words: Words): Promise<Figure> {
   const { title, overlayChartDefId: layerId } = report
   const scene = sceneOf(report)
-  const remark = layerId && isAssumedPair(report.chartDefId, layerId) ? words.t('overlay.assumed') : undefined
-  const rows = report.note.split(/\r?\n/)
-  const note = [...rows.slice(0, NOTE_LINES), rows.slice(NOTE_LINES).join(' ')].join('\n').trim()
+  const remarks = layerId && isAssumedPair(report.chartDefId, layerId) ? [{ text: words.t('overlay.assumed') }] : []
+  const note = report.note.replaceAll('\r\n', '\n').trim()
   return {
     scene,
     title,
     lines: inkTracer(scene.base)(await readStrokes(report.strokesUri)),
     caption: [
       { text: title, isStrong: true },
-      ...sceneCaption(scene, words, true, remark),
+      ...sceneCaption(scene, words, true, remarks),
       ...(note ? [{ text: `\n${note}` }] : []),
     ],
   }
@@ -63,7 +66,8 @@ export async function reportFigure(report: Report, words: Words): Promise<Figure
 /** At four bytes each, this leaves the whole name well inside 255. */
 const TITLE_CHARACTERS = 40
 
-const safeWords = (text: string): string =>
+/** The letters and digits of a title, which may leave nothing. */
+export const safeWords = (text: string): string =>
   [...text.normalize('NFKC').replace(/[^\p{L}\p{N}]+/gu, '-')].slice(0, TITLE_CHARACTERS).join('').replace(/^-|-$/g, '')
 
 /** Without its extension, in characters that every system takes: `ASAS_20260121T0000Z`, then any `detail`. */

@@ -1,10 +1,12 @@
 // Brings the chosen charts' pictures together, from the server or else the cache, and says which it could not get.
-import type { ChartDef } from '@chart-viewer/core'
+import { MINUTE, type ChartDef } from '@chart-viewer/core'
 import pLimit from 'p-limit'
 
 import { isUnanswered, toFailure, type FailureKind } from '@/lib/api/failure'
-import { findSheet, imagesOf, type ChartImage } from '@/lib/charts/cacheIndex'
+import { findImage, findSheet, imagesOf, type ChartImage } from '@/lib/charts/cacheIndex'
 import { fetchSheet } from '@/lib/charts/fetchSheet'
+import { knownIssuesOf } from '@/lib/charts/issueQuery'
+import { serverNow } from '@/lib/charts/serverState'
 import { verdictOn } from '@/lib/plan/access'
 import { files } from '@/lib/platform/files'
 
@@ -32,6 +34,13 @@ async function cachedSheet({ chart, time }: Choice): Promise<ChartImage | undefi
   return image && (await files.exists(image.localUri)) ? image : undefined
 }
 
+/** A sheet that the server named as the latest within the last minute needs no warning, whatever became of other charts. */
+function fromCache(choice: Choice, image: ChartImage): Found {
+  const { latest, heardAt = 0, failure } = knownIssuesOf(choice.chart.id)
+  const isConfirmed = !failure && serverNow() - heardAt < MINUTE && latest && findImage([image], latest, 'full')
+  return { ...choice, image, isUnchecked: !choice.time && !isConfirmed }
+}
+
 /** In the order chosen. A choice that has been found already is not sought again. */
 export function gather(choices: Choice[], onEach: () => void, signal: AbortSignal): Promise<(Found | Missing)[]> {
   const inTurn = pLimit(AT_ONCE)
@@ -43,13 +52,13 @@ export function gather(choices: Choice[], onEach: () => void, signal: AbortSigna
     if (signal.aborted) throw new Error('The export was cancelled')
     if (!verdictOn({ action: 'export', chartId: choice.chart.id }).allowed) return { ...choice, reason: 'locked' }
     const cached = await cachedSheet(choice)
-    if (cached && (choice.time || isServerSilent)) return { ...choice, image: cached, isUnchecked: !choice.time }
+    if (cached && (choice.time || isServerSilent)) return fromCache(choice, cached)
     try {
       return { ...choice, image: await fetchSheet(choice.chart, choice.time, signal), isUnchecked: false }
     } catch (error) {
       const { kind } = toFailure(error)
       isServerSilent ||= isUnanswered(kind)
-      return cached ? { ...choice, image: cached, isUnchecked: true } : { ...choice, reason: kind }
+      return cached ? fromCache(choice, cached) : { ...choice, reason: kind }
     }
   }
 

@@ -1,4 +1,4 @@
-// Lays a figure out: as one PNG, or on A4 pages turned to suit its chart.
+// Lays a figure out: as a PNG, or on A4 pages turned to suit its chart.
 import { inPlace } from '@chart-viewer/core'
 
 import { inkColors } from '@/constants/ink'
@@ -12,9 +12,19 @@ import type { Scene } from '@/lib/viewer/scene'
 import type { Figure } from './figure'
 import { imageFromJpeg, imageFromPng, type PdfPage } from './pdfFile'
 
-export function pngOf({ scene, lines, caption }: Figure): Promise<Uint8Array> {
+/** Keeps a PNG to a size that a phone can draw and a reader can open. */
+const ROWS_IN_PNG = 70
+
+/** One picture, and further ones only for the rest of a very long note. */
+export async function pngsOf({ scene, lines, caption }: Figure): Promise<Uint8Array[]> {
   const { width } = scene.base
-  return capture({ scene, lines, caption: layOutCaption(caption, width, Math.max(12, Math.round(width / 72))) })
+  const type = layOutCaption(caption, width, Math.max(12, Math.round(width / 72)))
+  const pngs: Uint8Array[] = []
+  for (const rows = [...type.rows]; rows.length > 0;) {
+    const part = withRows(type, rows.splice(0, ROWS_IN_PNG))
+    pngs.push(await capture(pngs.length === 0 ? { scene, lines, caption: part } : { caption: part }))
+  }
+  return pngs
 }
 
 // In points.

@@ -1,8 +1,7 @@
 // Flattens a job on a canvas: a browser's view capture has only the screen's pixels.
-import { compactPng } from '@chart-viewer/core/png'
-
 import { CAPTION_COLOR, inkColors } from '@/constants/ink'
 import { colors } from '@/constants/theme'
+import { encodeCanvas } from '@/lib/platform/canvas.web'
 import { files } from '@/lib/platform/files'
 import { stackOf, type Stacked } from '@/lib/reports/scene'
 
@@ -59,8 +58,5 @@ export async function capture(job: CaptureJob): Promise<Uint8Array> {
   for (const stacked of scene ? stackOf(scene) : []) await drawPicture(paper, stacked)
   drawInk(paper, lines)
   if (caption) drawCaption(paper, caption)
-  const type = format === 'png' ? 'image/png' : 'image/jpeg'
-  const bytes = new Uint8Array(await (await paper.canvas.convertToBlob({ type, quality: JPEG_QUALITY })).arrayBuffer())
-  // A picture with no caption is a report's render, which is kept. A phone leaves this slow step to sync.
-  return caption ? bytes : compactPng(bytes)
+  return encodeCanvas(paper.canvas, { type: format === 'png' ? 'image/png' : 'image/jpeg', quality: JPEG_QUALITY })
 }

@@ -1,6 +1,7 @@
 // Makes a small PNG of a stored picture, which the browser decodes, crops and scales off the main thread.
 import { boxInPixels, type Box, type Size } from '@chart-viewer/core'
 
+import { encodeCanvas } from './canvas.web'
 import { files } from './files'
 
 export async function shrinkPicture(
@@ -16,5 +17,5 @@ export async function shrinkPicture(
   })
   const canvas = new OffscreenCanvas(bitmap.width, bitmap.height)
   canvas.getContext('bitmaprenderer')!.transferFromImageBitmap(bitmap)
-  return new Uint8Array(await (await canvas.convertToBlob()).arrayBuffer())
+  return encodeCanvas(canvas)
 }

@@ -1,19 +1,14 @@
 // One file goes to the share sheet. It takes no more, so several go to a folder that the user picks.
-import { Directory, File, Paths } from 'expo-file-system'
+import { Directory } from 'expo-file-system'
 import { shareAsync } from 'expo-sharing'
 
+import { writeOutgoing } from './outgoingFile'
 import { MEDIA_TYPES, type Delivery, type OutgoingFile, type Share } from './shareTypes'
 
 const TYPE_IDENTIFIERS = { pdf: 'com.adobe.pdf', png: 'public.png' }
 
-async function offer({ stem, format, bytes }: OutgoingFile): Promise<Delivery> {
-  // The last export stays until the next: the app that took it may still be reading.
-  const folder = new Directory(Paths.cache, 'export')
-  if (folder.exists) folder.delete()
-  const file = new File(folder, `${stem}.${format}`)
-  file.create({ intermediates: true })
-  file.write(bytes)
-  await shareAsync(file.uri, { mimeType: MEDIA_TYPES[format], UTI: TYPE_IDENTIFIERS[format] })
+async function offer(file: OutgoingFile): Promise<Delivery> {
+  await shareAsync(writeOutgoing(file), { mimeType: MEDIA_TYPES[file.format], UTI: TYPE_IDENTIFIERS[file.format] })
   return 'offered'
 }
 

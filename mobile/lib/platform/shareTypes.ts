@@ -8,8 +8,10 @@ export interface OutgoingFile {
   bytes: Uint8Array
 }
 
-/** A share sheet closes without saying whether the file was taken, so `offered` is no success. */
-export type Delivery = 'offered' | 'saved' | 'downloaded' | 'cancelled'
+/** A share sheet or a print dialog may close without saying what became of the file, so `offered` and `printing` claim no success. */
+export type Delivery = 'offered' | 'saved' | 'downloaded' | 'printing' | 'downloadedToPrint' | 'cancelled'
 
 /** `signal` stops files that go one after another. A phone's sheet and picker have a Cancel of their own. */
 export type Share = (outgoing: OutgoingFile[], signal: AbortSignal) => Promise<Delivery>
+
+export type Print = (pdf: OutgoingFile, signal: AbortSignal) => Promise<Delivery>

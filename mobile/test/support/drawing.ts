@@ -1,6 +1,7 @@
 // Draws, saves and exports as a user does, with stand-ins for the phone's capture and share sheet.
 import { randomUUID } from 'node:crypto'
 
+import { labelledPng } from '@chart-viewer/stand-ins/fake-api'
 import { act, fireEvent, screen, within } from '@testing-library/react-native'
 import { File, Paths } from 'expo-file-system'
 import { Image } from 'expo-image'
@@ -50,7 +51,10 @@ beforeEach(() => {
       width: stage.parent.parent.props.style.at(-1).width * PixelRatio.get(),
     })
     if (format === 'jpg') return temporaryFile(Buffer.concat([JPEG_HEAD, Buffer.from(captured.at(-1).text)]))
-    return temporaryFile(new File(within(stage).UNSAFE_getAllByType(Image)[0].props.source.uri).bytesSync())
+    const [picture] = within(stage).UNSAFE_queryAllByType(Image)
+    return temporaryFile(
+      picture ? new File(picture.props.source.uri).bytesSync() : labelledPng({ width: 1, height: 1 }, 'caption'),
+    )
   })
 })
 
