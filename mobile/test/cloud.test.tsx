@@ -16,7 +16,7 @@ import { livingReports, reports } from '@/lib/reports/store'
 
 import { createDevice, newKey, picture, reportContent, strokesFile } from '../../e2e/support/syncDevice'
 import { api, launch, NOW, press, quit, seed, setNetworkHint, settle, start } from './support/app'
-import { edit, save } from './support/drawing'
+import { drawLine, edit, save } from './support/drawing'
 
 jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), openSettings: jest.fn(async () => {}) }))
 jest.mock('expo-location', () => ({
@@ -276,6 +276,66 @@ describe('cloud sync', () => {
     await launch('/settings')
     await press('sync-toggle')
     expect(await question()).toMatch(/If you turn sync on again/)
+    await launch('/settings')
+    await press('sync-delete')
+    await press('confirm-yes')
+    expect(await question()).toMatch(/If you sync with the same recovery code again/)
+  })
+
+  test.each(['online', 'offline'])('ink drawn here %s and a rename made elsewhere give one report', async (link) => {
+    await startSyncing()
+    const id = await saveReport('mine')
+    const other = otherDevice()
+    await other.sync()
+    await edit({ id })
+    await drawLine()
+    other.reports[id] = { ...other.reports[id], title: 'Renamed', updatedAt: NOW, syncState: 'local' }
+    await other.sync()
+    if (link === 'offline') api.setFault('unreachable')
+    await settle(61_000)
+    await save()
+    api.setFault(null)
+    await settle(61_000)
+    await other.sync()
+    expect([livingReports(), other.live()]).toMatchObject([[{ title: 'Renamed' }], [{ title: 'Renamed' }]])
+    expect(JSON.parse(Buffer.from(other.disk.get(other.reports[id].strokesUri)).toString())).toHaveLength(2)
+  })
+
+  test('fields that a later release added outlast a restart, a rename and an edit', async () => {
+    await startSyncing()
+    const other = otherDevice()
+    const later = { tags: ['typhoon'], base: { ...reportContent().base, projection: 'polar' } }
+    const pressed = [{ color: 'red', width: 2, tool: 'pen', points: [[0, 0]], pressure: [0.5] }]
+    const id = other.save(later, { strokes: Buffer.from(JSON.stringify(pressed)) })
+    await other.sync()
+    await settle(61_000)
+    await launch(`/report/${id}`)
+    await press('report-rename')
+    fireEvent.changeText(screen.getByTestId('report-title'), 'Renamed')
+    await press('report-save')
+    await edit({ id })
+    await drawLine()
+    await save()
+    await settle(61_000)
+    await other.sync()
+    expect([livingReports(), other.live()]).toMatchObject(Array(2).fill([{ ...later, title: 'Renamed' }]))
+    const strokes = JSON.parse(Buffer.from(other.disk.get(other.reports[id].strokesUri)).toString())
+    expect(strokes).toMatchObject([...pressed, { tool: 'pen' }])
+  })
+
+  test('files go to and from the network natively, never through base64 in JavaScript', async () => {
+    await startSyncing()
+    const other = otherDevice()
+    other.save({ note: 'theirs' })
+    await other.sync()
+    const calls = []
+    http.defaults.adapter = (config) => (calls.push(config), api.adapter(config))
+    const id = await saveReport('mine')
+    const [sent, fetched] = ['put', 'get'].map((verb) =>
+      calls.find(({ url, method }) => method === verb && url.endsWith('/render')),
+    )
+    expect(sent.dataUri).toBe(await files.uri(reports.getState()[id].renderUri))
+    expect(fetched.onPart).toBeDefined()
   })
 
   test('with sync off a report is not called synced, nor once it is on again, until the server says so', async () => {

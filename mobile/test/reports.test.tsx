@@ -9,6 +9,7 @@ import { Directory, File, Paths } from 'expo-file-system'
 import { router } from 'expo-router'
 
 import { clearCache } from '@/lib/charts/imageCache'
+import { log } from '@/lib/feedback/log'
 import { files } from '@/lib/platform/files'
 import { drafts } from '@/lib/reports/drafts'
 import { newPath, readStrokes, strokesFile } from '@/lib/reports/files'
@@ -220,6 +221,7 @@ describe('annotating', () => {
       expect(screen.getByTestId('report-save-failure')).toHaveTextContent(/could not be stored. Your drawing is kept/)
       expect([countReports(), await files.list('reports')]).toEqual([0, []])
     }
+    expect(log.getState().faults.map(({ where }) => where)).toEqual(['save', 'save', 'save'])
     await press('report-save')
     await letStageLoad()
     expect(await readStrokes(living()[0].strokesUri)).toHaveLength(1)
@@ -372,6 +374,22 @@ describe('reports', () => {
     expect(copy).toMatchObject({ title: 'Front (conflict copy)', syncState: 'conflict' })
     expect([(await readStrokes(theirs.strokesUri)).length, (await readStrokes(copy.strokesUri)).length]).toEqual([1, 2])
     expect((await files.list('reports')).sort()).toEqual([...pathsOf(theirs), ...pathsOf(copy)].sort())
+    await launch('/reports')
+    expect(screen.getByTestId(`report-row-${theirs.id}`)).toHaveTextContent(/Newer version, changed 21 Jan 2026 08:00/)
+    expect(screen.getByTestId(`report-row-${copy.id}`)).toHaveTextContent(/Older version, changed 21 Jan 2026 07:00/)
+  })
+
+  test('a new note, saved after new ink has arrived, gives one report with both', async () => {
+    const report = await makeReport()
+    await edit(report)
+    await press('ink-save')
+    type('report-note', 'Deepening')
+    const theirs = { ...report, strokesUri: newPath('reports', 'strokes.json'), updatedAt: '2026-01-21T08:00:00.000Z' }
+    await replaceStrokes(theirs.strokesUri, [{ color: 'blue', width: 1, tool: 'pen', points: [[0, 0]] }])
+    await act(() => reports.put(report.id, theirs))
+    await press('report-save')
+    await letStageLoad()
+    expect(living()).toMatchObject([{ id: report.id, note: 'Deepening', strokesUri: theirs.strokesUri }])
   })
 
   test('an edit outlives a deletion that arrived meanwhile', async () => {
@@ -432,8 +450,9 @@ describe('reports', () => {
       await leave(newPath('reports', `${report.id}-strokes.json`)),
       await leave(newPath('reports', `${randomUUID()}-base.png.part`)),
       await leave(newPath('drafts', `${randomUUID()}-base.png`)),
+      await leave(`${draft.strokesUri}.part`),
     ]
-    const needed = [...pathsOf(report), ...pathsOf(draft), await leave(`${draft.strokesUri}.part`)]
+    const needed = [...pathsOf(report), ...pathsOf(draft)]
     await launch('/reports')
     expect(await stored()).toEqual([...needed, ...orphans].sort())
 

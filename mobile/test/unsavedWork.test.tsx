@@ -87,6 +87,85 @@ test('a rename while an edit waits gives one report, with the new title and the 
   expect(screen.queryByTestId('report-edit-waiting')).toBeNull()
 })
 
+test('deleting a report says that its kept edit goes too', async () => {
+  const report = await makeReport()
+  await edit(report)
+  await drawLine(300)
+  await launch(`/report/${report.id}`)
+  await press('report-delete')
+  expect(screen.getByText(/Its unsaved edit will be deleted with it/)).toBeTruthy()
+})
+
+test('a kept drawing is listed under the title typed for it', async () => {
+  await annotate()
+  await drawLine()
+  await launch('/reports')
+  expect(screen.getByText('Unsaved drawing')).toBeTruthy()
+  await press('unsaved-drawing')
+  await press('ink-save')
+  type('report-title', '寒冷前線')
+  await launch('/reports')
+  expect(screen.getByText('Unsaved drawing “寒冷前線”')).toBeTruthy()
+})
+
+test('while reads fail, a kept drawing and a report are not called lost, and they open afterwards', async () => {
+  const report = await makeReport()
+  await edit(report)
+  await drawLine(300)
+  await quit()
+  const failing = ['read', 'exists', 'list'].map((call) =>
+    spyOn(files, call).mockRejectedValue(new Error('No connection')),
+  )
+  jest.setSystemTime(Date.parse(NOW) + 2 * DAY)
+  await launch(`/report/${report.id}`)
+  expect(screen.queryByTestId('report-missing')).toBeNull()
+  await press('report-edit')
+  expect(screen.getByText(/keeps trying/)).toBeTruthy()
+  for (const spy of failing) spy.mockRestore()
+  await settle(3000)
+  await layOutPanes()
+  expect([lineCount(), (await files.list('reports')).length]).toEqual([2, 4])
+})
+
+test('a lapsed user with 11 reports is told that 7 must go, and then how many are left', async () => {
+  await annotate({ values: records(11) })
+  await drawLine()
+  await press('ink-save')
+  expect(screen.getByTestId('paywall-reports')).toHaveTextContent('Delete 7 reports to make room')
+  await press('paywall-reports')
+  await deleteFirstReport()
+  expect(screen.getByTestId('reports-no-room')).toHaveTextContent(
+    /Reports to delete before a new drawing can be saved: 6/,
+  )
+})
+
+test.each([
+  ['stays that of the first touch, as on Android', PointerType.STYLUS],
+  ['becomes the palm’s, as it may on iOS', PointerType.TOUCH],
+])('a stylus line goes on under a palm, and the chart holds still, when the gesture’s kind %s', async (_, kind) => {
+  await annotate()
+  const [ink, zoom] = ['ink-pan', 'zoom-pan'].map((id) => getByGestureTestId(id).handlers)
+  const tip = (x) => ({ id: 0, x, y: 250 })
+  const palm = (x) => ({ id: 1, x, y: 330 })
+  function touch(name, pointerType, changed, all) {
+    const event = { changedTouches: changed, allTouches: all, numberOfTouches: all.length, pointerType }
+    for (const handlers of [zoom, ink]) handlers[name]?.(event)
+    const middle = (axis) => all.reduce((sum, one) => sum + one[axis], 0) / all.length
+    return { x: middle('x'), y: middle('y'), numberOfPointers: all.length, pointerType }
+  }
+  act(() => {
+    ink.onBegin(touch('onTouchesDown', PointerType.STYLUS, [tip(39)], [tip(39)]))
+    touch('onTouchesDown', kind, [palm(60)], [tip(39), palm(60)])
+    ink.onUpdate(touch('onTouchesMove', kind, [tip(195), palm(380)], [tip(195), palm(380)]))
+    touch('onTouchesUp', kind, [palm(380)], [tip(195)])
+    ink.onUpdate(touch('onTouchesMove', kind, [tip(351)], [tip(351)]))
+    ink.onFinalize(touch('onTouchesUp', kind, [tip(351)], [tip(351)]))
+  })
+  await save()
+  const strokes = await readStrokes(living()[0].strokesUri)
+  expect(strokes.map(({ points }) => points.join(' '))).toEqual(['0.1,0.5 0.5,0.5 0.9,0.5'])
+})
+
 test('files are not swept when no record is there at all', async () => {
   const report = await makeReport()
   await quit()

@@ -1,6 +1,6 @@
 // Annotate. It draws on the draft's own copy of the chart, so it works whole offline.
 import { useLocalSearchParams } from 'expo-router'
-import { useMemo, useState, type ReactNode } from 'react'
+import { useState, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { BrowseButton } from '@/components/shell/BrowseButton'
@@ -13,10 +13,12 @@ import { ChartLayout } from '@/components/viewer/ChartLayout'
 import { space } from '@/constants/theme'
 import { confirm } from '@/lib/feedback/confirm'
 import { useWords } from '@/lib/i18n/language'
-import { useEditor, type Editor } from '@/lib/ink/editor'
+import type { Editor } from '@/lib/ink/editor'
+import { useEditor } from '@/lib/ink/useEditor'
 import { verdictOn, withAccess } from '@/lib/plan/access'
 import { discardDraft, drafts, type Draft } from '@/lib/reports/drafts'
 import { sceneOf } from '@/lib/reports/scene'
+import { reports } from '@/lib/reports/store'
 import { goBack } from '@/lib/shell/navigation'
 import { noteFailedWrite } from '@/lib/storage/disk'
 
@@ -28,11 +30,15 @@ import { SaveDialog } from './SaveDialog'
 import { SceneCaption, SceneCredit } from './SceneCaption'
 
 export function AnnotateScreen(): ReactNode {
-  const { t } = useWords()
   const { draft: id } = useLocalSearchParams<{ draft?: string }>()
-  // Read once: from here on the editor is ahead of the record.
-  const draft = useMemo(() => Object.values(drafts.getState()).find((one) => one.id === id), [id])
-  if (draft) return <OpenDraft key={draft.id} draft={draft} />
+  return <Annotate key={id} id={id} />
+}
+
+function Annotate({ id }: { id: string | undefined }): ReactNode {
+  const { t } = useWords()
+  // Read once: from here on the editor follows the record.
+  const [draft] = useState(() => Object.values(drafts.getState()).find((one) => one.id === id))
+  if (draft) return <OpenDraft draft={draft} />
   return (
     <Screen title={t('ink.annotate')}>
       <Notice icon="brush-outline" title={t('ink.gone')}>
@@ -55,7 +61,11 @@ function OpenDraft({ draft }: { draft: Draft }): ReactNode {
       {editor === 'loading' ? (
         <Skeleton style={styles.skeleton} />
       ) : (
-        <Notice icon="alert-circle-outline" title={t('ink.unreadable')}>
+        <Notice
+          icon="alert-circle-outline"
+          title={t('ink.unreadable')}
+          message={editor === 'unreadable' ? t('ink.retrying') : undefined}
+        >
           <Button kind="danger" label={t('ink.discard')} onPress={discard} />
         </Notice>
       )}
@@ -65,12 +75,13 @@ function OpenDraft({ draft }: { draft: Draft }): ReactNode {
 
 function Workspace({ editor }: { editor: Editor }): ReactNode {
   const { t } = useWords()
-  const scene = useMemo(() => sceneOf(editor.draft), [editor])
+  const scene = sceneOf(editor.draft)
   const [isNaming, setIsNaming] = useState(false)
 
   /** Shows the form if the plan has room, and otherwise the Paywall. A report that exists needs no room. */
   function askToSave(): boolean {
-    const isAllowed = editor.draft.basedOn !== null || verdictOn({ action: 'saveReport' }).allowed
+    const exists = editor.draft.basedOn !== null || editor.draft.id in reports.getState()
+    const isAllowed = exists || verdictOn({ action: 'saveReport' }).allowed
     setIsNaming(isAllowed)
     if (!isAllowed) withAccess({ action: 'saveReport' }, () => setIsNaming(true))
     return isAllowed

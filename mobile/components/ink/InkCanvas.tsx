@@ -28,6 +28,7 @@ export function InkCanvas({ editor, scene }: { editor: Editor; scene: Scene }): 
   const { t, language } = useWords()
   const zoom = useHandedZoom(scene.base)
   const [live] = useState(() => createStore<Stroke | null>(() => null))
+  // The hand and the tracer below hold state, so each must be made once.
   const hand = useMemo(() => {
     const add = (stroke: Stroke): unknown =>
       editor.add(stroke) || showToast(words().t('ink.full', { limit: POINT_LIMIT }))
@@ -68,7 +69,7 @@ function PaneInk({ editor, live, picture, zoom, stage }: PaneProps): ReactNode {
   )
   const strokes = useStore(editor, (state) => state.strokes)
   const trace = useMemo(() => inkTracer(picture), [picture])
-  const lines = useMemo(() => trace(strokes), [trace, strokes])
+  const lines = trace(strokes)
   const from = pictureAt(view, stage, { x: 0, y: 0 })
   const to = pictureAt(view, stage, { x: stage.pane.width, y: stage.pane.height })
   const { width, height } = picture

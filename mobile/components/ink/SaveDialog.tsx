@@ -5,7 +5,6 @@ import { useStore } from 'zustand'
 import { showToast } from '@/lib/feedback/toast'
 import { useWords } from '@/lib/i18n/language'
 import type { Editor } from '@/lib/ink/editor'
-import { saveDrawing } from '@/lib/ink/save'
 import { openReport } from '@/lib/reports/actions'
 import { goBack } from '@/lib/shell/navigation'
 
@@ -24,10 +23,9 @@ export function SaveDialog({ editor, checkAccess, onClose }: Props): ReactNode {
 
   async function save(): Promise<string | undefined> {
     if (!checkAccess()) return
-    const outcome = await saveDrawing(editor.draft, drawing)
+    const outcome = await editor.save()
     if ('failure' in outcome) return t(`ink.${outcome.failure}`)
     const { id, title } = outcome.report
-    await editor.close()
     onClose()
     goBack()
     showToast(id === editor.draft.id ? t('ink.saved') : t('ink.savedAsCopy', { title }), {

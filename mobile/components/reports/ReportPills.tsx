@@ -1,4 +1,5 @@
-// Where a report stands: with the cloud, and with an edit that has not been saved.
+// Where a report stands: with the cloud, with a conflict's other side, and with an edit that has not been saved.
+import { formatTimeWithYear } from '@chart-viewer/core'
 import type { Report } from '@chart-viewer/core/reportRecord'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
@@ -7,9 +8,11 @@ import { useStore } from 'zustand'
 import { DemoPill } from '@/components/ui/DemoPill'
 import type { IconName } from '@/components/ui/Icon'
 import { Pill } from '@/components/ui/Pill'
+import { Text } from '@/components/ui/Text'
 import { space, type Tone } from '@/constants/theme'
 import { useWords } from '@/lib/i18n/language'
 import { drafts } from '@/lib/reports/drafts'
+import { reports, versionOf } from '@/lib/reports/store'
 import { useSyncState } from '@/lib/sync/actions'
 
 const LOOKS: Record<Report['syncState'], { icon: IconName; tone: Tone }> = {
@@ -20,16 +23,25 @@ const LOOKS: Record<Report['syncState'], { icon: IconName; tone: Tone }> = {
 }
 
 export function ReportPills({ report }: { report: Report }): ReactNode {
-  const { t } = useWords()
+  const { t, language } = useWords()
   const state = useSyncState(report)
   const hasEdit = useStore(drafts, (all) => all[report.id]?.isUnsaved)
+  const version = useStore(reports, (all) => versionOf(report, all))
   return (
     <View style={styles.pills}>
       <Pill testID="report-sync" label={t(`reports.syncState.${state}`)} {...LOOKS[state]} />
       {hasEdit && <Pill testID="report-edit-waiting" icon="brush" tone="warning" label={t('reports.editWaiting')} />}
       {report.demo && <DemoPill />}
+      {version && (
+        <Text size="micro" tone="warning" testID="report-version" style={styles.version}>
+          {t(`reports.version.${version}`, { time: formatTimeWithYear(report.updatedAt, language) })}
+        </Text>
+      )}
     </View>
   )
 }
 
-const styles = StyleSheet.create({ pills: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs, marginTop: 2 } })
+const styles = StyleSheet.create({
+  pills: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs, marginTop: 2 },
+  version: { width: '100%' },
+})

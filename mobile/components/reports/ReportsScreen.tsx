@@ -1,6 +1,6 @@
 // The Reports tab: unsaved drawings, then reports, newest first. It works whole offline.
 import { useFocusEffect } from 'expo-router'
-import { useMemo, type ReactNode } from 'react'
+import type { ReactNode } from 'react'
 import { FlatList, StyleSheet } from 'react-native'
 import { useStore } from 'zustand'
 
@@ -10,12 +10,13 @@ import { Notice } from '@/components/ui/Notice'
 import { Row } from '@/components/ui/Row'
 import { Screen } from '@/components/ui/Screen'
 import { readingColumn, space } from '@/constants/theme'
-import { useWords } from '@/lib/i18n/language'
+import { useWords, type Words } from '@/lib/i18n/language'
 import { resumeDraft } from '@/lib/ink/start'
-import { caughtUp, drafts, unsavedDrafts } from '@/lib/reports/drafts'
+import { useReportsToDelete } from '@/lib/plan/access'
+import { caughtUp, drafts, unsavedDrafts, type Draft } from '@/lib/reports/drafts'
 import { sceneOf } from '@/lib/reports/scene'
 import { livingReports, reports } from '@/lib/reports/store'
-import { sceneSummary } from '@/lib/reports/wording'
+import { offeredTitle, sceneSummary } from '@/lib/reports/wording'
 import { requestSync, syncStatus } from '@/lib/sync/runner'
 
 import { ReportRow } from './ReportRow'
@@ -24,10 +25,7 @@ export function ReportsScreen(): ReactNode {
   const { t } = useWords()
   useFocusEffect(requestSync)
   const records = useStore(reports)
-  const listed = useMemo(
-    () => livingReports(records).sort((a, b) => (a.createdAt + a.id < b.createdAt + b.id ? 1 : -1)),
-    [records],
-  )
+  const listed = livingReports(records).sort((a, b) => (a.createdAt + a.id < b.createdAt + b.id ? 1 : -1))
   return (
     <Screen title={t('common.reports')}>
       <FlatList
@@ -44,10 +42,19 @@ export function ReportsScreen(): ReactNode {
   )
 }
 
+function draftName(draft: Draft, words: Words): string {
+  const title = draft.title.trim()
+  if (draft.basedOn) return words.t('ink.unsavedEdit', { title })
+  const isTyped = title !== '' && title !== offeredTitle(sceneOf(draft), words)
+  return isTyped ? words.t('ink.unsavedNamed', { title }) : words.t('ink.unsaved')
+}
+
 /** What is not in the list yet: drawings that were left unsaved, and reports that need a later release. */
 function Waiting(): ReactNode {
   const words = useWords()
-  const unsaved = unsavedDrafts(useStore(drafts)).map(caughtUp)
+  const records = useStore(reports)
+  const unsaved = unsavedDrafts(useStore(drafts)).map((draft) => caughtUp(draft, records))
+  const toDelete = useReportsToDelete()
   const needsUpdate = useStore(syncStatus, ({ outcome }) => outcome === 'needsUpdate')
   if (unsaved.length === 0 && !needsUpdate) return null
   return (
@@ -60,12 +67,15 @@ function Waiting(): ReactNode {
             key={draft.id}
             icon="brush"
             testID="unsaved-drawing"
-            title={draft.basedOn ? words.t('ink.unsavedEdit', { title: draft.title }) : words.t('ink.unsaved')}
+            title={draftName(draft, words)}
             subtitle={`${name}\n${time}`}
             onPress={() => resumeDraft(draft.id)}
           />
         )
       })}
+      {toDelete > 0 && unsaved.some(({ basedOn }) => !basedOn) && (
+        <Row icon="lock-closed" testID="reports-no-room" title={words.t('reports.noRoom', { number: toDelete })} />
+      )}
     </Card>
   )
 }

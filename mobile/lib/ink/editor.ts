@@ -1,21 +1,29 @@
-// One open drawing: its strokes, history and words, written through to its draft as they change.
+// One open drawing: its strokes, history and words. They are written through to its draft, which other tabs may share.
 import { POINT_LIMIT, pointCount, toIso, type Stroke } from '@chart-viewer/core'
-import pLimit from 'p-limit'
-import { useEffect, useState } from 'react'
 import { createStore } from 'zustand'
 
-import { files } from '@/lib/platform/files'
-import { caughtUp, discardDraft, drafts, type Draft } from '@/lib/reports/drafts'
-import { readStrokes, strokesFile } from '@/lib/reports/files'
-import { holdForEditing } from '@/lib/reports/store'
+import {
+  basisIn,
+  caughtUp,
+  drafts,
+  readCharts,
+  removeDraft,
+  withDraftsLocked,
+  writeDraft,
+  type ChartBytes,
+  type Draft,
+} from '@/lib/reports/drafts'
+import { readStrokes } from '@/lib/reports/files'
+import { sceneOf } from '@/lib/reports/scene'
+import { reports } from '@/lib/reports/store'
 import type { ReportText } from '@/lib/reports/wording'
 import { noteFailedWrite } from '@/lib/storage/disk'
 import type { ReadableStore } from '@/lib/storage/storedValue'
 
-import { pen } from './pen'
-import { withdrawOffer } from './recovery'
+import { areSameStrokes, beginsWith, mergeStrokes } from './mergeStrokes'
+import { failureOf, saveDrawing, type SaveOutcome } from './save'
 
-export interface Drawing extends ReportText {
+interface Drawing extends ReportText {
   strokes: Stroke[]
 }
 
@@ -25,59 +33,150 @@ interface EditorState extends Drawing {
 }
 
 export interface Editor extends ReadableStore<EditorState> {
+  /** As it was when it was opened. */
   draft: Draft
   /** False if the drawing has no room for it. */
   add: (stroke: Stroke) => boolean
   undo: () => void
   redo: () => void
   write: (text: Partial<ReportText>) => void
-  /** Writes the draft again if the last write was refused, and resolves to whether all of it is on disk. */
+  /** Takes in what another tab has stored, and writes again what the disk refused. */
+  refresh: () => Promise<unknown>
+  /** Resolves to whether the whole drawing is on disk as a draft. */
   flush: () => Promise<boolean>
-  /** Drops the draft, once it is saved or given up. */
+  /** Closes the editor if it succeeds. */
+  save: () => Promise<SaveOutcome>
+  /** Drops the draft, unless another tab has changed it since this one last showed it. */
   close: () => Promise<void>
 }
 
-async function openEditor(draft: Draft): Promise<Editor> {
-  const opened: Drawing = { title: draft.title, note: draft.note, strokes: await readStrokes(draft.strokesUri) }
-  const { setState, ...store } = createStore<EditorState>(() => ({ ...opened, undone: [], isUnsaved: draft.isUnsaved }))
-  const inTurn = pLimit(1)
-  let written = opened.strokes
+/** A draft with its strokes read. */
+interface Loaded extends Drawing {
+  draft: Draft
+}
+
+const load = (draft: Draft, strokes: Stroke[]): Loaded => ({ draft, strokes, title: draft.title, note: draft.note })
+
+const mergeDrawings = (base: Drawing, ours: Drawing, theirs: Drawing): Drawing => ({
+  strokes: mergeStrokes(base.strokes, ours.strokes, theirs.strokes),
+  title: ours.title === base.title ? theirs.title : ours.title,
+  note: ours.note === base.note ? theirs.note : ours.note,
+})
+
+const isSameDrawing = (a: Drawing, b: Drawing): boolean =>
+  a.title === b.title && a.note === b.note && areSameStrokes(a.strokes, b.strokes)
+
+/** What became of a draft that another tab has removed: the report that it was saved as, or else it stands as it was. */
+async function afterRemoval(last: Loaded): Promise<Loaded> {
+  const report = reports.getState()[last.draft.id]
+  if (report?.deleted !== false || report.updatedAt === last.draft.basedOn) return last
+  const strokes = await readStrokes(report.strokesUri)
+  if (!beginsWith(strokes, last.strokes)) return last
+  const { title, note, createdAt } = report
+  return load(
+    { ...last.draft, ...basisIn(report), title, note, createdAt, isUnsaved: false, hasNewInk: false },
+    strokes,
+  )
+}
+
+function createEditor(first: Loaded, record: Draft | undefined, charts: ChartBytes): Editor {
+  const { id } = first.draft
+  const { draft: _draft, ...drawing } = first
+  const { setState, ...store } = createStore<EditorState>(() => ({
+    ...drawing,
+    undone: [],
+    isUnsaved: first.draft.isUnsaved,
+  }))
+  /** The drawing as this tab last read or wrote it. Whatever differs in the store is this tab's, and not yet written. */
+  let stored = first
+  /** What this tab's changes started from. Undoing them all leaves nothing to save, if there was nothing then. */
+  let start = first
+  /** The record that `stored` came from. */
+  let seen = record
   let isFailing = false
   let isQueued = false
   let isClosed = false
 
-  async function keep(): Promise<void> {
-    isQueued = false
-    const { strokes, title, note, isUnsaved } = store.getState()
+  const hasChanged = (now: Drawing): boolean => start.draft.isUnsaved || !isSameDrawing(now, start)
+
+  const draftOf = ({ strokes, title, note, isUnsaved }: EditorState): Draft => ({
+    ...stored.draft,
+    title,
+    note,
+    isUnsaved,
+    hasNewInk: start.draft.hasNewInk !== false || !areSameStrokes(strokes, start.strokes),
+    updatedAt: toIso(Date.now()),
+  })
+
+  async function takeInOtherTabs(): Promise<void> {
+    const current = drafts.getState()[id]
+    if (current === seen) return
+    const hasSameInk = current?.strokesUri === stored.draft.strokesUri
+    const theirs = current
+      ? load(caughtUp(current), hasSameInk ? stored.strokes : await readStrokes(current.strokesUri))
+      : await afterRemoval(stored)
+    const merged = mergeDrawings(stored, store.getState(), theirs)
+    // Redo would put an eraser after strokes that it never passed over.
+    const undone = theirs.strokes === stored.strokes ? store.getState().undone : []
+    ;[stored, start, seen] = [theirs, theirs, current]
+    setState({ ...merged, undone, isUnsaved: hasChanged(merged) })
+  }
+
+  async function writeChanges(mustExist: boolean): Promise<void> {
+    const now = store.getState()
+    if (isSameDrawing(now, stored) && (seen || !mustExist)) return
+    seen = await writeDraft(seen, draftOf(now), seen && now.strokes === stored.strokes ? null : now.strokes, charts)
+    stored = load(seen, now.strokes)
+  }
+
+  /** Resolves to whether it succeeded. With `mustExist` it writes the draft back even if another tab has removed it. */
+  async function keep(mustExist = false): Promise<boolean> {
     try {
-      if (strokes !== written) await files.write(draft.strokesUri, strokesFile(strokes))
-      written = strokes
-      await drafts.put(draft.id, { ...draft, title, note, isUnsaved, updatedAt: toIso(Date.now()) })
+      await withDraftsLocked(async () => {
+        isQueued = false
+        if (isClosed) return
+        await takeInOtherTabs()
+        await writeChanges(mustExist)
+      })
       isFailing = false
     } catch {
       if (!isFailing) noteFailedWrite()
       isFailing = true
+      isQueued = false
     }
-  }
-
-  function keepSoon(): void {
-    // A write that is still waiting will take the latest state with it.
-    if (isQueued) return
-    isQueued = true
-    void inTurn(keep)
+    return !isFailing
   }
 
   function change(changes: Partial<EditorState>): void {
     if (isClosed) return
-    const { strokes, title, note } = { ...store.getState(), ...changes }
-    const isAsOpened = strokes.at(-1) === opened.strokes.at(-1) && title === opened.title && note === opened.note
-    setState({ ...changes, isUnsaved: draft.isUnsaved || !isAsOpened })
-    keepSoon()
+    setState({ ...changes, isUnsaved: hasChanged({ ...store.getState(), ...changes }) })
+    // A write that is still waiting will take the latest state with it.
+    if (!isQueued) void keep()
+    isQueued = true
+  }
+
+  async function save(): Promise<SaveOutcome> {
+    // The lock is held throughout, so that no other tab removes the draft's chart, or adds a stroke that is then dropped.
+    const saving = withDraftsLocked(async () => {
+      await takeInOtherTabs()
+      if (!seen) await writeChanges(true)
+      const outcome = await saveDrawing(draftOf(store.getState()), store.getState().strokes)
+      if ('failure' in outcome) return outcome
+      stop()
+      await removeDraft(id).catch(noteFailedWrite)
+      return outcome
+    })
+    return saving.catch((error: unknown) => failureOf(error, 'notStored'))
+  }
+
+  function stop(): void {
+    isClosed = true
+    setState({ isUnsaved: false })
   }
 
   return {
     ...store,
-    draft,
+    draft: first.draft,
     add(stroke) {
       const strokes = [...store.getState().strokes, stroke]
       const hasRoom = pointCount(strokes) <= POINT_LIMIT
@@ -93,36 +192,24 @@ async function openEditor(draft: Draft): Promise<Editor> {
       change({ strokes: [...strokes, ...undone.slice(-1)], undone: undone.slice(0, -1) })
     },
     write: change,
-    flush: () =>
-      inTurn(async () => {
-        if (isFailing && !isClosed) await keep()
-        return !isFailing
-      }),
+    refresh: async () => (isFailing || drafts.getState()[id] !== seen) && keep(),
+    flush: () => keep(true),
+    save,
     close() {
-      isClosed = true
-      setState({ isUnsaved: false })
-      return inTurn(discardDraft, draft.id).catch(noteFailedWrite)
+      stop()
+      return withDraftsLocked(async () => {
+        if (drafts.getState()[id] === seen) await removeDraft(id)
+      }).catch(noteFailedWrite)
     },
   }
 }
 
-const RETRY_EVERY = 5000
-
-/** Opens a draft for as long as a screen shows it. */
-export function useEditor(draft: Draft): Editor | 'loading' | 'unreadable' {
-  const [editor, setEditor] = useState<Editor | 'loading' | 'unreadable'>('loading')
-  useEffect(() => {
-    const release = holdForEditing(draft.id)
-    pen.setState({ tool: 'pen' })
-    openEditor(caughtUp(draft))
-      .then(setEditor, () => setEditor('unreadable'))
-      .finally(withdrawOffer)
-    return release
-  }, [draft])
-  useEffect(() => {
-    if (typeof editor !== 'object') return
-    const timer = setInterval(editor.flush, RETRY_EVERY)
-    return () => clearInterval(timer)
-  }, [editor])
-  return editor
-}
+/** Rejects if the draft or its chart cannot be read. */
+export const openEditor = (asked: Draft): Promise<Editor> =>
+  withDraftsLocked(async () => {
+    const record = drafts.getState()[asked.id]
+    const draft = caughtUp(record ?? asked)
+    // Kept in memory, to write the draft again if another tab removes it.
+    const charts = await readCharts(sceneOf(draft))
+    return createEditor(load(draft, await readStrokes(draft.strokesUri)), record, charts)
+  })

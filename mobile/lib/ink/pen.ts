@@ -1,6 +1,7 @@
 // The pen in hand, and how the path of a finger or a stylus becomes strokes.
 import { clamp, type Box, type Point, type Stroke } from '@chart-viewer/core'
-import { Gesture, PointerType, State, type GestureType } from 'react-native-gesture-handler'
+import { Gesture, PointerType, State, type GestureTouchEvent, type GestureType } from 'react-native-gesture-handler'
+import { makeMutable, type SharedValue } from 'react-native-reanimated'
 import { createStore, type StoreApi } from 'zustand'
 
 import type { Zoom } from '@/lib/viewer/useZoom'
@@ -40,7 +41,11 @@ function exitFrom(box: Box, inside: Point, outside: Point): Point {
 /** In the pane's points. */
 export type Touch = Point & { numberOfPointers: number; pointerType: PointerType; state?: State }
 
+type Touches = Pick<GestureTouchEvent, 'changedTouches' | 'numberOfTouches' | 'pointerType'>
+
 export interface Hand {
+  /** The chart holds still meanwhile, whatever else touches it. */
+  isStylusDown: SharedValue<boolean>
   /** The gesture for a pane of this size. */
   gestureOn: (stage: Stage) => GestureType
   begin: (touch: Touch) => void
@@ -53,8 +58,13 @@ export function drawingHand(zoom: Zoom, live: StoreApi<Stroke | null>, onStroke:
   let stage: Stage
   let holder: 'stylus' | 'finger' | null = null
   let last: Point
+  /** On a phone, the touch that is the stylus. The gesture has one kind for all its touches, and gives their middle. */
+  let stylusId: number | null = null
 
-  const kindOf = ({ pointerType }: Touch): typeof holder => (pointerType === PointerType.STYLUS ? 'stylus' : 'finger')
+  const isStylusDown = makeMutable(false)
+
+  const kindOf = ({ pointerType }: Pick<Touch, 'pointerType'>): typeof holder =>
+    pointerType === PointerType.STYLUS ? 'stylus' : 'finger'
 
   const inView = (margin: number): Box => boxInView(zoom.get(), stage, margin)
 
@@ -86,15 +96,21 @@ export function drawingHand(zoom: Zoom, live: StoreApi<Stroke | null>, onStroke:
     if (!isInView) endStroke()
   }
 
-  function yieldToPinch(): void {
-    endStroke((live.getState()?.points.length ?? 0) >= PINCH_POINTS)
+  function letGo(isKept: boolean): void {
+    endStroke(isKept)
     holder = null
+    stylusId = null
+    isStylusDown.set(false)
   }
 
+  const yieldToPinch = (): void => letGo((live.getState()?.points.length ?? 0) >= PINCH_POINTS)
+
   function begin(touch: Touch): void {
+    if (stylusId !== null) return
     if (kindOf(touch) === 'stylus') {
       // Whatever was already on the glass is a palm.
       endStroke(false)
+      isStylusDown.set(true)
       stylus.setState({ wasUsed: true, fingersDraw: stylus.getState().wasUsed && stylus.getState().fingersDraw })
     } else {
       const mayDraw = stylus.getState().fingersDraw || touch.pointerType === PointerType.MOUSE
@@ -105,30 +121,47 @@ export function drawingHand(zoom: Zoom, live: StoreApi<Stroke | null>, onStroke:
   }
 
   function move(touch: Touch): void {
-    if (kindOf(touch) !== holder) return
-    if (touch.numberOfPointers > 1) yieldToPinch()
-    else reach(touch)
+    if (stylusId !== null || kindOf(touch) !== holder) return
+    if (touch.numberOfPointers === 1) reach(touch)
+    else if (holder === 'finger') yieldToPinch()
   }
 
   function lift(touch: Touch): void {
-    if (kindOf(touch) !== holder) return
+    if (stylusId === null && kindOf(touch) !== holder) return
     // A system cancels the touch that it takes for a palm.
-    endStroke(holder === 'stylus' || touch.state !== State.CANCELLED)
-    holder = null
+    letGo(holder === 'stylus' || touch.state !== State.CANCELLED)
   }
 
-  function land({ numberOfTouches }: { numberOfTouches: number }): void {
-    if (holder === 'finger' && numberOfTouches > 1) yieldToPinch()
+  function land({ changedTouches: [touch, ...others], numberOfTouches, pointerType }: Touches): void {
+    if (stylusId === null && touch && others.length === 0 && kindOf({ pointerType }) === 'stylus') {
+      begin({ ...touch, pointerType, numberOfPointers: 1 })
+      stylusId = touch.id
+    } else if (holder === 'finger' && numberOfTouches > 1) yieldToPinch()
   }
 
-  // A browser reports no move for the step that leaves the pane, so a flick would stop short of the edge.
-  function release({ changedTouches: [touch] }: { changedTouches: Point[] }): void {
+  const stylusIn = ({ changedTouches }: Touches): Point | undefined => changedTouches.find(({ id }) => id === stylusId)
+
+  function slide(touches: Touches): void {
+    const tip = stylusIn(touches)
+    if (tip) reach(tip)
+  }
+
+  function cancel(touches: Touches): void {
+    if (stylusIn(touches)) letGo(true)
+  }
+
+  function release(touches: Touches): void {
+    const [touch] = touches.changedTouches
+    slide(touches)
+    cancel(touches)
+    // A browser reports no move for the step that leaves the pane, so a flick would stop short of the edge.
     if (holder === 'finger' && touch && !isInside(inView(0), pictureAt(zoom.get(), stage, touch))) reach(touch)
   }
 
-  const listeners = { begin, move, lift, land, release }
+  const listeners = { begin, move, lift, land, slide, release, cancel }
   return {
     ...listeners,
+    isStylusDown,
     gestureOn(given) {
       stage = given
       // Callbacks written in place here would be compiled to worklets, each with its own copy of the hand's state.
@@ -139,7 +172,9 @@ export function drawingHand(zoom: Zoom, live: StoreApi<Stroke | null>, onStroke:
         .onBegin(listeners.begin)
         .onTouchesDown(listeners.land)
         .onUpdate(listeners.move)
+        .onTouchesMove(listeners.slide)
         .onTouchesUp(listeners.release)
+        .onTouchesCancelled(listeners.cancel)
         .onFinalize(listeners.lift)
     },
   }

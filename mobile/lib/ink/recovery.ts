@@ -3,7 +3,7 @@ import { DAY, toMillis } from '@chart-viewer/core'
 
 import { dismissToast, showToast, toastStore } from '@/lib/feedback/toast'
 import { words } from '@/lib/i18n/language'
-import { discardDraft, drafts, unsavedDrafts } from '@/lib/reports/drafts'
+import { drafts, removeDraft, unsavedDrafts, withDraftsLocked } from '@/lib/reports/drafts'
 import { sweep } from '@/lib/reports/files'
 import { isBeingEdited, reports } from '@/lib/reports/store'
 import { noteFailedWrite } from '@/lib/storage/disk'
@@ -20,14 +20,18 @@ export function withdrawOffer(): void {
   if (toastStore.getState()?.action) dismissToast()
 }
 
+/** Looks again under the lock, since another tab may just have drawn on it. */
+const discardIfBlank = (id: string): Promise<void> =>
+  withDraftsLocked(async () => void (drafts.getState()[id]?.isUnsaved || (await removeDraft(id))))
+
 /** For the launch. */
 export function recoverDrafts(): void {
   // A sweep that fails loses nothing, and the next launch tries again.
-  void Promise.allSettled([sweep('reports', 'report', reports.getState()), sweep('drafts', 'draft', drafts.getState())])
+  void Promise.allSettled([sweep('reports', 'report', reports), sweep('drafts', 'draft', drafts)])
   for (const { id, isUnsaved, updatedAt } of Object.values(drafts.getState())) {
     // A recent one may be open in another browser tab, and a reload puts one of any age back on screen.
     const isInUse = Date.now() - toMillis(updatedAt) <= DAY || isBeingEdited(id)
-    if (!isUnsaved && !isInUse) discardDraft(id).catch(noteFailedWrite)
+    if (!isUnsaved && !isInUse) discardIfBlank(id).catch(noteFailedWrite)
   }
   const [latest] = unsavedDrafts()
   if (latest && !isBeingEdited(latest.id)) offerDraft(latest.id)

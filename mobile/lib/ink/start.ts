@@ -3,6 +3,7 @@ import type { Report } from '@chart-viewer/core/reportRecord'
 import { randomUUID } from 'expo-crypto'
 import { router } from 'expo-router'
 
+import { logFault } from '@/lib/feedback/log'
 import { showToast } from '@/lib/feedback/toast'
 import { words } from '@/lib/i18n/language'
 import { basisIn, createDraft, draftOn, drafts } from '@/lib/reports/drafts'
@@ -22,7 +23,10 @@ function open(id: string, create: () => Promise<void>): void {
   create()
     .then(
       () => resumeDraft(id),
-      () => showToast(words().t('ink.notOpened')),
+      (error: unknown) => {
+        logFault('annotate', error)
+        showToast(words().t('ink.notOpened'))
+      },
     )
     .finally(() => (isOpening = false))
 }

@@ -6,6 +6,7 @@ export type OnChange = (key: string, text: string | null) => void
 export interface KeyValues {
   /** Every entry whose key begins so. */
   readAll(prefix: string): Promise<[key: string, text: string][]>
+  readKeys(prefix: string): Promise<string[]>
   write(key: string, text: string): Promise<void>
   remove(key: string): Promise<void>
   /** Tells of each entry that another browser tab changes. A phone runs only one copy of the app. */
@@ -14,10 +15,13 @@ export interface KeyValues {
   catchUp(prefix: string, onChange: OnChange): Promise<void>
 }
 
+const readKeys = async (prefix: string): Promise<string[]> =>
+  (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix))
+
 export const keyValues: KeyValues = {
+  readKeys,
   async readAll(prefix) {
-    const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix))
-    const pairs = await AsyncStorage.multiGet(keys)
+    const pairs = await AsyncStorage.multiGet(await readKeys(prefix))
     return pairs.flatMap(([key, text]) => (text === null ? [] : [[key, text]]))
   },
   write: (key, text) => AsyncStorage.setItem(key, text),

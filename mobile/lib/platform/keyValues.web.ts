@@ -68,6 +68,7 @@ export const keyValues: KeyValues = {
     if (charactersUsed() > 2 * WELL_FILLED) await makeRoom(pairs).catch(() => undefined)
     return followMarkers(pairs)
   },
+  readKeys: async (prefix) => Object.keys(localStorage).filter((key) => key.startsWith(prefix)),
   async write(key, text) {
     if (text.length <= LONG || charactersUsed() + text.length < WELL_FILLED) return setLocal(key, text)
     underWay.set(key, text)

@@ -7,7 +7,7 @@ import { showToast } from '@/lib/feedback/toast'
 import { words } from '@/lib/i18n/language'
 import { noteFailedWrite } from '@/lib/storage/disk'
 
-import { discardDraft } from './drafts'
+import { discardDraft, drafts } from './drafts'
 import { changedNow, reports, reportStore } from './store'
 
 export const openReport = (id: string): void => router.navigate({ pathname: '/report/[id]', params: { id } })
@@ -27,12 +27,19 @@ async function deleteReport(id: string): Promise<void> {
   await discardDraft(id)
 }
 
+/** How a deletion gets to other devices: by sync, once sync is on again, or once the same code is joined again. */
+export type Reach = 'syncing' | 'syncOff' | 'sameCode'
+
 /** Asks first, and resolves to whether the report went. `reach` says that sync will carry the deletion further. */
-export async function askToDelete({ id, title }: Report, reach?: 'syncing' | 'syncOff'): Promise<boolean> {
+export async function askToDelete({ id, title }: Report, reach?: Reach): Promise<boolean> {
   const { t } = words()
   const question = {
     title: t('reports.deleteTitle'),
-    message: [t('reports.deleteMessage', { title }), reach && t(`reports.deleteReach.${reach}`)]
+    message: [
+      t('reports.deleteMessage', { title }),
+      drafts.getState()[id]?.isUnsaved && t('reports.deleteEdit'),
+      reach && t(`reports.deleteReach.${reach}`),
+    ]
       .filter(Boolean)
       .join('\n'),
     confirmLabel: t('reports.delete'),

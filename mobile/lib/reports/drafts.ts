@@ -1,13 +1,16 @@
 // Drawings in progress. Each has its own copy of its chart, so that it outlives a kill and the cache.
 import { isoTime, reportContentSchema, toIso, type Stroke } from '@chart-viewer/core'
 import { pathsOf, replaceReport, type Report } from '@chart-viewer/core/reportRecord'
+import type { ReportPart } from '@chart-viewer/core/sync'
 import * as z from 'zod/mini'
 
+import { files } from '@/lib/platform/files'
+import { exclusively } from '@/lib/storage/exclusively'
 import { storedCollection } from '@/lib/storage/storedCollection'
 import type { Scene } from '@/lib/viewer/scene'
 
 import { newPath, removeFiles, storeOver, strokesFile } from './files'
-import { chartFile, fieldsOf, sceneOf } from './scene'
+import { fieldsOf, sceneOf } from './scene'
 import { reports } from './store'
 
 /** Its id is its report's. The words may be past their limits until Save. */
@@ -22,6 +25,8 @@ const draftSchema = z.extend(reportContentSchema, {
   /** That report as it then was, which tells a rename from a rival edit. */
   origin: z.optional(z.object({ title: z.string(), note: z.string(), strokesUri: z.string() })),
   isUnsaved: z.boolean(),
+  /** False while only the words have been changed. Earlier releases did not say. */
+  hasNewInk: z.optional(z.boolean()),
 })
 export type Draft = z.output<typeof draftSchema>
 
@@ -30,7 +35,7 @@ export const drafts = storedCollection('draft', { version: 1, schema: draftSchem
 export const unsavedDrafts = (all = drafts.getState()): Draft[] =>
   Object.values(all)
     .filter(({ isUnsaved }) => isUnsaved)
-    .sort((a, b) => b.updatedAt.localeCompare(a.updatedAt))
+    .sort((a, b) => (a.updatedAt < b.updatedAt ? 1 : -1))
 
 const lookOf = (scene: Scene): string => {
   const pictures = [scene.base, scene.layer].map(
@@ -49,9 +54,9 @@ export const basisIn = ({ title, note, strokesUri, updatedAt }: Report): Pick<Dr
 })
 
 /** Takes in what has happened to the report's words meanwhile. New ink, or two new notes, are left for Save to keep both. */
-export function caughtUp(draft: Draft): Draft {
+export function caughtUp(draft: Draft, all = reports.getState()): Draft {
   const { origin } = draft
-  const report = reports.getState()[draft.id]
+  const report = all[draft.id]
   if (!origin || report?.deleted !== false || report.strokesUri !== origin.strokesUri) return draft
   if (new Set([origin.note, draft.note, report.note]).size === 3) return draft
   const isRenamed =
@@ -60,31 +65,70 @@ export function caughtUp(draft: Draft): Draft {
   return { ...draft, ...basisIn(report), title: isRenamed ? report.title : draft.title, note }
 }
 
-export async function discardDraft(id: string): Promise<void> {
+/** All changes to drafts and their files are made under this lock, since tabs share them. */
+export const withDraftsLocked = <T>(work: () => Promise<T>): Promise<T> => exclusively('drafts', work)
+
+/** Call it under the lock. */
+export async function removeDraft(id: string): Promise<void> {
   const draft = drafts.getState()[id]
   if (!draft) return
   await drafts.remove(id)
   await removeFiles(pathsOf(draft))
 }
 
+export const discardDraft = (id: string): Promise<void> => withDraftsLocked(() => removeDraft(id))
+
+export interface ChartBytes {
+  base: Uint8Array
+  layer: Uint8Array | null
+}
+
+export const readCharts = async ({ base, layer }: Scene): Promise<ChartBytes> => ({
+  base: await files.read(base.localUri),
+  layer: layer && (await files.read(layer.localUri)),
+})
+
+type Unwritten = Omit<Draft, 'strokesUri' | 'baseUri' | 'layerUri'>
+
+/**
+ * Replaces the record `old`, and gives the new one. `strokes` go to a new file, unless they are null for unchanged;
+ * `charts` are written only where there is no old record. Call it under the lock.
+ */
+export async function writeDraft(
+  old: Draft | undefined,
+  fields: Unwritten,
+  strokes: Stroke[] | null,
+  charts: ChartBytes,
+): Promise<Draft> {
+  const path = (name: string): string => newPath('drafts', `${fields.id}-${name}`)
+  const next: Draft = {
+    ...fields,
+    strokesUri: old && !strokes ? old.strokesUri : path('strokes.json'),
+    baseUri: old?.baseUri ?? path('base.png'),
+    layerUri: old ? old.layerUri : charts.layer && path('layer.png'),
+  }
+  const bytesOf = async (part: ReportPart): Promise<Uint8Array> =>
+    part === 'strokes' ? strokesFile(strokes ?? []) : (part === 'layer' && charts.layer) || charts.base
+  if (!(await replaceReport(storeOver(drafts), old, next, bytesOf))) throw new Error('Another tab changed the draft')
+  return next
+}
+
 type Beginning = Pick<Draft, 'id' | 'title' | 'note' | 'basedOn' | 'origin'> & { createdAt?: string }
 
-export async function createDraft(beginning: Beginning, scene: Scene, strokes: Stroke[]): Promise<void> {
-  const { id } = beginning
-  const path = (name: string): string => newPath('drafts', `${id}-${name}`)
-  const now = toIso(Date.now())
-  const draft: Draft = {
-    createdAt: now,
-    ...beginning,
-    ...fieldsOf(scene),
-    updatedAt: now,
-    strokesUri: path('strokes.json'),
-    baseUri: path('base.png'),
-    layerUri: scene.layer && path('layer.png'),
-    isUnsaved: false,
-  }
-  await discardDraft(id)
-  await replaceReport(storeOver(drafts), undefined, draft, async (part) =>
-    part === 'strokes' ? strokesFile(strokes) : chartFile(scene, part),
-  )
-}
+/** Leaves alone a draft of that id that has unsaved work, which another tab may just have added. */
+export const createDraft = (beginning: Beginning, scene: Scene, strokes: Stroke[]): Promise<void> =>
+  withDraftsLocked(async () => {
+    if (drafts.getState()[beginning.id]?.isUnsaved) return
+    const now = toIso(Date.now())
+    const fields = {
+      createdAt: now,
+      ...beginning,
+      ...fieldsOf(scene),
+      updatedAt: now,
+      isUnsaved: false,
+      hasNewInk: false,
+    }
+    const charts = await readCharts(scene)
+    await removeDraft(beginning.id)
+    await writeDraft(undefined, fields, strokes, charts)
+  })

@@ -1,12 +1,12 @@
 // The files of reports and drafts: their names, their strokes, and the sweep of those that a kill left behind.
 import { DAY, strokesSchema, type Stroke } from '@chart-viewer/core'
 import { pathsOf, type FileOwner, type ReportStore } from '@chart-viewer/core/reportRecord'
-import AsyncStorage from '@react-native-async-storage/async-storage'
 import { randomUUID } from 'expo-crypto'
 
 import { files } from '@/lib/platform/files'
-import { PREFIX } from '@/lib/storage/disk'
+import { catchUpWithOtherTabs, hasUnreadEntries } from '@/lib/storage/disk'
 import type { Records, StoredCollection } from '@/lib/storage/storedCollection'
+import type { ReadableStore } from '@/lib/storage/storedValue'
 
 /** Apart from the chart cache, so that eviction and clearing never reach them. */
 type Folder = 'reports' | 'drafts'
@@ -34,21 +34,21 @@ export const readStrokes = async (path: string): Promise<Stroke[]> =>
 export const removeFiles = async (paths: string[]): Promise<void> =>
   void (await Promise.allSettled(paths.map((path) => files.remove(path))))
 
-/** False while a record is damaged, of a later version or new in another browser tab: it may name any file. */
-async function areAllRead(kind: string, owners: Records<FileOwner>): Promise<boolean> {
-  const read = new Set(Object.keys(owners).map((id) => `${PREFIX}${kind}/${id}`))
-  return (await AsyncStorage.getAllKeys()).every((key) => read.has(key) || !key.includes(`/${kind}/`))
-}
-
-/** For the launch, when `owners`, the records stored under `kind`, have just been read. */
-export async function sweep(folder: Folder, kind: 'report' | 'draft', owners: Records<FileOwner>): Promise<void> {
-  // Even a deleted report leaves a record. With none at all, a backup has brought the files without their records.
-  if (kind === 'report' && Object.keys(owners).length === 0) return
+/** For the launch. `owners` are the records stored under `kind`. */
+export async function sweep(
+  folder: Folder,
+  kind: 'report' | 'draft',
+  owners: ReadableStore<Records<FileOwner>>,
+): Promise<void> {
   // A younger file may belong to a save or a sync that has yet to write its record, here or in another tab.
   const cutoff = Date.now() - DAY
-  const named = new Set(Object.values(owners).flatMap(pathsOf))
-  const loose = (await files.list(folder)).filter((path) => !named.has(path) && timeOfPath(path) < cutoff)
-  // While a draft's strokes are being rewritten, the new file's name begins with the old one's.
-  const orphans = loose.filter((path) => ![...named].some((kept) => path.startsWith(kept)))
-  if (orphans.length > 0 && (await areAllRead(kind, owners))) await removeFiles(orphans)
+  const old = (await files.list(folder)).filter((path) => timeOfPath(path) < cutoff)
+  await catchUpWithOtherTabs(`${kind}/`)
+  const records = owners.getState()
+  // Even a deleted report leaves a record. With none at all, a backup has brought the files without their records.
+  if (kind === 'report' && Object.keys(records).length === 0) return
+  const named = new Set(Object.values(records).flatMap(pathsOf))
+  const orphans = old.filter((path) => !named.has(path))
+  // A record that is damaged or of a later version may name any file.
+  if (orphans.length > 0 && !(await hasUnreadEntries(kind, Object.keys(records)))) await removeFiles(orphans)
 }

@@ -3,7 +3,7 @@ import { toIso, toMillis } from '@chart-viewer/core'
 import { reportSchema, type Report } from '@chart-viewer/core/reportRecord'
 import { createStore } from 'zustand'
 
-import { storedCollection } from '@/lib/storage/storedCollection'
+import { storedCollection, type Records } from '@/lib/storage/storedCollection'
 
 import { storeOver } from './files'
 
@@ -15,6 +15,17 @@ export const livingReports = (all = reports.getState()): Report[] =>
   Object.values(all).filter(({ deleted }) => !deleted)
 
 export const countReports = (): number => livingReports().length
+
+/** How a report stands to the other side of its conflict, for as long as the copy is marked as one. */
+export function versionOf(report: Report, all: Records<Report>): 'newer' | 'older' | undefined {
+  // A copy keeps the creation time of its report, to the millisecond.
+  const rivals = livingReports(all).filter(
+    ({ id, createdAt, syncState }) =>
+      id !== report.id && createdAt === report.createdAt && [syncState, report.syncState].includes('conflict'),
+  )
+  if (rivals.length === 0) return undefined
+  return rivals.some(({ updatedAt }) => updatedAt > report.updatedAt) ? 'older' : 'newer'
+}
 
 /** Marks a user's change. Its time is always later than the last one's, whatever the clock does. */
 export const changedNow = (previous?: Report): Pick<Report, 'updatedAt' | 'syncState'> => ({

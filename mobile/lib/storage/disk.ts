@@ -57,6 +57,13 @@ export const catchUpWithOtherTabs = (keyStart = ''): Promise<void> => keyValues.
 
 export const storedKeys = (): string[] => [...(snapshot?.keys() ?? [])]
 
+/** Whether the collection `name` has entries other than `readIds`, counting those that were set aside as damaged. */
+export async function hasUnreadEntries(name: string, readIds: string[]): Promise<boolean> {
+  const read = new Set(readIds.map((id) => `${PREFIX}${name}/${id}`))
+  const entries = await Promise.all([PREFIX, DAMAGED_PREFIX].map((prefix) => keyValues.readKeys(`${prefix}${name}/`)))
+  return entries.flat().some((key) => !read.has(key))
+}
+
 type Envelope = z.output<typeof envelopeSchema>
 
 function openEnvelope(text: string): Envelope | undefined {

@@ -3,11 +3,12 @@ import type { Report } from '@chart-viewer/core/reportRecord'
 import { troubleOf, type Trouble } from '@chart-viewer/core/syncEngine/trouble'
 import { readRecoveryCode, SYNC_KEY_LENGTH, syncKeyFrom, toRecoveryCode } from '@chart-viewer/core/syncKey'
 import { getRandomBytes } from 'expo-crypto'
-import { useCallback, useEffect, useState } from 'react'
+import { useEffect, useState } from 'react'
 import { useStore } from 'zustand'
 
 import { useIsPro } from '@/lib/plan/entitlement'
 import { secrets } from '@/lib/platform/secrets'
+import type { Reach } from '@/lib/reports/actions'
 import { reports } from '@/lib/reports/store'
 
 import { cloudFor, cursor, syncIsOn, syncLedger } from './device'
@@ -45,8 +46,8 @@ async function switchOff(noLongerTrue: Report['syncState'][]): Promise<void> {
 /** The code that this device holds, or null. Secure storage has no events, so it is read again on demand. */
 export function useRecoveryCode(): [code: string | null, reread: () => void] {
   const [key, setKey] = useState<string | null>(null)
-  const reread = useCallback(() => void secrets.read('sync-key').then(setKey, () => setKey(null)), [])
-  useEffect(reread, [reread])
+  const reread = (): void => void secrets.read('sync-key').then(setKey, () => setKey(null))
+  useEffect(reread, [])
   return [key && toRecoveryCode(key), reread]
 }
 
@@ -56,10 +57,13 @@ export function useSyncState({ syncState }: Report): Report['syncState'] {
   return (isOn && isPro) || syncState === 'conflict' ? syncState : 'local'
 }
 
-/** Whether deleting this report will delete it on other devices too: by sync, or once sync is turned on again. */
-export function reachOfDeleting({ id }: Report): 'syncing' | 'syncOff' | undefined {
+/** Undefined for a report that no other device can have. */
+export function reachOfDeleting({ id }: Report): Reach | undefined {
   if (syncIsOn.getState()) return 'syncing'
-  return syncLedger.getState()[id]?.remote ? 'syncOff' : undefined
+  const { local, remote } = syncLedger.getState()[id] ?? {}
+  if (remote) return 'syncOff'
+  // The cloud copy has gone, or never listed it, but a device that has it sends it again.
+  return local?.isShared || local?.ancestors.length ? 'sameCode' : undefined
 }
 
 /** Keeps the key that the device has had before, if any. Works offline. */

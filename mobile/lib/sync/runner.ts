@@ -12,6 +12,7 @@ import { files } from '@/lib/platform/files'
 import { secrets } from '@/lib/platform/secrets'
 import { onForeground } from '@/lib/platform/watching'
 import { openForEditing, reports } from '@/lib/reports/store'
+import { exclusively } from '@/lib/storage/exclusively'
 
 import { appDevice, cloudFor, syncIsOn } from './device'
 
@@ -46,6 +47,8 @@ function outcomeOf(error: unknown): Outcome {
   return trouble in NEXT_ROUND ? (trouble as Outcome) : 'unreachable'
 }
 
+/** One tab syncs at a time. The next then finds the work done. */
+const LOCK = 'sync'
 const inTurn = pLimit(1)
 let timer: ReturnType<typeof setTimeout> | undefined
 let round = new AbortController()
@@ -62,6 +65,8 @@ function scheduleRound(delay: number): void {
 }
 
 async function attempt(signal: AbortSignal): Promise<Outcome | undefined> {
+  // While this round waited, another tab may have turned sync off.
+  if (signal.aborted || !syncIsOn.getState()) return undefined
   if (!isPro()) return 'paused'
   const key = await secrets.read('sync-key')
   // A phone restored from a backup has the switch but not the key.
@@ -79,7 +84,7 @@ async function runRound(): Promise<void> {
   if (!isStarted || !syncIsOn.getState()) return
   const { signal } = (round = new AbortController())
   syncStatus.setState({ isRunning: true })
-  const outcome = await attempt(signal).catch(outcomeOf)
+  const outcome = await exclusively(LOCK, () => attempt(signal)).catch(outcomeOf)
   syncStatus.setState({ isRunning: false })
   if (!outcome || signal.aborted) return
   syncStatus.setState(outcome === 'synced' ? { outcome, syncedAt: Date.now() } : { outcome })
@@ -99,7 +104,7 @@ export function requestSync(): void {
 /** Cuts the present round short, does `change` while none runs, then carries on. */
 export function betweenRounds<T>(change: () => Promise<T>): Promise<T> {
   round.abort()
-  return inTurn(change).finally(requestSync)
+  return inTurn(() => exclusively(LOCK, change)).finally(requestSync)
 }
 
 function onPlanTerms(listener: () => void): () => void {

@@ -20,6 +20,10 @@ export const ink = {
   full: 'This drawing has reached its limit of {{limit}} points. Save it, or undo some strokes.',
   gone: 'There is no drawing here. Open a chart and choose Annotate.',
   unreadable: 'This drawing could not be read.',
+  retrying: 'The app keeps trying, and has deleted nothing.',
+  canvasBlocked:
+    'This browser’s fingerprinting protection scrambles the pictures that the app makes. Your drawing is kept; allow canvas access for this site, and try again.',
+  unsavedNamed: 'Unsaved drawing “{{title}}”',
   unsaved: 'Unsaved drawing',
   waiting: 'You have an unsaved drawing.',
   resume: 'Resume',
