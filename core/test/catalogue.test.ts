@@ -1,6 +1,16 @@
 import { describe, expect, test } from 'vitest'
 
-import { CATALOGUE, CHARTS, creditLine, FAMILIES, findChart, isAgencyPage, MAX_LATEST_IDS } from '../src'
+import {
+  briefLabel,
+  CATALOGUE,
+  chartLabel,
+  CHARTS,
+  creditLine,
+  FAMILIES,
+  findChart,
+  isAgencyPage,
+  MAX_LATEST_IDS,
+} from '../src'
 
 const ids = (charts) => charts.map(({ id }) => id)
 
@@ -11,7 +21,7 @@ describe('the catalogue', () => {
   })
 
   test('loses no entry: pins and links name them', () => {
-    const least = [6, 9, 4, 22, 12, 101, 10, 8]
+    const least = [6, 9, 4, 22, 12, 112, 11, 12]
     for (const [index, name] of FAMILIES.entries())
       expect(CATALOGUE.filter(({ family }) => family === name).length, name).toBeGreaterThanOrEqual(least[index])
   })
@@ -33,6 +43,14 @@ describe('the catalogue', () => {
     expect(new Set(CATALOGUE.map(({ names }) => names[language])).size).toBe(CATALOGUE.length)
     for (const { purpose } of CATALOGUE)
       expect(purpose[language]).toMatch(language === 'ja' ? /^[^。]+。$/ : /^[A-Z].+\.$/)
+  })
+
+  test.each(['en', 'ja'])('never gives two entries one label, long or short, in %s', (language) => {
+    for (const label of [chartLabel, briefLabel, ({ shortNames }) => shortNames[language]]) {
+      const labels = CATALOGUE.map((chart) => label(chart, language))
+      expect(labels.filter((one, index) => labels.indexOf(one) !== index)).toEqual([])
+    }
+    expect(briefLabel(findChart('asas'), language)).toBe('ASAS')
   })
 
   test('finds an id in any case or width', () => {

@@ -9,7 +9,8 @@ const { open } = browserSuite()
 const FREE_CHARTS =
   `spas asas fsas24-japan fsas24 fsas48-japan fsas48 rain-past-1h rain-past-24h rain-next-6h rain-next-15h lightning
   commentary-short commentary-week ashfall-sakurajima yellow-sand sea-temperature`.split(/\s+/)
-const MAP_PAGES = ['satellite', 'radar', 'risk-map', 'typhoon', 'warnings', 'sea-warnings', 'sea-forecast', 'sea-ice']
+const MAP_PAGES = `satellite radar risk-map typhoon warnings sea-warnings sea-forecast sea-ice wave-map currents
+  wind-profiler volcanic-ash`.split(/\s+/)
 
 async function tapRow(page, chart) {
   await page.getByTestId('catalogue-search').fill(chart.code ?? chart.names.en)

@@ -1,11 +1,12 @@
-// The aerodromes' two parts, and the 30-minute analyses with their script index.
+// The aerodromes' forecasts and commentaries, a quiet volcano, and the 30-minute analyses with their script index.
 import { HOUR, MINUTE, wholePngSize } from '@chart-viewer/core'
+import { sampleFile } from '@chart-viewer/stand-ins/agency'
 import { sketch } from '@chart-viewer/stand-ins/sheets/sketch'
 import { describe, expect, onTestFinished, test } from 'vitest'
 
 import { analysisTimes } from '@/lib/sources/air-analysis'
 
-import { DATA, expectPicture, march, MORNING, ownStack } from './support/charts'
+import { DATA, expectPicture, march, MORNING, ownStack, WWW } from './support/charts'
 import { chartsOf, simulate } from './support/simulation'
 
 async function started(clock = MORNING) {
@@ -71,6 +72,62 @@ describe('an aerodrome', () => {
     await after(10 * MINUTE)
     expect(await open(ID)).toEqual(both)
   })
+})
+
+describe("an aerodrome's commentary", () => {
+  const ID = 'adjh01-rjcc'
+  const SPECIAL = `${DATA}/airinfo/data/pict/comment/ADJH02_RJCC.png`
+  const special = (time: string) => ({ body: sketch('special', Date.parse(march(time))), lastModified: march(time) })
+
+  test('is sound without a special issue, gains one within ten minutes, and loses it with the next regular issue', async () => {
+    const { agency, service, after, open } = await started(march('10T19:00'))
+    const regular = await open(ID)
+    expect([regular.stamped, regular.notice]).toEqual([march('10T07:00'), undefined])
+    expect(service.status()[ID]).toMatchObject({ isFailing: false, lateMinutes: 0, lastFailure: null })
+
+    agency.override(SPECIAL, special('10T19:00'))
+    await after(10 * MINUTE)
+    const both = await open(ID)
+    expect(both).toMatchObject({ issueTimeUtc: regular.issueTimeUtc, stamped: march('10T19:00') })
+    expect(both.revision).not.toBe(regular.revision)
+
+    agency.override(SPECIAL, null)
+    await after(52 * MINUTE)
+    expect(await open(ID)).toMatchObject({ issueTimeUtc: march('10T20:00'), stamped: march('10T20:00') })
+  })
+
+  test('has both issues on one sheet', async () => {
+    const { agency, client } = await ownStack()
+    agency.override(SPECIAL, { body: await sampleFile(ID, march('10T06:00'), 'png') })
+    expect(wholePngSize((await client.image(ID)).bytes)!.height).toBe(1653 + 1191)
+  })
+
+  test.each([
+    ['was left there days ago', '07T12:00', null],
+    ['is cut short', '10T06:00', 'half'],
+    ['is an error page', '10T06:00', 'html'],
+  ] as const)('gives the regular issue when the special one %s', async (_, time, fault) => {
+    const { agency, open } = await started()
+    agency.override(SPECIAL, special(time))
+    agency.setFault(SPECIAL, fault)
+    expect((await open(ID)).stamped).toBe(march('10T07:00'))
+  })
+})
+
+test('a volcano that is quiet is neither failing nor late, and its forecast comes when it is listed', async () => {
+  const { agency, service, after, open } = await started()
+  const [index, id] = [`${WWW}/bosai/volcano/data/ashfall/japan.json`, 'ashfall-kirishima']
+  agency.override(index, { body: '{}' })
+  await expect(open(id)).rejects.toMatchObject({ code: 'not_published' })
+  expect((await service.latest(chartsOf(id))).get(id)).toMatchObject({ error: { code: 'not_published' } })
+  expect(service.status()[id]).toMatchObject({ isFailing: false, lateMinutes: 0 })
+
+  agency.override(index, null)
+  await after(10 * MINUTE)
+  expect((await open(id)).stamped).toBe(march('10T05:00'))
+  agency.override(index, { body: '{}' })
+  await after(4 * HOUR)
+  expect(service.status()[id]).toMatchObject({ newest: march('10T05:00'), isFailing: false, lateMinutes: 0 })
 })
 
 describe('the 30-minute analysis', () => {

@@ -24,8 +24,8 @@ const meridians = seriesOf('wanlc-meridians', both('meridian sections', '経度�
 
 const twoDigits = (number: number): string => String(number).padStart(2, '0')
 
-const levelCharts = Array.from({ length: 17 }, (_, index): ChartEntry => {
-  const tens = twoDigits(9 + 2 * index)
+const levelCharts = Array.from({ length: 21 }, (_, index): ChartEntry => {
+  const tens = twoDigits(5 + 2 * index)
   const level = `FL${tens}0`
   const label = both(level, level)
   return {

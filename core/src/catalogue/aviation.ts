@@ -1,6 +1,7 @@
 // Charts for pilots.
 import { both, type Bilingual } from '../language'
 import { dailyReleases, dailyRuns, everyHours, hours } from '../schedule'
+import { aerodromeCommentaries } from './aerodromeCommentaries'
 import { aerodromeCharts } from './aerodromes'
 import { airAnalysisCharts } from './airAnalysis'
 import { coded, defineFamily, type ChartEntry } from './chart'
@@ -27,6 +28,26 @@ const commentary = (
   pages,
   panels: [plot('notes', both('Notes', '解説'), subtitle, [element])],
   topics: ['commentary'],
+})
+
+const sigmet = (area: Bilingual): Pick<ChartEntry, 'pages' | 'panels' | 'schedule' | 'topics'> => ({
+  pages,
+  panels: [plot('sigmet', area, both('SIGMET areas', 'シグメットの対象空域'), ['sigmetAreas'])],
+  schedule: { kind: 'irregular' },
+  topics: ['turbulence', 'icing', 'thunder', 'volcano', 'typhoon'],
+})
+
+const sigmetArea = (code: string, area: Bilingual): ChartEntry => ({
+  ...coded(code),
+  ...sigmet(area),
+  names: both(`SIGMET map, ${area.en}`, `シグメット情報（${area.ja}）`),
+  shortNames: both(`SIGMET, ${area.en}`, `シグメット ${area.ja}`),
+  subtitle: both('A closer view of the areas under a warning', '発表中の空域を拡大して表示'),
+  purpose: both(
+    `The areas under a SIGMET in one part of the Fukuoka flight information region: ${area.en}.`,
+    `${area.ja}付近でシグメットが発表されている空域を確かめます。`,
+  ),
+  readWith: ['qgma98', 'fbjp', 'lightning'],
 })
 
 const noaa = {
@@ -163,14 +184,14 @@ export const aviationCharts = defineFamily('aviation', [
       'The areas under a SIGMET in the Fukuoka flight information region.',
       '福岡飛行情報区でシグメットが発表されている空域を確かめます。',
     ),
-    pages,
-    panels: [plot('sigmet', both('FIR', '福岡FIR'), both('SIGMET areas', 'シグメットの対象空域'), ['sigmetAreas'])],
+    ...sigmet(both('FIR', '福岡FIR')),
     layout: LAYOUTS.sigmet,
-    schedule: { kind: 'irregular' },
-    topics: ['turbulence', 'icing', 'thunder', 'volcano', 'typhoon'],
     readWith: ['fbjp', 'satellite', 'lightning'],
   },
+  sigmetArea('QGOA98', both('Honshu', '本州')),
+  sigmetArea('QGPA98', both('Nansei Islands', '南西諸島')),
   ...aerodromeCharts,
+  ...aerodromeCommentaries,
   ...airAnalysisCharts,
   {
     ...noaa,

@@ -1,9 +1,9 @@
 // Rain, lightning, ash and the forecasters' commentaries.
-import { both } from '../language'
+import { both, type Bilingual } from '../language'
 import { dailyReleases, dailyRuns, everyHours, hours } from '../schedule'
 import { DAY, MINUTE } from '../time'
 import { defineFamily, type ChartEntry } from './chart'
-import { LAYOUTS } from './layouts'
+import { inferredFrom, LAYOUTS } from './layouts'
 import { PAGES } from './pages'
 import { atLeads, plot, type Plot } from './plots'
 
@@ -33,6 +33,23 @@ const ashPeriod = (period: number): Plot => ({
   ),
   // The report of 14:00 JST begins with 15:00 to 18:00.
   periodHours: [3 * period - 2, 3 * period + 1],
+})
+
+const ashfall = ({ en, ja }: Bilingual): ChartEntry => ({
+  id: `ashfall-${en.toLowerCase()}`,
+  names: both(`Ashfall forecast, ${en}`, `降灰予報（${ja}）`),
+  shortNames: both(`${en} ashfall`, `降灰予報（${ja}）`),
+  subtitle: both('Ash and small stones, 18 hours ahead', '18時間先までの火山灰と小さな噴石'),
+  purpose: both(
+    `Where ash and small stones would fall if ${en} erupted.`,
+    `${ja}が噴火した場合に、火山灰や小さな噴石が降る範囲を確かめます。`,
+  ),
+  pages: PAGES.agency,
+  schedule: dailyReleases(everyHours(3, hours(2))),
+  topics: ['volcano'],
+  panels: eachHour(1, 6).map(ashPeriod),
+  layout: LAYOUTS.ashfall,
+  readWith: ['qmcd98-rjfk', 'qgma98', 'aupq78'],
 })
 
 export const disasterCharts = defineFamily('disaster', [
@@ -145,22 +162,8 @@ export const disasterCharts = defineFamily('disaster', [
     panels: [plot('notes', NOTES, both('Every page, on one sheet', '全ページを1枚に配置'), ['weekNotes'])],
     readWith: ['fefe19', 'fzcx50', 'fxxn519'],
   },
-  {
-    id: 'ashfall-sakurajima',
-    names: both('Ashfall forecast, Sakurajima', '降灰予報（桜島）'),
-    shortNames: both('Sakurajima ashfall', '降灰予報（桜島）'),
-    subtitle: both('Ash and small stones, 18 hours ahead', '18時間先までの火山灰と小さな噴石'),
-    purpose: both(
-      'Where ash and small stones would fall if Sakurajima erupted.',
-      '桜島が噴火した場合に、火山灰や小さな噴石が降る範囲を確かめます。',
-    ),
-    pages: PAGES.agency,
-    schedule: dailyReleases(everyHours(3, hours(2))),
-    topics: ['volcano'],
-    panels: eachHour(1, 6).map(ashPeriod),
-    layout: LAYOUTS.ashfall,
-    readWith: ['qmcd98-rjfk', 'qgma98', 'aupq78'],
-  },
+  ashfall(both('Sakurajima', '桜島')),
+  { ...ashfall(both('Kirishima', '霧島山')), layout: inferredFrom(LAYOUTS.ashfall), tier: 'pro' },
   {
     id: 'yellow-sand',
     names: both('Yellow sand forecast', '黄砂解析予測図'),

@@ -82,6 +82,41 @@ const maps: Omit<ChartEntry, 'schedule' | 'shortNames' | 'panels'>[] = [
     topics: ['seaIce'],
     readWith: ['fsas24', 'sea-temperature', 'sea-warnings'],
   },
+  {
+    id: 'wave-map',
+    names: both('Wave map', '波浪実況・予想図'),
+    subtitle: both('Analysis and forecast, in Japanese', '拡大できる地図で見る波の高さ'),
+    purpose: both('The waves now and ahead, on a map that zooms.', '波の実況と予想を、拡大できる地図で見ます。'),
+    pages: PAGES.waves,
+    topics: ['wave'],
+    readWith: ['awjp', 'fwjp', 'sea-warnings'],
+  },
+  {
+    id: 'currents',
+    names: both('Ocean currents', '海流'),
+    subtitle: both('The latest analysis, in Japanese', '最新の解析による流れ'),
+    purpose: both('Where the currents near Japan run.', '日本近海の海流の位置と強さを見ます。'),
+    pages: PAGES.currents,
+    readWith: ['sea-temperature', 'fwjp'],
+  },
+  {
+    id: 'wind-profiler',
+    names: both('Wind profiler', 'ウィンドプロファイラ'),
+    subtitle: both('Measured aloft at each station, in Japanese', '観測点ごとの上空の風'),
+    purpose: both('The wind that is measured above each station.', '各観測点の上空で観測された風を見ます。'),
+    pages: PAGES.windProfiler,
+    topics: ['wind'],
+    readWith: ['wanlf105', 'aupq78'],
+  },
+  {
+    id: 'volcanic-ash',
+    names: both('Volcanic ash advisories', '航空路火山灰情報'),
+    subtitle: both('For aviation, from the Tokyo centre', '東京航空路火山灰情報センターの発表一覧'),
+    purpose: both('The advisories of volcanic ash in the air.', '航空機に影響する火山灰の情報を見ます。'),
+    pages: PAGES.ashAdvisories,
+    topics: ['volcano'],
+    readWith: ['qgma98', 'ashfall-sakurajima'],
+  },
 ]
 
 export const externalMaps = defineFamily(

@@ -41,6 +41,16 @@ const byId = new Map(CATALOGUE.map((chart) => [chart.id, chart]))
 export const findChart = (id: string): ChartDef | undefined =>
   byId.get(id) ?? byId.get(id.normalize('NFKC').trim().toLowerCase())
 
+const SHARED_CODES = new Set(
+  CATALOGUE.map(({ code }) => code).filter((code, index, codes) => codes.indexOf(code) !== index),
+)
+
+/** The code, where it names this chart alone. FSAS24 and FSAS48 each name a chart of Asia and one of Japan. */
+export const ownCode = ({ code }: ChartDef): string | null => (SHARED_CODES.has(code) ? null : code)
+
+/** The shortest label that no other chart has: `ASAS`, but `24 h forecast, Japan`. */
+export const briefLabel = (chart: ChartDef, language: Language): string => ownCode(chart) ?? chart.shortNames[language]
+
 /** `ASAS · Analysis, Asia`: the code where there is one, then the short name. */
 export const chartLabel = (chart: ChartDef, language: Language): string =>
   [chart.code, chart.shortNames[language]].filter(Boolean).join(' · ')

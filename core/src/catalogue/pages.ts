@@ -26,6 +26,10 @@ export const PAGES = {
   seaWarnings: same(`${WWW}/bosai/map.html#contents=seawarning`),
   seaForecast: same(`${WWW}/bosai/umimesh/`),
   seaIce: same(`${DATA}/kaikyou/seaice/tile/jp/index_anl.html`),
+  waves: same(`${DATA}/waveinf/tile/jp/index.html`),
+  currents: same(`${DATA}/kaikyou/kaikyou/tile/jp/index_subsanl.html`),
+  windProfiler: same(`${WWW}/bosai/windprofiler/`),
+  ashAdvisories: same(`${DATA}/vaac/data/vaac_list.html`),
 }
 
 /** Whether the in-app browser may show this address. */

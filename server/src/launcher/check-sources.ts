@@ -17,8 +17,6 @@ import { checkPage, type Finding } from './check-page'
 import type { Settings } from './settings'
 
 const COLUMN_WIDTHS = [20, 8, 18, 18, 0]
-/** Listed only while the volcano is active. */
-const MAY_BE_UNLISTED = ['ashfall-sakurajima']
 
 const printRow = (...cells: string[]): void =>
   console.log(cells.map((cell, index) => cell.padEnd(COLUMN_WIDTHS[index]!)).join(' '))
@@ -31,10 +29,11 @@ function frameFault(chart: ChartDef, size: Size): string | undefined {
 }
 
 async function examine(chart: ChartDef, reader: SourceReader, renderer: Renderer): Promise<Finding> {
-  const listed = newestFirst(await addressOf(chart).source.list(reader))
+  const { source } = addressOf(chart)
+  const listed = newestFirst(await source.list(reader))
   if (reader.problem) throw reader.problem
   const [newest] = listed
-  if (!newest && MAY_BE_UNLISTED.includes(chart.id)) return { chart, verdict: 'quiet' }
+  if (!newest && source.mayBeQuiet) return { chart, verdict: 'quiet' }
   if (!newest) throw new Error('The source lists no issue.')
   if (isFuture(newest.issue, reader.now())) throw new Error(`The source dates it ${newest.issue.issueTimeUtc}.`)
   const builder = new ImageBuilder(reader, renderer, [])

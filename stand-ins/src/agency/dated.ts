@@ -7,6 +7,10 @@ import type { Section } from './site'
 
 const ASHFALL = `${WWW}/bosai/volcano/data/ashfall`
 const ASHFALL_TIMES = every(at(3), at(2))
+const VOLCANOES = [
+  { id: 'ashfall-sakurajima', key: 506, name: '桜島' },
+  { id: 'ashfall-kirishima', key: 551, name: '霧島山' },
+]
 const OCEAN = plainLayout(1280, 1024)
 
 const CHARTS = [
@@ -23,18 +27,20 @@ const CHARTS = [
     address: (digits: string): string =>
       `${DATA}/kaiyou/data/db/kaikyo/daily/image/HQ/${digits.slice(0, 4)}/sstD_HQ${digits.slice(0, 8)}.png`,
   },
-  {
-    id: 'ashfall-sakurajima',
+  ...VOLCANOES.map(({ id, key }) => ({
+    id,
     timetable: ASHFALL_TIMES,
     layout: A4,
-    address: (digits: string): string => `${ASHFALL}/pdf/Z__C_RJTD_${digits}_EQV_CHT_JCIashfallr_JR506X_N1_image.pdf`,
-  },
+    address: (digits: string): string =>
+      `${ASHFALL}/pdf/Z__C_RJTD_${digits}_EQV_CHT_JCIashfallr_JR${key}X_N1_image.pdf`,
+  })),
 ]
 
 export const dated: Section = (url, now) => {
   if (url === `${ASHFALL}/japan.json`) {
     const { time } = latestEdition(ASHFALL_TIMES, now)
-    return jsonFile(time, { 506: { name: '桜島', type: 'regular', reportDatetime: inJapanTime(time) } })
+    const report = { type: 'regular', reportDatetime: inJapanTime(time) }
+    return jsonFile(time, Object.fromEntries(VOLCANOES.map(({ key, name }) => [key, { name, ...report }])))
   }
   for (const { id, timetable, layout, address } of CHARTS) {
     const edition = recentEditions(timetable, now, 7 * DAY).find(({ time }) => url === address(toDigits(time)))

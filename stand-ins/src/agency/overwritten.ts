@@ -57,7 +57,13 @@ for (const region of ['fbsp', 'fbsn', 'fbtk', 'fbos', 'fbkg', 'fbok']) {
 fixed('qyya82', `${AVIATION}/ajpn_cmnt/qyya82.png`, every(at(12), at(7, 10)), SIGWX)
 fixed('qyya86', `${AVIATION}/ajpn_cmnt/qyya86-0.png`, every(at(12), at(7)), SIGWX)
 fixed('qyya83', `${AVIATION}/ajpn_cmnt/qyya83.png`, every(at(12), at(7, 10)), SIGWX)
-fixed('qgma98', `${AVIATION}/sigmet/QGMA98.png`, every(at(3, 7)), plainLayout(1000, 734))
+for (const id of idsFrom('qg')) {
+  fixed(id, `${AVIATION}/sigmet/${id.toUpperCase()}.png`, every(at(3, 7)), plainLayout(1200, 800))
+}
+// A special issue, ADJH02, is absent, as it nearly always is.
+for (const id of idsFrom('adjh01-')) {
+  fixed(id, `${AVIATION}/comment/ADJH01_${id.slice(-4).toUpperCase()}.png`, daily([7, 20], 0), plainLayout(1684, 1191))
+}
 for (const id of idsFrom('lsigp-')) {
   fixed(
     id,

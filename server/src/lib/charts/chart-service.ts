@@ -9,7 +9,7 @@ import { logFailure } from '../log'
 import { ownTurn, waitAtMost } from '../wait'
 import { asListed, at } from './chart-record'
 import { retryPause } from './check-interval'
-import { IssueIndex, type IndexParts } from './issue-index'
+import { IssueIndex, noIssue, type IndexParts } from './issue-index'
 
 /** Leaves room to answer within a second. */
 const LATEST_WAIT = 700
@@ -94,7 +94,7 @@ export class ChartService {
     const entries = [...this.indexes].map(([id, { index }]): [string, ChartStatus] => {
       const { succeededAt, lastFailure } = index.record
       const newest = index.issues[0]?.issueTimeUtc ?? null
-      const late = newest && lateAt(index.chart.schedule, newest)
+      const late = newest && !index.isQuiet && lateAt(index.chart.schedule, newest)
       const status = {
         newest,
         lateMinutes: late ? Math.max(0, Math.ceil((now - late) / MINUTE)) : 0,
@@ -128,8 +128,9 @@ export class ChartService {
   }
 
   /** An old issue is not given out while the source has yet to be asked: the reader would take the source for late. */
-  private latestOf({ chart, issues: [newest], failure, isBehind }: IssueIndex): LatestEntry {
-    if (failure) return newest ?? { error: { code: failure.code, message: failure.message } }
+  private latestOf({ chart, issues: [newest], failure, isQuiet, isBehind }: IssueIndex): LatestEntry {
+    const reason = isQuiet && !isBehind ? noIssue(chart) : failure
+    if (reason) return newest ?? { error: { code: reason.code, message: reason.message } }
     const isStale =
       !newest || (isBehind && freshness(chart.schedule, newest.issueTimeUtc, this.parts.now()) !== 'current')
     return isStale ? { pending: true } : newest
@@ -148,7 +149,7 @@ export class ChartService {
       if (index.isBuilding) await check
     }
     if (index.issues.length > 0) return index
-    throw index.failure ?? new ApiError('not_published', `The source lists no issue of ${chart.id}.`)
+    throw index.failure ?? noIssue(chart)
   }
 
   private async pictureAt(index: IssueIndex, asked: string | undefined, size: ImageSize): Promise<Picture> {

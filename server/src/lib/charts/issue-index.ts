@@ -23,6 +23,9 @@ const READER_STAYS = HOUR
 /** How far back a check goes for an issue that can be had. */
 const ISSUES_TRIED = 3
 
+export const noIssue = ({ id }: ChartDef): ApiError =>
+  new ApiError('not_published', `The source lists no issue of ${id}.`)
+
 export interface IndexParts {
   upstream: Upstream
   renderer: Render
@@ -59,6 +62,12 @@ export class IssueIndex {
   get failure(): ApiError | null {
     const { failuresInARow, lastFailure } = this.record
     return failuresInARow > 0 && lastFailure ? new ApiError(lastFailure.code, lastFailure.message) : null
+  }
+
+  /** The source answered that it has nothing, and that is no fault. */
+  get isQuiet(): boolean {
+    const { listed, succeededAt } = this.record
+    return this.source.mayBeQuiet === true && listed.length === 0 && succeededAt !== null && !this.failure
   }
 
   get hasReaders(): boolean {
@@ -139,7 +148,7 @@ export class IssueIndex {
       const built = await reader.tolerate(this.builder(reader).sheet(entry))
       if (built) return this.hold(built)
     }
-    if (held.length === 0) throw new ApiError('not_published', `The source lists no issue of ${this.chart.id}.`)
+    if (held.length === 0 && !this.source.mayBeQuiet) throw noIssue(this.chart)
   }
 
   private async list(reader: SourceReader, newest: Issue | undefined): Promise<Listed[]> {
@@ -154,7 +163,7 @@ export class IssueIndex {
     const earlier =
       this.source.kind === 'probe' ? this.record.listed.filter(({ issue }) => issue.issueTimeUtc >= since) : []
     const all = newestFirst([...documents, ...earlier]).slice(0, issuesKept(this.chart))
-    if (listed.length > 0) this.record = { ...this.record, listed: all }
+    if (listed.length > 0 || this.source.mayBeQuiet) this.record = { ...this.record, listed: all }
     return listed
   }
 

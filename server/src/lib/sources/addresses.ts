@@ -3,6 +3,7 @@ import { DAY, hours, toDigits, type ChartDef } from '@chart-viewer/core'
 
 import { AVIATION, BOSAI, DATA, NOAA } from '../upstream/hosts'
 import { aerodrome } from './aerodrome'
+import { aerodromeCommentary } from './aerodrome-commentary'
 import { airAnalysis } from './air-analysis'
 import { ashfall } from './ashfall'
 import { layered } from './layered'
@@ -86,11 +87,16 @@ const ROWS: Row[] = [
   ['qyya83', at(`${AVIATION}/ajpn_cmnt/qyya83.png`), 'fetched'],
   ['qyya86', at(`${AVIATION}/ajpn_cmnt/qyya86-0.png`), 'once'],
   ['qgma98', sigmet, 'fetched'],
+  ['qg[op]a98', sigmet, 'once'],
   ['qmcd98-(rjfk|rjss)', aerodrome, 'fetched'],
   ['qmcd98-rjs[fnciyk]', aerodrome, 'once'],
   ['qmcd98-\\w{4}', aerodrome, 'inferred', 'the pattern was fetched for RJFK'],
+  ['adjh01-rjcc', aerodromeCommentary, 'fetched'],
+  ['adjh01-\\w{4}', aerodromeCommentary, 'once', 'the pattern was fetched for RJCC'],
+  ['wanlf1(05|35)', airAnalysis, 'fetched'],
+  ['wanlf1(07|43|45)', airAnalysis, 'once'],
   ['wanlf1\\d\\d', airAnalysis, 'several'],
-  ['wanlc105', airAnalysis, 'fetched'],
+  ['wanlc1(05|52)', airAnalysis, 'fetched'],
   ['wanlc1\\d\\d', airAnalysis, 'once', 'the pattern was fetched for WANLC105'],
   ['sigwx-high-asia', at(`${NOAA}/data/products/fax/F24_sigwx_hi_e.gif`), 'several', 'has moved before'],
   ['wind-fl340-asia', at(`${NOAA}/data/products/fax/F24_wind_340_e.gif`), 'several', 'the pattern only'],
@@ -103,6 +109,7 @@ const ROWS: Row[] = [
   ['commentary-short', at(`${COMMENTARY}/kaisetsu_tanki_latest.pdf`), 'fetched'],
   ['commentary-week', at(`${COMMENTARY}/kaisetsu_shukan_latest.pdf`), 'several'],
   ['ashfall-sakurajima', (chart) => ashfall(chart, '506'), 'fetched', 'index to file name: inferred'],
+  ['ashfall-kirishima', (chart) => ashfall(chart, '551'), 'fetched', 'index to file name: inferred'],
   ['yellow-sand', yellowSand, 'several'],
   ['sea-temperature', seaTemperature, 'several'],
 ]

@@ -17,6 +17,7 @@ export function ashfall(chart: ChartDef, volcano: string): Source {
     kind: 'index',
     address: `${INDEX} (${volcano})`,
     isAmended: true,
+    mayBeQuiet: true,
     async list(reader, newest) {
       const report = (await reader.json(INDEX, indexSchema))[volcano]
       if (!report) return []

@@ -36,6 +36,8 @@ export interface Source {
   early?: number
   /** An issue can be replaced at any minute. */
   isAmended?: boolean
+  /** Listing nothing is no fault, as while a volcano is quiet. */
+  mayBeQuiet?: boolean
   /** In any order. `newest` is the issue in hand: nothing older is needed. Finding none is an empty list. */
   list: (reader: SourceReader, newest?: Issue) => Promise<Listed[]>
 }
