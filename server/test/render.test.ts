@@ -5,7 +5,7 @@ import * as fc from 'fast-check'
 import sharp from 'sharp'
 import { describe, expect, test } from 'vitest'
 
-import { squareClip } from '@/lib/render/pdf-clips'
+import { squareClips } from '@/lib/render/pdf-clips'
 import { copyInto, startPdfium } from '@/lib/render/pdfium'
 import { render } from '@/lib/render/render'
 import { gridFor, MAX_SIDE } from '@/lib/render/sheet'
@@ -90,7 +90,7 @@ describe('a clip', () => {
     const engine = await startPdfium()
     const page = engine.FPDF_LoadPage(engine.FPDF_LoadMemDocument(copyInto(engine, document), document.length, ''), 0)
     const [object, scratch] = [engine.FPDFPage_GetObject(page, 0), copyInto(engine, new Uint8Array(8))]
-    squareClip(engine, object, scratch)
+    squareClips(engine, [object])
     const corner = engine.FPDFClipPath_GetPathSegment(engine.FPDFPageObj_GetClipPath(object), 0, 1)
     engine.FPDFPathSegment_GetPoint(corner, scratch, scratch + 4)
     expect([scratch, scratch + 4].map((at) => engine.pdfium.getValue(at, 'float'))).toEqual([36, 0])

@@ -25,14 +25,25 @@ const slantOf = (corners: Point[]): number =>
     ...corners.slice(1).map(({ x, y }, at) => Math.min(Math.abs(x - corners[at]!.x), Math.abs(y - corners[at]!.y))),
   )
 
-/** Other clips are left alone: once changed, a clip is no longer shared by its objects, and is drawn for each. */
-export function squareClip(engine: Pdfium, object: number, scratch: number): void {
-  const clip = engine.FPDFPageObj_GetClipPath(object)
+function isNearlySquare(engine: Pdfium, clip: number, scratch: number): boolean {
   let slant = 0
   for (let path = 0; path < engine.FPDFClipPath_CountPaths(clip); path++) {
-    if (engine.FPDFClipPath_CountPathSegments(clip, path) !== RECTANGLE_POINTS) return
+    if (engine.FPDFClipPath_CountPathSegments(clip, path) !== RECTANGLE_POINTS) return false
     slant = Math.max(slant, slantOf(cornersOf(engine, clip, path, scratch)))
   }
-  if (slant === 0 || slant > GRID) return
-  for (const move of [FAR, -FAR]) engine.FPDFPageObj_TransformClipPath(object, 1, 0, 0, 1, move, move)
+  return slant > 0 && slant <= GRID
+}
+
+/** Other clips are left alone: once changed, a clip is no longer shared by its objects, and is drawn for each. */
+export function squareClips(engine: Pdfium, objects: number[]): void {
+  const scratch = engine.pdfium.wasmExports.malloc(8)
+  // Objects that share a clip share the address of its last path, so such a clip is looked at once.
+  const leftAlone = new Set<number>()
+  for (const object of objects) {
+    const clip = engine.FPDFPageObj_GetClipPath(object)
+    const lastPath = engine.FPDFClipPath_GetPathSegment(clip, engine.FPDFClipPath_CountPaths(clip) - 1, 0)
+    if (leftAlone.has(lastPath)) continue
+    if (!isNearlySquare(engine, clip, scratch)) leftAlone.add(lastPath)
+    else for (const move of [FAR, -FAR]) engine.FPDFPageObj_TransformClipPath(object, 1, 0, 0, 1, move, move)
+  }
 }

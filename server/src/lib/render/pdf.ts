@@ -1,7 +1,7 @@
 // Draws every page of a PDF on one sheet, at 200 dpi where that fits.
 import type { Point, Size } from '@chart-viewer/core'
 
-import { squareClip } from './pdf-clips'
+import { squareClips } from './pdf-clips'
 import { checkEnd, checkImage, checkStreams } from './pdf-damage'
 import { copyInto, memoryOf, startPdfium, type Pdfium } from './pdfium'
 import { checkPixels, gridFor, shrunk, type Sheet } from './sheet'
@@ -34,18 +34,22 @@ const sizeOf = (engine: Pdfium, page: number): Size => ({
   height: Math.round(engine.FPDF_GetPageHeightF(page) * PIXELS_PER_POINT),
 })
 
-function prepareObjects(engine: Pdfium, page: number): void {
-  const scratch = engine.pdfium.wasmExports.malloc(8)
-  const prepare = (object: number): void => {
-    squareClip(engine, object, scratch)
+function prepareObjects(engine: Pdfium, objects: number[]): void {
+  squareClips(engine, objects)
+  for (const object of objects) {
     const type = engine.FPDFPageObj_GetType(object)
     if (type === OBJECT.image) checkImage(engine, object)
-    if (type !== OBJECT.form) return
-    for (let at = 0; at < engine.FPDFFormObj_CountObjects(object); at++)
-      prepare(engine.FPDFFormObj_GetObject(object, at))
+    if (type !== OBJECT.form) continue
+    const length = engine.FPDFFormObj_CountObjects(object)
+    prepareObjects(
+      engine,
+      Array.from({ length }, (_, at) => engine.FPDFFormObj_GetObject(object, at)),
+    )
   }
-  for (let at = 0; at < engine.FPDFPage_CountObjects(page); at++) prepare(engine.FPDFPage_GetObject(page, at))
 }
+
+const objectsOf = (engine: Pdfium, page: number): number[] =>
+  Array.from({ length: engine.FPDFPage_CountObjects(page) }, (_, at) => engine.FPDFPage_GetObject(page, at))
 
 function drawBorder(engine: Pdfium, bitmap: number, { x, y, width, height }: Point & Size): void {
   for (const top of [y, y + height - 1]) engine.FPDFBitmap_FillRect(bitmap, x, top, width, 1, PAGE_BORDER)
@@ -70,7 +74,7 @@ export async function drawPdf(file: Buffer): Promise<Sheet> {
   const largest = (side: keyof Size): number => Math.max(...sizes.map((size) => size[side]))
   const { columns, rows, scale, cell } = gridFor(pages.length, { width: largest('width'), height: largest('height') })
   const [width, height] = [columns * cell.width, rows * cell.height]
-  for (const page of pages) prepareObjects(engine, page)
+  for (const page of pages) prepareObjects(engine, objectsOf(engine, page))
 
   const bitmap = engine.FPDFBitmap_Create(width, height, 0)
   if (!bitmap) throw new Error('the PDF needs too much memory')

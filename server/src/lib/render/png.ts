@@ -13,6 +13,8 @@ const ZLIB_HEADER = Uint8Array.of(0x78, 0xda)
 const LEVEL = 8
 /** Each is deflated on another thread while this one packs the next. */
 const BANDS = 8
+/** A line repeats in the next few rows. Searching further back costs a third more time, and saves no bytes. */
+const ROWS_SEARCHED = 6
 
 /** The checksum that ends a zlib stream, which Node gives only for a stream deflated in one piece. */
 function adler32(bytes: Uint8Array): number {
@@ -38,6 +40,7 @@ async function imageData(sheet: Sheet, indexOf: Uint8Array, depth: number): Prom
   // Each row begins with its filter type, left at 0: none.
   const stride = 1 + Math.ceil((width * depth) / 8)
   const rows = Buffer.alloc(stride * height)
+  const windowBits = Math.min(15, Math.max(12, Math.ceil(Math.log2(ROWS_SEARCHED * stride))))
   const bandHeight = Math.ceil(height / BANDS)
   const bands: Promise<Buffer>[] = []
   for (let top = 0; top < height; top += bandHeight) {
@@ -47,7 +50,7 @@ async function imageData(sheet: Sheet, indexOf: Uint8Array, depth: number): Prom
     }
     // A band that is flushed, not finished, can be followed by the next as one stream.
     const finishFlush = bottom === height ? constants.Z_FINISH : constants.Z_SYNC_FLUSH
-    const options = { level: LEVEL, chunkSize: 1 << 18, finishFlush }
+    const options = { level: LEVEL, windowBits, chunkSize: 1 << 18, finishFlush }
     bands.push(promisify(deflateRaw)(rows.subarray(top * stride, bottom * stride), options))
   }
   const checksum = Uint8Array.from(uint32(adler32(rows)))

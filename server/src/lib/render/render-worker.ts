@@ -11,6 +11,8 @@ export type Task = RenderJob | { dateOf: Uint8Array }
 export type DateReply = { date: string | null }
 
 sharp.cache(false)
+// The processes already share the cores, and more threads cost more CPU in all.
+sharp.concurrency(1)
 
 const perform = async (task: Task): Promise<WorkerReply | DateReply> =>
   'dateOf' in task ? { date: await creationDateOf(task.dateOf) } : render(task)
