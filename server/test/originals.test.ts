@@ -3,8 +3,9 @@ import { readFileSync } from 'node:fs'
 import { join } from 'node:path'
 
 import { findChart, toIso } from '@chart-viewer/core'
-import { describe, expect, test } from 'vitest'
+import { afterAll, describe, expect, test } from 'vitest'
 
+import { Renderer } from '@/lib/render/renderer'
 import { statedTime } from '@/lib/sources/stated-time'
 
 import { ORIGINALS } from '../../e2e/support/stack'
@@ -18,6 +19,9 @@ function printedTimes(now: string): Map<string, string> {
 }
 
 describe.skipIf(!ORIGINALS)("on the agency's own files", () => {
+  const renderer = new Renderer()
+  afterAll(() => renderer.close())
+
   test.each([
     ['files/fxfe502-2026100912.pdf', '2026-10-09T15:31:38.000Z'],
     ['files/asas-2026101012.pdf', '2026-10-10T14:23:31.000Z'],
@@ -26,7 +30,7 @@ describe.skipIf(!ORIGINALS)("on the agency's own files", () => {
     ['sheets/fxjp106-2027010215.png', '2027-01-02T16:59:22.000Z'],
     ['files/fbjp-2026101012.png', null],
   ])('%s states %s', async (file, expected) => {
-    const time = await statedTime(readFileSync(join(ORIGINALS!, file)))
+    const time = await statedTime(readFileSync(join(ORIGINALS!, file)), renderer)
     expect(time && toIso(time)).toBe(expected)
   })
 

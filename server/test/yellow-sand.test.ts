@@ -9,13 +9,13 @@ import { yellowSand } from '@/lib/sources/yellow-sand'
 import { Upstream } from '@/lib/upstream/upstream'
 
 import { DATA, march } from './support/charts'
-import { simulate } from './support/simulation'
+import { renderer, simulate } from './support/simulation'
 
 /** Has read the run of the 9th, whose frames for the 11th and the 12th have no dust. */
 async function watched() {
   const { agency, moveTo } = await simulate(march('10T07:00'))
   onTestFinished(agency.close)
-  const upstream = new Upstream({ mirror: agency.url, now: agency.now })
+  const parts = { upstream: new Upstream({ mirror: agency.url, now: agency.now }), renderer, now: agency.now }
   const source = yellowSand(findChart('yellow-sand')!)
   const writeDustless = (time: string) => {
     for (const day of [11, 12]) {
@@ -24,11 +24,11 @@ async function watched() {
     }
   }
   writeDustless('09T21:00')
-  const first = new SourceReader(upstream, agency.now, false)
+  const first = new SourceReader(parts, false)
   const [before] = await source.list(first)
   async function sheetAt(time: number) {
     moveTo(time)
-    const [listed] = await source.list(new SourceReader(upstream, agency.now, false, first.seen), before!.issue)
+    const [listed] = await source.list(new SourceReader(parts, false, first.seen), before!.issue)
     return listed && { ...listed.issue, ...(await (listed.files as () => Promise<Composition>)()) }
   }
   return { writeDustless, sheetAt }

@@ -64,7 +64,7 @@ export async function checkSources(settings: Settings, charts: readonly ChartDef
   const findings: Finding[] = []
   for (const chart of charts) {
     // The live sources get one request a second.
-    const finding = await examine(chart, new SourceReader(upstream, now, !mirror), renderer).catch(
+    const finding = await examine(chart, new SourceReader({ upstream, renderer, now }, !mirror), renderer).catch(
       (error: unknown): Finding => ({ chart, verdict: 'BROKEN', fault: rootCause(error) }),
     )
     print(finding, now())

@@ -48,7 +48,8 @@ export function memoryTables(): Tables {
 }
 
 /** Passes on the file that carries the stamp. */
-const renderer: Render = {
+export const renderer: Render = {
+  creationDate: async () => null,
   prepare() {},
   async render(job) {
     const files = Object.values(job).flat() as (Uint8Array | { layers: Uint8Array[] })[]

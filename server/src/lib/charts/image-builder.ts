@@ -14,7 +14,7 @@ const TIME_FOR_FALLBACK = 2000
 /** The smallest chart is 512 px high and tens of kilobytes. A placeholder is tiny, or so plain that it packs to nothing. */
 const LEAST = { side: 200, bytes: 4000, bytesPerPixel: 0.002 }
 
-export type Render = Pick<Renderer, 'render' | 'prepare'>
+export type Render = Pick<Renderer, 'render' | 'prepare' | 'creationDate'>
 
 export interface Built extends Held {
   pictures: Pictures

@@ -178,11 +178,11 @@ export class IssueIndex {
   }
 
   private exclusively(isBackground: boolean, work: (reader: SourceReader) => Promise<void>): Promise<void> {
-    const { upstream, now, records, withLease } = this.parts
+    const { records, withLease } = this.parts
     const leased = async (): Promise<void> => {
       await this.load()
       const before = this.record
-      const reader = new SourceReader(upstream, now, isBackground, before.seen)
+      const reader = new SourceReader(this.parts, isBackground, before.seen)
       await work(reader).finally(async () => {
         if (this.record === before && reader.seen === before.seen) return
         this.record = { ...this.record, seen: reader.seen, serial: before.serial + 1 }

@@ -7,7 +7,7 @@ import { ApiError, isApiError } from '../errors'
 import { invalidSource, parseJson, PATIENCE } from '../upstream/upstream'
 import type { Download, RequestOptions, Upstream } from '../upstream/upstream'
 import { digestOf } from './source'
-import { statedTime } from './stated-time'
+import { statedTime, type PdfReader } from './stated-time'
 
 /** How far the source's clock may run ahead of the server's. */
 export const CLOCK_SKEW = 2 * MINUTE
@@ -66,11 +66,14 @@ export class SourceReader {
 
   /** `seen` is most recent first, and is kept from one check to the next. */
   constructor(
-    private readonly upstream: Upstream,
-    readonly now: () => number,
+    private readonly parts: { upstream: Upstream; renderer: PdfReader; now: () => number },
     private readonly isBackground: boolean,
     public seen: SeenFile[] = [],
   ) {}
+
+  now(): number {
+    return this.parts.now()
+  }
 
   /** For an index, or a file whose address holds its time. `spare` is patience to leave for something else. */
   async get(address: string, { spare = 0, ...options }: RequestOptions & { spare?: number } = {}): Promise<Download> {
@@ -78,7 +81,7 @@ export class SourceReader {
     if (patience <= 0) throw new ApiError('source_timeout', `The source took too long (${address}).`)
     this.requestCount++
     const { isBackground } = this
-    return this.upstream.get(address, { ...options, patience, isBackground }).catch((error: unknown) => {
+    return this.parts.upstream.get(address, { ...options, patience, isBackground }).catch((error: unknown) => {
       if (isApiError(error, 'source_timeout')) this.patience = Math.min(this.patience, spare)
       throw error
     })
@@ -130,7 +133,7 @@ export class SourceReader {
     const digest = digestOf(bytes)
     const known = this.seen.find((file) => file.address === address && file.digest === digest)
     const firstSeen = known?.firstSeen ?? now
-    const stated = await statedTime(bytes)
+    const stated = await statedTime(bytes, this.parts.renderer)
     const isSensible = stated !== null && stated <= firstSeen + CLOCK_SKEW && stated > firstSeen - OLDEST_STATED
     // A date that was once in the future stays no date when the clock reaches it.
     const isBelievable =

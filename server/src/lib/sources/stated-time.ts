@@ -1,8 +1,12 @@
 // The time of making that a file states inside itself, which a redeploy of the site does not change.
+import { hours } from '@chart-viewer/core'
 import { readPng } from '@chart-viewer/core/png'
-import { PDFDocument } from 'pdf-lib'
 
+import type { Renderer } from '../render/renderer'
 import { parseStamp } from './stamps'
+
+/** A PDF is opened in the renderer's process, where a damaged one cannot stall the server. */
+export type PdfReader = Pick<Renderer, 'creationDate'>
 
 /** The `tIME` chunk holds a two-byte year, then a byte each for month, day, hour, minute and second, in UTC. */
 function pngTime(bytes: Buffer): number | null {
@@ -12,12 +16,15 @@ function pngTime(bytes: Buffer): number | null {
   return parseStamp(fields.map((field) => String(field).padStart(2, '0')).join(''))
 }
 
-const pdfTime = (bytes: Buffer): Promise<number | null> =>
-  PDFDocument.load(bytes, { updateMetadata: false, throwOnInvalidObject: true })
-    .then((pdf) => pdf.getCreationDate()?.getTime() || null)
-    // The renderer is the one to say what is wrong with a damaged file.
-    .catch(() => null)
+/** `D:20260310123107+09'00'`. One without its minute or its zone could be hours out, and is no date. */
+export function parsePdfDate(text: string): number | null {
+  const [, digits, sign, hour = 0, minute = 0] = /^(?:D:)?(\d{12}|\d{14})(?:Z|([+-])(\d\d)'?(\d\d)?)/.exec(text) ?? []
+  const wall = digits ? parseStamp(digits) : null
+  return wall && wall - (sign === '-' ? -1 : 1) * hours(Number(hour), Number(minute))
+}
 
 /** Null where the file states none, or none that can be read. */
-export const statedTime = async (bytes: Buffer): Promise<number | null> =>
-  bytes.toString('latin1', 0, 5) === '%PDF-' ? pdfTime(bytes) : pngTime(bytes)
+export async function statedTime(bytes: Buffer, pdfs: PdfReader): Promise<number | null> {
+  if (bytes.toString('latin1', 0, 5) !== '%PDF-') return pngTime(bytes)
+  return parsePdfDate((await pdfs.creationDate(bytes)) ?? '')
+}
