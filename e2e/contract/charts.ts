@@ -59,6 +59,7 @@ export const chartContract = (transport: Transport) =>
       const restOf = (tag: string) => api.call(address, undefined, { range: 'bytes=100-', 'if-range': tag })
       const rest = await restOf(headers.get('etag')!)
       expect(rest.headers.get('content-range')).toBe(`bytes 100-${bytes.length - 1}/${bytes.length}`)
+      expect(rest.headers.get('cache-control')).toBe('no-store')
       expect(rest.bytes.equals(bytes.subarray(100))).toBe(true)
       expect((await restOf('"other"')).bytes.equals(bytes)).toBe(true)
     })

@@ -79,7 +79,7 @@ function pictureReply({ headers: asked }: Call, body: Uint8Array, type: string, 
   const headers = { ...given, etag, 'content-length': String((rest ?? body).length) }
   if (!rest) return bytesReply(body, type, headers)
   const range = `bytes ${from}-${body.length - 1}/${body.length}`
-  return { ...bytesReply(rest, type, { ...headers, 'content-range': range }), status: 206 }
+  return { ...bytesReply(rest, type, { ...headers, 'content-range': range, 'cache-control': 'no-store' }), status: 206 }
 }
 
 function pictureChart(id: string): ChartDef | undefined {

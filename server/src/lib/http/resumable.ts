@@ -58,7 +58,8 @@ export function resumableReply(
     headers: {
       ...headers,
       [LENGTH_HEADER]: String(end - first),
-      ...(range && { 'content-range': `bytes ${first}-${end - 1}/${bytes.length}` }),
+      // iOS's URL cache goes by the address alone, and could give a part to someone who asks for the whole.
+      ...(range && { 'content-range': `bytes ${first}-${end - 1}/${bytes.length}`, 'cache-control': 'no-store' }),
     },
   })
 }
