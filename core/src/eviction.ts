@@ -75,3 +75,19 @@ export function chooseEvictions<T extends Evictable>(
   }
   return pictures.filter((picture) => !survivors.has(picture))
 }
+
+/**
+ * What to give up for `bytes` more on a full disk: superseded pictures, and only when there are none, the newest of
+ * charts that are not pinned. It may come to less than `bytes`, or to nothing.
+ */
+export function chooseRoom<T extends Evictable>(
+  pictures: readonly T[],
+  pinnedIds: readonly string[],
+  inUse: readonly Evictable[],
+  bytes: number,
+): T[] {
+  const limits = { ...CACHE_LIMITS, bytes: pictures.reduce((sum, picture) => sum + picture.bytes, 0) - bytes }
+  const everyId = [...new Set(pictures.map(({ chartDefId }) => chartDefId))]
+  const superseded = chooseEvictions(pictures, everyId, inUse, limits)
+  return superseded.length > 0 ? superseded : chooseEvictions(pictures, pinnedIds, inUse, limits)
+}

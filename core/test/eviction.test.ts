@@ -1,7 +1,7 @@
 import * as fc from 'fast-check'
 import { expect, test } from 'vitest'
 
-import { chooseEvictions, isDisowned, HOUR, toIso } from '../src'
+import { chooseEvictions, chooseRoom, isDisowned, HOUR, toIso } from '../src'
 
 const picture = (chartDefId, hour, extra = {}) => ({
   chartDefId,
@@ -85,4 +85,11 @@ test.each([
     basis,
   })
   expect(isDisowned(labelled(held), labelled(latest))).toBe(expected)
+})
+
+test("a full disk costs the superseded first, then what is not pinned, and never a pin's newest", () => {
+  const [unpinned, superseded, newest] = [picture('spas', 1), picture('asas', 2), picture('asas', 3)]
+  expect(chooseRoom([unpinned, superseded, newest], ['asas'], [], 15)).toEqual([superseded])
+  expect(chooseRoom([unpinned, newest], ['asas'], [], 15)).toEqual([unpinned])
+  expect(chooseRoom([superseded, newest], ['asas'], [superseded], 15)).toEqual([])
 })

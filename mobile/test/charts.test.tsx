@@ -224,7 +224,7 @@ describe('storage', () => {
       throw new Error('No space left on device')
     })
     await start({}, '/chart/asas')
-    expect(screen.getByText('This device has no room to store the chart.')).toBeTruthy()
+    expect(screen.getByText('Not saved: this device has no room for the chart')).toBeTruthy()
     expect(new Directory(Paths.document, 'charts').list()).toEqual([])
   })
 

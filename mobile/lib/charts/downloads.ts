@@ -12,7 +12,7 @@ import { onAnyChange } from '@/lib/platform/watching'
 
 import { holdOn, noteSpent, savingChoice, type Hold } from './allowance'
 import { findImage, imagesOf, pictureKey, type ChartImage, type PictureId } from './cacheIndex'
-import { storeDownload } from './imageCache'
+import { describeReply, keepInMemory, releaseFromMemory, storeImage } from './imageCache'
 import { backOff } from './issueQuery'
 
 /** Most urgent first. A more urgent download pauses the others, which carry on afterwards. */
@@ -40,12 +40,16 @@ interface Job {
   /** It stands until the picture arrives, or bytes disprove it. */
   failure?: FailureKind
   failures: number
+  /** The whole picture, while the device cannot store it. The next try only stores it. */
+  arrived?: { image: ChartImage; bytes: Uint8Array; inMemory?: ChartImage }
   retry?: ReturnType<typeof setTimeout>
 }
 
 export interface Obstacle {
   failure?: FailureKind
   hold?: Hold
+  /** The picture itself, where it has come and could not be stored. */
+  inMemory?: ChartImage
 }
 export type Obstacles = Record<string, Obstacle | undefined>
 
@@ -126,12 +130,17 @@ async function run(request: Queued): Promise<void> {
 
   if (!job.failure && !job.furthest) showProgress(key, 0)
   try {
-    const received = await job.transfer(running.download.signal, noteProgress)
-    const image = await storeDownload(request, received, { isExtra: running.request.priority === 'extra' })
-    jobs.delete(key)
+    if (!job.arrived) {
+      const reply = await job.transfer(running.download.signal, noteProgress)
+      job.arrived = { image: describeReply(request, reply), bytes: reply.bytes }
+    }
+    const { image, bytes } = job.arrived
+    await storeImage(image, bytes, { isExtra: running.request.priority === 'extra' })
+    forgetJob(key)
     for (const waiting of requestsFor(key)) fulfil(waiting, image)
   } catch (error) {
-    if (!running.download.signal.aborted) noteFailure(key, job, toFailure(error).kind)
+    if (job.arrived) job.arrived.inMemory ??= keepInMemory(job.arrived.image, job.arrived.bytes)
+    if (job.arrived ?? !running.download.signal.aborted) noteFailure(key, job, toFailure(error).kind)
   }
   noteSpent(spent)
   job.cost = (job.cost && job.cost - spent.unasked) || undefined
@@ -161,7 +170,8 @@ function readyAmong(wanted: Queued[]): Queued[] {
     const hold = isUnasked(request) ? holdOn(request, job?.cost) : null
     const hasNoRoom = unstored && request !== unstored && request.rank > 1 && request.rank >= unstored.rank
     const failure = hasNoRoom ? 'diskFull' : job?.failure
-    if (hold || failure) (found[request.chartId] ??= {})[request.key] = hold ? { hold } : { failure }
+    const obstacle = hold ? { hold } : { failure, inMemory: job?.arrived?.inMemory }
+    if (hold || failure) (found[request.chartId] ??= {})[request.key] = obstacle
     return !hold && !hasNoRoom && (!job?.retry || !job.failure)
   })
   obstacles.setState((shown) => replaceEqualDeep(shown, found), true)
@@ -185,6 +195,7 @@ function forgetJob(key: string): void {
   const job = jobs.get(key)
   job?.running?.download.abort()
   clearTimeout(job?.retry)
+  if (job?.arrived?.inMemory) releaseFromMemory(job.arrived.inMemory)
   jobs.delete(key)
   showProgress(key, undefined)
 }
@@ -199,6 +210,7 @@ function takeTurn(): void {
     // Another tab may have saved it meanwhile.
     const cached = !job?.running && cachedFor(request)
     if (cached) {
+      forgetJob(request.key)
       for (const waiting of requestsFor(request.key)) fulfil(waiting, cached)
       takeTurnSoon()
     } else if (job?.running) job.running.request = request
@@ -227,7 +239,7 @@ function startAfreshIfOpened({ key, priority }: Queued): void {
   const job = jobs.get(key)
   if (!job || priority !== 'opened') return
   endWait(job)
-  job.failure = undefined
+  if (!job.arrived) job.failure = undefined
 }
 
 /** Each picture is tried until it has arrived, or the function that this returns is called. */

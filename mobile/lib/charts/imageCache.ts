@@ -2,6 +2,7 @@
 import {
   CACHE_LIMITS,
   chooseEvictions,
+  chooseRoom,
   DEMO_HEADER,
   ISSUE_HEADER,
   issueSchema,
@@ -13,7 +14,7 @@ import {
 
 import { Failure } from '@/lib/api/failure'
 import type { Received } from '@/lib/api/transfer'
-import { files } from '@/lib/platform/files'
+import { files, isOutOfRoom } from '@/lib/platform/files'
 import { exclusively } from '@/lib/storage/exclusively'
 
 import { allImages, cacheBytes, cacheIndex, type ChartImage, type PictureId } from './cacheIndex'
@@ -49,7 +50,7 @@ async function drop(images: ChartImage[]): Promise<void> {
 }
 
 /** Only a whole picture of the time that was asked for gets in, and it takes its label from its own reply. */
-function describe({ chartId, issue: wanted, size }: PictureId, { bytes, headers }: Received): ChartImage {
+export function describeReply({ chartId, issue: wanted, size }: PictureId, { bytes, headers }: Received): ChartImage {
   const pixels = size === 'thumb' ? wholeWebpSize(bytes) : wholePngSize(bytes)
   if (!pixels) throw new Failure('server', 'The reply is not a whole picture')
   const issue = issueSchema.parse(JSON.parse(String(headers[ISSUE_HEADER])))
@@ -83,13 +84,43 @@ async function write(image: ChartImage, bytes: Uint8Array): Promise<void> {
   if (cacheBytes() > CACHE_LIMITS.bytes) await drop(chooseEvictions(allImages(), spared.chartIds(), inUse))
 }
 
-export async function storeDownload(wanted: PictureId, reply: Received, _: { isExtra: boolean }): Promise<ChartImage> {
-  const image = describe(wanted, reply)
-  await inTurn(() => write(image, reply.bytes)).catch((error: unknown) => {
-    throw new Failure('diskFull', String(error))
+/** An extra takes the place only of what is older than itself, so that two never evict each other in turn. */
+async function makeRoom(image: ChartImage, isExtra: boolean): Promise<boolean> {
+  const all = allImages()
+  const later = isExtra ? all.filter(({ issue }) => issue.issueTimeUtc >= image.issue.issueTimeUtc) : []
+  const gone = chooseRoom(all, spared.chartIds(), [image, ...spared.onScreen, ...later], image.bytes)
+  // A disk can be too full even to shorten the index, and then the files must go first.
+  await drop(gone).catch(async (error: unknown) => {
+    if (!isOutOfRoom(error)) throw error
+    await removeFiles(gone.map(({ localUri }) => localUri))
+    await drop(gone)
   })
-  return image
+  return gone.length > 0
 }
+
+/** Rejects with a `Failure` that tells a full disk from any other fault. Only a full disk costs other pictures. */
+export const storeImage = (image: ChartImage, bytes: Uint8Array, { isExtra = false } = {}): Promise<void> =>
+  inTurn(async () => {
+    for (;;) {
+      try {
+        return await write(image, bytes)
+      } catch (error) {
+        if (!allImages().some(({ localUri }) => localUri === image.localUri)) await removeFiles([image.localUri])
+        if (!isOutOfRoom(error) || !(await makeRoom(image, isExtra))) throw error
+      }
+    }
+  }).catch((error: unknown) => {
+    throw new Failure(isOutOfRoom(error) ? 'diskFull' : 'storage', String(error))
+  })
+
+/** For a picture that could not be stored. It is in no index, and lasts until `releaseFromMemory`. */
+export function keepInMemory(image: ChartImage, bytes: Uint8Array): ChartImage {
+  const localUri = `memory/${image.localUri}`
+  files.keepInMemory(localUri, bytes)
+  return { ...image, localUri }
+}
+
+export const releaseFromMemory = ({ localUri }: ChartImage): void => void removeFiles([localUri])
 
 export const removeImages = (images: ChartImage[]): Promise<void> => inTurn(() => drop(images))
 

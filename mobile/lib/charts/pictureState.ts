@@ -76,8 +76,8 @@ export interface PictureState extends ShownPictures {
   hasNewer: boolean
   /** Set once the issue shown has expired, or the timetable has replaced it twice. */
   age: Age | null
-  /** As the server last listed it for the issue shown. */
-  notice: IssueNotice | undefined
+  /** As the server last listed it for the issue shown, or else why the sheet shown is only in memory. */
+  notice: IssueNotice | 'diskFull' | 'storage' | undefined
   waiting: KnownIssues['waiting']
 }
 
@@ -106,20 +106,23 @@ function statusOf({ schedule }: ChartDef, shown: Shown, { known, now }: ChartFac
 export function pictureState(chart: ChartDef, facts: ChartFacts, choice: PictureChoice = {}): PictureState {
   const { known, now } = facts
   const { time, size = 'full' } = choice
-  const images = facts.images.filter(
+  const stored = facts.images.filter(
     (image) =>
       (size === 'small') === (image.size === 'small') && (time === undefined || image.issue.issueTimeUtc === time),
   )
   const listed = listedIssue(known, time)
-  const toFetch = listed && !findImage(images, listed, size) ? listed : undefined
+  const toFetch = listed && !findImage(stored, listed, size) ? listed : undefined
 
   const obstacleTo = (one: ChartImage['size']): Obstacle | undefined =>
     toFetch && facts.obstacles?.[pictureKey({ chartId: chart.id, issue: toFetch, size: one })]
+  // A screen that has the chart open can draw it from memory. A tile names only what would open offline.
+  const inMemory = choice.notBefore === undefined ? undefined : obstacleTo(size)?.inMemory
+  const images = inMemory ? [inMemory, ...stored] : stored
   const [newest] = images
   const newestSheet = images.find((image) => image.size === size)
   const isUnlisted = time !== undefined && known.isWholeList && !listed && !newestSheet
   const unfetched = obstacleTo(size)?.failure ?? (newest ? undefined : obstacleTo('thumb')?.failure)
-  const failure = known.failure ?? unfetched ?? (isUnlisted ? 'unknownTime' : null)
+  const failure = known.failure ?? (inMemory ? null : unfetched) ?? (isUnlisted ? 'unknownTime' : null)
 
   const isWithinReach = !failure && known.heardAt !== undefined
   const { notBefore = isWithinReach ? newest?.issue : null } = choice
@@ -129,6 +132,7 @@ export function pictureState(chart: ChartDef, facts: ChartFacts, choice: Picture
   // A tile names a correction as soon as its thumbnail is here.
   const issue = (choice.notBefore === undefined && isWithinReach ? newest : shown)?.issue
 
+  const unstored = inMemory && (unfetched === 'diskFull' ? unfetched : 'storage')
   const isSameTime = listed?.issueTimeUtc === issue?.issueTimeUtc
   const isBehind = !!shown && !!listed && (isSameTime ? !isOfIssue(shown, listed) : isEarlier(shown.issue, listed))
   const isNewer = (other: Issue | undefined): boolean =>
@@ -144,7 +148,7 @@ export function pictureState(chart: ChartDef, facts: ChartFacts, choice: Picture
     hold: obstacleTo(size)?.hold ?? null,
     hasNewer: isNewer(known.issues[0]) || isNewer(facts.images[0]?.issue),
     age: issue ? ageOf(chart, issue, now) : null,
-    notice: issue && issueNotice(listed && isSameTime ? listed : issue),
+    notice: (issue && issueNotice(listed && isSameTime ? listed : issue)) ?? unstored,
     waiting: known.waiting,
   }
 }

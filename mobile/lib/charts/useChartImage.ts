@@ -3,7 +3,7 @@ import { freshness, isoTime, type ChartDef, type Issue } from '@chart-viewer/cor
 import { useEffect, useState, useSyncExternalStore } from 'react'
 import { useStore } from 'zustand'
 
-import { pictureKey, type ChartImage } from './cacheIndex'
+import { isOfIssue, pictureKey, type ChartImage } from './cacheIndex'
 import { onFactsChange, pictureStateOf } from './chartFacts'
 import { downloadProgress, requestDownloads, resetRetries } from './downloads'
 import { keepWhileShown } from './imageCache'
@@ -66,7 +66,10 @@ function useOpened(
     ...state,
     image: sheet,
     preview: thumbnail,
-    download: issue && !failure ? pictureKey({ chartId: chart.id, issue, size }) : undefined,
+    download:
+      issue && !failure && !(sheet && isOfIssue(sheet, issue))
+        ? pictureKey({ chartId: chart.id, issue, size })
+        : undefined,
     isUnconfirmed: shown !== undefined && (failure !== null || waiting === 'overdue'),
     failure,
     retry() {

@@ -1,5 +1,5 @@
 // Home's line about the pins: how many are saved, and what is old, under way, missing or next.
-import { formatInZone, nextExpectedAt, type ChartDef, type Zone } from '@chart-viewer/core'
+import { briefLabel, formatInZone, nextExpectedAt, type ChartDef, type Zone } from '@chart-viewer/core'
 import { useSyncExternalStore } from 'react'
 import { useStore } from 'zustand'
 import { useShallow } from 'zustand/react/shallow'
@@ -36,7 +36,7 @@ type Line = Pick<Summary, 'kind' | 'detail' | 'progress'>
 const NAMES_LISTED = 3
 
 function namesOf(pins: Pin[], { t, language }: Words): string {
-  const names = pins.slice(0, NAMES_LISTED).map(({ chart }) => chart.code ?? chart.shortNames[language])
+  const names = pins.slice(0, NAMES_LISTED).map(({ chart }) => briefLabel(chart, language))
   const listed = names.join(t('offline.comma'))
   return pins.length > names.length ? t('offline.andMore', { listed, more: pins.length - names.length }) : listed
 }

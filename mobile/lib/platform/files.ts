@@ -1,13 +1,14 @@
 // Files in the documents folder, which the system never purges.
 import { Directory, File, Paths } from 'expo-file-system'
 
+import { mediaTypeOf, withMemoryFiles } from './memoryFiles'
 import { MissingFileError } from './missingFile'
 
 /**
  * Paths are `folder/name`, relative, since iOS moves the app's folder on update. Any call rejects if the storage fails,
  * which may pass and says nothing about the file.
  */
-export interface FileStore {
+export interface DiskFiles {
   /** Leaves the whole file or none of it. */
   write(path: string, bytes: Uint8Array): Promise<void>
   /** Rejects with a `MissingFileError` if the file is not there. */
@@ -23,9 +24,14 @@ export interface FileStore {
   readyUri(path: string): string | undefined
 }
 
+export interface FileStore extends DiskFiles {
+  /** Serves the path from memory until it is removed or the app closes. `list` leaves it out. */
+  keepInMemory(path: string, bytes: Uint8Array): void
+}
+
 const fileAt = (path: string): File => new File(Paths.document, path)
 
-export const files: FileStore = {
+const onDisk: DiskFiles = {
   async write(path, bytes) {
     const partial = fileAt(`${path}.part`)
     partial.create({ intermediates: true, overwrite: true })
@@ -54,3 +60,20 @@ export const files: FileStore = {
   uri: async (path) => fileAt(path).uri,
   readyUri: (path) => fileAt(path).uri,
 }
+
+/** As many arguments as one call can safely take. */
+const CHUNK = 8192
+
+function dataUri(path: string, bytes: Uint8Array): string {
+  let text = ''
+  for (let at = 0; at < bytes.length; at += CHUNK) text += String.fromCharCode(...bytes.subarray(at, at + CHUNK))
+  return `data:${mediaTypeOf(path)};base64,${btoa(text)}`
+}
+
+export const files = withMemoryFiles(onDisk, { create: dataUri, release: () => undefined })
+
+const NEARLY_FULL = 20_000_000
+
+/** Whether a write failed for lack of room. iOS words the error in the user's language, so the free space is asked too. */
+export const isOutOfRoom = (error: unknown): boolean =>
+  /ENOSPC|no space left|SQLITE_FULL/i.test(String(error)) || Paths.availableDiskSpace < NEARLY_FULL

@@ -1,12 +1,12 @@
 // Files in IndexedDB, whose transactions make each write whole. They are bytes, as WebKit's private mode refuses a Blob.
 import { createStore, del, get, keys, promisifyRequest, set } from 'idb-keyval'
 
-import type { FileStore } from './files'
+import type { DiskFiles } from './files'
+import { mediaTypeOf, withMemoryFiles } from './memoryFiles'
 import { MissingFileError } from './missingFile'
 
 const store = createStore('weather-chart-viewer', 'files')
 const objectUrls = new Map<string, string>()
-const MEDIA_TYPES: Record<string, string> = { png: 'image/png', webp: 'image/webp' }
 
 async function read(path: string): Promise<Uint8Array<ArrayBuffer>> {
   // Releases before 0.3.0 stored Blobs.
@@ -21,14 +21,16 @@ function release(path: string): void {
   objectUrls.delete(path)
 }
 
-function addressOf(path: string, bytes: Uint8Array<ArrayBuffer>): string {
-  const type = MEDIA_TYPES[path.split('.').at(-1) ?? '']
-  const url = objectUrls.get(path) ?? URL.createObjectURL(new Blob([bytes], { type }))
+const objectUrl = (path: string, bytes: Uint8Array): string =>
+  URL.createObjectURL(new Blob([bytes as Uint8Array<ArrayBuffer>], { type: mediaTypeOf(path) }))
+
+function addressOf(path: string, bytes: Uint8Array): string {
+  const url = objectUrls.get(path) ?? objectUrl(path, bytes)
   objectUrls.set(path, url)
   return url
 }
 
-export const files: FileStore = {
+const onDisk: DiskFiles = {
   async write(path, bytes) {
     // A copy, since the bytes may be a view on a larger buffer.
     await set(path, new Uint8Array(bytes).buffer, store)
@@ -44,3 +46,7 @@ export const files: FileStore = {
   uri: async (path) => objectUrls.get(path) ?? addressOf(path, await read(path)),
   readyUri: (path) => objectUrls.get(path),
 }
+
+export const files = withMemoryFiles(onDisk, { create: objectUrl, release: (url) => URL.revokeObjectURL(url) })
+
+export const isOutOfRoom = (error: unknown): boolean => (error as Error | null)?.name === 'QuotaExceededError'

@@ -15,6 +15,8 @@ export const charts = {
   zones: { JST: 'Japan time (JST)', UTC: 'Universal time (UTC)' },
   notice: {
     newer_report: 'A newer report is on the official page',
+    diskFull: 'Not saved: this device has no room for the chart',
+    storage: "Not saved: this device's storage does not answer",
     first_part_only: 'First 12 hours only',
   },
   cachedDay: 'Cached — for {{day}}',

@@ -17,6 +17,8 @@ export const charts: typeof english = {
   zones: { JST: '日本時間（JST）', UTC: '協定世界時（UTC）' },
   notice: {
     newer_report: '公式ページに新しい情報があります',
+    diskFull: '未保存：端末の空き容量が足りません',
+    storage: '未保存：端末のストレージが応答しません',
     first_part_only: '12時間先まで',
   },
   cachedDay: '保存済みの図 — {{day}}',

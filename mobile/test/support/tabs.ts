@@ -1,4 +1,4 @@
-// Several copies of the report and draft stores over one disk, as a browser's tabs are. Each step can fail, or be the last.
+// Several copies of the app's stores over one disk, as a browser's tabs are. Each step can fail, or be the last.
 /* eslint-disable @typescript-eslint/no-require-imports -- each tab loads modules of its own */
 import { createLocalLocks } from '@/lib/platform/localLocks'
 import * as missingFile from '@/lib/platform/missingFile'
@@ -6,6 +6,7 @@ import * as missingFile from '@/lib/platform/missingFile'
 const SHARED = [
   '@chart-viewer/core',
   '@chart-viewer/core/reportRecord',
+  '@/lib/api/failure',
   '@/lib/i18n/language',
   '@/lib/reports/wording',
   'expo-crypto',
@@ -15,12 +16,33 @@ const SHARED = [
 
 const never = new Promise(() => {})
 
-export function createBrowser(delays: number[]) {
+async function launchReports() {
+  const app = {
+    ...require('@/lib/storage/disk'),
+    ...require('@/lib/reports/actions'),
+    ...require('@/lib/reports/drafts'),
+    ...require('@/lib/reports/files'),
+    ...require('@/lib/reports/scene'),
+    ...require('@/lib/reports/store'),
+    ...require('@/lib/ink/editor'),
+    ...require('@/lib/ink/recovery'),
+  }
+  await app.loadStorage()
+  app.recoverDrafts()
+  return app
+}
+
+const NO_ROOM = new Error('There is no room')
+
+/** `launch` loads a tab's own modules and starts them. */
+export function createBrowser(delays: number[], launch = launchReports) {
   const browser = {
     entries: new Map<string, string>(),
     files: new Map<string, Uint8Array>(),
     /** For each kind of step, how many of the next ones fail. A full disk refuses every write. */
     failing: { read: 0, write: 0, remove: 0 },
+    /** The bytes that the files may come to. */
+    quota: Infinity,
     steps: 0,
     openTab,
   }
@@ -62,7 +84,12 @@ export function createBrowser(delays: number[]) {
     const files = {
       read: step('read', (path) => browser.files.get(path) ?? Promise.reject(new missingFile.MissingFileError(path))),
       list: step('read', (folder) => keysOf(browser.files, `${folder}/`)),
-      write: step('write', (path, bytes) => void browser.files.set(path, bytes)),
+      exists: step('read', (path) => browser.files.has(path)),
+      write: step('write', (path, bytes) => {
+        if ([...browser.files.values(), bytes].reduce((sum, { length }) => sum + length, 0) > browser.quota)
+          throw NO_ROOM
+        browser.files.set(path, bytes)
+      }),
       remove: step('remove', (path) => void browser.files.delete(path)),
     }
     // A tab's locks are released as it dies, and its callers never hear back.
@@ -73,7 +100,7 @@ export function createBrowser(delays: number[]) {
     const mocks = [
       ...SHARED,
       ['@/lib/platform/keyValues', { keyValues }],
-      ['@/lib/platform/files', { files }],
+      ['@/lib/platform/files', { files, isOutOfRoom: (error) => error === NO_ROOM }],
       ['@/lib/platform/locks', { locks: { withLock } }],
       ['@/lib/platform/missingFile', missingFile],
       ['@/lib/platform/pictures', { shrinkPicture: ({ localUri }) => files.read(localUri) }],
@@ -84,18 +111,7 @@ export function createBrowser(delays: number[]) {
     ]
     jest.resetModules()
     for (const [name, module] of mocks) jest.doMock(name, () => module)
-    const app = {
-      ...require('@/lib/storage/disk'),
-      ...require('@/lib/reports/actions'),
-      ...require('@/lib/reports/drafts'),
-      ...require('@/lib/reports/files'),
-      ...require('@/lib/reports/scene'),
-      ...require('@/lib/reports/store'),
-      ...require('@/lib/ink/editor'),
-      ...require('@/lib/ink/recovery'),
-    }
-    await app.loadStorage()
-    app.recoverDrafts()
+    const app = await launch()
     return Object.assign(tab, { app, editor: undefined })
   }
 
