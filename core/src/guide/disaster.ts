@@ -78,8 +78,8 @@ export const DISASTER_KEY: Record<DisasterElement, KeyEntry> = {
   stoneArea: {
     name: both('Small stones', '小さな噴石の落下範囲'),
     text: both(
-      'Red hatching, on the lower maps, which are drawn at a larger scale.',
-      '下の拡大図に、赤い斜線で示します。',
+      'Red hatching, on the lower maps, which are drawn at a larger scale. The km above each map (到達距離) is how far from the crater they can fall.',
+      '下の拡大図に、赤い斜線で示します。図の上の到達距離（km）は、火口からどこまで落ちるかを表します。',
     ),
     words: ['hatching', 'ハッチ', '斜線', '噴石', 'ふんせき'],
     swatch: [line('M13 29l11 -18M20 33l14 -23M29 34l14 -23M39 34l11 -19', 1.2, RED), line(oval(32, 22, 24, 13))],

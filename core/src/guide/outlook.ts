@@ -140,8 +140,8 @@ export const OUTLOOK_KEY: Record<OutlookElement, KeyEntry> = {
   temperatureSeries: {
     name: both('Temperature anomaly at 850 hPa', '850hPa気温偏差の時系列'),
     text: both(
-      "A region's departure from normal in °C, by day of the month. Left of the upright line, the bold line is what happened; right of it, the ensemble mean, with a thin line for each member.",
-      '地域ごとの平年偏差（℃）を日付ごとに示します。縦線より左の太線は実況、右の太線はアンサンブル平均で、細線は個々のメンバーです。',
+      'The departure from normal in °C, by day of the month, over the region whose longitudes and latitudes are in the heading. Left of the upright line, the bold line is what happened; right of it, the ensemble mean, with a thin line for each member.',
+      '見出しの経度・緯度の範囲で平均した平年偏差（℃）を、日付ごとに示します。縦線より左の太線は実況、右の太線はアンサンブル平均で、細線は個々のメンバーです。',
     ),
     words: ['T850', 'T850偏差'],
     swatch: SERIES,
@@ -243,8 +243,8 @@ export const OUTLOOK_KEY: Record<OutlookElement, KeyEntry> = {
   indices: {
     name: both('Circulation indices', '循環指数'),
     text: both(
-      'Indices of 500 hPa height over the area in each heading, drawn like the temperature series. A high zonal index is a straight westerly flow, and a low one a meandering flow. The others follow Okinawa, the sea east of Japan and the Okhotsk high, and on the two-week sheet the polar vortex and the Eurasian pattern.',
-      '見出しの領域の500hPa高度から求めた指数で、描き方は気温の時系列と同じです。東西指数は高いほど東西流型、低いほど南北流型です。ほかに沖縄高度、東方海上高度、オホーツク海高気圧指数があり、2週間の資料には極渦とユーラシアパターンの指数も載ります。',
+      'Indices of 500 hPa height over the area in each heading, drawn like the temperature series. Their scale has no unit: 0 is normal. A high zonal index is a straight westerly flow, and a low one a meandering flow. The others follow Okinawa, the sea east of Japan and the Okhotsk high, and on the two-week sheet the polar vortex and the Eurasian pattern.',
+      '見出しの領域の500hPa高度から求めた指数で、描き方は気温の時系列と同じです。目盛りに単位はなく、0が平年です。東西指数は高いほど東西流型、低いほど南北流型です。ほかに沖縄高度、東方海上高度、オホーツク海高気圧指数があり、2週間の資料には極渦とユーラシアパターンの指数も載ります。',
     ),
     words: [
       '東西指数',

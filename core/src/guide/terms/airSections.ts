@@ -7,8 +7,8 @@ export const AIR_SECTION_TERMS: Record<string, Term> = {
   sectionRoute: {
     name: both('The line of the section', '断面の位置'),
     text: both(
-      'The small map shows where the section is cut. The places or latitudes along the foot of the section are points on that line.',
-      '小さな地図の線が断面の位置です。断面の下に並ぶ地名や緯度は、その線上の地点です。',
+      'The small map shows where the section is cut. The places or latitudes along the foot of the section are points on that line. On the airway forecast, the small map also has the surface isobars, in hPa.',
+      '小さな地図の線が断面の位置です。断面の下に並ぶ地名や緯度は、その線上の地点です。航空路の予想断面図では、この地図に地上の等圧線（hPa）も描かれます。',
     ),
     words: ['inset map', 'ISIGAKI'],
     swatch: [line(square(6, 8, 52, 28), 0.7), line('M12 30L28 22L38 24L52 13', 1.8, '#22bb22')],

@@ -310,8 +310,8 @@ export const CAPTION_TERMS: Record<string, Term> = {
   graticule: {
     name: both('Latitude and longitude', '緯線と経線'),
     text: both(
-      'The thin or dotted lines that form a regular net, with small figures in degrees. EQ is the equator. North lies along a meridian, which on most maps is not straight up.',
-      '規則正しい網目になっている細線や点線で、小さな数字は度数、EQは赤道です。北は経線に沿った向きで、多くの図では真上とは限りません。',
+      'The thin or dotted lines that form a regular net, with small figures in degrees and sometimes a small cross where they meet. EQ is the equator. North lies along a meridian, which on most maps is not straight up.',
+      '規則正しい網目になっている細線や点線で、小さな＋はその交点、小さな数字は度数、EQは赤道です。北は経線に沿った向きで、多くの図では真上とは限りません。',
     ),
     words: ['graticule', 'meridian', 'EQ', '緯度', '経度', '緯線', '経線'],
     swatch: [line('M4 12Q32 22 60 12M4 30Q32 42 60 30M20 4L12 40M44 4L52 40', 0.7), text('140', 32, 30, 8)],
