@@ -1,6 +1,7 @@
 import { CATALOGUE } from '@chart-viewer/core'
-import { act, screen, within } from '@testing-library/react-native'
+import { act, fireEvent, screen, within } from '@testing-library/react-native'
 import { router } from 'expo-router'
+import { BackHandler } from 'react-native'
 
 import { diagramOf } from '@/components/guide/diagram'
 import { pinnedIds } from '@/lib/pins/store'
@@ -50,6 +51,42 @@ test.each([
 ])('the timetable of %s', async (id, expected) => {
   await start({}, `/guide/${id}`)
   expect(timetable()).toHaveTextContent(expected)
+})
+
+test('a key with no real sheet behind it says so, and one read from a sister sheet names it', async () => {
+  await start({}, '/guide/awjp')
+  expect(screen.getByTestId('guide-no-sheet')).toHaveTextContent(/No real sheet/)
+  act(() => router.setParams({ id: 'feas512' }))
+  await settle()
+  expect(screen.queryByTestId('guide-no-sheet')).toBeNull()
+  expect(screen.getByTestId('guide-sister-sheet')).toHaveTextContent(/FEAS502/)
+})
+
+test('a key unfolds its symbols, and leads to the glossary, which is searched offline', async () => {
+  api.setFault('unreachable')
+  const app = await start({}, '/guide/asas')
+  expect(screen.queryByTestId('entry-galeWarning')).toBeNull()
+  await press('terms-seaWarnings')
+  expect(screen.getByTestId('entry-galeWarning')).toHaveTextContent(/34 kt/)
+  await press('guide-glossary')
+  fireEvent.changeText(screen.getByTestId('glossary-search'), 'ＩＳＯＬ')
+  await settle()
+  expect(screen.getByTestId('entry-isolated')).toHaveTextContent(/less than half.*On FBJP/)
+  fireEvent.changeText(screen.getByTestId('glossary-search'), 'zzz')
+  await settle()
+  expect(screen.getByText('No entry matches “zzz”')).toBeVisible()
+  await press('glossary-close')
+  expect(app.getPathname()).toBe('/guide/asas')
+})
+
+test('Back closes the guide beside a chart, and leaves the viewer open', async () => {
+  const listen = jest.spyOn(BackHandler, 'addEventListener')
+  const app = await start({}, '/chart/asas')
+  await press('open-guide')
+  expect(screen.getByTestId('viewer-guide')).toHaveTextContent(/Isobars/)
+  act(() => expect(listen.mock.calls.at(-1)[1]()).toBe(true))
+  expect(screen.queryByTestId('viewer-guide')).toBeNull()
+  expect(app.getPathname()).toBe('/chart/asas')
 })
 
 test('an unknown chart has no guide', async () => {

@@ -37,7 +37,10 @@ const levelCharts = Array.from({ length: 21 }, (_, index): ChartEntry => {
       `The latest wind, temperature and vertical shear at ${level} over Japan.`,
       `日本上空の${level}の風・気温・鉛直シアーを、最新の解析で確かめます。`,
     ),
-    panels: atLeads([plot('level', label, common.subtitle, ['analysedLevel', 'barbs'])], [0]),
+    panels: atLeads(
+      [plot('level', label, common.subtitle, ['analysedShear', 'analysedLevel', 'warmAndCold', 'barbs'])],
+      [0],
+    ),
     layout: ['05', '35'].includes(tens) ? LAYOUTS.airAnalysisLevel : inferredFrom(LAYOUTS.airAnalysisLevel),
     topics: ['wind', 'temperature', 'shear', 'turbulence'],
     member: { series: levels, label },

@@ -15,18 +15,28 @@ const pages = PAGES.aviation
 const THREE_HOURLY_RUNS = dailyRuns(everyHours(3), hours(2, 15))
 const SIGWX = both('SIGWX', '悪天')
 
+const EN_ROUTE_HAZARDS: Element[] = ['jetAxis', 'cloudArea', 'clearAirTurbulence', 'turbulence', 'thunderstorm']
+const DOMESTIC_HAZARDS: Element[] = [
+  ...EN_ROUTE_HAZARDS,
+  'icing',
+  'mountainWaves',
+  'rainAndSnowSymbols',
+  'freezingLines',
+  'pressureSystems',
+]
+
 const commentary = (
   code: string,
   scope: Bilingual,
   subtitle: Bilingual,
-  element: Element,
+  elements: Element[],
 ): Omit<ChartEntry, 'purpose' | 'schedule'> => ({
   ...coded(code),
   names: both(`National aviation weather commentary: ${scope.en}`, `全国航空気象解説報（${scope.ja}）`),
   shortNames: both(`Notes: ${scope.en}`, `航空解説 ${scope.ja}`),
   subtitle,
   pages,
-  panels: [plot('notes', both('Notes', '解説'), subtitle, [element])],
+  panels: [plot('notes', both('Notes', '解説'), subtitle, elements)],
   topics: ['commentary'],
 })
 
@@ -61,22 +71,15 @@ export const aviationCharts = defineFamily('aviation', [
     ...coded('FBJP'),
     names: both('Domestic significant weather', '国内悪天予想図'),
     shortNames: both('Domestic SIGWX', '国内悪天予想図'),
-    subtitle: both('Turbulence, icing, mountain waves, CB, jets', '乱気流・着氷・山岳波・積乱雲・ジェット軸'),
+    subtitle: both('Turbulence, icing, mountain waves, CB, jets', '乱気流・着氷・山岳波・積乱雲・強風軸'),
     purpose: both(
       'Turbulence, icing, mountain waves, thunderstorms and jet axes over Japan at the next 00, 06, 12 or 18 UTC.',
-      '次の00・06・12・18UTCに予想される乱気流・着氷・山岳波・雷電・ジェット軸を確かめます。',
+      '次の00・06・12・18UTCに予想される乱気流・着氷・山岳波・雷電・強風軸を確かめます。',
     ),
     pages,
     panels: [
       plot('sigwx', SIGWX, both('Significant weather up to 150 hPa', '地上から150hPaまでの悪天'), [
-        'jetAxis',
-        'cloudArea',
-        'clearAirTurbulence',
-        'turbulence',
-        'icing',
-        'mountainWaves',
-        'thunderstorm',
-        'freezingLines',
+        ...DOMESTIC_HAZARDS,
         'remarks',
       ]),
     ],
@@ -120,6 +123,7 @@ export const aviationCharts = defineFamily('aviation', [
           'airwayMoisture',
           'tropopauseStars',
           'barbs',
+          'sectionScales',
         ]),
       ],
       [6, 12],
@@ -137,7 +141,7 @@ export const aviationCharts = defineFamily('aviation', [
       'QYYA82',
       both('domestic airspace', '国内空域'),
       both("The forecaster's view of the air over Japan", '日本上空の悪天についての予報官の見解'),
-      'airspaceNotes',
+      ['airspaceNotes', ...DOMESTIC_HAZARDS, 'letteredRemarks'],
     ),
     purpose: both(
       "The forecaster's summary of bad weather in the air over Japan.",
@@ -151,7 +155,7 @@ export const aviationCharts = defineFamily('aviation', [
       'QYYA83',
       both('en route', '航空路'),
       both('Jets, turbulence and CB in the Fukuoka FIR', '福岡FIRのジェット気流・乱気流・積乱雲'),
-      'enRouteNotes',
+      ['enRouteNotes', ...EN_ROUTE_HAZARDS, 'letteredRemarks'],
     ),
     purpose: both(
       "The forecaster's summary of jets, turbulence and cumulonimbus en route in the Fukuoka FIR.",
@@ -166,7 +170,7 @@ export const aviationCharts = defineFamily('aviation', [
       'QYYA86',
       both('aerodromes', '飛行場'),
       both('Bad weather at airports, region by region', '空港の悪天の概況を地域ごとに'),
-      'aerodromeNotes',
+      ['aerodromeNotes'],
     ),
     purpose: both(
       "The forecaster's summary of bad weather at the country's aerodromes.",

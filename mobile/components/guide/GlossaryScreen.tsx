@@ -1,5 +1,5 @@
 // The glossary. It ships in the app, so it is whole offline and for locked charts.
-import { distinct, type ChartDef, type Language } from '@chart-viewer/core'
+import { briefLabel, distinct, type ChartDef, type Language } from '@chart-viewer/core'
 import {
   chartsWith,
   GLOSSARY_SECTIONS,
@@ -102,8 +102,8 @@ export function GlossaryScreen(): ReactNode {
 }
 
 /** A series is named once, for all its charts. */
-const briefName = ({ member, code, shortNames }: ChartDef, language: Language): string =>
-  member ? (member.series.code ?? member.series.names[language]) : (code ?? shortNames[language])
+const briefName = (chart: ChartDef, language: Language): string =>
+  chart.member ? (chart.member.series.code ?? chart.member.series.names[language]) : briefLabel(chart, language)
 
 function GlossaryCard({ entry }: { entry: GlossaryEntry }): ReactNode {
   const { t, language } = useWords()

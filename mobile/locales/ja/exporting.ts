@@ -22,9 +22,9 @@ export const exporting: typeof english = {
   ageAtExport: '{{age}}（書き出し時点）',
   unchecked: '保存済みの図です。より新しい図があるかもしれません。',
   outcome: {
-    offered: 'ファイルを共有シートに渡しました。',
+    offered: '共有メニューを開きました。',
     saved: '{{number}}件のファイルを保存しました。',
-    downloaded: '{{number}}件のファイルをダウンロードに送りました。',
+    downloaded: '{{number}}件のファイルのダウンロードを開始しました。',
     printing: 'PDFを印刷ダイアログに渡しました。',
     downloadedToPrint: 'このブラウザではPDFを直接印刷できません。ダウンロードしたPDFを開いて印刷してください。',
     canvasBlocked:
