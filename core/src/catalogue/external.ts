@@ -111,7 +111,7 @@ const maps: Omit<ChartEntry, 'schedule' | 'shortNames' | 'panels'>[] = [
   {
     id: 'volcanic-ash',
     names: both('Volcanic ash advisories', '航空路火山灰情報'),
-    subtitle: both('For aviation, from the Tokyo centre', '東京航空路火山灰情報センターの発表一覧'),
+    subtitle: both('For aviation, from the Tokyo centre', '航空機向け、東京のセンターの発表一覧'),
     purpose: both('The advisories of volcanic ash in the air.', '航空機に影響する火山灰の情報を見ます。'),
     pages: PAGES.ashAdvisories,
     topics: ['volcano'],
