@@ -7,7 +7,9 @@ import { Demand } from '@/lib/charts/demand'
 import { RankedQueue } from '@/lib/ranked-queue'
 import { Renderer } from '@/lib/render/renderer'
 
+import { MORNING } from './support/charts'
 import { pdfOf } from './support/pdf'
+import { chartsOf, simulate } from './support/simulation'
 
 test('jobs run by urgency, and equals in the order that they came', async () => {
   const inOrder = fc.asyncProperty(fc.array(fc.nat(5)), fc.integer({ min: 1, max: 3 }), async (urgencies, places) => {
@@ -41,6 +43,18 @@ test('a chart that gains readers while it waits moves up, and old requests fade'
     queue.run(lately.level, () => started.push('lately')),
   ])
   expect(started).toEqual(['lately', 'earlier'])
+})
+
+test('of a run of charts, the one with most readers is fetched first, though it was asked for last', async () => {
+  const { agency, start } = await simulate(MORNING)
+  onTestFinished(agency.close)
+  const service = start()
+  const ids = ['aupa20', 'aupa25', 'aupn30', 'aupq78', 'fxfe502', 'fxfe504', 'fxfe507', 'fxfe577', 'fxjp854']
+  await Promise.all([service.latest(chartsOf(...ids)), service.latest(chartsOf('fxjp854'))])
+  await service.checkDue()
+  const firstRequestOf = (id: string) => agency.requests.findIndex(({ url }) => url.includes(id))
+  expect(firstRequestOf('fxjp854')).toBeGreaterThanOrEqual(0)
+  expect(firstRequestOf('fxjp854')).toBeLessThan(firstRequestOf('fxfe577'))
 })
 
 test('a render process gives the date that a PDF states, or null', async () => {

@@ -2,10 +2,10 @@
 import { DAY, freshness, HOUR, lateAt, MINUTE, spacing, toIso } from '@chart-viewer/core'
 import type { ChartDef, ChartStatus, ImageSize, Issue, LatestEntry } from '@chart-viewer/core'
 import { LRUCache } from 'lru-cache'
-import pLimit from 'p-limit'
 
 import { ApiError } from '../errors'
 import { logFailure } from '../log'
+import { RankedQueue } from '../ranked-queue'
 import { ownTurn, waitAtMost } from '../wait'
 import { asListed, at } from './chart-record'
 import { retryPause } from './check-interval'
@@ -15,7 +15,7 @@ import { IssueIndex, noIssue, type IndexParts } from './issue-index'
 const LATEST_WAIT = 700
 /** How long a reader waits for a slow source when there is something good to answer with. */
 const PATIENCE = 3000
-/** Checks that nobody is waiting for. A reader's own goes ahead of them. */
+/** Checks for lists and for the timetable, the most wanted chart first. A request for a picture does not queue here. */
 const QUEUED_AT_ONCE = 3
 const WATCHED_FOR = 2 * DAY
 /** So many times, a reader who would get nothing may have the source tried again at once. */
@@ -40,7 +40,7 @@ interface Attempt {
 
 export class ChartService {
   private readonly indexes = new Map<string, { index: IssueIndex; loaded: Promise<void> }>()
-  private readonly limit = pLimit(QUEUED_AT_ONCE)
+  private readonly queue = new RankedQueue(QUEUED_AT_ONCE)
   private readonly queued = new Map<IssueIndex, Promise<void>>()
   private readonly attempts = new LRUCache<string, Attempt>({ max: 1000 })
   private readonly parts: IndexParts
@@ -51,8 +51,8 @@ export class ChartService {
 
   /** Keeps up the charts that were asked for lately. Those renewed within the hour are kept up only for readers. */
   async checkDue(): Promise<void> {
-    const watched = [...this.indexes.values()].filter(({ index: { chart, askedAt, hasReaders } }) =>
-      spacing(chart.schedule) <= HOUR ? hasReaders : this.parts.now() - askedAt < WATCHED_FOR,
+    const watched = [...this.indexes.values()].filter(({ index: { chart, demand, hasReaders } }) =>
+      spacing(chart.schedule) <= HOUR ? hasReaders : this.parts.now() - demand.askedAt < WATCHED_FOR,
     )
     await Promise.all(watched.map(({ index }) => index.isDue && this.enqueue(index, true)))
   }
@@ -113,16 +113,16 @@ export class ChartService {
       const index = new IssueIndex(chart, this.parts)
       this.indexes.set(chart.id, (opened = { index, loaded: index.load() }))
     }
-    opened.index.askedAt = this.parts.now()
+    opened.index.demand.count()
     return opened
   }
 
   private enqueue(index: IssueIndex, isBackground: boolean): Promise<void> {
     const check =
       this.queued.get(index) ??
-      this.limit(() => (index.isDue ? index.check({ isBackground }) : undefined)).finally(() =>
-        this.queued.delete(index),
-      )
+      this.queue
+        .run(index.demand.level, () => (index.isDue ? index.check({ isBackground }) : undefined))
+        .finally(() => this.queued.delete(index))
     this.queued.set(index, check)
     return check
   }

@@ -2,15 +2,15 @@
 import { MINUTE } from '@chart-viewer/core'
 
 export class Demand {
+  askedAt = -Infinity
   private requests = 0
-  private countedAt = -Infinity
 
   constructor(private readonly now: () => number) {}
 
-  readonly level = (): number => this.requests * 0.5 ** (Math.max(0, this.now() - this.countedAt) / MINUTE)
+  readonly level = (): number => this.requests * 0.5 ** (Math.max(0, this.now() - this.askedAt) / MINUTE)
 
   count(): void {
     this.requests = this.level() + 1
-    this.countedAt = this.now()
+    this.askedAt = this.now()
   }
 }

@@ -3,6 +3,7 @@ import { wholePngSize, type Issue } from '@chart-viewer/core'
 
 import type { Pictures } from '../db/chart-images'
 import { ApiError, isApiError } from '../errors'
+import type { Urgency } from '../ranked-queue'
 import type { Rendered, RenderJob } from '../render/job'
 import type { Renderer } from '../render/renderer'
 import { digestOf, type IssueDocument, type Listed } from '../sources/source'
@@ -34,6 +35,7 @@ export class ImageBuilder {
     private readonly reader: SourceReader,
     private readonly renderer: Render,
     private readonly held: Held[],
+    private readonly urgency?: Urgency,
   ) {}
 
   /** The index picture stands in for a large file that fails, and the failure is left with the reader. */
@@ -72,7 +74,7 @@ export class ImageBuilder {
     const digest = 'document' in job ? digestOf(job.document) : undefined
     const twin = this.held.find((one) => digest && one.digest === digest)?.issue.issueTimeUtc
     if (twin && twin !== issue.issueTimeUtc) throw notAChart(`the issue of ${twin}, sent again under a new time`)
-    const pictures = await this.renderer.render(job)
+    const pictures = await this.renderer.render(job, this.urgency)
     checkIsChart(pictures)
     return { issue, digest, pictures }
   }

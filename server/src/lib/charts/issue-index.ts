@@ -15,6 +15,7 @@ import type { Upstream } from '../upstream/upstream'
 import { asListed, at, EMPTY_RECORD, inheritedRecord, isFuture, issuesKept } from './chart-record'
 import { keptIssues, offeredIssues, parseRecord, withHeld, type ChartRecord } from './chart-record'
 import { checkInterval } from './check-interval'
+import { Demand } from './demand'
 import { ImageBuilder, type Built, type Render } from './image-builder'
 import type { ImageStore } from './image-store'
 
@@ -39,7 +40,7 @@ export interface IndexParts {
 
 export class IssueIndex {
   record = EMPTY_RECORD
-  askedAt = -Infinity
+  readonly demand: Demand
   /** The check under way has found a new issue, and is making its picture. */
   isBuilding = false
   private readonly source: Source
@@ -50,6 +51,7 @@ export class IssueIndex {
     readonly chart: ChartDef,
     private readonly parts: IndexParts,
   ) {
+    this.demand = new Demand(parts.now)
     this.source = addressOf(chart).source
   }
 
@@ -71,7 +73,7 @@ export class IssueIndex {
   }
 
   get hasReaders(): boolean {
-    return this.parts.now() - this.askedAt < READER_STAYS
+    return this.parts.now() - this.demand.askedAt < READER_STAYS
   }
 
   get isDue(): boolean {
@@ -174,7 +176,7 @@ export class IssueIndex {
   }
 
   private builder(reader: SourceReader): ImageBuilder {
-    return new ImageBuilder(reader, this.parts.renderer, this.record.held)
+    return new ImageBuilder(reader, this.parts.renderer, this.record.held, this.demand.level)
   }
 
   private exclusively(isBackground: boolean, work: (reader: SourceReader) => Promise<void>): Promise<void> {

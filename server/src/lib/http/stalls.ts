@@ -1,9 +1,12 @@
 // Drops a client that has stopped sending its request or reading its reply. One that is moving is left alone.
 import type { Server } from 'node:http'
 
-import { HOUR, MINUTE } from '@chart-viewer/core'
+import { HOUR } from '@chart-viewer/core'
 
-export function dropStalledClients(server: Server, silence = MINUTE): void {
+/** Node may take twice this to notice that a reply has stopped. */
+const SILENCE = 45_000
+
+export function dropStalledClients(server: Server, silence = SILENCE): void {
   server.timeout = silence
   // Node's five minutes would cut off a large upload on a slow link.
   server.requestTimeout = HOUR
