@@ -27,12 +27,14 @@ function panelsOn({ key, chart }: PinIssues, issue: Issue | undefined): IssuePan
   return panelTimes(chart, issue).flatMap((time) => (own.includes(time.panel) ? { ...time, issue } : []))
 }
 
+const allPanelsOf = (pin: PinIssues): IssuePanel[] =>
+  [pin.latest, ...(pin.chart.supportsPast ? pin.earlier : [])].flatMap((issue) => panelsOn(pin, issue))
+
 /** The pin's panel for a time, or else its nearest. Undefined where none of its panels has a known time. */
 export function panelNearest(pin: PinIssues, time: number): IssuePanel | undefined {
-  const issues = [pin.latest, ...(pin.chart.supportsPast ? pin.earlier : [])]
   const gap = (one: PanelTime): number =>
     covers(one, time) ? -1 : Math.min(Math.abs(one.from - time), Math.abs(one.to - time))
-  return issues.flatMap((issue) => panelsOn(pin, issue)).sort((a, b) => gap(a) - gap(b))[0]
+  return allPanelsOf(pin).sort((a, b) => gap(a) - gap(b))[0]
 }
 
 export function panelAt(pin: PinIssues, time: number): IssuePanel | undefined {
@@ -46,11 +48,20 @@ export interface TimeChoice {
   count: number
 }
 
-/** The whole hours at which a panel of the latest issues is valid or begins, in order. None where there is only one. */
-export function timeChoices(pins: PinIssues[]): TimeChoice[] {
+/**
+ * The whole hours at which a panel of the latest issues is valid or begins, in order. None where there is only one.
+ * A chosen time stays on offer when new issues have left it behind, so that a set never changes time unasked.
+ */
+export function timeChoices(pins: PinIssues[], chosen?: number): TimeChoice[] {
   const starts = pins.flatMap((pin) => panelsOn(pin, pin.latest)).map(({ from }) => from)
-  const times = distinct(starts.filter((time) => time % HOUR === 0)).sort((a, b) => a - b)
-  return times.length < 2 ? [] : times.map((time) => ({ time, count: pins.filter((pin) => panelAt(pin, time)).length }))
+  const times = distinct([
+    ...starts.filter((time) => time % HOUR === 0),
+    ...(chosen === undefined ? [] : [chosen]),
+  ]).sort((a, b) => a - b)
+  const panelsByPin = pins.map(allPanelsOf)
+  const countAt = (time: number): number =>
+    panelsByPin.filter((panels) => panels.some((one) => covers(one, time))).length
+  return times.length < 2 && chosen === undefined ? [] : times.map((time) => ({ time, count: countAt(time) }))
 }
 
 /** The hours from the oldest to the newest of the surface and upper-air analyses. */

@@ -1,4 +1,5 @@
 // Home's tiles as they lie on screen.
+import { splitPinKey, type SetPlace } from '@chart-viewer/core'
 import type { Locator, Page } from 'playwright-core'
 
 export const tile = (page: Page, id: string): Locator => page.getByTestId(`pin-tile-${id}`)
@@ -36,14 +37,17 @@ export const storedOrder = (page: Page): Promise<string[]> =>
     return (v === 1 ? data : data[0].pins).map((pin: { chartDefId: string }) => pin.chartDefId)
   })
 
-/** Stores sets by name, from any page of the app, and opens Home on them. */
-export async function storeSets(page: Page, sets: Record<string, string[]>): Promise<void> {
+/** Stores sets of pins' keys by name, from any page of the app, and opens Home on them. */
+export async function storeSets(page: Page, sets: Record<string, string[]>, place?: SetPlace): Promise<void> {
   const createdAt = new Date(0).toISOString()
-  const data = Object.entries(sets).map(([name, chartIds]) => ({
+  const data = Object.entries(sets).map(([name, keys]) => ({
     id: name,
     name,
-    pins: chartIds.map((chartDefId, order) => ({ id: `${name}-${order}`, chartDefId, order, createdAt })),
+    place,
+    pins: keys
+      .map(splitPinKey)
+      .map(({ chartId, level }, order) => ({ id: `${name}-${order}`, chartDefId: chartId, level, order, createdAt })),
   }))
-  await page.evaluate((text) => localStorage.setItem('wcv/pins', text), JSON.stringify({ v: 2, data }))
+  await page.evaluate((text) => localStorage.setItem('wcv/pins', text), JSON.stringify({ v: 3, data }))
   await page.goto('/')
 }

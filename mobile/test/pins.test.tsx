@@ -156,7 +156,7 @@ describe('stored pins', () => {
 
   test('pins that a later release wrote stay in place for it', async () => {
     await seed()
-    const later = JSON.stringify({ v: 3, data: { groups: [] } })
+    const later = JSON.stringify({ v: 4, data: { groups: [] } })
     await AsyncStorage.setItem('wcv/pins', later)
     await launch()
     expect(screen.getByTestId('toast')).toHaveTextContent(/could not be read/)

@@ -12,6 +12,7 @@ import { inkColors } from '@/constants/ink'
 import { queryClient } from '@/lib/api/queryClient'
 import { history } from '@/lib/charts/history'
 import { serverState } from '@/lib/charts/serverState'
+import { pins } from '@/lib/pins/store'
 import { usedTrials } from '@/lib/plan/trials'
 import { files } from '@/lib/platform/files'
 import { reports } from '@/lib/reports/store'
@@ -68,6 +69,8 @@ test.each(samples)('%s opens whole with no server, and then syncs', async (_, sa
     'aupq35 2026-01-21T00:00:00.000Z',
     'spas 2026-01-21T03:00:00.000Z',
   ])
+  const { v: pinsVersion, data: sets } = sample.entries['wcv/pins']
+  if (pinsVersion > 1) expect(pins.getState()).toEqual(sets)
   expect(usedTrials()).toEqual(['overlay'])
   expect(history.getState().map(({ chartDefId }) => chartDefId)).toEqual(['asas', 'aupq35', 'spas'])
   expect(serverState.getState()).toMatchObject({ clockOffset: 1200, demo: false })

@@ -2,10 +2,10 @@ import { findChart, WHOLE_BOX } from '@chart-viewer/core'
 import { act, within } from '@testing-library/react-native'
 import { Image } from 'expo-image'
 
-import { tileViews } from '@/lib/charts/views'
+import { tileViews } from '@/lib/pins/views'
 import { unpin } from '@/lib/pins/actions'
 import { gridLayout, rowSpan } from '@/lib/pins/gridLayout'
-import { partOf } from '@/lib/pins/tilePictures'
+import { partOf } from '@/lib/pins/tilePart'
 import { files } from '@/lib/platform/files'
 import * as pictures from '@/lib/platform/pictures'
 
@@ -89,8 +89,10 @@ describe('a tile', () => {
     const chart = findChart('aupq35')
     const { page } = chart.layout
     const square = { width: 600, height: 600 }
-    expect(partOf(chart, page, { page: square, box: WHOLE_BOX }).box).toEqual(chart.mainPanel.tileBox)
-    expect(partOf(chart, square, { page, box: chart.mainPanel.tileBox })).toMatchObject({
+    expect(partOf(chart, page, { key: chart.id, pick: { page: square, box: WHOLE_BOX } }).box).toEqual(
+      chart.mainPanel.tileBox,
+    )
+    expect(partOf(chart, square, { key: chart.id, pick: { page, box: chart.mainPanel.tileBox } })).toMatchObject({
       box: { ...WHOLE_BOX, bottom: 0.75 },
       panel: null,
     })

@@ -1,8 +1,8 @@
-import { CHARTS, panelInView, placedPanels } from '@chart-viewer/core'
+import { CHARTS, findChart, panelInView, placedPanels } from '@chart-viewer/core'
 import * as fc from 'fast-check'
 
 import { boxInView, tileBoxOf, viewOfPanel } from '@/lib/viewer/viewBoxes'
-import { held, stageFor } from '@/lib/viewer/zoomMath'
+import { held, isSwipe, stageFor, WHOLE_VIEW } from '@/lib/viewer/zoomMath'
 
 const SEEDED = { seed: 15, numRuns: 500 }
 const panes = fc.record({ width: fc.integer({ min: 300, max: 1400 }), height: fc.integer({ min: 250, max: 1100 }) })
@@ -41,4 +41,31 @@ test('a tile’s box is 4:3, and lies inside what was in view', () => {
     }),
     SEEDED,
   )
+})
+
+test('a table or a section opens with its top left corner, where its axes and period are, in view', () => {
+  const tables = ['fxjp106', 'axjp140', 'qmcd98-rjss', 'ashfall-sakurajima'].map(findChart)
+  fc.assert(
+    fc.property(fc.constantFrom(...tables), panes, (chart, pane) => {
+      const stage = stageFor(pane, chart.layout.page)
+      for (const panel of placedPanels(chart, stage.fitted)) {
+        const { left, top } = boxInView(viewOfPanel(panel, stage), stage)
+        expect(Math.max(left - panel.box.left, top - panel.box.top)).toBeLessThan(1e-6)
+      }
+    }),
+    SEEDED,
+  )
+})
+
+test.each([
+  ['a whole sheet', WHOLE_VIEW, { x: -80, y: 0 }, 200, true],
+  ['a slanting drag', WHOLE_VIEW, { x: -80, y: 60 }, 200, false],
+  ['a pan of a zoomed sheet', { scale: 3, x: 0.5, y: 0.5 }, { x: -250, y: 0 }, 600, false],
+  ['a short flick of it', { scale: 3, x: 0.5, y: 0.5 }, { x: -100, y: 0 }, -2500, false],
+  ['a fling across it', { scale: 3, x: 0.5, y: 0.5 }, { x: -250, y: 0 }, -2500, true],
+  ['a drag past its edge', { scale: 3, x: 1, y: 0.5 }, { x: -80, y: 0 }, 200, true],
+  ['a drag back from its edge', { scale: 3, x: 1, y: 0.5 }, { x: 80, y: 0 }, 200, false],
+])('whether %s steps to the next pin', (_, view, travel, speed, expected) => {
+  const stage = stageFor({ width: 390, height: 600 }, findChart('asas').layout.page)
+  expect(isSwipe(view, stage, travel, speed)).toBe(expected)
 })

@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native'
 import { ImageManipulator } from 'expo-image-manipulator'
 import { router } from 'expo-router'
 
-import { tileViews } from '@/lib/charts/views'
+import { tileViews } from '@/lib/pins/views'
 import { briefTimes, issueWords, validWords } from '@/lib/charts/wording'
 import { languageChoice, words } from '@/lib/i18n/language'
 import { files } from '@/lib/platform/files'
@@ -40,6 +40,7 @@ test('a viewer holds its sheet behind a guide, none while it is hidden, and has 
 test('the view in hand becomes the tile’s, and Undo takes it back', async () => {
   await start({ pro: true, pins: ['aupq35'] }, '/chart/aupq35?panel=1')
   await layOutPanes()
+  await press('view-on-home')
   await press('view-to-tile')
   const { box } = tileViews.getState().aupq35
   expect(box.top).toBeGreaterThan(0.5)

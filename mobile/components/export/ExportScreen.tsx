@@ -16,11 +16,13 @@ import { Heading } from '@/components/ui/Heading'
 import { Notice } from '@/components/ui/Notice'
 import { Screen } from '@/components/ui/Screen'
 import { readingColumn, space } from '@/constants/theme'
+import { useChipTime } from '@/lib/charts/chipTime'
 import type { Choice } from '@/lib/export/gather'
 import { useExporter, withoutMissing, type Output } from '@/lib/export/exporter'
+import { useSetChoices } from '@/lib/export/useSetChoices'
 import { useWords } from '@/lib/i18n/language'
-import { useReadablePins, useReadableSet } from '@/lib/pins/readable'
-import { shownSet, useSets } from '@/lib/pins/store'
+import { useReadablePins } from '@/lib/pins/readable'
+import { findSet, shownSet, usePins } from '@/lib/pins/store'
 import type { ExportFormat } from '@/lib/platform/shareTypes'
 
 import { ChoiceRow } from './ChoiceRow'
@@ -44,14 +46,16 @@ function ExportForm({ current }: { current?: Choice }): ReactNode {
   const { t } = useWords()
   const [setId, setSetId] = useState(() => shownSet().id)
   const hasPins = useReadablePins().length > 0
-  const pinned = useReadableSet(setId).map((chart): Choice => (chart === current?.chart ? current : { chart }))
+  const set = usePins(() => findSet(setId) ?? shownSet())
+  const { choices: ofSet, ticked, time } = useSetChoices(set)
+  const chipTime = useChipTime()
+  const pinned = ofSet.map((choice) => (choice.chart === current?.chart ? current : choice))
   const choices = current && !pinned.includes(current) ? [current, ...pinned] : pinned
   const idsOf = (some: Choice[]): string[] => some.map(({ chart }) => chart.id)
   // Each set keeps its own ticks while another is shown.
   const [ticksBySet, setTicksBySet] = useState<Record<string, string[]>>({})
-  const chosenIds = ticksBySet[setId] ?? idsOf(current ? [current] : choices)
+  const chosenIds = ticksBySet[setId] ?? idsOf(current ? [current] : ticked)
   const setChosenIds = (ids: string[]): void => setTicksBySet({ ...ticksBySet, [setId]: ids })
-  const setName = useSets().find(({ id }) => id === setId)?.name
   const [format, setFormat] = useState<ExportFormat>('pdf')
   const [isPrinting, setIsPrinting] = useState(false)
   const exporter = useExporter()
@@ -63,7 +67,7 @@ function ExportForm({ current }: { current?: Choice }): ReactNode {
   function run(some: Choice[], output: Output): void {
     setIsPrinting(output === 'print')
     const isFromSet = some.every(({ chart }) => pinned.some((one) => one.chart === chart))
-    exporter.exportCharts(some, output, (isFromSet && setName) || undefined)
+    exporter.exportCharts(some, output, (isFromSet && set.name) || undefined)
   }
 
   if (!current && !hasPins) {
@@ -123,7 +127,11 @@ function ExportForm({ current }: { current?: Choice }): ReactNode {
         ))}
       </ChipGroup>
       <View style={styles.listHead}>
-        <Heading>{t('exporting.charts')}</Heading>
+        <Heading>
+          {time === undefined
+            ? t('exporting.charts')
+            : t('pins.time.charts', { time: chipTime({ from: time, to: time }) })}
+        </Heading>
         <Button
           kind="plain"
           label={t(isAllChosen ? 'exporting.chooseNone' : 'exporting.chooseAll')}

@@ -8,11 +8,12 @@ import { IconButton } from '@/components/ui/IconButton'
 import { Text } from '@/components/ui/Text'
 import { colors, space } from '@/constants/theme'
 import { useWords } from '@/lib/i18n/language'
-import { awaitingSet, movePins, subject, unpin } from '@/lib/pins/actions'
+import { awaitingSet, movePins, unpin } from '@/lib/pins/actions'
 import { undo, useLastChange } from '@/lib/pins/changes'
 import { stopEditing, useEditing } from '@/lib/pins/editing'
 import { canMove, MOVES, type Move } from '@/lib/pins/sets'
-import { shownSet, useShownIds } from '@/lib/pins/store'
+import { shownSet, useShownKeys } from '@/lib/pins/store'
+import { subject } from '@/lib/pins/wording'
 
 const ICONS: Record<Move, IconName> = {
   first: 'play-skip-back',
@@ -42,12 +43,13 @@ export const EditBar = (): ReactNode => useEditing((state) => state.isEditing) &
 
 /** Two rows on a phone held upright, and one in any wider window. */
 function Tools(): ReactNode {
-  const { t } = useWords()
-  const ids = useShownIds()
-  const chartIds = useEditing((state) => state.selectedIds)
-  const isLifted = useEditing((state) => state.liftedId !== null)
-  const [only, another] = chartIds
-  const place = only && !another ? ` · ${ids.indexOf(only) + 1} / ${ids.length}` : ''
+  const words = useWords()
+  const { t } = words
+  const all = useShownKeys()
+  const keys = useEditing((state) => state.selectedKeys)
+  const isLifted = useEditing((state) => state.liftedKey !== null)
+  const [only, another] = keys
+  const position = only && !another ? ` · ${all.indexOf(only) + 1} / ${all.length}` : ''
   return (
     <View testID="edit-bar" style={[styles.bar, isLifted && styles.deaf]}>
       <View style={styles.group}>
@@ -58,8 +60,8 @@ function Tools(): ReactNode {
             label={t(`pins.move.${move}`)}
             caption={t(`pins.moveCaption.${move}`)}
             testID={`pin-move-${move}`}
-            disabled={!canMove(ids, chartIds, move)}
-            onPress={() => movePins(chartIds, move)}
+            disabled={!canMove(all, keys, move)}
+            onPress={() => movePins(keys, move)}
             style={styles.tool}
           />
         ))}
@@ -70,7 +72,7 @@ function Tools(): ReactNode {
           testID="pins-send"
           repeats={false}
           disabled={!only}
-          onPress={() => awaitingSet.setState({ chartIds, fromSetId: shownSet().id }, true)}
+          onPress={() => awaitingSet.setState({ keys, fromSetId: shownSet().id }, true)}
           style={styles.tool}
         />
         <IconButton
@@ -80,13 +82,13 @@ function Tools(): ReactNode {
           caption={t('pins.unpinCaption')}
           testID="pins-unpin"
           disabled={!only}
-          onPress={() => unpin(chartIds)}
+          onPress={() => unpin(keys)}
           style={styles.tool}
         />
       </View>
       <View style={styles.group}>
         <Text size="caption" tone="quiet" maxFontSizeMultiplier={1.3} testID="edit-selection" style={styles.selection}>
-          {only ? subject(chartIds) + place : t('pins.editHint')}
+          {only ? subject(keys, words) + position : t('pins.editHint')}
         </Text>
         <UndoButton testID="pins-undo" />
         <Button kind="primary" label={t('common.done')} testID="pins-done" onPress={stopEditing} />

@@ -1,9 +1,10 @@
-// What stands over Home's tiles: the title with the pin count and the tools, and the notice of a plan that has ended.
+// What stands over Home's tiles: the title with what is saved, the tools, and the notice of a plan that has ended.
 import { FREE_PIN_LIMIT } from '@chart-viewer/core'
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
+import { isAllWell, SavedSummary } from '@/components/offline/SavedSummary'
 import { Button } from '@/components/ui/Button'
 import { Card } from '@/components/ui/Card'
 import { IconButton } from '@/components/ui/IconButton'
@@ -11,9 +12,9 @@ import { Text } from '@/components/ui/Text'
 import { colors, space, TOUCH_TARGET } from '@/constants/theme'
 import { useIsDemo } from '@/lib/charts/serverState'
 import { useWords } from '@/lib/i18n/language'
+import { useSummary } from '@/lib/offline/summary'
 import { unpinEverywhere } from '@/lib/pins/actions'
 import { selectPins } from '@/lib/pins/editing'
-import { useReadableSet } from '@/lib/pins/readable'
 import { usePinnedIds, useShownIds } from '@/lib/pins/store'
 import { useLockedIds } from '@/lib/plan/access'
 import { useIsPro } from '@/lib/plan/entitlement'
@@ -29,58 +30,72 @@ export function HomeHeader({ isRefreshing, onRefresh, onArrange }: Props): React
   const isPro = useIsPro()
   const isDemo = useIsDemo()
   const pinned = usePinnedIds().length
-  const hasCharts = useReadableSet().length > 0
-  const isEmpty = useShownIds().length === 0
+  const chartIds = useShownIds()
+  const summary = useSummary(chartIds)
+  const line = <SavedSummary summary={summary} />
   return (
-    <View style={styles.header}>
-      <View style={styles.titles}>
-        <Text role="heading" size="title" face="strong">
-          {t('pins.heading')}
-        </Text>
-        {pinned > 0 && (
+    <>
+      <View style={styles.header}>
+        <View style={styles.titles}>
           <View style={styles.facts}>
-            <Text size="caption" tone="quiet" testID="pin-count">
-              {isPro || pinned > FREE_PIN_LIMIT
-                ? t('pins.count', { pinned })
-                : t('pins.countOfLimit', { pinned, limit: FREE_PIN_LIMIT })}
+            <Text role="heading" size="title" face="strong">
+              {t('pins.heading')}
             </Text>
-            {isDemo && (
-              <Text size="caption" face="strong" tone="accent">
+            {pinned > 0 && !isPro && (
+              <Text size="caption" tone="quiet" testID="pin-count">
+                {pinned > FREE_PIN_LIMIT
+                  ? t('pins.count', { pinned })
+                  : t('pins.countOfLimit', { pinned, limit: FREE_PIN_LIMIT })}
+              </Text>
+            )}
+            {pinned > 0 && isDemo && (
+              <Text size="micro" face="strong" tone="accent">
                 {t('charts.demo')}
               </Text>
             )}
           </View>
-        )}
-      </View>
-      <View style={styles.tools}>
-        {hasCharts && (
-          <>
-            <IconButton
-              icon="refresh"
-              label={t('pins.refresh')}
-              testID="pins-refresh"
-              disabled={isRefreshing}
-              onPress={onRefresh}
+          {isAllWell(summary) && line}
+        </View>
+        <View style={styles.tools}>
+          {summary.total > 0 && (
+            <>
+              <IconButton
+                icon="refresh"
+                label={t('pins.refresh')}
+                testID="pins-refresh"
+                disabled={isRefreshing}
+                onPress={onRefresh}
+              />
+              <IconButton
+                icon="share-outline"
+                label={t('pins.export')}
+                testID="pins-export"
+                repeats={false}
+                onPress={() => router.push('/export')}
+              />
+            </>
+          )}
+          <Button
+            kind="plain"
+            label={t('pins.sets.title')}
+            spokenLabel={t('pins.sets.arrange')}
+            testID="pins-arrange"
+            onPress={onArrange}
+            style={styles.word}
+          />
+          {chartIds.length > 0 && (
+            <Button
+              kind="plain"
+              label={t('pins.edit')}
+              testID="pins-edit"
+              onPress={() => selectPins([])}
+              style={styles.word}
             />
-            <IconButton
-              icon="share-outline"
-              label={t('pins.export')}
-              testID="pins-export"
-              repeats={false}
-              onPress={() => router.push('/export')}
-            />
-          </>
-        )}
-        <IconButton
-          icon="grid-outline"
-          label={t('pins.sets.arrange')}
-          testID="pins-arrange"
-          repeats={false}
-          onPress={onArrange}
-        />
-        {!isEmpty && <Button kind="plain" label={t('pins.edit')} testID="pins-edit" onPress={() => selectPins([])} />}
+          )}
+        </View>
       </View>
-    </View>
+      {!isAllWell(summary) && line}
+    </>
   )
 }
 
@@ -120,8 +135,9 @@ export function LapseNotice(): ReactNode {
 
 const styles = StyleSheet.create({
   header: { minHeight: TOUCH_TARGET, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
-  titles: { flexGrow: 1, paddingLeft: space.xs },
-  facts: { flexDirection: 'row', gap: space.sm },
+  titles: { flexGrow: 1, flexBasis: 120, paddingLeft: space.xs },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6, pointerEvents: 'none' },
+  word: { paddingHorizontal: 6 },
   tools: { flexDirection: 'row', alignItems: 'center', marginLeft: 'auto', marginRight: -space.sm },
   lapse: { gap: space.xs, padding: space.md, borderTopWidth: 2, borderTopColor: colors.accent },
   choices: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, marginTop: space.xs },

@@ -9,7 +9,6 @@ import Animated, { useAnimatedRef } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useStore } from 'zustand'
 
-import { SavedSummary } from '@/components/offline/SavedSummary'
 import { SetTabs } from '@/components/pins/SetTabs'
 import { Button } from '@/components/ui/Button'
 import { Card } from '@/components/ui/Card'
@@ -20,10 +19,10 @@ import { Screen } from '@/components/ui/Screen'
 import { Text } from '@/components/ui/Text'
 import { colors, space } from '@/constants/theme'
 import { useWords } from '@/lib/i18n/language'
-import { refreshPins, refreshPinsIfStale } from '@/lib/offline/refresh'
+import { refreshPins, refreshPinsIfStale } from '@/lib/offline/saving'
 import { stopEditing, useEditing } from '@/lib/pins/editing'
 import { gridLayout, MARGIN, type GridLayout } from '@/lib/pins/gridLayout'
-import { chartsIn } from '@/lib/pins/sets'
+import { keysIn } from '@/lib/pins/sets'
 import type { Starter } from '@/lib/pins/starterSets'
 import { homeView, showSet, usePinnedIds, useSets, useShownSet } from '@/lib/pins/store'
 import { lightHaptic } from '@/lib/platform/haptics'
@@ -33,6 +32,7 @@ import { useIsTablet } from '@/lib/platform/window'
 import { EditBar } from './EditBar'
 import { HomeHeader, LapseNotice } from './HomeHeader'
 import { PinGrid } from './PinGrid'
+import { PlaceAndTime } from './PlaceAndTime'
 import { SetsDialog } from './SetsDialog'
 import { StarterList } from './StarterSets'
 
@@ -52,19 +52,19 @@ export function HomeScreen(): ReactNode {
   const { t } = useWords()
   const { top } = useSafeAreaInsets()
   const set = useShownSet()
-  const chartIds = chartsIn(set)
+  const keys = keysIn(set)
   const hasPins = usePinnedIds().length > 0
-  const isEmpty = chartIds.length === 0
+  const isEmpty = keys.length === 0
   const layout = useGridLayout()
   const isWide = useIsTablet()
   const [isRefreshing, setRefreshing] = useState(false)
   const [dialog, setDialog] = useState<{ opensOn: Starter | null }>()
 
   const scroller = useAnimatedRef<Animated.ScrollView>()
-  const place = useRef({ offset: 0, height: 0, headHeight: 0 })
+  const scrolled = useRef({ offset: 0, height: 0, headHeight: 0 })
   const [hasScrolled, setScrolled] = useState(false)
   function reveal(from: number, to: number): void {
-    const { offset, height, headHeight } = place.current
+    const { offset, height, headHeight } = scrolled.current
     const highest = headHeight + from - top - MARGIN
     const y = clamp(offset, headHeight + to + MARGIN - height, highest)
     if (y !== offset) scroller.current?.scrollTo({ y: from === 0 && y < offset ? 0 : y })
@@ -93,10 +93,10 @@ export function HomeScreen(): ReactNode {
         contentContainerStyle={styles.content}
         scrollEventThrottle={16}
         onScroll={({ nativeEvent }) => {
-          place.current.offset = nativeEvent.contentOffset.y
+          scrolled.current.offset = nativeEvent.contentOffset.y
           setScrolled(true)
         }}
-        onLayout={({ nativeEvent }) => (place.current.height = nativeEvent.layout.height)}
+        onLayout={({ nativeEvent }) => (scrolled.current.height = nativeEvent.layout.height)}
         refreshControl={
           <RefreshControl
             refreshing={isRefreshing}
@@ -108,21 +108,21 @@ export function HomeScreen(): ReactNode {
       >
         <View
           style={[styles.head, { paddingTop: top + space.xs }]}
-          onLayout={({ nativeEvent }) => (place.current.headHeight = nativeEvent.layout.height)}
+          onLayout={({ nativeEvent }) => (scrolled.current.headHeight = nativeEvent.layout.height)}
         >
           <HomeHeader isRefreshing={isRefreshing} onRefresh={refresh} onArrange={() => setDialog({ opensOn: null })} />
           <LapseNotice />
           <View style={isWide ? styles.beside : styles.stacked}>
             <SetTabs chosenId={set.id} onChoose={showSet} />
             <View style={isWide && styles.line}>
-              <SavedSummary chartIds={chartIds} />
+              <PlaceAndTime set={set} />
             </View>
           </View>
         </View>
         {!isEmpty && (
           <PinGrid
             key={set.id}
-            chartIds={chartIds}
+            keys={keys}
             layout={layout}
             scroller={scroller}
             hasScrolled={hasScrolled}
@@ -195,10 +195,10 @@ function Cards({ emptyMessage, onStarter }: CardsProps): ReactNode {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: MARGIN, paddingBottom: space.lg },
-  head: { gap: space.xs, paddingBottom: space.sm },
-  stacked: { gap: 6 },
+  head: { gap: space.xs, paddingBottom: space.xs },
+  stacked: { gap: 2 },
   beside: { flexDirection: 'row', gap: space.sm },
-  line: { flexGrow: 1, flexShrink: 0, flexBasis: '45%' },
+  line: { flexGrow: 1, flexShrink: 0, flexBasis: '55%' },
   cards: { gap: space.md },
   afterTiles: { marginTop: space.md },
   banner: { flexDirection: 'row', alignItems: 'center', paddingVertical: space.md },

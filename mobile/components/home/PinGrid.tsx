@@ -1,12 +1,12 @@
 // A set's tiles, in the user's order. A long press lifts one to drag it, and the list follows one that is moved.
-import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from 'react'
+import { useEffect, useRef, useState, type ReactNode } from 'react'
 import { View } from 'react-native'
 import type Animated from 'react-native-reanimated'
 import { Extrapolation, type AnimatedRef } from 'react-native-reanimated'
-import Sortable, { type DragMoveParams, type SortableGridRenderItem } from 'react-native-sortables'
+import Sortable, { type DragMoveParams } from 'react-native-sortables'
 
 import { noteTilesInView } from '@/lib/offline/saving'
-import { placePin } from '@/lib/pins/actions'
+import { movePinTo } from '@/lib/pins/actions'
 import { dropPin, editing, liftPin, useEditing } from '@/lib/pins/editing'
 import { rowSpan, type GridLayout } from '@/lib/pins/gridLayout'
 import { lightHaptic } from '@/lib/platform/haptics'
@@ -25,7 +25,7 @@ function useEdgeScrolling(): { speeds: [number, number]; follow: (move: DragMove
   const [downward, setDownward] = useState(0)
   const reach = useRef({ top: Infinity, bottom: -Infinity })
   return {
-    speeds: useMemo(() => [upward, downward], [upward, downward]),
+    speeds: [upward, downward],
     follow({ touchData: { absoluteY: y } }) {
       const { top, bottom } = reach.current
       reach.current = { top: Math.min(top, y), bottom: Math.max(bottom, y) }
@@ -41,7 +41,7 @@ function useEdgeScrolling(): { speeds: [number, number]; follow: (move: DragMove
 }
 
 interface Props {
-  chartIds: string[]
+  keys: string[]
   layout: GridLayout
   scroller: AnimatedRef<Animated.ScrollView>
   hasScrolled: boolean
@@ -49,13 +49,13 @@ interface Props {
   reveal: (top: number, bottom: number) => void
 }
 
-export function PinGrid({ chartIds, layout, scroller, hasScrolled, reveal }: Props): ReactNode {
+export function PinGrid({ keys, layout, scroller, hasScrolled, reveal }: Props): ReactNode {
   const { columns, gap, screenful, tileHeight } = layout
-  const isDragging = useEditing((state) => state.liftedId !== null)
+  const isDragging = useEditing((state) => state.liftedKey !== null)
   const isEditing = useEditing((state) => state.isEditing)
   const edges = useEdgeScrolling()
   useEffect(() => noteTilesInView(screenful), [screenful])
-  const total = chartIds.length
+  const total = keys.length
   const count = useGradualCount({
     total,
     screenful,
@@ -63,30 +63,26 @@ export function PinGrid({ chartIds, layout, scroller, hasScrolled, reveal }: Pro
     isPaused: isDragging,
     headStart: hasScrolled || isEditing ? 0 : TIME_FOR_PICTURES,
   })
-  const drawnIds = useMemo(() => chartIds.slice(0, count), [chartIds, count])
-  const rowsToCome = Math.ceil(total / columns) - Math.ceil(drawnIds.length / columns)
+  const drawnKeys = keys.slice(0, count)
+  const rowsToCome = Math.ceil(total / columns) - Math.ceil(drawnKeys.length / columns)
 
   const [heights] = useState(() => new Map<string, number>())
-  const before = useRef(chartIds)
+  const before = useRef(keys)
   useEffect(() => {
     const earlier = before.current
-    before.current = chartIds
-    const { selectedIds } = editing.getState()
-    const shifted = chartIds.flatMap((id, index) => (selectedIds.includes(id) && earlier[index] !== id ? index : []))
-    if (shifted[0] === undefined || earlier.length !== chartIds.length) return
-    const known = chartIds.map((id) => heights.get(id) ?? tileHeight)
+    before.current = keys
+    const { selectedKeys } = editing.getState()
+    const shifted = keys.flatMap((key, index) => (selectedKeys.includes(key) && earlier[index] !== key ? index : []))
+    if (shifted[0] === undefined || earlier.length !== keys.length) return
+    const known = keys.map((key) => heights.get(key) ?? tileHeight)
     reveal(...rowSpan(known, shifted[0], layout))
-  }, [chartIds, heights, layout, reveal, tileHeight])
+  }, [keys, heights, layout, reveal, tileHeight])
 
-  const renderItem = useCallback<SortableGridRenderItem<string>>(
-    ({ item }) => <PinTile chartId={item} layout={layout} heights={heights} />,
-    [layout, heights],
-  )
   return (
     <View style={{ paddingBottom: rowsToCome * (tileHeight + gap) }}>
       <Sortable.Grid
-        data={drawnIds}
-        renderItem={renderItem}
+        data={drawnKeys}
+        renderItem={({ item }) => <PinTile pinKey={item} layout={layout} heights={heights} />}
         columns={columns}
         rowGap={gap}
         columnGap={gap}
@@ -111,7 +107,7 @@ export function PinGrid({ chartIds, layout, scroller, hasScrolled, reveal }: Pro
         onDragEnd={({ key, fromIndex, toIndex }) => {
           dropPin()
           edges.rest()
-          if (fromIndex !== toIndex) placePin(key, toIndex)
+          if (fromIndex !== toIndex) movePinTo(key, toIndex)
         }}
       />
     </View>

@@ -1,79 +1,90 @@
 // A pin on Home: opened by a tap, and moved by drag, keys or screen-reader actions.
-import { findChart } from '@chart-viewer/core'
-import { memo, useMemo, useState, type ReactNode } from 'react'
+import { briefLabel, chartOfPin, findChart } from '@chart-viewer/core'
+import { useMemo, useState, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Gesture, GestureDetector, type GestureType } from 'react-native-gesture-handler'
 import { useItemContext } from 'react-native-sortables'
 
 import { Icon } from '@/components/ui/Icon'
 import { admitTap, Pressable } from '@/components/ui/Pressable'
+import { Text } from '@/components/ui/Text'
 import { colors, radius, space, TOUCH_TARGET } from '@/constants/theme'
-import { labelIn } from '@/lib/charts/wording'
+import { pinLink } from '@/lib/home/pinLink'
+import { warmSheet } from '@/lib/home/tileCrops'
+import { useTile } from '@/lib/home/useTile'
 import { useWords } from '@/lib/i18n/language'
-import { movePins, unpin } from '@/lib/pins/actions'
+import { movePins, pin, unpin } from '@/lib/pins/actions'
 import { editing, selectPins, toggleSelected, useEditing } from '@/lib/pins/editing'
 import type { GridLayout } from '@/lib/pins/gridLayout'
-import { MOVES } from '@/lib/pins/sets'
-import { warmSheet } from '@/lib/pins/tilePictures'
+import { keysIn, MOVES } from '@/lib/pins/sets'
+import { shownSet, usePins } from '@/lib/pins/store'
+import { pinLabel } from '@/lib/pins/wording'
 import { keyboardProps } from '@/lib/platform/keyboard'
 import { openChart } from '@/lib/shell/navigation'
 
-import { TileFace, useTile } from './TileFace'
+import { TileFace } from './TileFace'
 
 /** How far a finger may wander and still tap or lift. */
 export const TREMBLE = 10
 
-function activate(chartId: string): void {
-  if (editing.getState().isEditing || !findChart(chartId)) toggleSelected(chartId)
-  else openChart(chartId, { from: 'home' })
+function activate(pinKey: string): void {
+  if (editing.getState().isEditing || !findChart(chartOfPin(pinKey))) toggleSelected(pinKey)
+  else openChart(chartOfPin(pinKey), { from: 'home', ...pinLink(pinKey) })
 }
 
 /** The grid's own touchable is told of no cancelled touch, so a tile would stay pressed after a scroll. */
-function useTap(chartId: string): { tap: GestureType; isPressed: boolean } {
+function useTap(pinKey: string): { tap: GestureType; isPressed: boolean } {
   const { gesture: drag } = useItemContext()
   const [isPressed, setPressed] = useState(false)
   const tap = useMemo(() => {
     // A lift selects the tile, and its release must not count as a tap too.
-    const touch = { selectedIds: editing.getState().selectedIds }
+    const touch = { selectedKeys: editing.getState().selectedKeys }
     return Gesture.Tap()
       .runOnJS(true)
       .maxDistance(TREMBLE)
       .shouldCancelWhenOutside(false)
       .simultaneousWithExternalGesture(drag as GestureType)
       .onBegin(() => {
-        touch.selectedIds = editing.getState().selectedIds
+        touch.selectedKeys = editing.getState().selectedKeys
         setPressed(true)
-        warmSheet(chartId)
+        warmSheet(chartOfPin(pinKey))
       })
-      .onStart(() => touch.selectedIds === editing.getState().selectedIds && admitTap() && activate(chartId))
+      .onStart(() => touch.selectedKeys === editing.getState().selectedKeys && admitTap() && activate(pinKey))
       .onFinalize(() => setPressed(false))
-  }, [chartId, drag])
+  }, [pinKey, drag])
   return { tap, isPressed }
 }
 
 interface Props {
-  chartId: string
+  pinKey: string
   layout: GridLayout
   /** Where each tile notes its height. */
   heights: Map<string, number>
 }
 
-export const PinTile = memo(function PinTile({ chartId, layout, heights }: Props): ReactNode {
-  const { t, language } = useWords()
-  const tile = useTile(chartId, layout.isCompact)
+export function PinTile({ pinKey, layout, heights }: Props): ReactNode {
+  const words = useWords()
+  const { t } = words
+  const chartId = chartOfPin(pinKey)
+  const place = usePins(() => shownSet().place)
+  const isFirstOfChart = usePins(() => keysIn(shownSet()).find((key) => chartOfPin(key) === chartId) === pinKey)
+  const name = isFirstOfChart ? chartId : pinKey
+  const tile = useTile(pinKey, place, layout.isCompact)
+  const { sister } = tile
+  const sisterChart = sister && findChart(chartOfPin(sister))
   const isEditing = useEditing((state) => state.isEditing)
-  const isSelected = useEditing((state) => state.selectedIds.includes(chartId))
-  const isLifted = useEditing((state) => state.liftedId === chartId)
-  const { tap, isPressed } = useTap(chartId)
+  const isSelected = useEditing((state) => state.selectedKeys.includes(pinKey))
+  const isLifted = useEditing((state) => state.liftedKey === pinKey)
+  const { tap, isPressed } = useTap(pinKey)
 
   const actions: Record<string, () => void> = {
-    activate: () => activate(chartId),
-    remove: () => unpin([chartId]),
+    activate: () => activate(pinKey),
+    remove: () => unpin([pinKey]),
   }
   for (const move of MOVES)
     actions[move] = () => {
-      if (isEditing) selectPins([chartId])
-      movePins([chartId], move)
+      if (isEditing) selectPins([pinKey])
+      movePins([pinKey], move)
     }
   const editKeys = {
     ArrowLeft: actions.earlier,
@@ -86,7 +97,7 @@ export const PinTile = memo(function PinTile({ chartId, layout, heights }: Props
   }
 
   return (
-    <View onLayout={({ nativeEvent }) => heights.set(chartId, nativeEvent.layout.height)}>
+    <View onLayout={({ nativeEvent }) => heights.set(pinKey, nativeEvent.layout.height)}>
       <GestureDetector gesture={tap} touchAction="pan-y" userSelect="none">
         <View
           accessible
@@ -103,7 +114,7 @@ export const PinTile = memo(function PinTile({ chartId, layout, heights }: Props
           ]}
           onAccessibilityAction={({ nativeEvent }) => actions[nativeEvent.actionName]?.()}
           {...keyboardProps({ Enter: actions.activate, ...(isEditing && editKeys) })}
-          testID={`pin-tile-${chartId}`}
+          testID={`pin-tile-${name}`}
           style={[styles.tile, isPressed && styles.pressed]}
         >
           <TileFace tile={tile} layout={layout} showsBadge={!isEditing} />
@@ -116,11 +127,31 @@ export const PinTile = memo(function PinTile({ chartId, layout, heights }: Props
           )}
         </View>
       </GestureDetector>
+      {sisterChart && !isEditing && (
+        <Pressable
+          role="button"
+          aria-label={t('pins.toggle', { chart: pinLabel(sister, words) })}
+          testID={`pin-sister-${name}`}
+          onPress={() => pin(sister)}
+          style={({ pressed }) => [
+            styles.sister,
+            { top: (layout.pictureHeight - TOUCH_TARGET) / 2 },
+            pressed && styles.pressed,
+          ]}
+        >
+          <View style={styles.offer}>
+            <Icon name="pin" size={12} tone="onAccent" />
+            <Text size="micro" face="strong" tone="onAccent" maxFontSizeMultiplier={1.3}>
+              {briefLabel(sisterChart, words.language)}
+            </Text>
+          </View>
+        </Pressable>
+      )}
       {(isEditing || !tile.state.chart) && !isLifted && (
         <Pressable
           role="button"
-          aria-label={t('pins.remove', { chart: labelIn(language, chartId) })}
-          testID={`pin-remove-${chartId}`}
+          aria-label={t('pins.remove', { chart: pinLabel(pinKey, words) })}
+          testID={`pin-remove-${name}`}
           onPress={actions.remove}
           style={({ pressed }) => [styles.remove, pressed && styles.pressed]}
         >
@@ -131,7 +162,7 @@ export const PinTile = memo(function PinTile({ chartId, layout, heights }: Props
       )}
     </View>
   )
-})
+}
 
 const DISC = 26
 const styles = StyleSheet.create({
@@ -159,6 +190,17 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: DISC / 2,
     backgroundColor: colors.raised,
+  },
+  sister: { position: 'absolute', alignSelf: 'center', height: TOUCH_TARGET, justifyContent: 'center' },
+  offer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    maxWidth: 150,
+    gap: space.xs,
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+    borderRadius: radius.chip,
+    backgroundColor: colors.accent,
   },
   tick: { backgroundColor: colors.accent },
   remove: { position: 'absolute', width: TOUCH_TARGET, height: TOUCH_TARGET, padding: space.xs },

@@ -1,5 +1,5 @@
 // The starter sets. Each shows what it will pin, and where, before it pins anything.
-import { findChart, type ChartDef } from '@chart-viewer/core'
+import { chartOfPin, findChart } from '@chart-viewer/core'
 import { useState, type ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 
@@ -11,13 +11,12 @@ import { Heading } from '@/components/ui/Heading'
 import type { IconName } from '@/components/ui/Icon'
 import { Row } from '@/components/ui/Row'
 import { Strip } from '@/components/ui/Strip'
-import { labelIn } from '@/lib/charts/wording'
 import { useWords } from '@/lib/i18n/language'
-import { holds } from '@/lib/pins/sets'
+import { keysIn } from '@/lib/pins/sets'
 import {
   addStarter,
   allowedOf,
-  chartsOf,
+  keysOf,
   choicesFor,
   likelySet,
   newSetFor,
@@ -27,12 +26,11 @@ import {
   type Starter,
 } from '@/lib/pins/starterSets'
 import { findSet, nameOf, usePins, useSets } from '@/lib/pins/store'
+import { pinLabel } from '@/lib/pins/wording'
 import { useIsPro } from '@/lib/plan/entitlement'
 
 const ICONS: Record<Starter, IconName> = { exam: 'school', sea: 'boat', air: 'airplane', week: 'calendar' }
 const NEW_SET = 'new'
-
-const charts = (chartIds: string[]): ChartDef[] => chartIds.flatMap((id) => findChart(id) ?? [])
 
 export function StarterList({ heading, onOpen }: { heading: string; onOpen: (starter: Starter) => void }): ReactNode {
   const { t } = useWords()
@@ -88,19 +86,19 @@ export function useStarterPage(starter: Starter | null, onAdded: () => void): Pa
   const [chosenSets, setChosenSets] = useState<Partial<Record<Starter, string>>>({})
   const set = usePins(() => (starter ? findSet(chosenSets[starter] ?? likelySet(starter)?.id ?? NEW_SET) : undefined))
   const newSet = usePins(() => (starter ? newSetFor(starter) : undefined))
-  const all = starter ? chartsOf(starter, places) : []
+  const all = starter ? keysOf(starter, places) : []
   const allowed = usePins(() => allowedOf(all))
   if (!starter) return null
 
   const destination = set ? { setId: set.id } : newSet
   const unanswered = placesAskedBy(starter).find((place) => !places[place])
-  const isThere = (chartId: string): boolean => set !== undefined && holds(set, chartId)
+  const isThere = (key: string): boolean => set !== undefined && keysIn(set).includes(key)
   const freeToAdd = allowed.filter((id) => !isThere(id)).length
   const isComplete = !unanswered && all.every(isThere)
   const needsPro = !isPro && allowed.length < all.length
-  const add = (chartIds: string[]) => (): void => {
+  const add = (keys: string[]) => (): void => {
     onAdded()
-    if (destination) addStarter(starter, chartIds, destination)
+    if (destination) addStarter(starter, keys, destination)
   }
 
   const children = (
@@ -128,14 +126,15 @@ export function useStarterPage(starter: Starter | null, onAdded: () => void): Pa
         />
       )}
       <Card flush>
-        {charts(all).map(({ id, family, tier }) => {
+        {all.map((id) => {
+          const chart = findChart(chartOfPin(id))
+          if (!chart) return null
+          const { family, tier } = chart
           if (isThere(id))
-            return (
-              <Row key={id} icon="checkmark" tone="good" title={labelIn(language, id)} subtitle={t('pins.pinned')} />
-            )
-          if (allowed.includes(id)) return <Row key={id} icon={FAMILY_ICONS[family]} title={labelIn(language, id)} />
+            return <Row key={id} icon="checkmark" tone="good" title={pinLabel(id, words)} subtitle={t('pins.pinned')} />
+          if (allowed.includes(id)) return <Row key={id} icon={FAMILY_ICONS[family]} title={pinLabel(id, words)} />
           const reason = t(tier === 'pro' ? 'charts.state.locked' : 'pins.starter.overLimit')
-          return <Row key={id} icon="lock-closed" tone="quiet" title={labelIn(language, id)} subtitle={reason} />
+          return <Row key={id} icon="lock-closed" tone="quiet" title={pinLabel(id, words)} subtitle={reason} />
         })}
       </Card>
     </>

@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/Text'
 import { colors, radius, space, TOUCH_TARGET, type Tone } from '@/constants/theme'
 import { useWords } from '@/lib/i18n/language'
 import { savePinsNow } from '@/lib/offline/saving'
-import { useSummary, type Summary } from '@/lib/offline/summary'
+import type { Summary } from '@/lib/offline/summary'
 import { lightHaptic } from '@/lib/platform/haptics'
 
 const LOOKS: Record<Summary['kind'], { name: IconName; tone: Tone }> = {
@@ -27,10 +27,15 @@ function saveNow(): void {
   void savePinsNow()
 }
 
-/** Give it the ids of the set shown. It leaves out those that cannot be saved, and draws nothing if none can. */
-export function SavedSummary({ chartIds }: { chartIds: readonly string[] }): ReactNode {
+/** While all is well the line is folded into Home's header. Any trouble has a row of its own. */
+export const isAllWell = ({ kind }: Summary): boolean => kind === 'saved' || kind === 'checking' || kind === 'saving'
+
+/** It draws nothing for a set with no chart that can be saved. */
+export function SavedSummary({ summary }: { summary: Summary }): ReactNode {
   const { t } = useWords()
-  const { kind, count, detail, progress, total } = useSummary(chartIds)
+  const { kind, count, detail, progress, total } = summary
+  const isFolded = isAllWell(summary)
+  const size = isFolded ? 'micro' : 'caption'
   if (total === 0) return null
   return (
     <Pressable
@@ -38,14 +43,14 @@ export function SavedSummary({ chartIds }: { chartIds: readonly string[] }): Rea
       accessibilityHint={t('offline.saveNow')}
       testID="save-all"
       onPress={saveNow}
-      style={({ pressed }) => [styles.line, pressed && styles.pressed]}
+      style={({ pressed }) => [styles.line, isFolded && styles.folded, pressed && styles.pressed]}
     >
-      <Icon size={16} {...LOOKS[kind]} />
-      <Text size="caption" tone="quiet" style={styles.words}>
-        <Text size="caption" face="strong">
+      <Icon size={isFolded ? 14 : 16} {...LOOKS[kind]} />
+      <Text size={size} tone="quiet" numberOfLines={isFolded ? 2 : undefined} style={styles.words}>
+        <Text size={size} face="strong">
           {count}
         </Text>
-        {detail && ` · ${detail}`}
+        {detail && `${isFolded ? '\n' : ' · '}${detail}`}
       </Text>
       {progress !== undefined && <ProgressEdge testID="save-progress" part={progress} />}
     </Pressable>
@@ -64,6 +69,16 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     borderRadius: radius.control,
     backgroundColor: colors.card,
+  },
+  // Its touch target reaches up behind the title.
+  folded: {
+    alignItems: 'flex-start',
+    gap: space.xs,
+    marginTop: -space.lg,
+    paddingTop: space.lg,
+    paddingBottom: 0,
+    paddingHorizontal: 0,
+    backgroundColor: colors.clear,
   },
   pressed: { backgroundColor: colors.pressed },
   words: { flex: 1 },

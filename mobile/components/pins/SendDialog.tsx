@@ -7,8 +7,9 @@ import { Chip, ChipGroup } from '@/components/ui/Chip'
 import { Dialog } from '@/components/ui/Dialog'
 import { Row } from '@/components/ui/Row'
 import { useWords } from '@/lib/i18n/language'
-import { awaitingSet, sendPins, subject, type Destination, type Parcel } from '@/lib/pins/actions'
+import { awaitingSet, sendPins, type Destination, type Parcel } from '@/lib/pins/actions'
 import { nameOf, useSets } from '@/lib/pins/store'
+import { subject } from '@/lib/pins/wording'
 
 import { NewSetRow } from './SetNameForm'
 
@@ -19,17 +20,17 @@ export function SendDialog(): ReactNode {
   return parcel && <Destinations {...parcel} />
 }
 
-function Destinations({ chartIds, fromSetId }: Parcel): ReactNode {
+function Destinations({ keys, fromSetId }: Parcel): ReactNode {
   const words = useWords()
   const { t } = words
   const sets = useSets()
   const [how, setHow] = useState<'move' | 'copy'>('move')
   function send(to: Destination): void {
     close()
-    sendPins(chartIds, fromSetId, to, how)
+    sendPins(keys, fromSetId, to, how)
   }
   return (
-    <Dialog title={subject(chartIds)} onClose={close} testID="send-dialog">
+    <Dialog title={subject(keys, words)} onClose={close} testID="send-dialog">
       <ChipGroup label={t('pins.sets.send')}>
         {(['move', 'copy'] as const).map((way) => (
           <Chip

@@ -16,29 +16,38 @@ interface Props {
   chosen?: boolean
   count?: number
   icon?: IconName
+  /** What a screen reader adds to a label that is cut short. */
+  hint?: string
+  /** Slighter than its touch target, for a second row of choices. */
+  isSlim?: boolean
   testID?: string
 }
 
-export function Chip({ label, onPress, chosen, count, icon, testID }: Props): ReactNode {
+export function Chip({ label, onPress, chosen, count, icon, hint, isSlim, testID }: Props): ReactNode {
   return (
     <Pressable
       role={chosen === undefined ? 'button' : 'radio'}
       aria-checked={chosen}
+      aria-label={hint && `${label} ${count ?? ''}, ${hint}`}
       testID={testID}
       onPress={() => {
         lightHaptic()
         onPress()
       }}
-      style={({ pressed }) => [styles.chip, pressed && styles.pressed, chosen && styles.chosen]}
+      style={styles.target}
     >
-      {icon && <Icon name={icon} size={16} tone={chosen ? 'onAccent' : 'accent'} />}
-      <Text size="small" face="strong" tone={chosen ? 'onAccent' : 'text'}>
-        {label}
-      </Text>
-      {count !== undefined && (
-        <Text size="caption" face="figures" tone={chosen ? 'onAccent' : 'quiet'}>
-          {count}
-        </Text>
+      {({ pressed }) => (
+        <View style={[styles.chip, isSlim && styles.slim, pressed && styles.pressed, chosen && styles.chosen]}>
+          {icon && <Icon name={icon} size={16} tone={chosen ? 'onAccent' : 'accent'} />}
+          <Text size="small" face="strong" tone={chosen ? 'onAccent' : 'text'}>
+            {label}
+          </Text>
+          {count !== undefined && (
+            <Text size="caption" face="figures" tone={chosen ? 'onAccent' : 'quiet'}>
+              {count}
+            </Text>
+          )}
+        </View>
       )}
     </Pressable>
   )
@@ -52,6 +61,7 @@ export const ChipGroup = ({ label, children }: { label: string; children: ReactN
 
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  target: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
   chip: {
     minHeight: TOUCH_TARGET,
     minWidth: TOUCH_TARGET,
@@ -63,6 +73,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.chip,
     backgroundColor: colors.raised,
   },
+  slim: { minHeight: 32, paddingHorizontal: 10 },
   pressed: { backgroundColor: colors.pressed },
   chosen: { backgroundColor: colors.accent },
 })

@@ -15,11 +15,14 @@ interface Props {
   /** Lays the children out as a padded, scrolling column of reading width. */
   scrolls?: boolean
   footer?: ReactNode
+  /** The children draw the `ScreenToast` themselves, where it covers no control. */
+  placesToast?: boolean
   testID?: string
 }
 
-export function Screen({ title, children, scrolls, footer, testID }: Props): ReactNode {
-  const isFocused = useIsFocused()
+export const ScreenToast = (): ReactNode => useIsFocused() && <ToastBar />
+
+export function Screen({ title, children, scrolls, footer, placesToast, testID }: Props): ReactNode {
   // The router's tab bar keeps clear of the home bar itself. iOS's lies over the screen, as part of its inset.
   const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined
   return (
@@ -42,7 +45,7 @@ export function Screen({ title, children, scrolls, footer, testID }: Props): Rea
         ) : (
           children
         )}
-        {isFocused && <ToastBar />}
+        {!placesToast && <ScreenToast />}
       </View>
       {footer}
       <QuestionDialog />

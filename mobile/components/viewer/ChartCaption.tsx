@@ -1,5 +1,5 @@
 // A picture's own time, and every reason not to take it for the latest.
-import type { ChartDef } from '@chart-viewer/core'
+import { timeOfPanel, type ChartDef, type Panel } from '@chart-viewer/core'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
@@ -8,11 +8,12 @@ import { IconButton } from '@/components/ui/IconButton'
 import { Text } from '@/components/ui/Text'
 import { space, typeScale, type Tone } from '@/constants/theme'
 import type { ChartImage } from '@/lib/charts/cacheIndex'
-import type { PictureStatus } from '@/lib/charts/chartState'
+import type { PictureStatus } from '@/lib/charts/pictureState'
 import type { ChartImageState } from '@/lib/charts/useChartImage'
-import { cachedWords, issueWords, validWords } from '@/lib/charts/wording'
+import { ageWords, cachedWords, issueWords, useDatedWords, validWords } from '@/lib/charts/wording'
 import { useWords } from '@/lib/i18n/language'
 import { openPage } from '@/lib/platform/host'
+import { periodWords } from '@/lib/viewer/wording'
 
 import { mayBeOnOfficialPage } from './ChartFailure'
 
@@ -21,8 +22,10 @@ interface Props {
   state: ChartImageState
   /** Tells it from another chart on the same screen. */
   name?: string
-  /** The lead of the one panel in view, whose valid time is then the only one given. */
-  leadHours?: number
+  /** The one panel in view, whose valid time is then the only one given. */
+  panel?: Panel
+  /** How it falls short of its set's time or place. */
+  remark?: string
   testID?: string
 }
 
@@ -43,26 +46,32 @@ const Name = ({ name }: Pick<Props, 'name'>): ReactNode =>
     </Text>
   )
 
-function Times({ chart, shown, state, name, leadHours }: Props & { shown: ChartImage }): ReactNode {
-  const words = useWords()
-  const valid = validWords(chart, shown.issue, words, leadHours)
+function Times({ chart, shown, state, name, panel, remark }: Props & { shown: ChartImage }): ReactNode {
+  const words = useDatedWords()
+  const period = panel?.periodHours && timeOfPanel(chart, shown.issue, panel)
+  const valid = period
+    ? periodWords(period, words)
+    : validWords(chart, shown.issue, words, panel?.leadHours ?? undefined)
+  const issued = issueWords(chart, shown.issue, words)
   const isCached = state.image !== undefined && state.isUnconfirmed
   return (
     <>
       <View style={styles.line}>
         <Name name={name} />
-        <Text testID="chart-time" size="small" face="strong" style={styles.time}>
-          {issueWords(chart, shown.issue, words)}
+        <Text testID={valid ? 'chart-valid' : 'chart-time'} size="small" face="strong" style={styles.time}>
+          {valid ?? issued}
         </Text>
         {shown.demo && <Mark icon="flask" tone="accent" label={words.t('charts.demo')} />}
       </View>
       <View style={[styles.line, !isCached && styles.second]}>
         {valid && (
-          <Text testID="chart-valid" size="micro" tone="quiet" style={styles.time}>
-            {valid}
+          <Text testID="chart-time" size="micro" tone="quiet" style={styles.time}>
+            {issued}
           </Text>
         )}
+        {state.age && <Mark icon="time" tone="danger" label={ageWords(state.age, words)} testID="chart-age" />}
         <Status state={state} />
+        {remark && <Mark icon="alert-circle" tone="warning" label={remark} testID="chart-remark" />}
       </View>
       {isCached && <Unconfirmed chart={chart} state={state} shown={shown} />}
       {state.notice && (
@@ -108,7 +117,7 @@ const Mark = ({ icon, tone, label, testID }: Look & { label: string; testID?: st
 )
 
 function Unconfirmed({ chart, shown, state: { failure, retry } }: Props & { shown: ChartImage }): ReactNode {
-  const words = useWords()
+  const words = useDatedWords()
   const { t } = words
   return (
     <View style={styles.trouble}>

@@ -2,7 +2,7 @@
 import type { ReactNode } from 'react'
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 
-import { Screen } from '@/components/ui/Screen'
+import { Screen, ScreenToast } from '@/components/ui/Screen'
 import { colors, TOUCH_TARGET } from '@/constants/theme'
 import { useIsShort, useIsTablet } from '@/lib/platform/window'
 
@@ -51,7 +51,7 @@ export function ChartLayout({
     </ActionBar>
   )
   return (
-    <Screen title={title} footer={!isBeside && guidePlace !== 'below' && bar} testID={testID}>
+    <Screen placesToast title={title} footer={!isBeside && guidePlace !== 'below' && bar} testID={testID}>
       <View style={[styles.fill, styles.row]}>
         <View style={[styles.fill, isBeside && styles.row]}>
           {!isBeside && caption && (
@@ -64,6 +64,7 @@ export function ChartLayout({
           )}
           <View style={[styles.fill, !isBeside && guidePlace !== 'below' && { minHeight: height * LEAST_SHARE }]}>
             {children}
+            <ScreenToast />
           </View>
           {guidePlace === 'below' ? (
             <View style={{ height: height / 2 }}>{guide}</View>

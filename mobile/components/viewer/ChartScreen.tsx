@@ -1,30 +1,37 @@
 // Turns a chart link into the viewer, a map page, the Paywall or "no such chart".
-import { findChart } from '@chart-viewer/core'
+import { chartOfPin, findChart } from '@chart-viewer/core'
 import { useLocalSearchParams } from 'expo-router'
 import type { ReactNode } from 'react'
 
 import { Gate } from '@/components/plan/Gate'
 import { NotFound } from '@/components/shell/NotFound'
+import { keysIn } from '@/lib/pins/sets'
+import { useShownSet } from '@/lib/pins/store'
+import { readCarried } from '@/lib/viewer/carriedView'
 
 import { ChartViewer } from './ChartViewer'
 import { MapPageScreen } from './MapPageScreen'
 
+type Params = { id: string } & Partial<Record<'time' | 'panel' | 'from' | 'pin' | 'area' | 'view', string>>
+
 export function ChartScreen(): ReactNode {
-  const { id, time, panel, from } = useLocalSearchParams<{ id: string; time?: string; panel?: string; from?: string }>()
+  const { id, time, panel, from, pin, area, view } = useLocalSearchParams<Params>()
+  const set = useShownSet()
   const chart = findChart(String(id))
   if (!chart) return <NotFound chartId={String(id)} />
+  const key = pin && chartOfPin(String(pin)) === chart.id ? String(pin) : chart.id
+  const isPinOnHome = from === 'home' && keysIn(set).includes(key)
+  const request = {
+    ...readCarried({ area, view }),
+    panel: panel ? Number(panel) : undefined,
+    ...(isPinOnHome && { pinKey: key, place: set.place }),
+  }
   return (
     <Gate intent={{ action: 'open', chartId: chart.id }}>
       {chart.isExternalPage ? (
         <MapPageScreen chart={chart} />
       ) : (
-        <ChartViewer
-          key={chart.id}
-          chart={chart}
-          time={time || undefined}
-          panel={panel ? Number(panel) : undefined}
-          fromHome={from === 'home'}
-        />
+        <ChartViewer key={key} chart={chart} time={time || undefined} request={request} />
       )}
     </Gate>
   )

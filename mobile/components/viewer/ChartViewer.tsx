@@ -4,15 +4,15 @@ import { router, Stack } from 'expo-router'
 import { useState, type ReactNode } from 'react'
 
 import { GuideBesideChart } from '@/components/guide/GuideBesideChart'
-import { PinStepper } from '@/components/pins/PinStepper'
 import { IconButton } from '@/components/ui/IconButton'
+import { useChipTime } from '@/lib/charts/chipTime'
+import { useMissedTime } from '@/lib/home/pinIssues'
 import { useWords } from '@/lib/i18n/language'
-import { usePinRound } from '@/lib/pins/usePinRound'
 import { withAccess } from '@/lib/plan/access'
 import { useCanSplit } from '@/lib/split/useCanSplit'
-import { useChartView, type ChartView } from '@/lib/viewer/useChartView'
+import { useChartView, type ChartView, type ViewRequest } from '@/lib/viewer/useChartView'
+import { usePinRound } from '@/lib/viewer/usePinRound'
 import { stepTo } from '@/lib/viewer/viewActions'
-import { viewOfPanel } from '@/lib/viewer/viewBoxes'
 import { WHOLE_VIEW } from '@/lib/viewer/zoomMath'
 
 import { Action } from './ActionBar'
@@ -21,24 +21,30 @@ import { ChartLayout } from './ChartLayout'
 import { ChartPicture } from './ChartPicture'
 import { Credit } from './Credit'
 import { useViewerParts } from './useViewerParts'
-import { ViewTools } from './ViewTools'
+import { ViewControls } from './ViewControls'
 
 interface Props {
   chart: ChartDef
   time?: string
-  panel?: number
-  fromHome: boolean
+  request: ViewRequest
 }
 
 const showTime = (time: string | undefined): void => router.setParams({ time })
 
-export function ChartViewer({ chart, time, panel, fromHome }: Props): ReactNode {
+export function ChartViewer({ chart, time, request }: Props): ReactNode {
   const { t, language } = useWords()
   const { state, actionsWith, timePicker } = useViewerParts(chart, time, showTime)
-  const view = useChartView(chart, state.image, panel)
+  const view = useChartView(chart, state.image, request)
   const [isGuideOpen, setIsGuideOpen] = useState(false)
   const header = { headerRight: () => <GuideButton onPress={() => setIsGuideOpen((isOpen) => !isOpen)} /> }
-  const round = usePinRound(chart.id, fromHome, state.image !== undefined)
+  const round = usePinRound(request.pinKey, view)
+  const missedTime = useMissedTime(request.pinKey)
+  const chipTime = useChipTime()
+  const remark = missedTime
+    ? t('pins.time.lacks', { time: chipTime({ from: missedTime, to: missedTime }) })
+    : view.missesArea
+      ? t('pins.place.outside')
+      : undefined
   const canSplit = useCanSplit()
   const split = (): void =>
     withAccess({ action: 'split' }, () =>
@@ -48,21 +54,16 @@ export function ChartViewer({ chart, time, panel, fromHome }: Props): ReactNode 
   return (
     <ChartLayout
       title={chartLabel(chart, language)}
-      caption={<ChartCaption chart={chart} state={state} leadHours={view.panel?.leadHours ?? undefined} />}
-      controls={
-        <>
-          <ViewTools chart={chart} view={view} />
-          {round && <PinStepper round={round} />}
-        </>
-      }
-      credit={<Credit chart={chart} />}
+      caption={<ChartCaption chart={chart} state={state} panel={view.panel ?? undefined} remark={remark} />}
+      controls={<ViewControls chart={chart} issue={state.image?.issue} view={view} round={round} />}
+      credit={<Credit chart={chart} picture={state.image ?? state.preview} />}
       guide={
         isGuideOpen && (
           <GuideBesideChart
             chart={chart}
             panels={view.panels}
             panel={view.panel}
-            onPanel={(chosen) => view.show(chosen && view.stage ? viewOfPanel(chosen, view.stage) : WHOLE_VIEW)}
+            onPanel={(chosen) => (chosen ? view.showPanel(chosen) : view.show(WHOLE_VIEW))}
             onClose={() => setIsGuideOpen(false)}
           />
         )

@@ -48,6 +48,7 @@ function Staged({
   label,
   gestureFor,
   twoFingers,
+  isHeldStill,
   onSwipe,
   children,
   above,
@@ -57,7 +58,7 @@ function Staged({
 }: Omit<Props, 'picture'> & { stage: Stage }): ReactNode {
   const isCovered = useIsCovered()
   useLayoutEffect(() => onStage?.(stage), [onStage, stage])
-  const zooming = zoomGestures(zoom, stage, { twoFingers, onSwipe })
+  const zooming = zoomGestures(zoom, stage, { twoFingers, isHeldStill, onSwipe })
   const gesture = gestureFor ? Gesture.Simultaneous(zooming, gestureFor(stage)) : zooming
   const placement = useAnimatedStyle(() => {
     const { scale, x, y } = held(zoom.get(), stage)

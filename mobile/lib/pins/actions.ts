@@ -1,40 +1,45 @@
 // What the user does to pins and sets. Each is one step of Undo, and pins are those of the shown set unless one is named.
+import { chartOfPin, type SetPlace } from '@chart-viewer/core'
 import { randomUUID } from 'expo-crypto'
 import { createStore } from 'zustand'
 
-import { labelOf } from '@/lib/charts/wording'
 import { words } from '@/lib/i18n/language'
 import { lightHaptic } from '@/lib/platform/haptics'
 
 import { arranged, change, earlierOrders, refusedChart } from './changes'
-import { chartsIn, cleanName, holds, inserted, moved, placeAmong, SET_LIMIT, type Move, type PinSet } from './sets'
+import { cleanName, holds, indexAmong, inserted, keysIn, moved, SET_LIMIT, type Move, type PinSet } from './sets'
 import { findSet, nameOf, pins, shownSet } from './store'
+import { subject } from './wording'
 
-/** One chart by its name, and several by their number. */
-export const subject = (chartIds: string[]): string =>
-  chartIds.length === 1 ? chartIds.map(labelOf).join() : words().t('pins.several', { total: chartIds.length })
-
-const without = (set: PinSet, chartIds: string[]): string[] => chartsIn(set).filter((id) => !chartIds.includes(id))
+const without = (set: PinSet, keys: string[]): string[] => keysIn(set).filter((key) => !keys.includes(key))
+const keysOfCharts = (set: PinSet, chartIds: string[]): string[] =>
+  keysIn(set).filter((key) => chartIds.includes(chartOfPin(key)))
 
 export interface Parcel {
-  chartIds: string[]
+  keys: string[]
   fromSetId: string
 }
 
 /** Pins that the user is finding another set for. The app's root asks which. */
 export const awaitingSet = createStore<Parcel | null>(() => null)
 
-/** A chart that was in the set earlier gets its old place back. */
-export const pin = (chartId: string): void =>
+/** A pin that was in the set earlier returns to where it was, and a further level goes beside its chart. */
+function indexFor(key: string, set: PinSet): number {
+  const keys = keysIn(set)
+  const orders = earlierOrders(set.id).filter((order) => order.includes(key))
+  const sibling = keys.findLastIndex((other) => chartOfPin(other) === chartOfPin(key))
+  return orders.length === 0 && sibling >= 0 ? sibling + 1 : indexAmong(keys, key, orders)
+}
+
+export const pin = (key: string): void =>
   change(() => {
     const { t } = words()
     const set = shownSet()
-    if (holds(set, chartId)) return
-    const ids = chartsIn(set)
-    const sets = arranged(set.id, inserted(ids, [chartId], placeAmong(ids, chartId, earlierOrders(set.id))))
-    const chart = labelOf(chartId)
+    if (keysIn(set).includes(key)) return
+    const sets = arranged(set.id, inserted(keysIn(set), [key], indexFor(key, set)))
+    const chart = subject([key], words())
     if (sets.length === 1) return { sets, message: t('pins.added', { chart }) }
-    const run = (): void => awaitingSet.setState({ chartIds: [chartId], fromSetId: set.id }, true)
+    const run = (): void => awaitingSet.setState({ keys: [key], fromSetId: set.id }, true)
     return {
       sets,
       message: t('pins.addedTo', { chart, set: nameOf(set, words()) }),
@@ -42,60 +47,69 @@ export const pin = (chartId: string): void =>
     }
   })
 
-export const unpin = (chartIds: string[]): void =>
+export const unpin = (keys: string[]): void =>
   change(() => ({
-    sets: arranged(shownSet().id, without(shownSet(), chartIds)),
-    message: words().t('pins.removed', { chart: subject(chartIds) }),
+    sets: arranged(shownSet().id, without(shownSet(), keys)),
+    message: words().t('pins.removed', { chart: subject(keys, words()) }),
     offer: 'undo',
   }))
 
 export const unpinEverywhere = (chartIds: string[]): void =>
   change(() => ({
     sets: withoutAnywhere(chartIds),
-    message: words().t('pins.removed', { chart: subject(chartIds) }),
+    message: words().t('pins.removed', { chart: subject(chartIds, words()) }),
     offer: 'undo',
   }))
 
 const withoutAnywhere = (chartIds: string[]): PinSet[] =>
-  pins.getState().reduce((sets, set) => arranged(set.id, without(set, chartIds), sets), pins.getState())
+  pins
+    .getState()
+    .reduce((sets, set) => arranged(set.id, without(set, keysOfCharts(set, chartIds)), sets), pins.getState())
 
+/** Switching a chart off removes all its levels from the shown set. */
 export function togglePin(chartId: string): void {
   lightHaptic()
-  if (holds(shownSet(), chartId)) unpin([chartId])
+  if (holds(shownSet(), chartId)) unpin(keysOfCharts(shownSet(), [chartId]))
   else pin(chartId)
 }
 
-/** The old chart leaves every set, since the limit counts charts. The new one takes its place in the shown set. */
-function swapped(outId: string, inId: string): PinSet[] {
-  const set = shownSet()
-  const ids = [...chartsIn(set).map((id) => (id === outId ? inId : id)), inId]
-  return arranged(set.id, ids, withoutAnywhere([outId]))
+export function toggleLevelPin(key: string): void {
+  lightHaptic()
+  if (keysIn(shownSet()).includes(key)) unpin([key])
+  else pin(key)
 }
 
-export const canSwapPin = (outId: string, inId: string): boolean => refusedChart(swapped(outId, inId)) === undefined
+/** The old chart leaves every set, since the limit counts charts. The new one takes its place in the shown set. */
+function swapped(outId: string, inKey: string): PinSet[] {
+  const set = shownSet()
+  const keys = [...keysIn(set).map((key) => (chartOfPin(key) === outId ? inKey : key)), inKey]
+  return arranged(set.id, keys, withoutAnywhere([outId]))
+}
 
-export const swapPin = (outId: string, inId: string): void =>
+export const canSwapPin = (outId: string, inKey: string): boolean => refusedChart(swapped(outId, inKey)) === undefined
+
+export const swapPin = (outId: string, inKey: string): void =>
   change(() => ({
-    sets: swapped(outId, inId),
-    message: words().t('pins.swapped', { chart: labelOf(inId), old: labelOf(outId) }),
+    sets: swapped(outId, inKey),
+    message: words().t('pins.swapped', { chart: subject([inKey], words()), old: subject([outId], words()) }),
     offer: 'undo',
   }))
 
-function reorder(chartIds: string[], order: string[]): void {
-  const place = order.findIndex((id) => chartIds.includes(id)) + 1
+function reorder(keys: string[], order: string[]): void {
+  const position = order.findIndex((key) => keys.includes(key)) + 1
   change(() => ({
     sets: arranged(shownSet().id, order),
-    message: words().t('pins.moved', { chart: subject(chartIds), place, total: order.length }),
+    message: words().t('pins.moved', { chart: subject(keys, words()), position, total: order.length }),
   }))
 }
 
-export function placePin(chartId: string, index: number): void {
-  if (holds(shownSet(), chartId)) reorder([chartId], inserted(without(shownSet(), [chartId]), [chartId], index))
+export function movePinTo(key: string, index: number): void {
+  if (keysIn(shownSet()).includes(key)) reorder([key], inserted(without(shownSet(), [key]), [key], index))
 }
 
-export function movePins(chartIds: string[], move: Move): void {
+export function movePins(keys: string[], move: Move): void {
   lightHaptic()
-  reorder(chartIds, moved(chartsIn(shownSet()), chartIds, move))
+  reorder(keys, moved(keysIn(shownSet()), keys, move))
 }
 
 /** A set that exists, or the name of one to make. */
@@ -112,16 +126,16 @@ export function reach(destination: Destination): { set: PinSet; sets: PinSet[] }
   return sets.length < SET_LIMIT ? { set, sets: [...sets, set] } : undefined
 }
 
-export const sendPins = (chartIds: string[], fromSetId: string, to: Destination, how: 'move' | 'copy'): void =>
+export const sendPins = (keys: string[], fromSetId: string, to: Destination, how: 'move' | 'copy'): void =>
   change(() => {
     const source = findSet(fromSetId)
     const target = reach(to)
     if (!source || !target || target.set === source) return
-    const sent = chartsIn(source).filter((id) => chartIds.includes(id))
-    const copied = arranged(target.set.id, [...chartsIn(target.set), ...sent], target.sets)
+    const sent = keysIn(source).filter((key) => keys.includes(key))
+    const copied = arranged(target.set.id, [...keysIn(target.set), ...sent], target.sets)
     return {
       sets: how === 'copy' ? copied : arranged(source.id, without(source, sent), copied),
-      message: words().t(`pins.sets.sent.${how}`, { chart: subject(sent), set: nameOf(target.set, words()) }),
+      message: words().t(`pins.sets.sent.${how}`, { chart: subject(sent, words()), set: nameOf(target.set, words()) }),
       offer: 'undo',
     }
   })
@@ -132,19 +146,31 @@ export const createSet = (name: string): void =>
     return made && { sets: made.sets, show: made.set.id, message: words().t('pins.sets.made', { set: made.set.name }) }
   })
 
-function changeSet(setId: string, done: 'renamed' | 'reordered' | 'deleted', edit: (set: PinSet) => PinSet[]): void {
+function changeSet(
+  setId: string,
+  done: 'renamed' | 'reordered' | 'deleted' | 'placed' | 'unplaced',
+  edit: (set: PinSet) => PinSet[],
+): void {
   change(() => {
     const set = findSet(setId)
     if (!set) return
     const sets = edit(set)
     const message = words().t(`pins.sets.${done}`, { set: nameOf(set, words()) })
-    return sets.length > 0 ? { sets, message, offer: done === 'deleted' ? 'undo' : undefined } : undefined
+    return sets.length > 0
+      ? { sets, message, offer: done === 'renamed' || done === 'reordered' ? undefined : 'undo' }
+      : undefined
   })
 }
 
 export const renameSet = (setId: string, name: string): void =>
   changeSet(setId, 'renamed', (set) =>
     pins.getState().map((one) => (one === set ? { ...set, name: cleanName(name) } : one)),
+  )
+
+/** With no place, each of the set's pins has its own view again. */
+export const givePlace = (setId: string, place: SetPlace | undefined): void =>
+  changeSet(setId, place ? 'placed' : 'unplaced', (set) =>
+    pins.getState().map((one) => (one === set ? { ...set, place } : one)),
   )
 
 export const moveSet = (setId: string, move: Move): void =>

@@ -1,5 +1,5 @@
 // The one way that the sets change. The plan's limit is enforced in the same step as the write, and every step can be undone.
-import { decide, toIso } from '@chart-viewer/core'
+import { decide, splitPinKey, toIso } from '@chart-viewer/core'
 import { randomUUID } from 'expo-crypto'
 import { createStore, useStore } from 'zustand'
 
@@ -9,7 +9,7 @@ import { askForPro, planState } from '@/lib/plan/access'
 import { isPro } from '@/lib/plan/entitlement'
 import { announce } from '@/lib/platform/host'
 
-import { chartsIn, distinctCharts, withPins, type PinSet } from './sets'
+import { distinctCharts, keyOf, keysIn, withPins, type Pin, type PinSet } from './sets'
 import { pins, showSet, shownSet } from './store'
 
 const UNDO_DEPTH = 50
@@ -67,20 +67,19 @@ export function refusedChart(sets: PinSet[]): string | undefined {
   return added.find((id) => !allowed.includes(id))
 }
 
-/** The sets, with one of them holding exactly these charts. */
-export const arranged = (setId: string, chartIds: string[], sets = pins.getState()): PinSet[] =>
+function newPin(key: string): Pin {
+  const { chartId, level } = splitPinKey(key)
+  return { id: randomUUID(), chartDefId: chartId, ...(level && { level }), order: 0, createdAt: toIso(Date.now()) }
+}
+
+/** The sets, with one of them holding exactly the pins with these keys. */
+export const arranged = (setId: string, keys: string[], sets = pins.getState()): PinSet[] =>
   sets.map((set) => {
     if (set.id !== setId) return set
-    const list = chartIds.map(
-      (chartDefId) =>
-        set.pins.find((pin) => pin.chartDefId === chartDefId) ?? {
-          id: randomUUID(),
-          chartDefId,
-          order: 0,
-          createdAt: toIso(Date.now()),
-        },
+    return withPins(
+      set,
+      keys.map((key) => set.pins.find((pin) => keyOf(pin) === key) ?? newPin(key)),
     )
-    return withPins(set, list)
   })
 
 export interface Change {
@@ -92,7 +91,8 @@ export interface Change {
   show?: string
 }
 
-const outline = (sets: PinSet[]): string => JSON.stringify(sets.map((set) => [set.id, set.name, chartsIn(set)]))
+const outline = (sets: PinSet[]): string =>
+  JSON.stringify(sets.map((set) => [set.id, set.name, keysIn(set), set.place]))
 
 /** Makes the change that `draft` describes. Where the plan refuses, it is drafted again after a purchase. */
 export function change(draft: () => Change | undefined): void {
@@ -126,4 +126,4 @@ export const useLastChange = (): string | undefined => useStore(steps, ([step]) 
 
 /** The orders that a set has had since launch, newest first. */
 export const earlierOrders = (setId: string): string[][] =>
-  steps.getState().flatMap(({ before }) => before.filter(({ id }) => id === setId).map(chartsIn))
+  steps.getState().flatMap(({ before }) => before.filter(({ id }) => id === setId).map(keysIn))

@@ -1,47 +1,47 @@
 // Home's edit mode, and the tiles that its buttons act on.
 import { createStore, useStore } from 'zustand'
 
-import { holds } from './sets'
+import { keysIn } from './sets'
 import { onPinsChange, shownSet } from './store'
 
 interface Editing {
   isEditing: boolean
   /** Always pins of the shown set. */
-  selectedIds: string[]
+  selectedKeys: string[]
   /** The tile under a finger. Buttons that appear beneath that finger must not take its release for a tap. */
-  liftedId: string | null
+  liftedKey: string | null
 }
 
-export const editing = createStore<Editing>(() => ({ isEditing: false, selectedIds: [], liftedId: null }))
+export const editing = createStore<Editing>(() => ({ isEditing: false, selectedKeys: [], liftedKey: null }))
 
 export const useEditing = <T>(select: (state: Editing) => T): T => useStore(editing, select)
 
-export const selectPins = (selectedIds: string[]): void => editing.setState({ isEditing: true, selectedIds })
+export const selectPins = (selectedKeys: string[]): void => editing.setState({ isEditing: true, selectedKeys })
 export const stopEditing = (): void => editing.setState(editing.getInitialState())
 
 /** A browser's click follows its finger's lifting by a moment. */
 export const TIME_FOR_CLICK = 100
 let settling: ReturnType<typeof setTimeout> | undefined
 
-export function liftPin(chartId: string): void {
+export function liftPin(key: string): void {
   clearTimeout(settling)
-  editing.setState({ isEditing: true, selectedIds: [chartId], liftedId: chartId })
+  editing.setState({ isEditing: true, selectedKeys: [key], liftedKey: key })
 }
 
 export function dropPin(): void {
-  settling = setTimeout(() => editing.setState({ liftedId: null }), TIME_FOR_CLICK)
+  settling = setTimeout(() => editing.setState({ liftedKey: null }), TIME_FOR_CLICK)
 }
 
-export function toggleSelected(chartId: string): void {
-  const { selectedIds } = editing.getState()
-  selectPins(selectedIds.includes(chartId) ? selectedIds.filter((id) => id !== chartId) : [...selectedIds, chartId])
+export function toggleSelected(key: string): void {
+  const { selectedKeys } = editing.getState()
+  selectPins(selectedKeys.includes(key) ? selectedKeys.filter((other) => other !== key) : [...selectedKeys, key])
 }
 
 let editedSetId: string | undefined
 editing.subscribe(() => (editedSetId = shownSet().id))
 onPinsChange(() => {
   const set = shownSet()
-  const { selectedIds } = editing.getState()
-  const kept = selectedIds.filter((id) => set.id === editedSetId && holds(set, id))
-  if (kept.length < selectedIds.length) editing.setState({ selectedIds: kept })
+  const { selectedKeys } = editing.getState()
+  const kept = selectedKeys.filter((key) => set.id === editedSetId && keysIn(set).includes(key))
+  if (kept.length < selectedKeys.length) editing.setState({ selectedKeys: kept })
 })

@@ -2,9 +2,9 @@
 import { Dimensions } from 'react-native'
 
 import { space, TAB_BAR_HEIGHT, TOUCH_TARGET, typeScale } from '@/constants/theme'
-import { TILE_ASPECT } from '@/lib/charts/views'
 
 import { homeView } from './store'
+import { TILE_ASPECT } from './views'
 
 export const MARGIN = space.md
 export const CAPTION_PADDING = 6

@@ -1,9 +1,11 @@
 // The rules of a set of pins, with no storage and no plan: membership, order and names.
-import { characterCount } from '@chart-viewer/core'
+import { characterCount, distinct, pinKey, type Level, type SetPlace } from '@chart-viewer/core'
 
 export interface Pin {
   id: string
   chartDefId: string
+  /** Left out for the chart's main level. */
+  level?: Level
   order: number
   createdAt: string
 }
@@ -13,21 +15,27 @@ export interface PinSet {
   /** The first set has none until the user gives it one. */
   name: string | null
   pins: Pin[]
+  /** Its maps all show this part of the Earth. */
+  place?: SetPlace
 }
 
 export const SET_LIMIT = 20
 export const NAME_LIMIT = 24
 
-export const chartsIn = ({ pins }: PinSet): string[] => pins.map(({ chartDefId }) => chartDefId)
+export const keyOf = ({ chartDefId, level }: Pin): string => pinKey(chartDefId, level)
+export const keysIn = ({ pins }: PinSet): string[] => pins.map(keyOf)
+/** Each once, however many of its levels are pinned. */
+export const chartsIn = ({ pins }: PinSet): string[] => distinct(pins.map(({ chartDefId }) => chartDefId))
+/** At any level. */
 export const holds = ({ pins }: PinSet, chartId: string): boolean =>
   pins.some(({ chartDefId }) => chartDefId === chartId)
-export const distinctCharts = (sets: PinSet[]): string[] => [...new Set(sets.flatMap(chartsIn))]
+export const distinctCharts = (sets: PinSet[]): string[] => distinct(sets.flatMap(chartsIn))
 
-/** One pin a chart, numbered without gaps. */
+/** One pin for each level of a chart, numbered without gaps. */
 export const withPins = (set: PinSet, pins: Pin[]): PinSet => ({
   ...set,
   pins: pins
-    .filter((pin, index) => pins.findIndex(({ chartDefId }) => chartDefId === pin.chartDefId) === index)
+    .filter((pin, index) => pins.findIndex((other) => keyOf(other) === keyOf(pin)) === index)
     .map((pin, order) => ({ ...pin, order })),
 })
 
@@ -38,25 +46,25 @@ export const inserted = <T>(list: T[], items: T[], index: number): T[] => [
 ]
 
 /**
- * Where a chart belongs in a list: after as many charts as came before it. Each pair is judged by the first of
- * `orders` that has both, and a chart that none of them has goes last.
+ * Where a pin belongs in a list: after as many pins as came before it. Each pair is judged by the first of
+ * `orders` that has both, and a pin that none of them has goes last.
  */
-export function placeAmong(chartIds: string[], chartId: string, orders: string[][]): number {
-  const known = orders.filter((order) => order.includes(chartId))
-  if (known.length === 0) return chartIds.length
-  return chartIds.filter((other) => {
+export function indexAmong(keys: string[], key: string, orders: string[][]): number {
+  const known = orders.filter((order) => order.includes(key))
+  if (known.length === 0) return keys.length
+  return keys.filter((other) => {
     const order = known.find((one) => one.includes(other))
-    return order !== undefined && order.indexOf(other) < order.indexOf(chartId)
+    return order !== undefined && order.indexOf(other) < order.indexOf(key)
   }).length
 }
 
-/** Adds a chart after the last one that leads it in `order`, or else before the first that follows it. */
-export function mergedInOrder(chartIds: string[], chartId: string, order: string[]): string[] {
-  const rank = order.indexOf(chartId)
-  const leader = order.slice(0, rank).findLast((id) => chartIds.includes(id))
-  const follower = order.slice(rank + 1).find((id) => chartIds.includes(id))
-  const index = leader ? chartIds.indexOf(leader) + 1 : follower ? chartIds.indexOf(follower) : chartIds.length
-  return chartIds.includes(chartId) ? chartIds : inserted(chartIds, [chartId], index)
+/** Adds a pin after the last one that leads it in `order`, or else before the first that follows it. */
+export function mergedInOrder(keys: string[], key: string, order: string[]): string[] {
+  const rank = order.indexOf(key)
+  const leader = order.slice(0, rank).findLast((id) => keys.includes(id))
+  const follower = order.slice(rank + 1).find((id) => keys.includes(id))
+  const index = leader ? keys.indexOf(leader) + 1 : follower ? keys.indexOf(follower) : keys.length
+  return keys.includes(key) ? keys : inserted(keys, [key], index)
 }
 
 export const MOVES = ['first', 'earlier', 'later', 'last'] as const

@@ -1,12 +1,13 @@
 // Ready-made sets, which can be added at any time.
-import { CHARTS, type Bilingual, type ChartDef } from '@chart-viewer/core'
+import { chartOfPin, CHARTS, JAPAN, type Bilingual, type ChartDef } from '@chart-viewer/core'
 
 import { words } from '@/lib/i18n/language'
 
-import { reach, subject, type Destination } from './actions'
+import { reach, type Destination } from './actions'
 import { admitted, arranged, change } from './changes'
-import { chartsIn, isSameName, mergedInOrder, SET_LIMIT, unusedName, type PinSet } from './sets'
+import { isSameName, keysIn, mergedInOrder, SET_LIMIT, unusedName, type PinSet } from './sets'
 import { nameOf, pinnedIds, pins, shownSet } from './store'
+import { subject } from './wording'
 
 /** The places that the air set asks for, and the catalogue series that holds each one's charts. */
 const PLACE_SERIES = { region: 'low-sigwx', airport: 'qmcd98' }
@@ -14,7 +15,7 @@ export type Place = keyof typeof PLACE_SERIES
 
 const STARTERS = {
   // In the order of study: analyses from the ground up, the model, and then the forecaster's own conclusions.
-  exam: 'asas aupq35 aupq78 axfe578 fxfe502 fxfe5782 fxjp854 fsas24 fsas48 commentary-short',
+  exam: 'asas aupq78 aupq78@700 aupq35 aupq35@300 axfe578 axfe578@850 fxfe502 fxfe502@500 fxfe5782 fxfe5782@500 fxjp854 fsas24 fsas48 commentary-short',
   sea: 'asas fsas24 fsas48 sea-temperature awjp fwjp awpn fwpn',
   air: 'spas fsas24-japan lightning fbjp region airport fxjp106 aupq35 qyya83',
   week: 'commentary-week fsas48 fefe19 fzcx50 fxxn519',
@@ -29,7 +30,7 @@ const isPlace = (entry: string): entry is Place => entry in PLACE_SERIES
 
 export const placesAskedBy = (starter: Starter): Place[] => STARTERS[starter].split(' ').filter(isPlace)
 
-export const chartsOf = (starter: Starter, places: Places = {}): string[] =>
+export const keysOf = (starter: Starter, places: Places = {}): string[] =>
   STARTERS[starter].split(' ').flatMap((entry) => (isPlace(entry) ? (places[entry] ?? []) : entry))
 
 /** Every aerodrome; and for each region, the chart that covers the most hours. */
@@ -56,23 +57,26 @@ export function likelySet(starter: Starter): PinSet | undefined {
   return own ?? (shownSet().pins.length === 0 || !newSetFor(starter) ? shownSet() : undefined)
 }
 
-/** Those of the charts that the plan allows now. */
-export function allowedOf(chartIds: string[]): string[] {
-  const allowed = [...pinnedIds(), ...admitted(chartIds, pinnedIds())]
-  return chartIds.filter((id) => allowed.includes(id))
+/** Those of the pins that the plan allows now. */
+export function allowedOf(keys: string[]): string[] {
+  const allowed = [...pinnedIds(), ...admitted(keys.map(chartOfPin), pinnedIds())]
+  return keys.filter((key) => allowed.includes(chartOfPin(key)))
 }
 
-export const addStarter = (starter: Starter, chartIds: string[], to: Destination): void =>
+export const addStarter = (starter: Starter, keys: string[], to: Destination): void =>
   change(() => {
     const target = reach(to)
     if (!target) return
     const { set } = target
-    const held = chartsIn(set)
-    const merged = chartIds.reduce((ids, chartId) => mergedInOrder(ids, chartId, chartIds), held)
+    const held = keysIn(set)
+    const merged = keys.reduce((done, key) => mergedInOrder(done, key, keys), held)
     const fresh = set.name === null && held.length === 0 ? newSetFor(starter) : undefined
-    const named = { ...set, ...fresh }
+    const named = { ...set, ...fresh, place: held.length === 0 ? (set.place ?? JAPAN) : set.place }
     const sets = target.sets.map((one) => (one === set ? named : one))
-    const chart = subject(chartIds.filter((id) => !held.includes(id)))
+    const chart = subject(
+      keys.filter((key) => !held.includes(key)),
+      words(),
+    )
     return {
       sets: arranged(set.id, merged, sets),
       show: set.id,

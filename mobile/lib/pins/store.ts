@@ -1,5 +1,5 @@
 // The sets of pins, stored as one value so that a kill in mid-write leaves either the old arrangement or the new.
-import { isoTime } from '@chart-viewer/core'
+import { isoTime, setPlaceSchema } from '@chart-viewer/core'
 import * as z from 'zod/mini'
 import { useSyncExternalStore } from 'react'
 import { useStore } from 'zustand'
@@ -9,20 +9,36 @@ import type { Words } from '@/lib/i18n/language'
 import { onAnyChange } from '@/lib/platform/watching'
 import { storedValue } from '@/lib/storage/storedValue'
 
-import { chartsIn, distinctCharts, holds, withPins, type PinSet } from './sets'
+import { chartsIn, distinctCharts, holds, keysIn, withPins, type PinSet } from './sets'
 
-const pinSchema = z.object({ id: z.string(), chartDefId: z.string(), order: z.int(), createdAt: isoTime })
-const setSchema = z.object({ id: z.string(), name: z.nullable(z.string()), pins: z.array(pinSchema) })
-const damagedSetSchema = z.object({ id: z.string(), name: z.unknown(), pins: z.array(z.unknown()) })
+const pinSchema = z.object({
+  id: z.string(),
+  chartDefId: z.string(),
+  level: z.optional(z.union([z.literal('surface'), z.int()])),
+  order: z.int(),
+  createdAt: isoTime,
+})
+const setSchema = z.object({
+  id: z.string(),
+  name: z.nullable(z.string()),
+  pins: z.array(pinSchema),
+  place: z.optional(setPlaceSchema),
+})
+const damagedSetSchema = z.object({
+  id: z.string(),
+  name: z.unknown(),
+  pins: z.array(z.unknown()),
+  place: z.optional(z.unknown()),
+})
 
 const FIRST_SET: PinSet = { id: 'first', name: null, pins: [] }
 
 function salvage(data: unknown): PinSet[] | undefined {
   const sets = (Array.isArray(data) ? data : [])
     .flatMap((set) => damagedSetSchema.safeParse(set).data ?? [])
-    .map(({ id, name, pins }) =>
+    .map(({ id, name, pins, place }) =>
       withPins(
-        { id, name: typeof name === 'string' ? name : null, pins: [] },
+        { id, name: typeof name === 'string' ? name : null, pins: [], place: setPlaceSchema.safeParse(place).data },
         pins.flatMap((pin) => pinSchema.safeParse(pin).data ?? []),
       ),
     )
@@ -31,9 +47,10 @@ function salvage(data: unknown): PinSet[] | undefined {
 
 /** Never empty. Change it through `changes.ts`, which holds the plan's limit and Undo. */
 export const pins = storedValue<PinSet[]>('pins', [FIRST_SET], {
-  version: 2,
+  version: 3,
   schema: z.array(setSchema).check(z.minLength(1)),
-  migrations: [(list) => [{ ...FIRST_SET, pins: list }]],
+  // Version 3 adds only what may be left out: a pin's level and a set's place.
+  migrations: [(list) => [{ ...FIRST_SET, pins: list }], (sets) => sets],
   salvage,
 })
 
@@ -72,5 +89,6 @@ export const useSets = (): PinSet[] => useStore(pins)
 export const useShownSet = (): PinSet => usePins(shownSet)
 export const usePinnedIds = (): string[] => usePins(pinnedIds)
 export const useShownIds = (): string[] => usePins(() => chartsIn(shownSet()))
+export const useShownKeys = (): string[] => usePins(() => keysIn(shownSet()))
 /** In the shown set, which is the one that a pin toggle changes. */
 export const useIsPinned = (chartId: string): boolean => usePins(() => holds(shownSet(), chartId))

@@ -9,7 +9,11 @@ export const goBack = (): void => (router.canGoBack() ? router.back() : router.r
 interface Opening {
   /** Opened from Home, the viewer can step through the pins. */
   from?: 'home'
-  /** The place in `chart.panels` of the panel to fill the screen with. */
+  /** The key of the pin, where it is a level's. */
+  pin?: string
+  /** The issue's time, for an earlier one. */
+  time?: string
+  /** The index in `chart.panels` of the panel to fill the screen with. */
   panel?: number
 }
 

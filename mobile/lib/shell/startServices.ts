@@ -7,12 +7,12 @@ import { keepNewestOf, repairCache } from '@/lib/charts/imageCache'
 import { persistIssues, restoreIssues } from '@/lib/charts/storedIssues'
 import { logFault } from '@/lib/feedback/log'
 import { showToast } from '@/lib/feedback/toast'
+import { findCrops, keepCrops, warmTiles } from '@/lib/home/tileCrops'
 import { words } from '@/lib/i18n/language'
 import { recoverDrafts } from '@/lib/ink/recovery'
 import { keepPinsSaved } from '@/lib/offline/saving'
 import { tilesAtLaunch } from '@/lib/pins/gridLayout'
 import { pinnedIds, pins } from '@/lib/pins/store'
-import { findCrops, keepCropsTidy, warmTiles } from '@/lib/pins/tilePictures'
 import { countAgainstLimits } from '@/lib/plan/access'
 import { checkEntitlement, watchExpiry } from '@/lib/plan/entitlement'
 import { keepAppCode } from '@/lib/platform/appCode'
@@ -71,7 +71,7 @@ function startLateServices(): () => void {
     watchExpiry(),
     watchNetwork(),
     keepPinsSaved(),
-    keepCropsTidy(),
+    keepCrops(),
     onForeground(catchUp),
     onReconnect(refreshScreens),
     startSync(),

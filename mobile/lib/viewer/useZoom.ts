@@ -3,18 +3,15 @@ import { hasProportions, type Size } from '@chart-viewer/core'
 import { useEffect, useState } from 'react'
 import { useSharedValue, type SharedValue } from 'react-native-reanimated'
 
+import type { PageView } from '@/lib/pins/views'
+
 import { WHOLE_VIEW, type ZoomView } from './zoomMath'
 
 export type Zoom = SharedValue<ZoomView>
 
 export const useZoom = (first = WHOLE_VIEW): Zoom => useSharedValue(first)
 
-/** A view means something only on a page of these proportions. */
-export interface PageView {
-  page: Size
-  view: ZoomView
-}
-
+/** A view means something only on a page of its own proportions. */
 export const viewOn = (picture: Size, kept: PageView | null | undefined): ZoomView | undefined =>
   kept && hasProportions(picture, kept.page) ? kept.view : undefined
 
@@ -26,7 +23,7 @@ export function handViewOn(zoom: Zoom, { width, height }: Size): void {
 }
 
 /** What the screen before handed on. Only one screen gets it. */
-export function useHandedView(): PageView | null {
+function useHandedView(): PageView | null {
   const [view] = useState(handed)
   useEffect(() => void (handed = null), [])
   return view

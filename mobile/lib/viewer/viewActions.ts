@@ -1,34 +1,34 @@
-// What is done with the view in hand: making it a tile's picture, and carrying it along a series.
-import { hasProportions, matchingPanel, type ChartDef } from '@chart-viewer/core'
+// What is done with the view in hand: making it a tile's picture, and carrying it to another chart.
+import { matchingPanel, type ChartDef, type Panel } from '@chart-viewer/core'
 import { router } from 'expo-router'
 
-import { tileViews, type TileView } from '@/lib/charts/views'
 import { showToast } from '@/lib/feedback/toast'
 import { words } from '@/lib/i18n/language'
+import { tileViews, type TileView } from '@/lib/pins/views'
 import { withAccess } from '@/lib/plan/access'
 
+import { carriedParams } from './carriedView'
 import type { ChartView } from './useChartView'
-import { handViewOn } from './useZoom'
 import { tileBoxOf } from './viewBoxes'
 
-function setTileView(chartId: string, view: TileView | undefined): Promise<boolean> {
-  const { [chartId]: _replaced, ...others } = tileViews.getState()
-  return tileViews.save(view ? { ...others, [chartId]: view } : others)
+function setTileView(key: string, view: TileView | undefined): Promise<boolean> {
+  const { [key]: _replaced, ...others } = tileViews.getState()
+  return tileViews.save(view ? { ...others, [key]: view } : others)
 }
 
-export async function showOnTile(chartId: string, { zoom, stage }: ChartView): Promise<void> {
+export async function showOnTile(key: string, { zoom, stage }: ChartView): Promise<void> {
   const { t } = words()
-  const before = tileViews.getState()[chartId]
-  if (!stage || !(await setTileView(chartId, { page: stage.fitted, box: tileBoxOf(zoom.get(), stage) }))) return
-  showToast(t('viewer.tileChanged'), { label: t('common.undo'), run: () => void setTileView(chartId, before) })
+  const before = tileViews.getState()[key]
+  if (!stage || !(await setTileView(key, { page: stage.fitted, box: tileBoxOf(zoom.get(), stage) }))) return
+  showToast(t('viewer.tileChanged'), { label: t('common.undo'), run: () => void setTileView(key, before) })
 }
 
-/** Keeps the view, or on a sheet that is laid out otherwise, the fields that were in view. */
-export function stepTo(other: ChartDef, { zoom, stage, panel }: ChartView): void {
+/** Keeps the area in view. Unless a panel is named, it opens on the same fields at the nearest lead time. */
+export function stepTo(other: ChartDef, view: ChartView, wanted?: Panel): void {
   withAccess({ action: 'open', chartId: other.id }, () => {
-    if (stage) handViewOn(zoom, stage.fitted)
-    const isRelaid = stage && other.layout && !hasProportions(stage.fitted, other.layout.page)
-    const matching = isRelaid && panel && matchingPanel(panel, other)
-    router.setParams({ id: other.id, time: undefined, panel: matching ? other.panels.indexOf(matching) : undefined })
+    const { panel: from, ...carried } = view.carry()
+    const panel = wanted ?? (from && matchingPanel(from, other))
+    const index = panel ? other.panels.findIndex(({ id }) => id === panel.id) : undefined
+    router.setParams({ id: other.id, pin: undefined, time: undefined, panel: index, ...carriedParams(carried) })
   })
 }

@@ -1,25 +1,31 @@
 // Pinch, pan, double tap and swipe, as changes to a zoom state.
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler'
-import { makeMutable, withTiming } from 'react-native-reanimated'
+import { makeMutable, withTiming, type SharedValue } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
 
 import type { Zoom } from './useZoom'
-import { dragged, gripOf, isWhole, moved, WHOLE_VIEW, type Grip, type Stage, type ZoomView } from './zoomMath'
+import { dragged, gripOf, isSwipe, isWhole, moved, WHOLE_VIEW, type Grip, type Stage, type ZoomView } from './zoomMath'
 
 const DOUBLE_TAP_SCALE = 3
-const SWIPE_DISTANCE = 60
 
 export interface ZoomOptions {
   /** Leaves one finger to the caller, for ink: only two fingers move the chart. */
   twoFingers?: boolean
-  /** A sideways swipe while the whole chart is in view. */
+  /** While it is true no touch moves the chart, as when a stylus is drawing. */
+  isHeldStill?: SharedValue<boolean>
+  /** A sideways swipe, which leaves the view as it was. */
   onSwipe?: (step: 1 | -1) => void
 }
 
-export function zoomGestures(zoom: Zoom, stage: Stage, { twoFingers = false, onSwipe }: ZoomOptions): ComposedGesture {
+export function zoomGestures(
+  zoom: Zoom,
+  stage: Stage,
+  { twoFingers = false, isHeldStill, onSwipe }: ZoomOptions,
+): ComposedGesture {
   const fewestFingers = twoFingers ? 2 : 1
   const hold = makeMutable<{ grip: Grip; view: ZoomView } | null>(null)
-  const wasPinched = makeMutable(false)
+  // The view that a single finger landed on. A second finger makes the touch a pinch, and never a swipe.
+  const swipeFrom = makeMutable<ZoomView | null>(null)
 
   // The fingers are read directly. The library's pinch waits for them to part, so two cannot simply drag;
   // its focus leaps as one lifts; and on the web that focus is measured from the page, not the pane.
@@ -28,9 +34,10 @@ export function zoomGestures(zoom: Zoom, stage: Stage, { twoFingers = false, onS
     .minPointers(fewestFingers)
     .onTouchesDown(({ allTouches }) => {
       hold.set({ grip: gripOf(allTouches), view: zoom.get() })
-      if (allTouches.length > 1) wasPinched.set(true)
+      swipeFrom.set(allTouches.length === 1 ? zoom.get() : null)
     })
     .onTouchesMove(({ allTouches }) => {
+      if (isHeldStill?.get()) return hold.set(null)
       const from = hold.get()
       const grip = gripOf(allTouches)
       if (grip.fingers < fewestFingers) return
@@ -41,12 +48,12 @@ export function zoomGestures(zoom: Zoom, stage: Stage, { twoFingers = false, onS
       if (grip.fingers === 1 || !isSameGrip) hold.set({ grip, view })
     })
     .onTouchesUp(() => hold.set(null))
-    .onEnd(({ translationX, translationY }, completed) => {
-      const isSideways = Math.abs(translationX) > Math.max(SWIPE_DISTANCE, 2 * Math.abs(translationY))
-      const isSwipe = completed && isSideways && !wasPinched.get() && isWhole(zoom.get())
-      if (onSwipe && isSwipe) scheduleOnRN(onSwipe, translationX < 0 ? 1 : -1)
+    .onEnd(({ translationX: x, translationY: y, velocityX }, completed) => {
+      const from = swipeFrom.get()
+      if (!onSwipe || !completed || !from || !isSwipe(from, stage, { x, y }, velocityX)) return
+      zoom.set(from)
+      scheduleOnRN(onSwipe, x < 0 ? 1 : -1)
     })
-    .onFinalize(() => wasPinched.set(false))
 
   const doubleTap = Gesture.Tap()
     .withTestId('zoom-double-tap')

@@ -57,6 +57,23 @@ export function isWhole({ scale }: ZoomView): boolean {
   return scale < 1.01
 }
 
+const SWIPE_DISTANCE = 60
+/** In points a second: faster than a finger that is placing a map. */
+const FLING_SPEED = 1500
+
+/**
+ * Whether a sideways drag from this view asks for the next chart. It does where the sheet could go no further that
+ * way, as a whole one cannot, or where it was flung across half the pane.
+ */
+export function isSwipe(from: ZoomView, stage: Stage, travel: Point, speed: number): boolean {
+  'worklet'
+  const distance = Math.abs(travel.x)
+  if (distance <= Math.max(SWIPE_DISTANCE, 2 * Math.abs(travel.y))) return false
+  const to = moved(from, stage, { x: 0, y: 0 }, { x: travel.x, y: 0 }, 1)
+  const isAtEdge = Math.abs(to.x - held(from, stage).x) * stage.fitted.width * from.scale < 4
+  return isAtEdge || (distance > stage.pane.width / 2 && Math.abs(speed) > FLING_SPEED)
+}
+
 /** The fingers on a pane: their middle, and their mean distance from it. */
 export interface Grip extends Point {
   fingers: number

@@ -1,4 +1,4 @@
-// The part of each pinned chart that its viewer opens on, and the part that its tile shows.
+// The part of each pin's sheet that its viewer opens on, and the part that its tile shows. Both are kept by the pin's key.
 import * as z from 'zod/mini'
 import { useStore } from 'zustand'
 
@@ -12,8 +12,10 @@ const fraction = z.number().check(z.minimum(0), z.maximum(1))
 /** Only its proportions count: on a page of others, the same numbers would show another place. */
 const page = z.object({ width: length, height: length })
 
-const lastViewSchema = z.object({ page, view: z.object({ scale: length, x: fraction, y: fraction }) })
-export const lastViews = storedValue('views', {}, { version: 1, schema: z.record(z.string(), lastViewSchema) })
+export const pageViewSchema = z.object({ page, view: z.object({ scale: length, x: fraction, y: fraction }) })
+export type PageView = z.output<typeof pageViewSchema>
+
+export const lastViews = storedValue('views', {}, { version: 1, schema: z.record(z.string(), pageViewSchema) })
 
 const tileViewSchema = z.object({
   page,
@@ -25,4 +27,4 @@ export type TileView = z.output<typeof tileViewSchema>
 export const tileViews = storedValue('tile-views', {}, { version: 1, schema: z.record(z.string(), tileViewSchema) })
 
 /** The user's pick: a 4:3 box, or the whole sheet. */
-export const useTileView = (chartId: string): TileView | undefined => useStore(tileViews, (all) => all[chartId])
+export const useTileView = (key: string): TileView | undefined => useStore(tileViews, (all) => all[key])

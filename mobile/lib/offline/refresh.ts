@@ -1,2 +1,0 @@
-// Earlier names, until their callers have moved.
-export { refreshPins, refreshPinsIfStale } from './saving'
