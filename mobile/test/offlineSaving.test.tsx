@@ -6,7 +6,8 @@ import { BackgroundTaskResult, registerTaskAsync, unregisterTaskAsync } from 'ex
 import { defineTask } from 'expo-task-manager'
 import { AppState } from 'react-native'
 
-import { imagesOf } from '@/lib/charts/cacheIndex'
+import { findSheet, imagesOf } from '@/lib/charts/cacheIndex'
+import { chartStateOf } from '@/lib/offline/useChartState'
 import '@/lib/shell/backgroundLaunch'
 
 import { api, launch, layOutPanes, picturesIn, press, quit, seed, settle, start } from './support/app'
@@ -45,6 +46,51 @@ describe('saving', () => {
     api.setFault('unreachable')
     await launch()
     expect(line()).toHaveTextContent(/1 of 1 saved/)
+  })
+
+  test('the background task asks again while the server prepares an issue, and fails if it never comes', async () => {
+    await start({ pins: ['fsas24'] })
+    await quit()
+    api.publish('fsas24', SIX)
+    api.setLatest('fsas24', { pending: true })
+    expect(await runBackgroundTask()).toBe(BackgroundTaskResult.Failed)
+    setTimeout(() => api.setLatest('fsas24', null), 10_000)
+    expect(await runBackgroundTask()).toBe(BackgroundTaskResult.Success)
+    expect(savedTimes('fsas24')).toContain(SIX)
+  })
+
+  test('with Wi-Fi only, the background task waits until the link is known to be Wi-Fi', async () => {
+    await start({ pins: ['fsas24'], values: { saving: 'wifi' } })
+    await quit()
+    api.calls.length = 0
+    const cellular = await NetInfo.refresh()
+    NetInfo.refresh.mockResolvedValue({ type: 'unknown', isConnected: null, details: null })
+    await runBackgroundTask()
+    expect(api.calls).toEqual([])
+    setTimeout(() => NetInfo.refresh.mockResolvedValue({ type: 'wifi', isConnected: true }), 3000)
+    await runBackgroundTask()
+    NetInfo.refresh.mockResolvedValue(cellular)
+    expect(sheetCalls()).toEqual(['fsas24 full'])
+  })
+
+  test("a pinned analysis is also saved at the model's run time, where a tile can show it", async () => {
+    jest.setSystemTime(new Date('2026-01-21T02:40Z'))
+    await start({ pro: true, pins: ['asas', 'fxfe502'] })
+    await settle(1000)
+    await airplaneMode()
+    const run = api.issuesOf('fxfe502')[0].issueTimeUtc
+    expect(api.issuesOf('asas').findIndex(({ issueTimeUtc }) => issueTimeUtc === run)).toBeGreaterThan(1)
+    expect(chartStateOf('asas', run)).toMatchObject({ issue: { issueTimeUtc: run }, isSaved: true, hasNewer: false })
+  })
+
+  test('a picture that comes under a later revision than was listed is current, and is fetched once', async () => {
+    const listed = api.issuesOf('fsas24')[0]
+    api.setLatest('fsas24', listed)
+    api.publish('fsas24', listed.issueTimeUtc, { revision: 'corrected' })
+    await start({ pins: ['fsas24'] })
+    await press('pins-refresh')
+    expect(tile('fsas24')).toHaveAccessibleName(/Current, Saved/)
+    expect(sheetCalls()).toHaveLength(1)
   })
 
   test('the background refresh follows the pins and the choice', async () => {
@@ -136,12 +182,34 @@ describe('the choice and the limits', () => {
     expect(screen.getByTestId('saving-usage')).toHaveTextContent(/Used this month: 0.1 MB/)
   })
 
+  test.each(['off', 'wifi'])('with saving %s, opening the second of three pins fetches one sheet', async (saving) => {
+    await start({ pins: ['fsas24', 'fsas48', 'asas'], values: { saving } })
+    await openTile('fsas48')
+    await shownSheet()
+    await settle(5000)
+    expect(sheetCalls()).toEqual(['fsas48 full'])
+  })
+
+  test("an opened pin's neighbours are saved before the other pins, and are counted", async () => {
+    api.setPadding({ full: 1_000_000 })
+    api.link.setQuality({ bitsPerSecond: 8e6 })
+    const pins = ['aupq35', 'aupq78', 'axfe578', 'fxfe502', 'fxfe5782']
+    await start({ pro: true, pins })
+    await settle(500)
+    await openTile('fxfe502')
+    await secondsUntil(() => pins.every((id) => savedTimes(id).length > 0), 20)
+    const savedAt = (id) => findSheet(imagesOf(id)).fetchedAt
+    expect([...pins].sort((a, b) => savedAt(a).localeCompare(savedAt(b))).at(-1)).toBe('aupq78')
+    await launch('/settings')
+    expect(screen.getByTestId('saving-usage')).toHaveTextContent(/Used this month: 4.1 MB/)
+  })
+
   test('Wi-Fi only waits for Wi-Fi, and stops a sheet midway when it goes', async () => {
     api.setPadding({ full: 1_000_000 })
     api.link.setQuality({ bitsPerSecond: 1e6 })
     await start({ pins: ['fsas24'], values: { saving: 'wifi' } })
     await settle(1000)
-    expect(line()).toHaveTextContent(/0 of 1 saved · FSAS24: Waiting for Wi-Fi/)
+    expect(line()).toHaveTextContent(/0 of 1 saved · 24 h forecast, Asia: Waiting for Wi-Fi/)
     await setLinkType('wifi')
     await settle(3000)
     await setLinkType('cellular')
@@ -215,6 +283,21 @@ describe('asking', () => {
     await settle(HOUR)
     expect(latestCalls().length).toBeGreaterThan(3)
     expect(latestCalls().length).toBeLessThan(mostInAnHour)
+  })
+
+  test('when one pin falls due the others go in the same call, so a correction is heard of', async () => {
+    await start({ pins: ['asas', 'fsas24'] })
+    api.publish('fsas24', api.issuesOf('fsas24')[0].issueTimeUtc, { revision: 'corrected' })
+    await settle(91 * MINUTE)
+    expect(latestCalls().at(-1).query.ids).toBe('asas,fsas24')
+    expect(findSheet(imagesOf('fsas24')).issue.revision).toBe('corrected')
+  })
+
+  test('a chart with no timetable is asked about every ten minutes', async () => {
+    const { id } = CHARTS.find(({ schedule, isExternalPage }) => !isExternalPage && schedule.kind === 'irregular')
+    await start({ pro: true, pins: [id] })
+    await settle(31 * MINUTE)
+    expect(latestCalls()).toHaveLength(4)
   })
 
   test('it asks on return to the foreground and when the link comes back, whatever the device believes', async () => {

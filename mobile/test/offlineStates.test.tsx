@@ -9,7 +9,7 @@ import * as fc from 'fast-check'
 
 import { watchNetwork } from '@/lib/api/network'
 import { queryClient } from '@/lib/api/queryClient'
-import { allImages } from '@/lib/charts/cacheIndex'
+import { allImages, cacheIndex } from '@/lib/charts/cacheIndex'
 import { watchForFalseLabels } from '@/lib/charts/falseLabels'
 import { history } from '@/lib/charts/history'
 import { removeImages } from '@/lib/charts/imageCache'
@@ -125,6 +125,15 @@ describe('a server that fails', () => {
     expect(line()).toHaveTextContent(/1 of 1 saved · Our server does not answer$/)
   })
 
+  test("behind a network's sign-in page is not blamed, on Home or in the viewer", async () => {
+    await start({ pins: ['fsas24'] })
+    api.setFault('html')
+    await press('pins-refresh')
+    expect(line()).toHaveTextContent(/1 of 1 saved · This network wants a sign-in$/)
+    await launch('/chart/asas')
+    expect(screen.getByTestId('chart-failure')).toHaveTextContent(/This network wants you to sign in/)
+  })
+
   test('for a chart not published yet, or on a full disk, has the tile give that reason', async () => {
     api.setLatest('fsas48', { error: { code: 'not_published', message: 'No file.' } })
     jest.spyOn(File.prototype, 'write').mockImplementation(() => {
@@ -133,7 +142,7 @@ describe('a server that fails', () => {
     await start({ pins: ['fsas24', 'fsas48'] })
     expect(tile('fsas24')).toHaveTextContent(/Device storage is full/)
     expect(tile('fsas48')).toHaveTextContent(/Not published yet/)
-    expect(line()).toHaveTextContent(/0 of 2 saved · FSAS24: Device storage is full$/)
+    expect(line()).toHaveTextContent(/0 of 2 saved · 24 h forecast, Asia: Device storage is full$/)
   })
 
   test('because its source has stopped marks that tile late, keeps its dated copy, and harms no other', async () => {
@@ -229,6 +238,16 @@ describe('a false label', () => {
     expect(await shownSheet()).toContain(MIDNIGHT)
     await goBack()
     expect(tile('fsas24')).toHaveAccessibleName(/21 Jan 00:00 UTC.*Current, Saved/)
+  })
+
+  test('that the server has moved by a day leaves the cache', async () => {
+    const right = api.issuesOf('fsas24')[0]
+    const wrong = { ...right, issueTimeUtc: '2026-01-20T00:00:00.000Z' }
+    await start({ pins: ['fsas24'] })
+    await cacheIndex.update('fsas24', (images) => images.map((image) => ({ ...image, issue: wrong })))
+    api.setFault('hang', '/image')
+    await press('pins-refresh')
+    expect(allImages()).toEqual([])
   })
 
   test("is not judged by a demo server's clock", async () => {
