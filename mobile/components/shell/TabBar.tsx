@@ -1,6 +1,7 @@
 // The tab bar on Android and in a browser.
 import { Tabs } from 'expo-router/js-tabs'
 import type { ReactNode } from 'react'
+import { Platform } from 'react-native'
 import { enableScreens } from 'react-native-screens'
 
 import { Icon } from '@/components/ui/Icon'
@@ -11,8 +12,8 @@ import { useWords } from '@/lib/i18n/language'
 
 import { TABS } from './tabs'
 
-// Already so on a phone. A browser would otherwise leave the other tabs behind this one, where the keyboard reaches them.
-enableScreens()
+// A browser would otherwise leave the other tabs behind this one, where the keyboard reaches them.
+if (Platform.OS === 'web') enableScreens()
 
 export function TabBar(): ReactNode {
   const { t } = useWords()
