@@ -108,6 +108,29 @@ describe('the viewer', () => {
     expect(await drawn()).toEqual([`asas ${TWELVE_BEFORE}`])
   })
 
+  /** Tells each sheet on Android how many pixels it has, and how wide it is laid out. */
+  function measureSheets(pixels = 3000, width = 390) {
+    for (const full of screen.queryAllByTestId('full-copy')) {
+      fireEvent(full, 'layout', { nativeEvent: { layout: { width } } })
+      act(() =>
+        within(full)
+          .UNSAFE_getByType(Image)
+          .props.onLoad({ source: { width: pixels } }),
+      )
+    }
+  }
+
+  test('on Android a small copy has over half of its sheet’s pixels across, or the decoder would skip rows', async () => {
+    await start({}, '/chart/asas')
+    await layOutPanes()
+    if (Platform.OS !== 'android') return expect(screen.queryByTestId('small-copy')).toBeNull()
+    for (const width of [180, 390, 700]) {
+      measureSheets(3300, width)
+      const share = parseFloat(getAnimatedStyle(screen.getByTestId('small-copy')).width) / 100
+      expect(Math.floor(3300 / Math.floor(share * width * PixelRatio.get()))).toBeLessThan(2)
+    }
+  })
+
   test('on Android a sheet and its small copy never show together, which would darken a translucent layer', async () => {
     await start({}, '/overlay')
     await layOutPanes()
@@ -118,6 +141,7 @@ describe('the viewer', () => {
           .map((view) => getAnimatedStyle(view).opacity),
       )
     if (Platform.OS !== 'android') return expect(opacities()).toEqual([])
+    measureSheets()
     expect(opacities()).toEqual([1, 0])
     act(() => within(inside('scene-layer').getByTestId('small-copy')).UNSAFE_getByType(Image).props.onDisplay())
     await settle()
@@ -127,6 +151,7 @@ describe('the viewer', () => {
   test('a sheet is decoded whole, and in an overlay no view is larger than its picture', async () => {
     await start({}, '/overlay')
     await layOutPanes()
+    measureSheets()
     const copies = screen.queryAllByTestId('small-copy').map((copy) => within(copy).UNSAFE_getByType(Image))
     expect(copies.map(({ props }) => props.contentFit)).toEqual(Platform.OS === 'android' ? ['contain', 'contain'] : [])
     const sheets = inside('chart-image')

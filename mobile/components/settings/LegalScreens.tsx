@@ -8,7 +8,7 @@ import { useWords } from '@/lib/i18n/language'
 import { legal as en } from '@/locales/en/legal'
 import { legal as ja } from '@/locales/ja/legal'
 
-// Apart from the other strings, so that they load with these screens and not before Home.
+// Apart from the other strings, since they are whole pages that no other screen needs.
 const PAGES = { en, ja }
 
 function LegalScreen({ page }: { page: keyof typeof en }): ReactNode {

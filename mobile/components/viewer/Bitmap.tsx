@@ -8,9 +8,11 @@ export interface BitmapProps {
   /** `cover` keeps the top of the picture. */
   contentFit: 'fill' | 'contain' | 'cover'
   onDisplay?: () => void
+  /** Hears the decoded picture's width in pixels, on a phone. */
+  onDecoded?: (width: number) => void
 }
 
-export function Bitmap({ uri, contentFit, onDisplay }: BitmapProps): ReactNode {
+export function Bitmap({ uri, contentFit, onDisplay, onDecoded }: BitmapProps): ReactNode {
   return (
     <Image
       source={{ uri }}
@@ -21,6 +23,7 @@ export function Bitmap({ uri, contentFit, onDisplay }: BitmapProps): ReactNode {
       allowDownscaling={Platform.OS !== 'ios' || contentFit !== 'fill'}
       cachePolicy="none"
       onDisplay={onDisplay}
+      onLoad={onDecoded && (({ source }) => onDecoded(source.width))}
       style={styles.image}
     />
   )

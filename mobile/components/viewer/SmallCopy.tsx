@@ -1,11 +1,11 @@
 // Android draws a bitmap with no mipmaps, so a sheet's thin lines break up until it is magnified.
 import { createContext, use, useState, type ReactNode } from 'react'
-import { Platform, StyleSheet } from 'react-native'
+import { PixelRatio, Platform, StyleSheet } from 'react-native'
 import Animated, { useAnimatedStyle } from 'react-native-reanimated'
 
 import type { Zoom } from '@/lib/viewer/useZoom'
 
-import { Bitmap } from './Bitmap'
+import { Bitmap, type BitmapProps } from './Bitmap'
 
 /** The zoom of the surface that a picture lies on. */
 export const SurfaceZoom = createContext<Zoom | null>(null)
@@ -14,39 +14,46 @@ export const SurfaceZoom = createContext<Zoom | null>(null)
 const DETAIL = 1.5
 const GIVES_WAY_AT = 2
 
-interface Props {
-  uri: string
+/** Asked for half of a picture's width or less, Android's decoder skips rows instead of averaging them. */
+const LEAST_WIDTH = 0.51
+
+interface Props extends BitmapProps {
   /** The picture's size on screen before any zoom, over its size in layout. */
   drawnAt: number
-  /** The full picture. */
-  children: ReactNode
 }
 
-/** Takes the place of the full picture while that is small on screen. */
-export function SmallCopy(props: Props): ReactNode {
+/** A picture, and on Android a smaller copy that takes its place while it is small on screen. */
+export function WithSmallCopy(props: Props): ReactNode {
   const zoom = use(SurfaceZoom)
-  return Platform.OS === 'android' && zoom ? <Copy {...props} zoom={zoom} /> : props.children
+  return Platform.OS === 'android' && zoom ? <Copy {...props} zoom={zoom} /> : <Bitmap {...props} />
 }
 
 // Only one of the two shows at a time. Android fades each child of a translucent view separately, so together they
 // would make a 50% overlay 75%. `needsOffscreenAlphaCompositing` would mend that, but blurs the layer under zoom.
-function Copy({ uri, drawnAt, zoom, children }: Props & { zoom: Zoom }): ReactNode {
+function Copy({ drawnAt, zoom, ...picture }: Props & { zoom: Zoom }): ReactNode {
   const [isLoaded, setIsLoaded] = useState(false)
-  const share = drawnAt * DETAIL
+  const [fullPixels, setFullPixels] = useState(0)
+  const [layoutPixels, setLayoutPixels] = useState(0)
+  const isMeasured = fullPixels > 0 && layoutPixels > 0
+  const share = Math.max(drawnAt * DETAIL, isMeasured ? (LEAST_WIDTH * fullPixels) / layoutPixels : 0)
   const side = `${share * 100}%` as const
   const full = useAnimatedStyle(() => ({ opacity: isLoaded && zoom.get().scale < GIVES_WAY_AT ? 0 : 1 }))
   const small = useAnimatedStyle(() => ({ opacity: isLoaded && zoom.get().scale < GIVES_WAY_AT ? 1 : 0 }))
   return (
     <>
-      <Animated.View testID="full-copy" style={[StyleSheet.absoluteFill, full]}>
-        {children}
+      <Animated.View
+        testID="full-copy"
+        style={[StyleSheet.absoluteFill, full]}
+        onLayout={({ nativeEvent }) => setLayoutPixels(nativeEvent.layout.width * PixelRatio.get())}
+      >
+        <Bitmap {...picture} onDecoded={setFullPixels} />
       </Animated.View>
       <Animated.View
         testID="small-copy"
         style={[styles.copy, { width: side, height: side, transform: [{ scale: 1 / share }] }, small]}
       >
-        {/* `contain` decodes at the view's size, averaging as it goes. */}
-        <Bitmap uri={uri} contentFit="contain" onDisplay={() => setIsLoaded(true)} />
+        {/* `contain` decodes at the view's size. */}
+        {isMeasured && <Bitmap uri={picture.uri} contentFit="contain" onDisplay={() => setIsLoaded(true)} />}
       </Animated.View>
     </>
   )

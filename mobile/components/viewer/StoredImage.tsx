@@ -6,7 +6,7 @@ import { noteFailedWrite } from '@/lib/storage/disk'
 import { useFileUri } from '@/lib/storage/useFileUri'
 
 import { Bitmap, type BitmapProps } from './Bitmap'
-import { SmallCopy } from './SmallCopy'
+import { WithSmallCopy } from './SmallCopy'
 
 interface Props extends Partial<Omit<BitmapProps, 'uri'>> {
   path: string
@@ -18,11 +18,10 @@ export function StoredImage({ path, contentFit = 'fill', drawnAt = 1, onDisplay 
   const forget = useCallback(() => void forgetIfMissing(path).catch(noteFailedWrite), [path])
   const { uri } = useFileUri(path, forget)
   if (!uri) return null
-  const bitmap = <Bitmap key={path} uri={uri} contentFit={contentFit} onDisplay={onDisplay} />
-  if (contentFit !== 'fill') return bitmap
-  return (
-    <SmallCopy key={path} uri={uri} drawnAt={drawnAt}>
-      {bitmap}
-    </SmallCopy>
+  const picture = { uri, contentFit, onDisplay }
+  return contentFit === 'fill' ? (
+    <WithSmallCopy key={path} {...picture} drawnAt={drawnAt} />
+  ) : (
+    <Bitmap key={path} {...picture} />
   )
 }
