@@ -78,6 +78,11 @@ export default defineConfig([
             "ImportDeclaration[source.value='react-native'] > ImportSpecifier[local.name=/^(Pressable$|Touchable)/]",
           message: 'Use components/ui/Pressable, which ignores the second tap of a double tap.',
         },
+        {
+          selector:
+            ":function[id.name=/^(use)?[A-Z]/] :not(ExpressionStatement) > UpdateExpression[prefix=false][argument.type='MemberExpression']",
+          message: 'React Compiler makes `a.b++` yield the new value. Increment in a statement of its own.',
+        },
       ],
     },
   },

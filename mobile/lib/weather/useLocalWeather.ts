@@ -38,13 +38,16 @@ export function useLocalWeather(): { weather: LocalWeather | undefined; isLoadin
   // Closing the system's question brings the app to the front, which reloads. That must not ask again.
   const mayAsk = useRef(true)
   // After the first reading, the user may have moved.
-  const loads = useRef(0)
+  const hasRead = useRef(false)
   const { data, error, isFetching, refetch } = useQuery({
     queryKey: ['local-weather'],
     async queryFn(): Promise<LocalWeather> {
       const isAllowed = await isLocationAllowed(mayAsk.current).catch(() => null)
       mayAsk.current = isAllowed === true
-      return isAllowed ? loadWeather(loads.current++ > 0) : { kind: isAllowed === null ? 'noPosition' : 'denied' }
+      if (!isAllowed) return { kind: isAllowed === null ? 'noPosition' : 'denied' }
+      const isFresh = hasRead.current
+      hasRead.current = true
+      return loadWeather(isFresh)
     },
     gcTime: 0,
   })
