@@ -1,15 +1,14 @@
 // The release bundles of both phones: Hermes compiles them, and they start.
 import { execFile } from 'node:child_process'
-import { existsSync, mkdtempSync, readdirSync, readFileSync, realpathSync, rmSync, writeFileSync } from 'node:fs'
+import { existsSync, mkdtempSync, readFileSync, realpathSync, rmSync, writeFileSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { fileURLToPath } from 'node:url'
 import { promisify } from 'node:util'
 
-import { storedEntries } from '@chart-viewer/stand-ins/device'
 import { afterAll, beforeAll, describe, expect, test } from 'vitest'
 
-import { PHONE_BUNDLES, phoneStep } from '../../scripts/build/phone'
+import { bundleOf, phoneStep } from '../../scripts/build/phone'
 import { buildIfChanged } from '../../scripts/build/step'
 import { MOBILE } from './worklets'
 
@@ -17,11 +16,6 @@ const run = promisify(execFile)
 const scratch = mkdtempSync(join(tmpdir(), 'chart-bundles-'))
 beforeAll(() => buildIfChanged(phoneStep), 900_000)
 afterAll(() => rmSync(scratch, { recursive: true }))
-
-function bundleOf(platform) {
-  const folder = join(PHONE_BUNDLES, '_expo', 'static', 'js', platform)
-  return join(folder, readdirSync(folder)[0])
-}
 
 // The one that React Native itself depends on. It is built for these machines only.
 const compilers = join(realpathSync(join(MOBILE, 'node_modules', 'react-native')), '..', 'hermes-compiler', 'hermesc')
@@ -35,14 +29,14 @@ const compile = (file) =>
 
 const BOOT = fileURLToPath(new URL('boot.ts', import.meta.url))
 
-/** The testIDs on screen once `awaited` is. */
-async function boot(bundle, platform, device, awaited) {
-  const entries = JSON.stringify(storedEntries(device))
-  const { stdout } = await run(process.execPath, ['--import', 'tsx', BOOT, bundle, platform, entries, awaited], {
-    timeout: 150_000,
-  })
+/** The testIDs and the pictures' labels on screen. boot.ts describes the options. */
+async function boot(options) {
+  const given = JSON.stringify({ bundle: bundleOf(options.platform), ...options })
+  const { stdout } = await run(process.execPath, ['--import', 'tsx', BOOT, given], { timeout: 150_000 })
   return JSON.parse(stdout)
 }
+
+const PINNED = { pro: true, pins: ['asas', 'spas', 'aupq35', 'fxfe502'] }
 
 describe.each(['ios', 'android'])('%s', (platform) => {
   test.runIf(binary)('compiles to bytecode', async () => {
@@ -51,12 +45,20 @@ describe.each(['ios', 'android'])('%s', (platform) => {
     rmSync(join(scratch, 'out.hbc'))
   })
 
-  test('starts at the disclaimer, and with pins at Home', async () => {
-    expect(await boot(bundleOf(platform), platform, { accepted: false }, 'disclaimer-accept')).not.toContain(
-      'home-scroll',
-    )
-    const shown = await boot(bundleOf(platform), platform, { pins: ['asas', 'spas'] }, 'pin-tile-asas')
-    expect(shown).toEqual(expect.arrayContaining(['pin-tile-spas', 'weather-card', 'disclaimer-banner']))
+  test('starts at the disclaimer', async () => {
+    const { testIds } = await boot({ platform, state: { accepted: false }, awaited: 'disclaimer-accept' })
+    expect(testIds).not.toContain('home-scroll')
+  })
+
+  test('offline, with pins and a full cache, starts at Home with a picture on each tile', async () => {
+    const { testIds, pictures } = await boot({ platform, state: PINNED, awaited: 'pin-tile-asas' })
+    expect(testIds).toEqual(expect.arrayContaining(['pin-tile-spas', 'weather-card', 'disclaimer-banner']))
+    expect(new Set(pictures.map((label) => label.split(' ')[0]))).toEqual(new Set(PINNED.pins))
+  })
+
+  test('online, downloads a new issue into a full cache, and opens it', async () => {
+    const { testIds } = await boot({ platform, state: PINNED, awaited: 'pin-tile-asas', opens: 'asas' })
+    expect(testIds).toEqual(expect.arrayContaining(['chart-image', 'chart-time']))
   })
 })
 
@@ -66,5 +68,7 @@ test('a browser’s global in a phone’s screen fails the start', async () => {
     planted,
     readFileSync(bundleOf('ios'), 'utf8').replace(/^ *function HomeScreen\(\) \{/m, '$& document.title;'),
   )
-  await expect(boot(planted, 'ios', {}, 'home-scroll')).rejects.toThrow(/document is not defined/)
+  await expect(boot({ bundle: planted, platform: 'ios', state: {}, awaited: 'home-scroll' })).rejects.toThrow(
+    /document is not defined/,
+  )
 })
