@@ -55,6 +55,18 @@ test('an empty database folder is a new one', async () => {
   ).toContain('PG_VERSION')
 })
 
+test('the database restarts after a large statement, to give back its memory, and keeps what it stored', async () => {
+  const { database } = newDataDir()
+  await createIfAbsent(database)
+  const client = new PGliteThread(database)
+  const valueOf = async (text: string) => ((await client.query(text, [], { rowMode: 'array' })) as any).rows[0][0]
+  await client.query("SET application_name = 'first'")
+  await client.query('CREATE TABLE files (bytes bytea)')
+  await client.query('INSERT INTO files VALUES ($1)', [new Uint8Array(9e6)])
+  await expect.poll(() => valueOf('SHOW application_name'), { timeout: 60_000 }).not.toBe('first')
+  expect(await valueOf('SELECT length(bytes) FROM files').finally(() => client.close())).toBe(9e6)
+})
+
 test.each([
   ['pg_wal/000000010000000000000001', 'checkpoint record'],
   ['global/pg_control', 'pg_control'],

@@ -13,7 +13,7 @@ import { ORIGINALS, RECORDING } from '../../e2e/support/stack'
 import { isOffFrame } from '../src/lib/render/frame-check'
 import { drawPdf } from '../src/lib/render/pdf'
 import { drawRaster } from '../src/lib/render/raster'
-import { blankPaper, finish, paste, type Sheet } from '../src/lib/render/sheet'
+import { blankSheet, paste, type Sheet } from '../src/lib/render/sheet'
 
 const SLOWLY = 120_000
 const TIME = Date.parse('2026-03-10T00:00Z')
@@ -71,7 +71,7 @@ describe('on the samples', () => {
   )
 
   test('blank paper fails, unless it has other proportions or the chart has no frame', () => {
-    const verdict = (id, width, height) => isOffFrame(findChart(id), finish(blankPaper({ width, height })))
+    const verdict = (id, width, height) => isOffFrame(findChart(id), blankSheet({ width, height }))
     expect([verdict('spas', 600, 581), verdict('asas', 600, 512), verdict('fbsp39', 1000, 734)]).toEqual([
       true,
       false,

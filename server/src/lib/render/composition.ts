@@ -3,8 +3,9 @@ import type { Point, Size } from '@chart-viewer/core'
 import type { SKRSContext2D } from '@napi-rs/canvas'
 
 import type { Composition, Frame, Legend } from './job'
+import { blankPaper, finish } from './paper'
 import { drawLayers, rasterSize } from './raster'
-import { blankPaper, finish, gridFor, paste, type Sheet } from './sheet'
+import { gridFor, paste, type Sheet } from './sheet'
 
 const TEXT_ROW = 44
 const BORDER = 1

@@ -2,7 +2,7 @@
 import type { Size } from '@chart-viewer/core'
 import sharp, { type Sharp } from 'sharp'
 
-import { blankPaper, checkPixels, finish, MAX_SIDE, paste, type Sheet } from './sheet'
+import { blankSheet, checkPixels, MAX_SIDE, paste, type Sheet } from './sheet'
 
 const open = (file: Uint8Array): Sharp => sharp(file, { limitInputPixels: false })
 
@@ -37,7 +37,7 @@ export async function drawParts(files: Uint8Array[]): Promise<Sheet> {
   const parts = await Promise.all(files.map(drawRaster))
   const height = parts.reduce((sum, part) => sum + part.height, 0)
   if (height > MAX_SIDE) throw new Error(`its parts are together taller than ${MAX_SIDE} pixels`)
-  const sheet = finish(blankPaper({ width: Math.max(...parts.map(({ width }) => width)), height }))
+  const sheet = blankSheet({ width: Math.max(...parts.map(({ width }) => width)), height })
   let y = 0
   for (const part of parts) {
     paste(sheet, part, { x: 0, y })

@@ -1,8 +1,5 @@
 // A picture in memory, its limits, and how several are laid out on one sheet.
 import type { Point, Size } from '@chart-viewer/core'
-import { createCanvas, GlobalFonts, type Canvas, type SKRSContext2D } from '@napi-rs/canvas'
-
-import { JAPANESE_FONT } from '../paths'
 
 export const MAX_SIDE = 4096
 export const MAX_PIXELS = 50_000_000
@@ -12,28 +9,15 @@ export interface Sheet extends Size {
   pixels: Uint8Array
 }
 
-// Captions are partly Japanese, and a server may have no font of its own.
-GlobalFonts.registerFromPath(JAPANESE_FONT, 'sans-serif')
-
 export function checkPixels({ width, height }: Size): void {
   if (width * height > MAX_PIXELS) throw new Error('a page is larger than 50 megapixels')
 }
 
-export function blankPaper({ width, height }: Size): SKRSContext2D {
-  const paper = createCanvas(width, height).getContext('2d')
-  paper.fillStyle = 'white'
-  paper.fillRect(0, 0, width, height)
-  return paper
-}
-
-const owners = new WeakMap<Uint8Array, Canvas>()
-
-/** The pixels are not a copy: they are freed with the canvas, so they keep it alive. */
-export function finish({ canvas }: SKRSContext2D): Sheet {
-  const pixels = canvas.data()
-  owners.set(pixels, canvas)
-  return { width: canvas.width, height: canvas.height, pixels }
-}
+export const blankSheet = ({ width, height }: Size): Sheet => ({
+  width,
+  height,
+  pixels: new Uint8Array(4 * width * height).fill(255),
+})
 
 /** A canvas would keep several copies of every part that is drawn on it. */
 export function paste(sheet: Sheet, { width, height, pixels }: Sheet, { x, y }: Point): void {
