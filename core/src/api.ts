@@ -52,6 +52,8 @@ export interface ChartStatus {
   lateMinutes: number
   /** The last check fell short. */
   isFailing: boolean
+  /** The newest issue's map is not where the catalogue's frame says. */
+  isOffFrame: boolean
   lastSuccess: string | null
   lastFailure: { at: string; code: ErrorCode; message: string } | null
 }

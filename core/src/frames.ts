@@ -30,7 +30,7 @@ export interface MapFrame {
   radius: number
   /** The longitude that points straight down, in degrees east. */
   meridian: number
-  /** Its scale across over its scale down. The agency squeezes its small index pictures; elsewhere this is 1. */
+  /** Its scale across over its scale down. The agency squeezes a few pictures; on the rest this is 1. */
   stretch: number
   /** The map's own border, without its caption. */
   box: Box

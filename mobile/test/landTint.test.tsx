@@ -1,5 +1,5 @@
 import { screen, within } from '@testing-library/react-native'
-import { Path } from 'react-native-svg'
+import Svg, { Path } from 'react-native-svg'
 
 import { api, launch, layOutPanes, press, settle, start } from './support/app'
 
@@ -19,6 +19,7 @@ test('the viewer tints every map of a black-and-white sheet, offline too, and th
   await start({ pro: true })
   await view('fxfe502')
   expect(mapsTintedIn('chart-image')).toHaveLength(4)
+  expect(screen.getByTestId('chart-credit')).toHaveTextContent(/edited/)
 
   api.setFault('unreachable')
   await view('fxfe502')
@@ -64,4 +65,13 @@ test('Annotate keeps the plain sheet', async () => {
   await press('action-annotate')
   await layOutPanes()
   expect(mapsTintedIn('ink-canvas')).toEqual([])
+})
+
+test('a tile tints only the map that it shows, in a drawing no larger than itself', async () => {
+  await start({ pro: true, pins: ['fxfe502'] })
+  await settle()
+  expect(mapsTintedIn('pin-tile-fxfe502')).toHaveLength(1)
+  const { props } = within(tintsIn()[0]).UNSAFE_getByType(Svg)
+  expect(props).toMatchObject({ width: '100%', height: '100%' })
+  expect(props.viewBox.split(' ').map(Math.round)).toEqual([380, 1151, 880, 660])
 })

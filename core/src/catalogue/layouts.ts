@@ -78,6 +78,15 @@ export const LAYOUTS = {
     columns: [0, 992],
     rows: [0, 1071],
   }),
+  weeklySurface: layout('measured', {
+    size: [2068, 2048],
+    box: [96, 411, 694, 1026],
+    tile: [108, 554, 682, 984.5],
+    map: { border: [106, 421, 684, 985], pole: [461.1, 100], radius: 1258.5, meridian: 140, stretch: 0.9866 },
+    isBlackAndWhite: true,
+    columns: [0, 641.8, 1283.6],
+    rows: [0, 797.8],
+  }),
   domesticSigwx: layout('measured', {
     size: [1525, 1130],
     box: [45, 40, 1479, 1089],

@@ -1,11 +1,12 @@
-// Guidance for the week, two weeks and a month. Each sheet holds many small maps, and counts as one panel.
+// Guidance for the week, two weeks and a month. A sheet that mixes many small maps and graphs counts as one panel.
 import { both, type Bilingual } from '../language'
 import { dailyReleases, hours, type Schedule } from '../schedule'
 import { DAY } from '../time'
 import { coded, defineFamily, type ChartEntry, type Level, type Series } from './chart'
 import type { Element } from './elements'
+import { LAYOUTS } from './layouts'
 import { PAGES } from './pages'
-import { plot } from './plots'
+import { atLeads, plot } from './plots'
 
 const EVENING = dailyReleases([hours(22, 30)])
 // Wednesday evening in UTC, which is Thursday morning in Japan. A week starts on Thursday.
@@ -20,6 +21,13 @@ const shows = (
 
 type Part = Pick<ChartEntry, 'subtitle' | 'panels' | 'purpose' | 'topics'> & { label: Bilingual; short: Bilingual }
 
+const MEAN_SURFACE = plot(
+  'surface',
+  both('Surface rain', '地上 降水'),
+  both('Mean surface pressure and rain', '地上気圧と降水域の平均'),
+  ['meanPressure', 'meanRain'],
+  ['surface'],
+)
 const MEAN_FIELDS: Element[] = ['heightAnomaly', 'temperatureAnomaly', 'pressureAnomaly', 'warmAndCold']
 const ANOMALIES = both('Anomalies', '偏差')
 
@@ -118,12 +126,9 @@ export const outlookCharts = defineFamily('outlook', [
     ...coded('FEFE19'),
     names: both('Weekly ensemble forecast: surface pressure and rain', '週間アンサンブル予想図'),
     shortNames: both('Week: pressure, rain', '週間アンサンブル'),
-    ...shows(
-      both('Surface rain', '地上 降水'),
-      both('The ensemble mean, a map a day', '日ごとの地上気圧と降水域'),
-      ['meanPressure', 'meanRain'],
-      ['surface'],
-    ),
+    subtitle: both('The ensemble mean, a map a day', '日ごとの地上気圧と降水域'),
+    panels: atLeads([MEAN_SURFACE], [72, 96, 120, 144, 168, 192]),
+    layout: LAYOUTS.weeklySurface,
     purpose: both(
       'The pressure pattern and rain areas from 3 to 8 days ahead, a day to a map.',
       '3〜8日先の気圧配置と降水域を、1日ごとに見渡します。',

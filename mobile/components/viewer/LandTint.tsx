@@ -8,7 +8,7 @@ import Svg, { Path } from 'react-native-svg'
 import { colors } from '@/constants/theme'
 import { useTintedFrames, type TintablePicture } from '@/lib/charts/landTint'
 
-const ASPECT_RULES = { fill: 'none', contain: 'xMidYMid meet', cover: 'xMidYMid slice' }
+const ASPECT_RULES = { fill: 'none', contain: 'xMidYMid meet', cover: 'xMidYMin slice' }
 
 interface Props {
   picture: TintablePicture | undefined

@@ -21,11 +21,12 @@ const COLUMN_WIDTHS = [20, 8, 18, 18, 0]
 const printRow = (...cells: string[]): void =>
   console.log(cells.map((cell, index) => cell.padEnd(COLUMN_WIDTHS[index]!)).join(' '))
 
-function frameFault(chart: ChartDef, size: Size): string | undefined {
+function frameFault(chart: ChartDef, size: Size, isOffFrame = false): string | undefined {
+  if (isOffFrame) return 'The printed coast or graticule is no longer where its frame says.'
   // The frame near Japan is that of the index picture, not of the large sheet.
   const page = chart.panels[0]?.frame && chart.id !== 'spas' ? chart.layout?.page : undefined
   if (!page || hasProportions(size, page)) return undefined
-  return `The page's proportions no longer fit its overlay frame of ${page.width}×${page.height}.`
+  return `The page's proportions no longer fit its map frame of ${page.width}×${page.height}.`
 }
 
 async function examine(chart: ChartDef, reader: SourceReader, renderer: Renderer): Promise<Finding> {
@@ -36,12 +37,12 @@ async function examine(chart: ChartDef, reader: SourceReader, renderer: Renderer
   if (!newest && source.mayBeQuiet) return { chart, verdict: 'quiet' }
   if (!newest) throw new Error('The source lists no issue.')
   if (isFuture(newest.issue, reader.now())) throw new Error(`The source dates it ${newest.issue.issueTimeUtc}.`)
-  const builder = new ImageBuilder(reader, renderer, [])
+  const builder = new ImageBuilder(chart, reader, renderer, [])
   const { issue, pictures } = await builder.sheet(newest)
   if (reader.problem) throw reader.problem
-  if ('small' in newest.files) await builder.small(issue, newest.files.small!)
+  const small = 'small' in newest.files ? await builder.small(issue, newest.files.small!) : undefined
   const picture = pictures.full!
-  const fault = frameFault(chart, wholePngSize(picture)!)
+  const fault = frameFault(chart, wholePngSize(picture)!, issue.isOffFrame ?? small?.issue.isOffFrame)
   const isLate = freshness(chart.schedule, issue.issueTimeUtc, reader.now()) === 'late'
   return { chart, verdict: fault ? 'FRAME' : isLate ? 'LATE' : 'yes', fault, shown: { issue, picture } }
 }

@@ -27,6 +27,8 @@ const recordSchema = z.object({
   held: z.array(heldSchema),
   /** The issues that can be fetched when a reader asks, newest first. */
   listed: z.array(z.object({ issue: issueSchema, files: documentSchema })),
+  /** The revisions whose small picture failed the check of its frame. A full picture's verdict is in its held issue. */
+  smallOffFrame: z.optional(z.array(z.string())),
   seen: z.array(seenFileSchema),
   checkedAt: z.number(),
   /** How many requests the last check made. */
@@ -87,6 +89,14 @@ export function withHeld(chart: ChartDef, record: ChartRecord, entry: Held): Cha
   )
   return { ...record, held: newestFirst([entry, ...others]).slice(0, issuesKept(chart)) }
 }
+
+export const withSmallOffFrame = (chart: ChartDef, record: ChartRecord, { revision }: Issue): ChartRecord => ({
+  ...record,
+  smallOffFrame: [revision, ...(record.smallOffFrame ?? [])].slice(0, issuesKept(chart)),
+})
+
+export const isSmallOffFrame = ({ smallOffFrame = [] }: ChartRecord, issue: Issue): boolean =>
+  smallOffFrame.includes(asListed(issue).revision)
 
 /** Those whose pictures stay in the store. */
 export const keptIssues = ({ held, listed }: ChartRecord): Issue[] => [...held, ...listed].map(({ issue }) => issue)

@@ -7,7 +7,7 @@ import { ApiError } from '../errors'
 import { logFailure } from '../log'
 import { RankedQueue } from '../ranked-queue'
 import { ownTurn, waitAtMost } from '../wait'
-import { asListed, at } from './chart-record'
+import { asListed, at, isSmallOffFrame } from './chart-record'
 import { retryPause } from './check-interval'
 import { IssueIndex, noIssue, type IndexParts } from './issue-index'
 
@@ -93,12 +93,14 @@ export class ChartService {
     const now = this.parts.now()
     const entries = [...this.indexes].map(([id, { index }]): [string, ChartStatus] => {
       const { succeededAt, lastFailure } = index.record
-      const newest = index.issues[0]?.issueTimeUtc ?? null
+      const [issue] = index.issues
+      const newest = issue?.issueTimeUtc ?? null
       const late = newest && !index.isQuiet && lateAt(index.chart.schedule, newest)
       const status = {
         newest,
         lateMinutes: late ? Math.max(0, Math.ceil((now - late) / MINUTE)) : 0,
         isFailing: index.failure !== null,
+        isOffFrame: issue !== undefined && (issue.isOffFrame ?? isSmallOffFrame(index.record, issue)),
         lastSuccess: succeededAt === null ? null : toIso(succeededAt),
         lastFailure: lastFailure && { ...lastFailure, at: toIso(lastFailure.at) },
       }
@@ -180,8 +182,11 @@ export class ChartService {
     const held = at(record.held, time)?.issue
     const issue = size === 'small' ? (at(record.listed, time)?.issue ?? (held && asListed(held))) : held
     const bytes = issue && (await this.parts.images.read(chart, issue, size))
+    if (!bytes) return undefined
+    if (size !== 'small') return { issue, bytes }
     // The index picture is the same whether or not it is standing in, so it goes by the revision that is offered.
-    return bytes && { issue: held && asListed(held).revision === issue.revision ? held : issue, bytes }
+    const offered = held && asListed(held).revision === issue.revision ? held : issue
+    return { issue: { ...offered, isOffFrame: isSmallOffFrame(record, issue) || undefined }, bytes }
   }
 
   /** Readers share one attempt, and it is repeated less often each time. Gives its failure, if any. */

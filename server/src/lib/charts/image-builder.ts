@@ -1,5 +1,5 @@
 // Fetches a listed issue's files and renders them, refusing what is not that issue's chart.
-import { wholePngSize, type Issue } from '@chart-viewer/core'
+import { wholePngSize, type ChartDef, type Issue } from '@chart-viewer/core'
 
 import type { Pictures } from '../db/chart-images'
 import { ApiError, isApiError } from '../errors'
@@ -32,6 +32,7 @@ function checkIsChart({ full }: Rendered): void {
 export class ImageBuilder {
   /** `held` are the chart's issues in hand. */
   constructor(
+    private readonly chart: ChartDef,
     private readonly reader: SourceReader,
     private readonly renderer: Render,
     private readonly held: Held[],
@@ -74,8 +75,9 @@ export class ImageBuilder {
     const digest = 'document' in job ? digestOf(job.document) : undefined
     const twin = this.held.find((one) => digest && one.digest === digest)?.issue.issueTimeUtc
     if (twin && twin !== issue.issueTimeUtc) throw notAChart(`the issue of ${twin}, sent again under a new time`)
-    const pictures = await this.renderer.render(job, this.urgency)
+    const named = 'document' in job ? { ...job, chartId: this.chart.id } : job
+    const { isOffFrame, ...pictures } = await this.renderer.render(named, this.urgency)
     checkIsChart(pictures)
-    return { issue, digest, pictures }
+    return { issue: isOffFrame ? { ...issue, isOffFrame } : issue, digest, pictures }
   }
 }

@@ -13,7 +13,7 @@ import { newestFirst, type Listed, type Source } from '../sources/source'
 import { CLOCK_SKEW, SourceReader } from '../sources/source-reader'
 import type { Upstream } from '../upstream/upstream'
 import { asListed, at, EMPTY_RECORD, inheritedRecord, isFuture, issuesKept } from './chart-record'
-import { keptIssues, offeredIssues, parseRecord, withHeld, type ChartRecord } from './chart-record'
+import { keptIssues, offeredIssues, parseRecord, withHeld, withSmallOffFrame, type ChartRecord } from './chart-record'
 import { checkInterval } from './check-interval'
 import { Demand } from './demand'
 import { ImageBuilder, type Built, type Render } from './image-builder'
@@ -112,8 +112,9 @@ export class IssueIndex {
       if (!entry || (await this.parts.images.read(this.chart, entry.issue, isSmall ? 'small' : 'full'))) return
       const builder = this.builder(reader)
       if (!isSmall) return this.hold(await builder.sheet(entry))
-      const { pictures } = await builder.small(entry.issue, entry.files.small!)
+      const { issue, pictures } = await builder.small(entry.issue, entry.files.small!)
       await this.parts.images.write(this.chart, entry.issue, { small: pictures.full! }, keptIssues(this.record))
+      if (issue.isOffFrame) this.record = withSmallOffFrame(this.chart, this.record, issue)
     })
   }
 
@@ -176,7 +177,7 @@ export class IssueIndex {
   }
 
   private builder(reader: SourceReader): ImageBuilder {
-    return new ImageBuilder(reader, this.parts.renderer, this.record.held, this.demand.level)
+    return new ImageBuilder(this.chart, reader, this.parts.renderer, this.record.held, this.demand.level)
   }
 
   private exclusively(isBackground: boolean, work: (reader: SourceReader) => Promise<void>): Promise<void> {

@@ -10,7 +10,7 @@ export const GET = publicRoute(async ({ services }) => {
     ok:
       database === 'up' &&
       sync === 'up' &&
-      Object.values(charts).every(({ isFailing, lateMinutes }) => !isFailing && !lateMinutes),
+      Object.values(charts).every((chart) => !chart.isFailing && !chart.lateMinutes && !chart.isOffFrame),
     serverTime: toIso(services.now()),
     demo: services.isDemo,
     database,
