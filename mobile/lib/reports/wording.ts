@@ -8,6 +8,7 @@ import {
   layerLevel,
   NOTE_LIMIT,
   noteSchema,
+  ownCode,
   TITLE_LIMIT,
   titleSchema,
 } from '@chart-viewer/core'
@@ -18,7 +19,7 @@ import type { Scene, ScenePicture } from '@/lib/viewer/scene'
 
 export interface PictureWords {
   name: string
-  /** Its code, or its name where it has none. */
+  /** Its code, or its name where it has no code of its own. */
   shortName: string
   time: string
   /** A forecast's valid times, and any notice that came with the issue. */
@@ -37,7 +38,7 @@ function describePicture({ chartDefId, issue }: ScenePicture, isLayer: boolean, 
   const notice = issueNotice(issue)
   return {
     name: levelName || chartLabel(chart, language),
-    shortName: levelName || chart.code || chartLabel(chart, language),
+    shortName: levelName || ownCode(chart) || chartLabel(chart, language),
     time: issueWords(chart, issue, words, { withYear: true }),
     details: [validWords(chart, issue, words), notice && t(`charts.notice.${notice}`)].flatMap((text) => text ?? []),
   }
