@@ -9,13 +9,13 @@ const LEAST_ROOM = 64 * 2 ** 20
 /** The file loses its name at once, so it goes when it is closed or the process is killed. */
 export async function withScratchFile<Result>(
   folder: string,
-  use: (file: FileHandle) => Promise<Result>,
+  work: (file: FileHandle) => Promise<Result>,
 ): Promise<Result> {
   const path = join(folder, `weather-chart-viewer-${randomUUID()}`)
   const file = await open(path, 'wx+', 0o600)
   try {
     await unlink(path)
-    return await use(file)
+    return await work(file)
   } finally {
     await file.close()
   }
