@@ -1,8 +1,9 @@
 // Draws a stored file. Keyed by its path, so that one picture never lingers under the next one's label.
-import { useCallback, type ReactNode } from 'react'
+import { useEffect, type ReactNode } from 'react'
 
 import { forgetIfMissing } from '@/lib/charts/imageCache'
-import { noteFailedWrite } from '@/lib/storage/disk'
+import { showToast } from '@/lib/feedback/toast'
+import { useWords } from '@/lib/i18n/language'
 import { useFileUri } from '@/lib/storage/useFileUri'
 
 import { Bitmap, type BitmapProps } from './Bitmap'
@@ -15,8 +16,12 @@ interface Props extends Partial<Omit<BitmapProps, 'uri'>> {
 }
 
 export function StoredImage({ path, contentFit = 'fill', drawnAt = 1, onDisplay }: Props): ReactNode {
-  const forget = useCallback(() => void forgetIfMissing(path).catch(noteFailedWrite), [path])
-  const { uri } = useFileUri(path, forget)
+  const { t } = useWords()
+  // If even this fails, the entry stays, and the next read tries again.
+  const { uri, isUnreadable } = useFileUri(path, () => void forgetIfMissing(path).catch(() => undefined))
+  useEffect(() => {
+    if (isUnreadable) showToast(t('charts.failure.storage'))
+  }, [isUnreadable, t])
   if (!uri) return null
   const picture = { uri, contentFit, onDisplay }
   return contentFit === 'fill' ? (

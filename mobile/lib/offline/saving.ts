@@ -23,7 +23,7 @@ import { readableCharts } from '@/lib/pins/readable'
 import { onPinsChange, pinnedIds } from '@/lib/pins/store'
 import { onPlanChange } from '@/lib/plan/entitlement'
 import { setBackgroundRefresh } from '@/lib/platform/backgroundRefresh'
-import { onAnyChange, onForeground, stoppingAll } from '@/lib/platform/watching'
+import { onAnyChange, oncePerMicrotask, onForeground, stoppingAll } from '@/lib/platform/watching'
 
 import { planSaving, type SavingOptions, type SavingPlan } from './savingPlan'
 
@@ -33,6 +33,8 @@ export const noteTilesInView = (tilesInView: number): void => options.setState({
 
 /** The pins that are pictures the user may open, those on Home first. */
 const savedIds = (): string[] => readableCharts(pinnedIds()).map(({ id }) => id)
+
+const currentPlan = (): SavingPlan => planSaving(readableCharts(pinnedIds()), options.getState())
 
 const wasCheckedLately = (chartId: string): boolean =>
   Math.abs(serverNow() - (knownIssuesOf(chartId).checkedAt ?? 0)) < MINUTE
@@ -56,14 +58,13 @@ const queryOf = ({ chart, wantsList }: SavingPlan['watched'][number]): QueryObse
 /** Makes the plan again at each change, until the function that this returns is called. */
 function followPlan(): () => void {
   const queries = new QueriesObserver(queryClient, [])
-  let state: 'idle' | 'due' | 'stopped' = 'idle'
+  let isStopped = false
   let watching = ''
   let withdraw: (() => void) | undefined
 
-  function apply(): void {
-    if (state === 'stopped') return
-    state = 'idle'
-    const { watched, downloads } = planSaving(readableCharts(pinnedIds()), options.getState())
+  const applySoon = oncePerMicrotask(() => {
+    if (isStopped) return
+    const { watched, downloads } = currentPlan()
     withdraw?.()
     withdraw = requestDownloads(downloads)
     const described = watched.map(({ chart, wantsList }) => `${chart.id} ${wantsList}`).join()
@@ -73,17 +74,11 @@ function followPlan(): () => void {
     const ids = watched.map(({ chart }) => chart.id)
     const others = ids.some(isAsking) ? ids.filter((id) => !isAsking(id) && !wasCheckedLately(id)) : []
     if (others.length > 0) void askAgain(others)
-  }
-
-  function applySoon(): void {
-    if (state !== 'idle') return
-    state = 'due'
-    void Promise.resolve().then(apply)
-  }
+  })
 
   applySoon()
   return stoppingAll(
-    () => (state = 'stopped'),
+    () => (isStopped = true),
     () => withdraw?.(),
     queries.subscribe(() => undefined),
     onIssuesChange(applySoon),
@@ -122,12 +117,14 @@ async function waitWhile(isBusy: (isPatient: boolean) => boolean): Promise<void>
   while (isBusy(Date.now() < until))
 }
 
+function isAnswerAwaited({ chart, wantsList }: SavingPlan['watched'][number]): boolean {
+  const { heardAt, failure } = knownIssuesOf(chart.id)
+  return isAsking(chart.id) || (!failure && (wantsList || heardAt === undefined))
+}
+
 /** Resolves once all that can be saved now is. */
 const whenSavingEnds = (): Promise<void> =>
-  waitWhile((isPatient) => {
-    const isPending = (id: string): boolean => isAsking(id) || !(knownIssuesOf(id).heardAt ?? knownIssuesOf(id).failure)
-    return isDownloading() || (isPatient && savedIds().some(isPending))
-  })
+  waitWhile((isPatient) => isDownloading() || (isPatient && currentPlan().watched.some(isAnswerAwaited)))
 
 /** For a pull or a button. Resolves when the server has answered, or failed to; the saving goes on. */
 export async function refreshPins(): Promise<void> {
@@ -151,12 +148,19 @@ export function refreshPinsIfStale(): void {
   options.setState({})
 }
 
+const isLinkUnknown = (): boolean => (networkHint.getState().type ?? 'unknown') === 'unknown'
+
+async function waitForKnownLink(): Promise<void> {
+  // Nothing watches the link in a launch that draws no screen.
+  const asking = setInterval(askForHint, LOOK_EVERY)
+  await waitWhile((isPatient) => isPatient && isLinkUnknown())
+  clearInterval(asking)
+}
+
 /** For the system's background refresh. It asks nothing where nothing may be saved, and rejects if a pin is left behind. */
 export async function saveInBackground(): Promise<void> {
   await askForHint()
-  const isLinkUnknown = (): boolean => (networkHint.getState().type ?? 'unknown') === 'unknown'
-  if (choiceForbids() === 'wifi' && isLinkUnknown())
-    await waitWhile((isPatient) => (void askForHint(), isPatient && isLinkUnknown()))
+  if (choiceForbids() === 'wifi' && isLinkUnknown()) await waitForKnownLink()
   if (choiceForbids()) return
   const stop = stoppingAll(watchForFalseLabels(), followPlan())
   resetRetries()

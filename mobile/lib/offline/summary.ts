@@ -8,7 +8,7 @@ import { isUnanswered, type FailureKind } from '@/lib/api/failure'
 import type { Hold } from '@/lib/charts/allowance'
 import { pictureKey } from '@/lib/charts/cacheIndex'
 import { onFactsChange, pictureStateOf } from '@/lib/charts/chartFacts'
-import { downloadProgress } from '@/lib/charts/downloads'
+import { downloadProgress } from '@/lib/charts/downloadJob'
 import type { PictureState } from '@/lib/charts/pictureState'
 import { useZone } from '@/lib/charts/zone'
 import { useWords, type Words } from '@/lib/i18n/language'
@@ -82,7 +82,10 @@ function whileNotSaving(pins: Pin[], words: Words, zone: Zone): Line {
   if (!pins.every(isUpToDate)) return { kind: 'checking', detail: t('offline.waiting') }
 
   const overdue = where(({ status }) => status === 'due' || status === 'late')
-  if (overdue.length > 0) return { kind: 'saved', detail: t('offline.due', { charts: namesOf(overdue, words) }) }
+  // An old chart has been named already.
+  const recent = overdue.filter(({ state }) => !state.age)
+  if (overdue.length > 0)
+    return { kind: 'saved', detail: recent.length > 0 ? t('offline.due', { charts: namesOf(recent, words) }) : '' }
   const next = Math.min(
     ...pins.map(
       ({ chart, state: { issue } }) => (issue && nextExpectedAt(chart.schedule, issue.issueTimeUtc)) ?? Infinity,

@@ -20,3 +20,16 @@ export function onForeground(listener: () => void): Stop {
   const subscription = AppState.addEventListener('change', (state) => state === 'active' && listener())
   return () => subscription.remove()
 }
+
+/** However often the result is called, `work` runs once, in the next microtask. */
+export function oncePerMicrotask(work: () => void): () => void {
+  let isDue = false
+  return () => {
+    if (isDue) return
+    isDue = true
+    void Promise.resolve().then(() => {
+      isDue = false
+      work()
+    })
+  }
+}

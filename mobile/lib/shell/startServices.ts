@@ -1,7 +1,7 @@
 // The launch: what must be ready before the first frame, and what runs for as long as the app is open.
 import { onReconnect, watchNetwork } from '@/lib/api/network'
 import { queryClient } from '@/lib/api/queryClient'
-import { downloadProgress } from '@/lib/charts/downloads'
+import { downloadProgress } from '@/lib/charts/downloadJob'
 import { watchForFalseLabels } from '@/lib/charts/falseLabels'
 import { keepNewestOf, repairCache } from '@/lib/charts/imageCache'
 import { persistIssues, restoreIssues } from '@/lib/charts/storedIssues'
@@ -20,7 +20,7 @@ import { startClock, tick } from '@/lib/platform/clock'
 import { askToKeepStorage, watchUncaughtErrors } from '@/lib/platform/host'
 import { onAnyChange, onForeground, stoppingAll } from '@/lib/platform/watching'
 import { countReports, reports } from '@/lib/reports/store'
-import { followOtherTabs, loadStorage, noteFailedWrite, storageTrouble } from '@/lib/storage/disk'
+import { followOtherTabs, loadStorage, storageTrouble } from '@/lib/storage/disk'
 import { startSync } from '@/lib/sync/runner'
 
 import { afterPaint } from './afterPaint'
@@ -61,7 +61,8 @@ export async function prepareToDraw(): Promise<void> {
 }
 
 function startLateServices(): () => void {
-  repairCache().catch(noteFailedWrite)
+  // Storage that fails now loses nothing, and the next launch repairs it.
+  repairCache().catch(() => undefined)
   void checkEntitlement()
   recoverDrafts()
   return stoppingAll(
