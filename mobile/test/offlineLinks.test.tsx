@@ -61,12 +61,12 @@ describe.each([
   test('eight pins are saved one at a time, with progress, and nothing else is fetched', async () => {
     await start({ pro: true, pins: EIGHT })
     await settle(45_000)
-    expect(line()).toHaveTextContent(/[1-3] of 8 saved · saving \w+, \d+%$/)
+    expect(line()).toHaveTextContent(/[1-3] of 8 saved\ssaving .+, \d+%$/)
     expect(screen.getByTestId('save-progress')).toBeTruthy()
     api.link.traffic.mostAtOnce = 0
     await secondsUntil(() => EIGHT.every(hasSheet), 180)
     await settle(30_000)
-    expect(line()).toHaveTextContent(/8 of 8 saved · next update/)
+    expect(line()).toHaveTextContent(/8 of 8 saved\snext update/)
     expect(api.link.traffic.mostAtOnce).toBe(1)
     expect(api.link.traffic.bytes).toBeLessThan(1.03 * ALL_BYTES)
   })

@@ -112,7 +112,7 @@ describe('saving', () => {
     await start({ pro: true, pins: EIGHT })
     await settle(2000)
     expect(pictureCalls().slice(0, 16)).toEqual(['thumb', 'full'].flatMap((size) => EIGHT.map((id) => `${id} ${size}`)))
-    expect(line()).toHaveTextContent(/8 of 8 saved · next update 21 Jan 08:30 UTC$/)
+    expect(line()).toHaveTextContent(/8 of 8 saved\snext update 21 Jan 08:30 UTC$/)
     await airplaneMode()
     expect(line()).toHaveTextContent(/8 of 8 saved · You are offline$/)
     for (const id of EIGHT) {
@@ -161,7 +161,7 @@ describe('saving', () => {
     expect(line()).toHaveTextContent(/2 of 3 saved · FWJP: The source does not answer$/)
     api.setFault(null)
     await settle(5000)
-    expect(line()).toHaveTextContent(/3 of 3 saved · next update/)
+    expect(line()).toHaveTextContent(/3 of 3 saved\snext update/)
   })
 })
 

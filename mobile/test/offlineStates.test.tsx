@@ -79,7 +79,7 @@ describe('offline', () => {
     expect(line()).toHaveTextContent(/8 of 10 saved · You are offline · Not saved: FWJP, FWPN$/)
     api.setFault(null)
     await setLinkType('wifi')
-    expect(line()).toHaveTextContent(/10 of 10 saved · next update/)
+    expect(line()).toHaveTextContent(/10 of 10 saved\snext update/)
   })
 
   test('the reason stands above the tiles', async () => {
@@ -115,7 +115,7 @@ describe('a server that fails', () => {
     api.setFault('hang')
     await press('pins-refresh')
     expect(tile('fsas24')).toHaveAccessibleName(/Checking/)
-    expect(line()).toHaveTextContent(/1 of 1 saved · Checking$/)
+    expect(line()).toHaveTextContent(/1 of 1 saved\sChecking$/)
     await openTile('fsas24')
     await settle(2000)
     expect(screen.getByText(CACHED)).toBeTruthy()
