@@ -63,6 +63,12 @@ function marksAsked(question: string, terms: Term[], dictionary: Dictionary): Me
   })
 }
 
+/** Where one word names several marks, those on the best charts come first. */
+function entriesOf(marks: Meaning[], ranked: Ranked[]): GlossaryEntry[] {
+  const ofBest = ranked.slice(0, 10).flatMap(({ chart }) => marks.filter(({ weigh }) => weigh(chart) > 0))
+  return distinct([...ofBest, ...marks].flatMap(({ mark }) => mark ?? []))
+}
+
 /** The time itself, where no chart is valid then. An outlook that spans it counts as valid. */
 function missedTime(time: Meaning | undefined, ranked: Ranked[]): Absent[] {
   if (!time) return []
@@ -101,7 +107,7 @@ export function* buildSearch(
       matches: ranked.map((entry) => matchOf(entry, time)),
       leftOut: distinct(unanswered.filter((term) => !isExplained(term)).map(({ text }) => text)),
       absent: [...lacked, ...missedTime(time, ranked)],
-      marks: distinct(marks.flatMap(({ mark }) => mark ?? [])),
+      marks: entriesOf(marks, ranked),
     }
   }
 }

@@ -11,6 +11,8 @@ export const colors = {
   clear: 'rgba(18,9,5,0)',
   paper: '#ffffff',
   land: 'rgba(222,140,20,0.3)',
+  diagramSea: '#101820',
+  diagramLand: '#b0a28f',
 
   text: '#ece3d6',
   quiet: '#b0a28f',

@@ -111,7 +111,7 @@ test('a row never names a time that its panel is not valid for', () => {
   )
 })
 
-test.each(['GW', 'ISOL', 'hatching', '矢羽', 'what does GW mean'])(
+test.each(['GW', 'ALMOST STNR', 'ISOL', 'hatching', '矢羽', 'what does GW mean'])(
   '%s gives its meaning, then the charts that carry it',
   (question) => {
     const { marks, matches } = ask(question)

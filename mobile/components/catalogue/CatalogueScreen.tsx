@@ -1,24 +1,24 @@
 // The catalogue. It ships in the app, so browsing and search work offline.
 import { Stack } from 'expo-router'
-import { useMemo, type ReactNode } from 'react'
+import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 import { SafeAreaView } from 'react-native-safe-area-context'
 
 import { Screen } from '@/components/ui/Screen'
 import { useWords } from '@/lib/i18n/language'
-import { useIsShort } from '@/lib/platform/window'
+import { useIsShort, useIsTablet } from '@/lib/platform/window'
 
 import { ChartFinder } from './ChartFinder'
 
 export function CatalogueScreen(): ReactNode {
   const { t } = useWords()
   const isShort = useIsShort()
-  // On its side, a phone needs the header's room for rows, and the tab bar names the screen.
-  const options = useMemo(() => ({ headerShown: !isShort }), [isShort])
+  // A phone needs the header's room for rows, and the tab bar names the screen.
+  const headerShown = useIsTablet() && !isShort
   return (
     <Screen title={t('catalogue.title')}>
-      <Stack.Screen options={options} />
-      <SafeAreaView edges={isShort ? ['top'] : []} style={styles.fill}>
+      <Stack.Screen options={{ headerShown }} />
+      <SafeAreaView edges={headerShown ? [] : ['top']} style={styles.fill}>
         <ChartFinder />
       </SafeAreaView>
     </Screen>

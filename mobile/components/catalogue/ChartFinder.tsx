@@ -1,46 +1,84 @@
-// The search field and what it finds; with nothing typed, the list or a grid. A keystroke redraws nothing outside it.
+// The search field and what it finds; with nothing typed, the list or a grid.
 import { CATALOGUE, type ChartDef } from '@chart-viewer/core'
-import { memo, useCallback, useDeferredValue, useEffect, useMemo, useRef, useState, type ReactNode } from 'react'
-import { ScrollView, StyleSheet, useWindowDimensions, View, type TextInput } from 'react-native'
+import type { Answer } from '@chart-viewer/core/search'
+import { useDeferredValue, useRef, useState, type ReactNode } from 'react'
+import { StyleSheet, useWindowDimensions, View, type TextInput } from 'react-native'
 
-import { ChartGuide } from '@/components/guide/ChartGuide'
 import { Button } from '@/components/ui/Button'
+import { IconButton } from '@/components/ui/IconButton'
 import { Notice } from '@/components/ui/Notice'
-import { Text } from '@/components/ui/Text'
-import { colors, readingColumn, space, TOUCH_TARGET } from '@/constants/theme'
-import { passes, searchCatalogue, type Filter } from '@/lib/catalogue/finding'
-import { familyItems, matchItems } from '@/lib/catalogue/items'
+import { space, TOUCH_TARGET } from '@/constants/theme'
+import { passes, useAnswer, type Filter } from '@/lib/catalogue/finding'
+import { familyItems, keyOf, matchItems } from '@/lib/catalogue/items'
 import { useWords } from '@/lib/i18n/language'
 import { usePinnedIds } from '@/lib/pins/store'
 import { useIsShort, useIsTablet } from '@/lib/platform/window'
-import { openGuide } from '@/lib/shell/navigation'
+import { openGlossary, openGuide } from '@/lib/shell/navigation'
 
+import { AnswerNotes, hasOnlyNearest } from './AnswerNotes'
 import { CatalogueList } from './CatalogueList'
 import { ChartGrid } from './ChartGrid'
-import { FilterChips, FilterTiles, ViewSwitch, type CatalogueView } from './Filters'
+import { FamilyTiles, FilterChips, filterName, FreeCounts, PlanAndPinFilters } from './Filters'
+import { GuidePane, useExplained } from './GuidePane'
 import { RecentCharts } from './RecentCharts'
 import { SearchField } from './SearchField'
+import { ViewSwitch, type CatalogueView } from './ViewSwitch'
 
 const NARROWEST_COLUMN = 360
 const LIST_PANE = 400
-/** How long the results must stand before the guide beside them follows. */
-const TYPING_PAUSE = 400
 
 const showGuide = ({ id }: ChartDef): void => openGuide(id)
 
-const GuidePane = memo(function GuidePane(props: { chart: ChartDef; onChoose: (chart: ChartDef) => void }): ReactNode {
+interface EmptyProps {
+  query: string
+  answer: Answer | null
+  filter: Filter
+  onShowAll: () => void
+  onClear: () => void
+}
+
+function EmptyList({ query, answer, filter, onShowAll, onClear }: EmptyProps): ReactNode {
+  const words = useWords()
+  const { t } = words
+  const clear = <Button label={t('catalogue.clearFilters')} testID="clear-filters" onPress={onClear} />
+  if (!answer) {
+    return (
+      <Notice
+        icon="pin-outline"
+        testID="no-match"
+        title={t('catalogue.nonePinned')}
+        message={t('catalogue.nonePinnedHint')}
+      >
+        {clear}
+      </Notice>
+    )
+  }
+  const total = answer.matches.length
+  if (total > 0) {
+    return (
+      <Notice
+        icon="funnel-outline"
+        testID="filtered-out"
+        title={t('catalogue.filteredOut', { filter: filterName(filter, words) })}
+      >
+        <Button kind="primary" label={t('catalogue.showOthers', { total })} testID="show-all" onPress={onShowAll} />
+        {clear}
+      </Notice>
+    )
+  }
+  // The notes above have said why there is no chart.
+  if (answer.absent.length + answer.marks.length > 0) return null
   return (
-    // Keyed, so that another chart's guide starts at its top.
-    <ScrollView
-      key={props.chart.id}
-      testID="guide-pane"
-      style={[styles.fill, styles.pane]}
-      contentContainerStyle={styles.guide}
+    <Notice
+      icon="search"
+      testID="no-match"
+      title={t('catalogue.noMatch', { query })}
+      message={t('catalogue.noMatchHint')}
     >
-      <ChartGuide {...props} />
-    </ScrollView>
+      {clear}
+    </Notice>
   )
-})
+}
 
 export function ChartFinder(): ReactNode {
   const { t } = useWords()
@@ -48,129 +86,122 @@ export function ChartFinder(): ReactNode {
   const isShort = useIsShort()
   const isWide = useIsTablet()
   const field = useRef<TextInput>(null)
-  const [query, setQuery] = useState('')
+  const [typed, setTyped] = useState('')
+  const [hasHadFocus, setHasHadFocus] = useState(false)
   const [view, setView] = useState<CatalogueView>('list')
   const [filter, setFilter] = useState<Filter>('all')
   const [openSeries, setOpenSeries] = useState<string[]>([])
-  const [isTyping, setTyping] = useState(false)
-  const [chosen, setChosen] = useState<ChartDef>(CATALOGUE[0]!)
   const pinnedIds = usePinnedIds()
+  // A key that comes while the rows are being drawn is not kept waiting.
+  const query = useDeferredValue(typed)
+  const answer = useAnswer(query, hasHadFocus)
 
-  const answer = useMemo(() => (query.trim() === '' ? null : searchCatalogue(query)), [query])
   const grid = answer || view === 'list' ? null : view
-  const hasPane = isWide && !isShort && !grid
   const columns = isShort ? Math.max(1, Math.floor(width / (NARROWEST_COLUMN * Math.max(1, fontScale)))) : 1
-  const items = useMemo(() => {
-    const shows = (chart: ChartDef): boolean => passes(filter, chart, pinnedIds)
-    if (!answer) return familyItems(CATALOGUE.filter(shows), columns, filter === 'pinned' ? null : openSeries)
-    return matchItems(
-      answer.matches.filter(({ chart }) => shows(chart)),
-      columns,
-    )
-  }, [answer, filter, pinnedIds, columns, openSeries])
-  const question = useMemo(() => ({ filter, answer }), [filter, answer])
-  // The rows come first; the counts and the field's cross follow a frame later.
-  const hasText = useDeferredValue(query !== '')
-  const found = useDeferredValue(useMemo(() => answer?.matches.map(({ chart }) => chart), [answer]))
+  const shows = (chart: ChartDef): boolean => passes(filter, chart, pinnedIds)
+  const matches = answer?.matches.filter(({ chart }) => shows(chart))
+  const charts = matches?.map(({ chart }) => chart) ?? CATALOGUE.filter(shows)
+  const items = matches
+    ? matchItems(matches, columns)
+    : familyItems(charts, columns, filter === 'pinned' ? null : openSeries)
+  // Other results make a new list, which starts at its top and has its rows in reading order for the keyboard.
+  const listKey = matches ? items.map(keyOf).join() : 'browsing'
+  const hasPane = isWide && !isShort && !grid
+  const [explained, explain] = useExplained((hasPane && charts[0]) || null, `${filter} ${listKey}`)
 
-  const following = useRef<ReturnType<typeof setTimeout>>(undefined)
-  const best = hasPane ? answer?.matches[0]?.chart : undefined
-  useEffect(() => {
-    following.current = best && setTimeout(() => setChosen(best), TYPING_PAUSE)
-    return () => clearTimeout(following.current)
-  }, [best])
-  const choose = useCallback((chart: ChartDef) => {
-    clearTimeout(following.current)
-    setChosen(chart)
-  }, [])
-
-  const header = useMemo(() => {
-    if (!answer) {
-      return (
-        <>
-          <FilterTiles pinnedIds={pinnedIds} chosen={filter} onChoose={setFilter} />
-          {filter === 'all' && !isShort && <RecentCharts />}
-        </>
-      )
-    }
-    const words = answer.leftOut.map((word) => t('catalogue.quoted', { word })).join(' ')
-    return (
-      words !== '' && (
-        <Text role="status" testID="left-out" size="small" tone="warning" style={styles.leftOut}>
-          {t('catalogue.leftOut', { words })}
-        </Text>
-      )
-    )
-  }, [answer, pinnedIds, filter, isShort, t])
-
-  const toggleSeries = useCallback(
-    (id: string) => setOpenSeries((open) => (open.includes(id) ? open.filter((other) => other !== id) : [...open, id])),
-    [],
-  )
-  const clearSearch = useCallback(() => {
+  const toggleSeries = (id: string): void =>
+    setOpenSeries((open) => (open.includes(id) ? open.filter((other) => other !== id) : [...open, id]))
+  function clearSearch(): void {
     field.current?.clear()
-    setQuery('')
-  }, [])
+    setTyped('')
+  }
   function clearAll(): void {
     clearSearch()
     setFilter('all')
   }
 
+  const filtering = { pinnedIds, chosen: filter, onChoose: setFilter }
+  const header = answer ? (
+    <AnswerNotes answer={answer} hasRows={items.length > 0} />
+  ) : (
+    <>
+      <FamilyTiles {...filtering} />
+      {filter === 'free' && <FreeCounts />}
+      {filter === 'all' && !isShort && <RecentCharts />}
+    </>
+  )
   const isInOneRow = isWide || isShort
-  const total = answer?.matches.length ?? 0
   return (
     <>
-      <View style={[styles.controls, isInOneRow && styles.row]}>
-        <View style={isInOneRow && (isShort ? styles.fill : { width: LIST_PANE - 2 * space.md })}>
-          <SearchField ref={field} hasText={hasText} onChange={setQuery} onClear={clearSearch} onTyping={setTyping} />
+      <View style={[styles.controls, isInOneRow && styles.oneRow]}>
+        <View style={[styles.row, isInOneRow && (isShort ? styles.fill : { width: LIST_PANE - 2 * space.md })]}>
+          <SearchField
+            ref={field}
+            hasText={typed !== ''}
+            onChange={setTyped}
+            onClear={clearSearch}
+            onFocus={() => setHasHadFocus(true)}
+          />
+          <IconButton
+            icon="book-outline"
+            label={t('guide.glossary.title')}
+            caption={t('catalogue.glossary')}
+            testID="open-glossary"
+            repeats={false}
+            onPress={openGlossary}
+            style={styles.glossary}
+          />
         </View>
-        <View style={[styles.choices, isInOneRow && styles.fill]}>
-          {found ? (
-            <FilterChips found={found} pinnedIds={pinnedIds} chosen={filter} onChoose={setFilter} />
+        <View style={[styles.choices, answer && styles.spaced, isInOneRow && styles.fill]}>
+          {answer ? (
+            <FilterChips found={answer.matches.map(({ chart }) => chart)} {...filtering} />
           ) : (
-            <ViewSwitch chosen={view} onChoose={setView} />
+            <>
+              <ViewSwitch chosen={view} onChoose={setView} />
+              {!grid && <PlanAndPinFilters {...filtering} />}
+            </>
           )}
         </View>
       </View>
       <View style={[styles.fill, styles.row]}>
         <View style={hasPane ? { width: LIST_PANE } : styles.fill}>
           {grid ? (
-            <ChartGrid by={grid} onExplain={showGuide} />
-          ) : items.length > 0 ? (
+            <ChartGrid key={grid} by={grid} />
+          ) : (
             <CatalogueList
+              key={listKey}
               items={items}
               columns={columns}
-              question={question}
+              filter={filter}
               header={header}
-              isTyping={isTyping}
-              explained={hasPane ? chosen : null}
-              onExplain={hasPane ? choose : showGuide}
+              empty={
+                <EmptyList
+                  query={query.trim()}
+                  answer={answer}
+                  filter={filter}
+                  onShowAll={() => setFilter('all')}
+                  onClear={clearAll}
+                />
+              }
+              areNearest={!!answer && hasOnlyNearest(answer)}
+              explained={explained}
+              onExplain={hasPane ? explain : showGuide}
               onToggleSeries={toggleSeries}
             />
-          ) : (
-            <Notice
-              icon={answer ? 'search' : 'pin-outline'}
-              testID="no-match"
-              title={answer ? t('catalogue.noMatch', { query: query.trim() }) : t('catalogue.nonePinned')}
-              message={t(answer ? 'catalogue.noMatchHint' : 'catalogue.nonePinnedHint')}
-            >
-              {total > 0 && <Button label={t('catalogue.showOthers', { total })} onPress={() => setFilter('all')} />}
-              <Button label={t('catalogue.clearFilters')} testID="clear-filters" onPress={clearAll} />
-            </Notice>
           )}
         </View>
-        {hasPane && <GuidePane chart={chosen} onChoose={choose} />}
+        {explained && <GuidePane chart={explained} onChoose={explain} />}
       </View>
     </>
   )
 }
 
 const styles = StyleSheet.create({
-  controls: { columnGap: space.md, rowGap: space.sm, paddingHorizontal: space.md, paddingVertical: space.sm },
-  choices: { minHeight: TOUCH_TARGET },
+  controls: { paddingHorizontal: space.md, paddingTop: space.xs },
+  oneRow: { flexDirection: 'row', alignItems: 'center', gap: space.lg, paddingBottom: space.xs },
+  glossary: { marginLeft: space.sm, gap: 0 },
+  choices: { minHeight: TOUCH_TARGET, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  spaced: { paddingVertical: space.sm },
   row: { flexDirection: 'row' },
   fill: { flex: 1 },
-  pane: { borderLeftWidth: StyleSheet.hairlineWidth, borderLeftColor: colors.hairline },
-  guide: { ...readingColumn, padding: space.lg, paddingTop: space.sm },
-  leftOut: { paddingHorizontal: space.lg, paddingBottom: space.sm },
 })

@@ -1,9 +1,13 @@
 // The rows of the list: a chart, which opens, explains and pins, and a series, which opens into its members.
-import { formatDay, formatWeekday, type ChartDef, type Series } from '@chart-viewer/core'
-import { memo, type ReactNode } from 'react'
+import { chartLabel, formatInZone, formatWeekday, toIso, type ChartDef, type Series } from '@chart-viewer/core'
+import type { Match } from '@chart-viewer/core/search'
+import type { ReactNode } from 'react'
 import { StyleSheet, View, type PressableStateCallbackType, type StyleProp, type ViewStyle } from 'react-native'
 
+import { ChartDiagram } from '@/components/guide/ChartDiagram'
+import { PinToggle } from '@/components/pins/PinToggle'
 import { Icon } from '@/components/ui/Icon'
+import { IconButton } from '@/components/ui/IconButton'
 import { Pressable } from '@/components/ui/Pressable'
 import { Text } from '@/components/ui/Text'
 import { LandTint } from '@/components/viewer/LandTint'
@@ -11,45 +15,53 @@ import { StoredImage } from '@/components/viewer/StoredImage'
 import { colors, radius, space } from '@/constants/theme'
 import { unbroken } from '@/lib/catalogue/unbroken'
 import type { ChartImage } from '@/lib/charts/cacheIndex'
-import { briefTimes } from '@/lib/charts/wording'
+import { ageWords, briefTimes, useDatedWords } from '@/lib/charts/wording'
 import { useZone } from '@/lib/charts/zone'
 import { useWords } from '@/lib/i18n/language'
 import { useChartState } from '@/lib/offline/useChartState'
-import { usePinnedIds } from '@/lib/pins/store'
+import { holds } from '@/lib/pins/sets'
+import { nameOf, useIsPinned, usePinnedIds, useSets } from '@/lib/pins/store'
 import { useIsLocked } from '@/lib/plan/access'
 import { useIsShort } from '@/lib/platform/window'
 import { openChart } from '@/lib/shell/navigation'
 
-import { LateButtons, LateDiagram, type ButtonsProps } from './lateParts'
-
-/** The usual; long names and large text make a row higher. */
-export const ROW_HEIGHT = 80
-const PICTURE = 52
+const PICTURE = 60
 
 interface FaceProps {
   chart: ChartDef
   /** A stored picture to show in place of the diagram. */
   picture?: ChartImage
+  /** The chart stands for its whole series. */
+  isSeries?: boolean
   isLocked: boolean
   code: string | null
   title: string
   subtitle: string
   note?: string
+  /** The stored picture has expired or been replaced. */
+  isOld?: boolean
+  /** What a search found in it. */
   why?: string
-  isTyping?: boolean
+  /** It only comes near to what was asked, and so gets no tick. */
+  isNearest?: boolean
+  /** The names of the sets that hold it, where the shown set does not. */
+  otherSets?: string
 }
 
 /** The code leads, since the official names begin alike. Nothing is cut short. */
 function RowFace({
   chart,
   picture,
+  isSeries,
   isLocked,
   code,
   title,
   subtitle,
   note,
+  isOld,
   why,
-  isTyping = false,
+  isNearest,
+  otherSets,
 }: FaceProps): ReactNode {
   const { t } = useWords()
   const isShort = useIsShort()
@@ -62,7 +74,7 @@ function RowFace({
             <LandTint picture={picture} contentFit="cover" isCoarse />
           </View>
         ) : (
-          <LateDiagram chart={chart} size={PICTURE} isTyping={isTyping} />
+          <ChartDiagram chart={chart} size={PICTURE} isSeries={isSeries} />
         )}
         {isLocked && (
           <View role="img" aria-label={t('charts.state.locked')} testID="row-lock" style={styles.lock}>
@@ -84,10 +96,19 @@ function RowFace({
             {unbroken(subtitle)}
           </Text>
         )}
-        {!!note && <Text size="caption">{note}</Text>}
+        {!!note && (
+          <Text size="caption" tone={isOld ? 'danger' : 'text'}>
+            {note}
+          </Text>
+        )}
         {!!why && (
-          <Text testID="row-why" size="caption" tone="good">
-            {`✓ ${unbroken(why)}`}
+          <Text testID="row-why" size="caption" tone={isNearest ? 'text' : 'good'}>
+            {`${isNearest ? '' : '✓ '}${unbroken(why)}`}
+          </Text>
+        )}
+        {!!otherSets && (
+          <Text testID="row-other-sets" size="caption">
+            {t('catalogue.inOtherSets', { sets: otherSets })}
           </Text>
         )}
       </View>
@@ -98,40 +119,45 @@ function RowFace({
 const targetStyle = ({ pressed }: PressableStateCallbackType): StyleProp<ViewStyle> =>
   pressed ? [styles.target, styles.pressed] : styles.target
 
-interface ChartProps extends ButtonsProps {
+interface ChartProps {
+  match: Match
   /** Under its series' row, a member needs only what sets it apart. */
   inSeries: boolean
-  validAt?: string
-  /** What a search found in it, and the panel that this singles out. */
-  why: string
-  panel?: number
-  isTyping: boolean
+  validAt?: number
+  isNearest: boolean
+  /** Its guide is beside the list. */
+  isExplained: boolean
+  onExplain: (chart: ChartDef) => void
 }
 
-export const ChartRow = memo(function ChartRow(props: ChartProps): ReactNode {
-  const { chart, inSeries, validAt, why, panel, isTyping, isExplained, onExplain } = props
-  const words = useWords()
+export function ChartRow({ match, inSeries, validAt, isNearest, isExplained, onExplain }: ChartProps): ReactNode {
+  const { chart, reasons, panel, valid } = match
+  const words = useDatedWords()
   const { t, language } = words
   const zone = useZone()
-  const { status, issue, thumbnail } = useChartState(chart.id)
+  const { status, issue, thumbnail, age } = useChartState(chart.id)
   const isLocked = status === 'locked'
   const member = inSeries ? chart.member : null
-  const validDay = validAt
-    ? t('catalogue.validDay', {
-        weekday: formatWeekday(validAt, zone, language),
-        day: formatDay(validAt, zone, language),
-        zone,
-      })
-    : ''
-  const subtitle = member ? validDay : chart.subtitle[language]
-  const held = issue && briefTimes(chart, issue, words, zone).issue
-  const note = thumbnail?.demo ? `${held} · ${t('charts.demo')}` : held
+  const validTime =
+    validAt === undefined
+      ? ''
+      : t('catalogue.valid', {
+          weekday: formatWeekday(validAt, zone, language),
+          time: formatInZone(validAt, zone, language),
+        })
+  const why = [...(isNearest ? [] : reasons.map((reason) => reason[language])), ...(valid ? [validTime] : [])]
+  const opening = { panel, time: valid?.lead === null ? toIso(valid.at) : undefined }
+  const sets = useSets()
+  const otherSets = useIsPinned(chart.id) ? [] : sets.filter((set) => holds(set, chart.id))
+  const subtitle = member ? validTime : chart.subtitle[language]
+  const stored = issue && briefTimes(chart, issue, words, zone).issue
+  const note = [age && ageWords(age, words), stored, thumbnail?.demo && t('charts.demo')].filter(Boolean).join(' · ')
   return (
     <View style={[styles.row, isExplained && styles.explained]}>
       <Pressable
         role="button"
         testID={`chart-row-${chart.id}`}
-        onPress={() => openChart(chart.id, { panel })}
+        onPress={() => openChart(chart.id, opening)}
         style={targetStyle}
       >
         <RowFace
@@ -142,14 +168,25 @@ export const ChartRow = memo(function ChartRow(props: ChartProps): ReactNode {
           title={(member?.label ?? chart.shortNames)[language]}
           subtitle={subtitle}
           note={note}
-          why={why}
-          isTyping={isTyping}
+          isOld={!!age}
+          why={why.join(' · ')}
+          isNearest={isNearest || valid?.isExact === false}
+          otherSets={otherSets.map((set) => nameOf(set, words)).join(' · ')}
         />
       </Pressable>
-      <LateButtons chart={chart} isTyping={isTyping} isExplained={isExplained} onExplain={onExplain} />
+      <IconButton
+        icon={isExplained ? 'information-circle' : 'information-circle-outline'}
+        tone={isExplained ? 'accent' : 'quiet'}
+        label={t('catalogue.about', { chart: chartLabel(chart, language) })}
+        testID={`chart-info-${chart.id}`}
+        repeats={false}
+        onPress={() => onExplain(chart)}
+      />
+      {/* The list reuses a row for another chart. The key keeps the focus from passing to that chart's pin. */}
+      <PinToggle key={chart.id} chartId={chart.id} testID={`pin-toggle-${chart.id}`} />
     </View>
   )
-})
+}
 
 interface SeriesProps {
   series: Series
@@ -180,7 +217,7 @@ export function SeriesRow({ series, members, isOpen, onToggle }: SeriesProps): R
         onPress={() => onToggle(series.id)}
         style={targetStyle}
       >
-        <RowFace chart={first} isLocked={isLocked} code={series.code} title={title} subtitle={subtitle} />
+        <RowFace chart={first} isSeries isLocked={isLocked} code={series.code} title={title} subtitle={subtitle} />
         <View style={styles.chevron}>
           <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} tone="quiet" />
         </View>
@@ -198,8 +235,8 @@ const styles = StyleSheet.create({
     alignSelf: 'stretch',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.md,
-    paddingLeft: 10,
+    gap: 10,
+    paddingLeft: 8,
     paddingVertical: space.xs,
   },
   pressed: { backgroundColor: colors.pressed },
@@ -212,8 +249,8 @@ const styles = StyleSheet.create({
   },
   lock: {
     position: 'absolute',
-    top: -5,
-    right: -6,
+    bottom: -5,
+    left: -5,
     padding: 3,
     borderRadius: radius.chip,
     backgroundColor: colors.pressed,

@@ -1,11 +1,12 @@
-// What the catalogue shows: its view, and its filters with their counts, as tiles while browsing and chips for a search.
-import { CATALOGUE, FAMILY_NAMES, type ChartDef } from '@chart-viewer/core'
-import { memo, type ReactNode } from 'react'
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
+// The catalogue's filters with their counts: switches while browsing, and chips for a search.
+import { CATALOGUE, CHARTS, FAMILIES, FAMILY_NAMES, type ChartDef } from '@chart-viewer/core'
+import type { ReactNode } from 'react'
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native'
 
 import { Chip } from '@/components/ui/Chip'
-import { Icon, type IconName } from '@/components/ui/Icon'
+import { Icon } from '@/components/ui/Icon'
 import { Pressable } from '@/components/ui/Pressable'
+import { Strip } from '@/components/ui/Strip'
 import { Text } from '@/components/ui/Text'
 import { colors, radius, space, TOUCH_TARGET } from '@/constants/theme'
 import { FILTERS, passes, type Filter } from '@/lib/catalogue/finding'
@@ -20,143 +21,161 @@ interface Props {
   onChoose: (filter: Filter) => void
 }
 
-const ICONS: Record<(typeof FILTERS)[number], IconName> = { ...FAMILY_ICONS, free: 'lock-open', pinned: 'pin' }
-const NARROWEST_TILE = 62
+/** Map pages are free too, but are not charts. */
+const FREE_CHARTS = CHARTS.filter(({ tier }) => tier === 'free').length
+const PAGES = CATALOGUE.length - CHARTS.length
 
-const nameOf = (filter: Filter, { t, language }: Words): string =>
-  filter === 'all' || filter === 'free' || filter === 'pinned' || filter === 'external'
+export const filterName = (filter: Filter, { t, language }: Words): string =>
+  filter === 'all' || filter === 'free' || filter === 'pinned'
     ? t(`catalogue.filter.${filter}`)
     : FAMILY_NAMES[filter][language]
 
-/** Every family is in view at once. A second tap on the chosen one shows all again. */
-export const FilterTiles = memo(function FilterTiles({ pinnedIds, chosen, onChoose }: Props): ReactNode {
-  const words = useWords()
-  const minWidth = NARROWEST_TILE * useWindowDimensions().fontScale
-  const halves = [FILTERS.slice(0, FILTERS.length / 2), FILTERS.slice(FILTERS.length / 2)]
+interface SwitchProps extends Omit<Props, 'pinnedIds'> {
+  filter: Filter
+  style: StyleProp<ViewStyle>
+  children: ReactNode
+}
+
+/** A second tap on the chosen one shows all again. */
+function FilterSwitch({ filter, chosen, onChoose, style, children }: SwitchProps): ReactNode {
   return (
-    <View role="group" aria-label={words.t('catalogue.filters')} style={[styles.wrapping, styles.tiles]}>
-      {halves.map((half, index) => (
-        <View key={index} style={[styles.wrapping, styles.half, { flexBasis: minWidth * half.length }]}>
-          {half.map((filter) => {
-            const isChosen = filter === chosen
-            return (
-              <Pressable
-                key={filter}
-                role="checkbox"
-                aria-checked={isChosen}
-                testID={`filter-${filter}`}
-                onPress={() => {
-                  lightHaptic()
-                  onChoose(isChosen ? 'all' : filter)
-                }}
-                style={({ pressed }) => [
-                  styles.tile,
-                  { minWidth },
-                  pressed && styles.pressed,
-                  isChosen && styles.chosen,
-                ]}
-              >
-                <View style={styles.count}>
-                  <Icon name={isChosen ? 'close' : ICONS[filter]} size={15} tone={isChosen ? 'onAccent' : 'accent'} />
-                  <Text size="caption" face="figures" tone={isChosen ? 'onAccent' : 'quiet'}>
-                    {CATALOGUE.filter((chart) => passes(filter, chart, pinnedIds)).length}
-                  </Text>
-                </View>
-                <Text size="micro" face="strong" tone={isChosen ? 'onAccent' : 'text'}>
-                  {nameOf(filter, words)}
-                </Text>
-              </Pressable>
-            )
-          })}
-        </View>
+    <Pressable
+      role="checkbox"
+      aria-checked={filter === chosen}
+      testID={`filter-${filter}`}
+      onPress={() => {
+        lightHaptic()
+        onChoose(filter === chosen ? 'all' : filter)
+      }}
+      style={({ pressed }) => [styles.switch, style, pressed && styles.pressed]}
+    >
+      {children}
+    </Pressable>
+  )
+}
+
+/** All eight are in view at once, in one row on a phone. */
+export function FamilyTiles({ chosen, onChoose }: Props): ReactNode {
+  const { t } = useWords()
+  return (
+    <View role="group" aria-label={t('catalogue.filters')} style={styles.tiles}>
+      {FAMILIES.map((family) => {
+        const isChosen = family === chosen
+        return (
+          <FilterSwitch
+            key={family}
+            filter={family}
+            chosen={chosen}
+            onChoose={onChoose}
+            style={[styles.tile, isChosen && styles.chosen]}
+          >
+            <View style={styles.line}>
+              <Icon
+                name={isChosen ? 'close' : FAMILY_ICONS[family]}
+                size={14}
+                tone={isChosen ? 'onAccent' : 'accent'}
+              />
+              <Text size="micro" face="figures" tone={isChosen ? 'onAccent' : 'quiet'}>
+                {CATALOGUE.filter((chart) => chart.family === family).length}
+              </Text>
+            </View>
+            <Text size="micro" tone={isChosen ? 'onAccent' : 'text'} style={styles.name}>
+              {t(`catalogue.family.${family}`)}
+            </Text>
+          </FilterSwitch>
+        )
+      })}
+    </View>
+  )
+}
+
+export function PlanAndPinFilters({ pinnedIds, chosen, onChoose }: Props): ReactNode {
+  const words = useWords()
+  const counts = { free: FREE_CHARTS, pinned: pinnedIds.length }
+  return (
+    <View style={styles.pills}>
+      {(['free', 'pinned'] as const).map((filter) => (
+        <FilterSwitch key={filter} filter={filter} chosen={chosen} onChoose={onChoose} style={null}>
+          <View style={[styles.pill, filter === chosen && styles.chosen]}>
+            <Text size="caption" tone={filter === chosen ? 'onAccent' : 'text'}>
+              {filterName(filter, words)}
+            </Text>
+            <Text size="micro" face="figures" tone={filter === chosen ? 'onAccent' : 'quiet'}>
+              {counts[filter]}
+            </Text>
+          </View>
+        </FilterSwitch>
       ))}
     </View>
   )
-})
+}
+
+export function FreeCounts(): ReactNode {
+  const { t } = useWords()
+  return (
+    <Text size="small" testID="free-counts" style={styles.note}>
+      {t('catalogue.freeCounts', { charts: FREE_CHARTS, pages: PAGES })}
+    </Text>
+  )
+}
 
 /** Only the filters that would leave something. */
-export const FilterChips = memo(function FilterChips(props: Props & { found: ChartDef[] }): ReactNode {
-  const { found, pinnedIds, chosen, onChoose } = props
+export function FilterChips({ found, pinnedIds, chosen, onChoose }: Props & { found: ChartDef[] }): ReactNode {
   const words = useWords()
   const counted = (['all', 'free', ...FILTERS.filter((filter) => filter !== 'free')] as const)
     .map((filter) => ({ filter, count: found.filter((chart) => passes(filter, chart, pinnedIds)).length }))
     .filter(({ filter, count }) => count > 0 || filter === chosen || filter === 'all')
   return (
-    <ScrollView
-      horizontal
-      role="radiogroup"
-      aria-label={words.t('catalogue.filters')}
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
-      contentContainerStyle={styles.chips}
+    <Strip
+      label={words.t('catalogue.filters')}
+      items={counted.map((chip) => ({ ...chip, id: chip.filter }))}
+      chosenId={chosen}
+      gap={6}
+      testID="search-filters"
     >
-      {counted.map(({ filter, count }) => (
+      {({ filter, count }) => (
         <Chip
-          key={filter}
-          label={nameOf(filter, words)}
+          label={filterName(filter, words)}
           count={count}
           chosen={filter === chosen}
           testID={`filter-${filter}`}
           onPress={() => onChoose(filter)}
         />
-      ))}
-    </ScrollView>
+      )}
+    </Strip>
   )
-})
-
-const VIEWS = ['list', 'levels', 'places'] as const
-export type CatalogueView = (typeof VIEWS)[number]
-
-interface SwitchProps {
-  chosen: CatalogueView
-  onChoose: (view: CatalogueView) => void
 }
 
-export const ViewSwitch = memo(function ViewSwitch({ chosen, onChoose }: SwitchProps): ReactNode {
-  const { t } = useWords()
-  return (
-    <View role="radiogroup" aria-label={t('catalogue.views')} style={styles.switch}>
-      {VIEWS.map((view) => (
-        <Pressable
-          key={view}
-          role="radio"
-          aria-checked={view === chosen}
-          testID={`view-${view}`}
-          onPress={() => onChoose(view)}
-          style={({ pressed }) => [styles.segment, (pressed || view === chosen) && styles.pressed]}
-        >
-          <Text
-            size="small"
-            face={view === chosen ? 'strong' : 'regular'}
-            tone={view === chosen ? 'accent' : 'text'}
-            style={styles.centred}
-          >
-            {t(`catalogue.view.${view}`)}
-          </Text>
-        </Pressable>
-      ))}
-    </View>
-  )
-})
-
 const styles = StyleSheet.create({
-  wrapping: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
-  tiles: { paddingHorizontal: space.md, paddingBottom: space.xs },
-  half: { flexGrow: 1, flexShrink: 1 },
-  tile: {
-    flex: 1,
+  switch: {
+    minWidth: TOUCH_TARGET,
     minHeight: TOUCH_TARGET,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingVertical: 6,
+    borderRadius: radius.control,
+  },
+  // Eight targets of 44 points leave a 360-point phone no wider margin.
+  tiles: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    marginHorizontal: space.xs,
     borderRadius: radius.control,
     backgroundColor: colors.card,
   },
+  tile: { flexGrow: 1 },
+  name: { letterSpacing: -0.3 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  pills: { flexDirection: 'row', gap: space.xs },
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: 7,
+    paddingVertical: 6,
+    borderRadius: radius.chip,
+    backgroundColor: colors.raised,
+  },
   pressed: { backgroundColor: colors.pressed },
   chosen: { backgroundColor: colors.accent },
-  count: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
-  chips: { gap: 6 },
-  switch: { flexDirection: 'row', maxWidth: 480, borderRadius: radius.card, backgroundColor: colors.card },
-  segment: { flex: 1, minHeight: TOUCH_TARGET, justifyContent: 'center', borderRadius: radius.card },
-  centred: { textAlign: 'center' },
+  note: { paddingHorizontal: space.lg, paddingVertical: space.sm },
 })

@@ -6,7 +6,7 @@ import { useStore } from 'zustand'
 import { useShallow } from 'zustand/react/shallow'
 
 import { Chip } from '@/components/ui/Chip'
-import { Heading } from '@/components/ui/Heading'
+import { Icon } from '@/components/ui/Icon'
 import { space } from '@/constants/theme'
 import { history } from '@/lib/charts/history'
 import { useWords } from '@/lib/i18n/language'
@@ -39,8 +39,8 @@ export function RecentCharts(): ReactNode {
   )
   if (charts.length === 0) return null
   return (
-    <View style={styles.recent}>
-      <Heading>{t('catalogue.recent')}</Heading>
+    <View role="group" aria-label={t('catalogue.recent')} style={styles.recent}>
+      <Icon name="time-outline" tone="quiet" />
       <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.chips}>
         {charts.map((chart) => (
           <RecentChip key={chart.id} chart={chart} />
@@ -51,6 +51,6 @@ export function RecentCharts(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  recent: { gap: space.sm, paddingLeft: space.md, paddingVertical: space.sm },
+  recent: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingLeft: space.lg, paddingTop: space.xs },
   chips: { gap: space.sm, paddingRight: space.md },
 })

@@ -1,13 +1,12 @@
 // The search field. It is uncontrolled: writing its text back would break a Japanese keyboard's conversion.
 import { QUERY_LIMIT } from '@chart-viewer/core/search'
-import { memo, type ReactNode, type Ref } from 'react'
+import type { ReactNode, Ref } from 'react'
 import { StyleSheet, TextInput, View } from 'react-native'
 
 import { inputStyle } from '@/components/ui/Field'
 import { Icon } from '@/components/ui/Icon'
 import { IconButton } from '@/components/ui/IconButton'
 import { colors, space, TOUCH_TARGET } from '@/constants/theme'
-import { prepareSearch } from '@/lib/catalogue/finding'
 import { useWords } from '@/lib/i18n/language'
 
 interface Props {
@@ -15,10 +14,10 @@ interface Props {
   hasText: boolean
   onChange: (query: string) => void
   onClear: () => void
-  onTyping: (isTyping: boolean) => void
+  onFocus: () => void
 }
 
-export const SearchField = memo(function SearchField({ ref, hasText, onChange, onClear, onTyping }: Props): ReactNode {
+export function SearchField({ ref, hasText, onChange, onClear, onFocus }: Props): ReactNode {
   const { t } = useWords()
   return (
     <View style={styles.field}>
@@ -35,14 +34,9 @@ export const SearchField = memo(function SearchField({ ref, hasText, onChange, o
         enterKeyHint="search"
         keyboardAppearance="dark"
         maxLength={QUERY_LIMIT}
-        onFocus={() => {
-          onTyping(true)
-          // Builds the index while the keyboard is coming up.
-          prepareSearch()
-        }}
-        onBlur={() => onTyping(false)}
+        onFocus={onFocus}
         onChangeText={onChange}
-        style={[inputStyle, styles.input]}
+        style={[inputStyle, styles.input, hasText && styles.filled]}
       />
       <View style={styles.glass}>
         <Icon name="search" size={18} tone="quiet" />
@@ -58,11 +52,12 @@ export const SearchField = memo(function SearchField({ ref, hasText, onChange, o
       )}
     </View>
   )
-})
+}
 
 const styles = StyleSheet.create({
-  field: { justifyContent: 'center' },
-  input: { paddingLeft: 40, paddingRight: TOUCH_TARGET },
+  field: { flex: 1, justifyContent: 'center' },
+  input: { paddingLeft: 36, paddingRight: space.xs },
+  filled: { paddingRight: TOUCH_TARGET },
   glass: { position: 'absolute', left: space.md, pointerEvents: 'none' },
   clear: { position: 'absolute', right: 0 },
 })

@@ -26,8 +26,8 @@ export function PinToggle({ chartId, testID, captioned }: Props): ReactNode {
   const label = set ? t(isInAnySet && !isPinned ? 'pins.toggleAlsoIn' : 'pins.toggleIn', { chart, set }) : null
   return (
     <IconButton
-      icon={isInAnySet ? 'pin' : 'pin-outline'}
-      tone={isInAnySet || captioned ? 'accent' : 'quiet'}
+      icon={isPinned ? 'pin' : 'pin-outline'}
+      tone={isPinned || captioned ? 'accent' : 'quiet'}
       label={label ?? t('pins.toggle', { chart })}
       caption={captioned ? t(isPinned ? 'pins.pinned' : 'pins.pin') : undefined}
       checked={isPinned}

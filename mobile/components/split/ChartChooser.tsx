@@ -3,12 +3,13 @@ import { chartLabel, CHARTS, FAMILIES, FAMILY_NAMES, type ChartDef } from '@char
 import { QUERY_LIMIT } from '@chart-viewer/core/search'
 import { useState, type ReactNode } from 'react'
 
+import { AnswerNotes } from '@/components/catalogue/AnswerNotes'
 import { Card } from '@/components/ui/Card'
 import { Dialog } from '@/components/ui/Dialog'
 import { Field } from '@/components/ui/Field'
 import { Row } from '@/components/ui/Row'
 import { Text } from '@/components/ui/Text'
-import { searchCatalogue } from '@/lib/catalogue/finding'
+import { useAnswer } from '@/lib/catalogue/finding'
 import { useWords } from '@/lib/i18n/language'
 import { useReadablePins } from '@/lib/pins/readable'
 
@@ -22,12 +23,13 @@ export function ChartChooser({ chosen, onChoose, onClose }: Props): ReactNode {
   const { t, language } = useWords()
   const [query, setQuery] = useState('')
   const pins = useReadablePins()
+  const answer = useAnswer(query, true)
   const groups = (
-    query
+    answer
       ? [
           {
             name: t('split.found'),
-            charts: searchCatalogue(query).matches.flatMap(({ chart }) => (chart.isExternalPage ? [] : chart)),
+            charts: answer.matches.flatMap(({ chart }) => (chart.isExternalPage ? [] : chart)),
           },
         ]
       : [
@@ -49,7 +51,10 @@ export function ChartChooser({ chosen, onChoose, onClose }: Props): ReactNode {
         maxLength={QUERY_LIMIT}
         onChangeText={(text) => setQuery(text.trim())}
       />
-      {groups.length === 0 && <Text tone="quiet">{t('catalogue.noMatch', { query })}</Text>}
+      {answer && <AnswerNotes answer={{ ...answer, marks: [] }} hasRows={false} />}
+      {groups.length === 0 && answer?.absent.length === 0 && (
+        <Text tone="quiet">{t('catalogue.noMatch', { query })}</Text>
+      )}
       {groups.map(({ name, charts }) => (
         <Card key={name} flush heading={name} role="radiogroup" aria-label={name}>
           {charts.map((chart) => (

@@ -5,15 +5,15 @@ import type { Match } from '@chart-viewer/core/search'
 export type Item =
   | { kind: 'heading'; family: Family; count: number }
   | { kind: 'series'; series: Series; members: ChartDef[]; isOpen: boolean }
-  | { kind: 'group'; name: Bilingual }
+  | { kind: 'group'; series: Series; name: Bilingual }
   | { kind: 'charts'; matches: Match[]; inSeries: boolean }
 
-/** Neighbours that share a key. */
-function groupsOf(charts: ChartDef[], keyOf: (chart: ChartDef) => unknown): ChartDef[][] {
+/** Neighbours that have something in common. */
+function groupsOf(charts: ChartDef[], sharedBy: (chart: ChartDef) => unknown): ChartDef[][] {
   const groups: ChartDef[][] = []
   for (const chart of charts) {
     const group = groups.at(-1)
-    if (group?.[0] && keyOf(group[0]) === keyOf(chart)) group.push(chart)
+    if (group?.[0] && sharedBy(group[0]) === sharedBy(chart)) group.push(chart)
     else groups.push([chart])
   }
   return groups
@@ -38,7 +38,7 @@ function seriesItems(series: Series, members: ChartDef[], columns: number, isOpe
     ...groups.flatMap((group): Item[] => {
       const name = group[0]?.member?.group
       const rows = chartItems(group, columns, true)
-      return name ? [{ kind: 'group', name }, ...rows] : rows
+      return name ? [{ kind: 'group', series, name }, ...rows] : rows
     }),
   ]
 }
@@ -56,3 +56,10 @@ export const familyItems = (charts: ChartDef[], columns: number, openSeries: rea
     })
     return [{ kind: 'heading', family, count: own.length }, ...body]
   })
+
+/** The same for as long as the item shows the same thing, wherever it is in the list. */
+export function keyOf(item: Item): string {
+  if (item.kind === 'charts') return item.matches.map(({ chart }) => chart.id).join()
+  if (item.kind === 'group') return `group ${item.series.id} ${item.name.en}`
+  return item.kind === 'series' ? `series ${item.series.id}` : `heading ${item.family}`
+}
