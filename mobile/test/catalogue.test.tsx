@@ -8,7 +8,8 @@ import { levelTables, placeTables } from '@/lib/catalogue/grids'
 import { unbroken } from '@/lib/catalogue/unbroken'
 import { words } from '@/lib/i18n/language'
 import { createSet } from '@/lib/pins/actions'
-import { pinnedIds } from '@/lib/pins/store'
+import { keysIn } from '@/lib/pins/sets'
+import { pinnedIds, shownSet } from '@/lib/pins/store'
 import { localPurchases } from '@/lib/plan/localBilling'
 import * as en from '@/locales/en'
 import * as ja from '@/locales/ja'
@@ -207,6 +208,17 @@ describe('finding a chart', () => {
     expect(screen.getByTestId('cell-fxfe502-500-1')).not.toHaveTextContent(/Jan/)
     await press('view-places')
     expect(screen.getByTestId('cell-fbtk06')).toHaveTextContent(/^09:00.*21 Jan$/)
+  })
+
+  test('a cell pins its level', async () => {
+    await start({ pro: true }, '/catalogue')
+    await press('view-levels')
+    fireEvent(screen.getByTestId('cell-aupq35-300-0'), 'longPress')
+    expect(screen.getByTestId('cell-pin')).toHaveTextContent(/Pin 300 hPa/)
+    await press('cell-pin')
+    expect(keysIn(shownSet())).toEqual(['aupq35@300'])
+    expect(screen.getByTestId('cell-aupq35-300-0')).toHaveAccessibleName(/Pinned$/)
+    expect(screen.getByTestId('cell-aupq35-500-1')).not.toHaveAccessibleName(/Pinned$/)
   })
 
   test('the grids hold every chart of their families, at any width', () => {

@@ -154,7 +154,9 @@ export function ChartFinder(): ReactNode {
         </View>
         <View style={[styles.choices, answer && styles.spaced, isInOneRow && styles.fill]}>
           {answer ? (
-            <FilterChips found={answer.matches.map(({ chart }) => chart)} {...filtering} />
+            (answer.matches.length > 0 || filter !== 'all') && (
+              <FilterChips found={answer.matches.map(({ chart }) => chart)} {...filtering} />
+            )
           ) : (
             <>
               <ViewSwitch chosen={view} onChoose={setView} />

@@ -146,7 +146,7 @@ export function ChartRow({ match, inSeries, validAt, isNearest, isExplained, onE
           time: formatInZone(validAt, zone, language),
         })
   const why = [...(isNearest ? [] : reasons.map((reason) => reason[language])), ...(valid ? [validTime] : [])]
-  const opening = { panel, time: valid?.lead === null ? toIso(valid.at) : undefined }
+  const time = valid?.lead === null ? toIso(valid.at) : undefined
   const sets = useSets()
   const otherSets = useIsPinned(chart.id) ? [] : sets.filter((set) => holds(set, chart.id))
   const subtitle = member ? validTime : chart.subtitle[language]
@@ -157,7 +157,7 @@ export function ChartRow({ match, inSeries, validAt, isNearest, isExplained, onE
       <Pressable
         role="button"
         testID={`chart-row-${chart.id}`}
-        onPress={() => openChart(chart.id, opening)}
+        onPress={() => openChart(chart.id, { panel, time })}
         style={targetStyle}
       >
         <RowFace

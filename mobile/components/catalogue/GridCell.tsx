@@ -1,5 +1,5 @@
 // One cell of a grid. A tap opens its chart on its panel, and a long press offers its pin and its guide.
-import { chartLabel } from '@chart-viewer/core'
+import { chartLabel, pinKeyOfPanel, pinnableLevels } from '@chart-viewer/core'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
@@ -10,16 +10,21 @@ import { Pressable } from '@/components/ui/Pressable'
 import { Row } from '@/components/ui/Row'
 import { Text } from '@/components/ui/Text'
 import { colors, radius, space, TOUCH_TARGET } from '@/constants/theme'
-import { type Cell } from '@/lib/catalogue/grids'
+import { levelName, type Cell } from '@/lib/catalogue/grids'
 import { unbroken } from '@/lib/catalogue/unbroken'
 import { useWords } from '@/lib/i18n/language'
-import { togglePin } from '@/lib/pins/actions'
-import { useIsPinned } from '@/lib/pins/store'
+import { toggleLevelPin } from '@/lib/pins/actions'
+import { useShownKeys } from '@/lib/pins/store'
 import { useIsLocked } from '@/lib/plan/access'
 import { openChart, openGuide } from '@/lib/shell/navigation'
 
 /** Larger text would leave a phone fewer columns than a table has. The list scales in full. */
 export const MOST_SCALE = 1.15
+
+function pinKeyOf({ chart, panel }: Cell): string {
+  const own = panel === undefined ? undefined : chart.panels[panel]
+  return own ? pinKeyOfPanel(chart, own) : chart.id
+}
 
 interface Props {
   cell: Cell
@@ -29,10 +34,10 @@ interface Props {
 }
 
 export function GridCell({ cell, basis, onHold }: Props): ReactNode {
-  const { chart, panel, title, note, ownTime, position, testID } = cell
+  const { chart, panel, level, title, note, ownTime, position, testID } = cell
   const { t, language } = useWords()
   const isLocked = useIsLocked(chart.id)
-  const isPinned = useIsPinned(chart.id)
+  const isPinned = useShownKeys().includes(pinKeyOf(cell))
   const marks = [isLocked && t('charts.state.locked'), isPinned && t('pins.pinned')]
   const isCode = title === chart.code
   return (
@@ -44,7 +49,7 @@ export function GridCell({ cell, basis, onHold }: Props): ReactNode {
       accessibilityActions={[{ name: 'longpress', label: t('catalogue.cellActions') }]}
       onAccessibilityAction={() => onHold(cell)}
       testID={testID}
-      onPress={() => openChart(chart.id, { panel: chart.panels.length > 1 ? panel : undefined })}
+      onPress={() => openChart(chart.id, { panel: chart.panels.length > 1 ? panel : undefined, level })}
       onLongPress={() => onHold(cell)}
       style={({ pressed }) => [
         styles.cell,
@@ -83,9 +88,15 @@ export function GridCell({ cell, basis, onHold }: Props): ReactNode {
 export function CellDialog({ cell, onClose }: { cell: Cell; onClose: () => void }): ReactNode {
   const words = useWords()
   const { t, language } = words
-  const { chart } = cell
-  const isPinned = useIsPinned(chart.id)
-  const pinTitle = t(isPinned ? 'pins.unpin' : 'pins.pin')
+  const { chart, panel = 0 } = cell
+  const key = pinKeyOf(cell)
+  const isPinned = useShownKeys().includes(key)
+  // A panel of two levels is pinned as a whole.
+  const levels = pinnableLevels(chart).length > 0 ? chart.panels[panel]?.levels : undefined
+  const level = levels?.map((one) => levelName(one, words)).join(' · ')
+  const pinTitle = level
+    ? t(isPinned ? 'catalogue.unpinLevel' : 'catalogue.pinLevel', { level })
+    : t(isPinned ? 'pins.unpin' : 'pins.pin')
   const closeThen = (act: () => void) => (): void => {
     onClose()
     act()
@@ -97,7 +108,7 @@ export function CellDialog({ cell, onClose }: { cell: Cell; onClose: () => void 
           icon={isPinned ? 'pin' : 'pin-outline'}
           title={pinTitle}
           testID="cell-pin"
-          onPress={closeThen(() => togglePin(chart.id))}
+          onPress={closeThen(() => toggleLevelPin(key))}
         />
         <Row
           icon="book-outline"

@@ -12,10 +12,10 @@ import { readCarried } from '@/lib/viewer/carriedView'
 import { ChartViewer } from './ChartViewer'
 import { MapPageScreen } from './MapPageScreen'
 
-type Params = { id: string } & Partial<Record<'time' | 'panel' | 'from' | 'pin' | 'area' | 'view', string>>
+type Params = { id: string } & Partial<Record<'time' | 'panel' | 'level' | 'from' | 'pin' | 'area' | 'view', string>>
 
 export function ChartScreen(): ReactNode {
-  const { id, time, panel, from, pin, area, view } = useLocalSearchParams<Params>()
+  const { id, time, panel, level, from, pin, area, view } = useLocalSearchParams<Params>()
   const set = useShownSet()
   const chart = findChart(String(id))
   if (!chart) return <NotFound chartId={String(id)} />
@@ -24,6 +24,7 @@ export function ChartScreen(): ReactNode {
   const request = {
     ...readCarried({ area, view }),
     panel: panel ? Number(panel) : undefined,
+    level: chart.levels.find((own) => String(own) === String(level)),
     ...(isPinOnHome && { pinKey: key, place: set.place }),
   }
   return (

@@ -1,5 +1,5 @@
 // The Chart Viewer. Offline it shows the cached picture with its date, or says that there is none.
-import { chartLabel, neighboursOf, type ChartDef } from '@chart-viewer/core'
+import { ANALYSIS_LABEL, chartLabel, leadLabel, neighboursOf, type ChartDef } from '@chart-viewer/core'
 import { router, Stack } from 'expo-router'
 import { useState, type ReactNode } from 'react'
 
@@ -11,6 +11,7 @@ import { useWords } from '@/lib/i18n/language'
 import { withAccess } from '@/lib/plan/access'
 import { useCanSplit } from '@/lib/split/useCanSplit'
 import { useChartView, type ChartView, type ViewRequest } from '@/lib/viewer/useChartView'
+import { useGridSteps, type GridSteps } from '@/lib/viewer/useGridSteps'
 import { usePinRound } from '@/lib/viewer/usePinRound'
 import { stepTo } from '@/lib/viewer/viewActions'
 import { WHOLE_VIEW } from '@/lib/viewer/zoomMath'
@@ -19,6 +20,7 @@ import { Action } from './ActionBar'
 import { ChartCaption } from './ChartCaption'
 import { ChartLayout } from './ChartLayout'
 import { ChartPicture } from './ChartPicture'
+import { ChartTitle } from './ChartTitle'
 import { Credit } from './Credit'
 import { useViewerParts } from './useViewerParts'
 import { ViewControls } from './ViewControls'
@@ -36,8 +38,12 @@ export function ChartViewer({ chart, time, request }: Props): ReactNode {
   const { state, actionsWith, timePicker } = useViewerParts(chart, time, showTime)
   const view = useChartView(chart, state.image, request)
   const [isGuideOpen, setIsGuideOpen] = useState(false)
-  const header = { headerRight: () => <GuideButton onPress={() => setIsGuideOpen((isOpen) => !isOpen)} /> }
+  const header = {
+    headerTitle: () => <ChartTitle chart={chart} />,
+    headerRight: () => <GuideButton onPress={() => setIsGuideOpen((isOpen) => !isOpen)} />,
+  }
   const round = usePinRound(request.pinKey, view)
+  const grid = useGridSteps(chart, view, request)
   const missedTime = useMissedTime(request.pinKey)
   const chipTime = useChipTime()
   const remark = missedTime
@@ -55,7 +61,7 @@ export function ChartViewer({ chart, time, request }: Props): ReactNode {
     <ChartLayout
       title={chartLabel(chart, language)}
       caption={<ChartCaption chart={chart} state={state} panel={view.panel ?? undefined} remark={remark} />}
-      controls={<ViewControls chart={chart} issue={state.image?.issue} view={view} round={round} />}
+      controls={<ViewControls chart={chart} issue={state.image?.issue} view={view} round={round} grid={grid} />}
       credit={<Credit chart={chart} picture={state.image ?? state.preview} />}
       guide={
         isGuideOpen && (
@@ -70,12 +76,12 @@ export function ChartViewer({ chart, time, request }: Props): ReactNode {
       }
       actions={
         <>
-          <SeriesStep way="previous" chart={chart} view={view} />
+          <SeriesStep way="previous" chart={chart} view={view} grid={grid} />
           {actionsWith(view.zoom)}
           {canSplit && (
             <Action icon="browsers-outline" label={t('split.title')} testID="action-split" onPress={split} />
           )}
-          <SeriesStep way="next" chart={chart} view={view} />
+          <SeriesStep way="next" chart={chart} view={view} grid={grid} />
         </>
       }
     >
@@ -104,19 +110,22 @@ interface StepProps {
   way: 'previous' | 'next'
   chart: ChartDef
   view: ChartView
+  grid: GridSteps | null
 }
 
-function SeriesStep({ way, chart, view }: StepProps): ReactNode {
+function SeriesStep({ way, chart, view, grid }: StepProps): ReactNode {
   const { t, language } = useWords()
-  const other = neighboursOf(chart)[way]
-  if (!other?.step) return null
+  const cell = grid?.[way]
+  const other = grid ? cell?.chart : neighboursOf(chart)[way]
+  if (!other) return null
+  const label = cell ? (cell.lead === 0 ? ANALYSIS_LABEL : leadLabel([cell.lead])) : other.step?.label
   return (
     <Action
       icon={way === 'next' ? 'play-forward-outline' : 'play-back-outline'}
       label={t(`viewer.series.${way}`, { chart: chartLabel(other, language) })}
-      caption={other.step.label[language]}
+      caption={label?.[language]}
       testID={`series-${way}`}
-      onPress={() => stepTo(other, view)}
+      onPress={() => (cell ? grid?.go(cell) : stepTo(other, view))}
     />
   )
 }

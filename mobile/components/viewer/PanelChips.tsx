@@ -10,6 +10,7 @@ import { colors, radius, space, TOUCH_TARGET } from '@/constants/theme'
 import { useWords } from '@/lib/i18n/language'
 import { usePanelChip } from '@/lib/viewer/panelChips'
 import type { ChartView } from '@/lib/viewer/useChartView'
+import type { GridSteps } from '@/lib/viewer/useGridSteps'
 import { boxInView } from '@/lib/viewer/viewBoxes'
 import { isWhole, WHOLE_VIEW } from '@/lib/viewer/zoomMath'
 
@@ -50,6 +51,26 @@ export function PanelChips({ chart, issue, view: { panels, panel, showPanel } }:
           isChosen={each.id === panel?.id}
           lines={linesOf(each)}
           onPress={() => showPanel(each)}
+        />
+      )}
+    </Strip>
+  )
+}
+
+/** In place of the sheet's own panels: every level at this lead time, on whichever sheet has it. */
+export function LevelChips({ grid: { cell, row, go } }: { grid: GridSteps }): ReactNode {
+  const { t } = useWords()
+  const items = row.map((each) => ({ ...each, id: String(each.level) }))
+  return (
+    <Strip label={t('viewer.levels')} items={items} chosenId={String(cell.level)} gap={0} testID="grid-levels-strip">
+      {(each) => (
+        <Tool
+          role="radio"
+          aria-checked={each.level === cell.level}
+          testID={`grid-level-${each.id}`}
+          isChosen={each.level === cell.level}
+          lines={[each.level === 'surface' ? t('viewer.surface') : each.id, t(`catalogue.field.${each.field}`)]}
+          onPress={() => go(each)}
         />
       )}
     </Strip>

@@ -6,9 +6,10 @@ import { StyleSheet, View } from 'react-native'
 import { TOUCH_TARGET } from '@/constants/theme'
 import { useIsShort, useIsTablet } from '@/lib/platform/window'
 import type { ChartView } from '@/lib/viewer/useChartView'
+import type { GridSteps } from '@/lib/viewer/useGridSteps'
 import type { PinRound } from '@/lib/viewer/usePinRound'
 
-import { PanelChips, WholeChip } from './PanelChips'
+import { LevelChips, PanelChips, WholeChip } from './PanelChips'
 import { PinStep, PinStrip } from './PinSteps'
 import { ShowOnHome } from './ShowOnHome'
 import { ZoomButtons } from './ZoomButtons'
@@ -18,14 +19,19 @@ interface Props {
   issue: Issue | undefined
   view: ChartView
   round: PinRound | null
+  grid: GridSteps | null
 }
 
 /** A phone held upright has one row, so there a sheet's panels take the place of the strip of pins. */
-export function ViewControls({ chart, issue, view, round }: Props): ReactNode {
+export function ViewControls({ chart, issue, view, round, grid }: Props): ReactNode {
   const isShort = useIsShort()
   const isOneRow = !useIsTablet() && !isShort
   const { zoom, stage, panels } = view
-  const chips = panels.length > 1 && <PanelChips chart={chart} issue={issue} view={view} />
+  const chips = grid ? (
+    <LevelChips grid={grid} />
+  ) : (
+    panels.length > 1 && <PanelChips chart={chart} issue={issue} view={view} />
+  )
   const strip = round && <PinStrip round={round} />
   const tools = (middle: ReactNode, canZoom: boolean): ReactNode => (
     <>

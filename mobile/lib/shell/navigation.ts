@@ -1,4 +1,5 @@
 // Ways between screens that several subjects share.
+import type { Level } from '@chart-viewer/core'
 import { router } from 'expo-router'
 
 import { withAccess } from '@/lib/plan/access'
@@ -15,6 +16,8 @@ interface Opening {
   time?: string
   /** The index in `chart.panels` of the panel to fill the screen with. */
   panel?: number
+  /** Opened from the grid's column of this level, the viewer steps through the grid. */
+  level?: Level
 }
 
 export function openChart(chartId: string, opening: Opening = {}): void {

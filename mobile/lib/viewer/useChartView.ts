@@ -9,6 +9,7 @@ import {
   type Area,
   type ChartDef,
   type IssuePicture,
+  type Level,
   type Panel,
   type PlacedPanel,
   type SetPlace,
@@ -31,6 +32,8 @@ import { held, isWhole, WHOLE_VIEW, type Stage, type ZoomView } from './zoomMath
 export interface ViewRequest extends CarriedView {
   /** An index in `chart.panels`. */
   panel?: number
+  /** The level of the grid's cell that was tapped or stepped to. */
+  level?: Level
   /** The pin on Home that was tapped or stepped to. */
   pinKey?: string
   /** That pin's set's. Such a set keeps no view for each pin. */

@@ -1,5 +1,5 @@
 // What is done with the view in hand: making it a tile's picture, and carrying it to another chart.
-import { matchingPanel, type ChartDef, type Panel } from '@chart-viewer/core'
+import { matchingPanel, type ChartDef, type Level, type Panel } from '@chart-viewer/core'
 import { router } from 'expo-router'
 
 import { showToast } from '@/lib/feedback/toast'
@@ -24,11 +24,11 @@ export async function showOnTile(key: string, { zoom, stage }: ChartView): Promi
 }
 
 /** Keeps the area in view. Unless a panel is named, it opens on the same fields at the nearest lead time. */
-export function stepTo(other: ChartDef, view: ChartView, wanted?: Panel): void {
+export function stepTo(other: ChartDef, view: ChartView, wanted?: Panel, level?: Level): void {
   withAccess({ action: 'open', chartId: other.id }, () => {
     const { panel: from, ...carried } = view.carry()
     const panel = wanted ?? (from && matchingPanel(from, other))
     const index = panel ? other.panels.findIndex(({ id }) => id === panel.id) : undefined
-    router.setParams({ id: other.id, pin: undefined, time: undefined, panel: index, ...carriedParams(carried) })
+    router.setParams({ id: other.id, pin: undefined, time: undefined, panel: index, level, ...carriedParams(carried) })
   })
 }

@@ -5,6 +5,7 @@ export const viewer = {
   showAll: 'Show all',
   wholeShown: 'All of the sheet is in view',
   panels: 'Panels',
+  levels: 'Levels at this lead time',
   surface: 'Surface',
   lead: '+{{hours}} h',
   onHome: 'Show on Home',

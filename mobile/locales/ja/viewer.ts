@@ -7,6 +7,7 @@ export const viewer: typeof english = {
   showAll: '全体を表示',
   wholeShown: '全体を表示中',
   panels: 'パネル',
+  levels: '同じ予想時間の気圧面',
   surface: '地上',
   lead: '{{hours}}時間後',
   onHome: 'ホームに表示',
