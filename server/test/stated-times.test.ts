@@ -129,7 +129,13 @@ describe('a label that the last release stored', () => {
     const times = basis === 'published' ? { basis: 'published' as const, valid: [] } : undefined
     const issue = issueOf(findChart(id)!, { time: toMillis(march(time)), published: written, identity: digest, times })
     const moments = { written, lastModified: written, firstSeen: written, lastSeen: written, replacedAfter: null }
-    const check = { checkedAt: written, requestCount: 1, failuresInARow: 0, succeededAt: written, lastFailure: null }
+    const check = {
+      checkedAt: simulation.agency.now(),
+      requestCount: 1,
+      failuresInARow: 0,
+      succeededAt: written,
+      lastFailure: null,
+    }
     const seen = [{ address, digest, etag: 'same', ...moments }]
     const record = { version: 1, serial: 7, held: [{ issue, digest }], listed: [], seen, ...check }
     const tables = memoryTables()

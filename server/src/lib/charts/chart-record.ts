@@ -56,10 +56,12 @@ export const EMPTY_RECORD: ChartRecord = {
 
 export function parseRecord(chart: ChartDef, source: Source, text: string): ChartRecord {
   const record = recordSchema.parse(JSON.parse(text))
-  if (record.version === 2 || source.kind === 'index' || source.kind === 'probe') return { ...record, version: 2 }
+  if (record.version === 2) return record
+  const unchecked: ChartRecord = { ...record, version: 2, checkedAt: 0 }
+  if (source.kind === 'index' || source.kind === 'probe') return unchecked
   const held = record.held.filter(({ issue }) => issue.basis !== 'base' || fitsItsRun(chart, issue))
   // Without its digest, the same file can be taken again under its true time.
-  return { ...record, version: 2, held: held.map(({ issue }) => ({ issue, isInherited: true })) }
+  return { ...unchecked, held: held.map(({ issue }) => ({ issue, isInherited: true })) }
 }
 
 /** Whether a header alone would give this run today. One that would not may be a day out, and is not served at all. */
