@@ -66,8 +66,8 @@ export const GLOSSARY: GlossaryEntry[] = GLOSSARY_SECTIONS.flatMap((section) =>
     .map(([id, entry]) => ({ id, section, on: [id as Element], words: [], ...entry })),
 )
 
-export const carries = ({ elements }: Panel, { on }: GlossaryEntry): boolean =>
-  on.some((element) => elements.includes(element))
+export const carries = ({ elements, leadHours }: Panel, { on, isOnForecastsOnly }: GlossaryEntry): boolean =>
+  !(isOnForecastsOnly && leadHours === 0) && on.some((element) => elements.includes(element))
 
 /** In the catalogue's order. */
 export const chartsWith = (entry: GlossaryEntry): ChartDef[] =>
@@ -75,17 +75,29 @@ export const chartsWith = (entry: GlossaryEntry): ChartDef[] =>
 
 export const referencesOf = ({ from }: GlossaryEntry): Reference[] => from.map((id) => REFERENCES[id])
 
+interface Keys {
+  entry: GlossaryEntry
+  names: string[]
+  meaning: string
+}
+
+const keysOf = (entry: GlossaryEntry): Keys => ({
+  entry,
+  names: [entry.name.en, entry.name.ja, ...entry.words].map(keyOf),
+  meaning: keyOf(entry.text.en + entry.text.ja),
+})
+
 /** Narrows the glossary as one types: entries that are called so come first, and those that only say so last. */
 export function glossaryFilter(): (query: string) => GlossaryEntry[] {
-  const index = GLOSSARY.map((entry) => ({
-    entry,
-    names: [entry.name.en, entry.name.ja, ...entry.words].map(keyOf),
-    meaning: keyOf(entry.text.en + entry.text.ja),
-  }))
+  // Built at the first keystroke, so that opening the glossary to read it costs nothing more.
+  let index: Keys[] | undefined
   return (query) => {
-    const key = keyOf(query)
-    if (!key)
-      return query.trim() ? GLOSSARY.filter(({ words }) => words.includes(query.normalize('NFKC').trim())) : GLOSSARY
+    const typed = query.normalize('NFKC').trim()
+    if (!typed) return GLOSSARY
+    const key = keyOf(typed)
+    // A sign such as × has no key.
+    if (!key) return GLOSSARY.filter(({ words }) => words.includes(typed))
+    index ??= GLOSSARY.map(keysOf)
     const found = [
       ...index.filter(({ names }) => names.includes(key)),
       ...index.filter(({ names }) => names.some((name) => name.startsWith(key))),

@@ -141,6 +141,7 @@ describe('the keys, where a sister chart’s would mislead', () => {
     ['fxxn519', /numbered every 9 °C/, /numbered every 6 °C/],
     ['fzcx50', /hatched from 50%.*cluster's mean/s, /thin line for each member/],
     ['aupa20', /Heavy lines of short dashes/, null],
+    ['axfe578', /every 20 hPa\/h/, /is a forecast for\./],
     ['auxn50', /Dashed lines, in °C/, null],
     ['lightning', /shelter at once from level 2/, null],
     ['fwjp', /opposing current/, null],

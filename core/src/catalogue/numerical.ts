@@ -161,7 +161,7 @@ export const numericalCharts = defineFamily('numerical', [
       'Far East 500 and 850 hPa temperature, 700 hPa moisture and ascent',
       '極東850hPa気温・風、700hPa上昇流／700hPa湿数、500hPa気温予想図',
     ),
-    shortNames: both('Temp., ascent', '気温・上昇流'),
+    shortNames: both('Temp., ascent', '気温・鉛直流'),
     subtitle: both('500 hPa cold, 700 hPa moisture, 850 hPa wind', '500hPaの寒気、700hPa湿数、850hPaの風'),
     purpose: both(
       'Forecasts cold air aloft, moisture and ascent, for cloud, instability and rain or snow.',

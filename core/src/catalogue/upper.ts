@@ -171,7 +171,7 @@ export const upperCharts = defineFamily('upper', [
       'Far East 500 hPa vorticity, 850 hPa temperature and wind, 700 hPa ascent',
       '極東850hPa気温・風、700hPa上昇流／500hPa高度・渦度天気図',
     ),
-    shortNames: both('Vorticity and ascent', '渦度・上昇流解析'),
+    shortNames: both('Vorticity and ascent', '渦度・鉛直流解析'),
     subtitle: both('500 hPa over 850 and 700 hPa, Far East', '上段 500hPa、下段 850・700hPa'),
     purpose: both(
       'Sets vorticity against temperature advection and ascent, to judge whether a low will deepen.',

@@ -37,4 +37,6 @@ export interface KeyEntry {
 /** A symbol, abbreviation or caption word. A chart carries it if it has one of the elements in `on`. */
 export interface Term extends KeyEntry {
   on: Element[]
+  /** An analysis with the same elements does not print it. */
+  isOnForecastsOnly?: true
 }

@@ -66,8 +66,8 @@ export const REFERENCES = {
   ),
   lightningAction: agency(
     'www.jma.go.jp/jma/kishou/know/toppuu/thunder2-2.html',
-    'lightning activity levels',
-    '雷の活動度',
+    'reading the lightning nowcast',
+    '雷ナウキャストの見方',
   ),
   models: agency(
     'www.jma.go.jp/jma/kishou/know/whitep/1-3-4.html',
@@ -223,8 +223,8 @@ export const REFERENCES = {
   strongWinds: elsewhere(
     'nippon.zaidan.info',
     'https://nippon.zaidan.info/seikabutsu/1999/00470/contents/031.htm',
-    'surface forecasts for ships',
-    '海上の予想天気図の解説',
+    'JMA on the 24-hour forecast, 1999',
+    '地上24時間予想図（FSAS）の改良',
   ),
   deepening: elsewhere(
     'kanchari.hatenablog.com',

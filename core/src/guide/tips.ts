@@ -35,6 +35,14 @@ export const TIPS: Tip[] = [
     from: ['sheet'],
   },
   {
+    needs: ['strongWindBarbs', 'fogArea'],
+    text: both(
+      'Its fog areas are mostly carried over from the analysis, and fog that moves with a low can be left out.',
+      '霧域は主に実況天気図のものを引き継いでいて、低気圧とともに動く霧は描かれないことがあります。',
+    ),
+    from: ['strongWinds', 'sheet'],
+  },
+  {
     needs: ['isotachs'],
     text: both(
       'Trace the jet axis through the fastest isotachs, along the barbs. It need not follow one height contour.',

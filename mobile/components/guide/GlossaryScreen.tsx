@@ -107,9 +107,9 @@ const briefName = (chart: ChartDef, language: Language): string =>
 
 function GlossaryCard({ entry }: { entry: GlossaryEntry }): ReactNode {
   const { t, language } = useWords()
-  const comma = language === 'ja' ? '、' : ', '
+  const separator = language === 'ja' ? '、' : '; '
   const names = distinct(chartsWith(entry).map((chart) => briefName(chart, language)))
-  const charts = names.slice(0, CHARTS_NAMED).join(comma)
+  const charts = names.slice(0, CHARTS_NAMED).join(separator)
   const count = names.length - CHARTS_NAMED
   const sources = referencesOf(entry).map(({ name }) => name[language])
   return (
@@ -119,7 +119,7 @@ function GlossaryCard({ entry }: { entry: GlossaryEntry }): ReactNode {
           {count > 0 ? t('guide.glossary.onMore', { charts, count }) : t('guide.glossary.on', { charts })}
         </Text>
         <Text size="micro" tone="quiet">
-          {t('guide.glossary.sources', { list: sources.join(language === 'ja' ? '、' : '; ') })}
+          {t('guide.glossary.sources', { list: sources.join(separator) })}
         </Text>
       </Explanation>
     </Card>

@@ -27,6 +27,10 @@ const UTC_SHEETS: Element[] = [
   'sigmetAreas',
   'forecastRows',
   'waveDirection',
+  'heightAnomaly',
+  'velocityPotential',
+  'temperatureSeries',
+  'spread',
 ]
 const LEADS: Element[] = [
   'vorticityEvery40',
@@ -69,8 +73,8 @@ export const CAPTION_TERMS: Record<string, Term> = {
   dateAndTime: {
     name: both('Day and time in UTC', '日時（UTC）'),
     text: both(
-      'Six digits are the day, hour and minute: 101200UTC, or 101200Z, is 12:00 UTC on the 10th. Japan is 9 hours ahead, so that is 21:00 there. A date with slashes runs from the year or month down to the day.',
-      '6桁の数字は日・時・分で、101200UTCや101200Zは10日12時00分（協定世界時）です。日本時間は9時間進んでいるので、10日21時です。斜線で区切った日付は、年・月・日の順です。',
+      'Six digits are the day, hour and minute: 101200UTC, or 101200Z, is 12:00 UTC on the 10th. Japan is 9 hours ahead, so that is 21:00 there. A date with slashes or full stops runs from the year or month down to the day.',
+      '6桁の数字は日・時・分で、101200UTCや101200Zは10日12時00分（協定世界時）です。日本時間は9時間進んでいるので、10日21時です。斜線や点で区切った日付は、年・月・日の順です。',
     ),
     words: ['UTC', 'Z', '協定世界時', '世界標準時', 'Zulu'],
     swatch: printed('101200\nUTC'),
@@ -91,12 +95,13 @@ export const CAPTION_TERMS: Record<string, Term> = {
   validTime: {
     name: both('VALID and FCST FOR', 'VALID・FCST FOR（予想対象時刻）'),
     text: both(
-      "The time that the map is a forecast for. It is later than the run's time, which stands beside the chart's code.",
-      'その図が予想している時刻です。図の略号のそばにある初期時刻とは別で、それより後の時刻です。',
+      'The time that the map is a forecast for. It is later than the time of the run or of issue, which the sheet also prints.',
+      'その図が予想している時刻です。同じ図に書かれた初期時刻や発表時刻とは別で、それより後の時刻です。',
     ),
     words: ['VALID', 'VALID TIME', 'FCST FOR', '予想対象時刻', '予想時刻'],
     swatch: printed('VALID\n110000UTC'),
     on: FORECASTS,
+    isOnForecastsOnly: true,
     from: ['sheet'],
   },
   leadTime: {
