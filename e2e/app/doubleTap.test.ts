@@ -43,9 +43,12 @@ test('quick taps on Next all count', async () => {
   const page = await suite.open('/', { pins: ['asas', 'spas', 'fsas24'] })
   await page.getByTestId('pin-tile-asas').click()
   const tap = await tapper(page, 'finger')
-  for (const code of ['SPAS', 'FSAS24']) {
+  for (const id of ['spas', 'fsas24']) {
     await tap(await centreOf(page.getByTestId('pin-next')))
-    await page.getByRole('radio', { checked: true }).getByText(code).waitFor()
+    await page
+      .getByRole('radio', { checked: true })
+      .and(page.getByTestId(`pin-step-${id}`))
+      .waitFor()
   }
 })
 
