@@ -22,8 +22,6 @@ import { hoursApart } from '@/lib/viewer/wording'
 import { DividedCharts } from './DividedCharts'
 import { Panes, SideBySide } from './Panes'
 
-const NO_PICTURE = { width: 0, height: 0 }
-
 export function Compare({ chart, time }: { chart: ChartDef; time: string | undefined }): ReactNode {
   const { t, language } = useWords()
   const [wantsDivider, setWantsDivider] = useState(false)
@@ -31,7 +29,7 @@ export function Compare({ chart, time }: { chart: ChartDef; time: string | undef
   // Held here, since the divided view goes while another earlier chart loads.
   const divider = useSharedValue(0.5)
   const { latest, earlier, choices, latestTime, earlierTime } = useComparison(chart, time)
-  const zoom = useHandedZoom(latest.image ?? earlier.image ?? NO_PICTURE)
+  const zoom = useHandedZoom(latest.image ?? earlier.image)
   const both = latest.image && earlier.image && { latest: latest.image, earlier: earlier.image }
   useSpendTrial('compare', both !== undefined)
 

@@ -38,6 +38,7 @@ export function InkCanvas({ editor, scene }: { editor: Editor; scene: Scene }): 
     <StylusInput hand={hand}>
       <ZoomSurface
         twoFingers
+        isHeldStill={hand.isStylusDown}
         zoom={zoom}
         picture={scene.base}
         gestureFor={hand.gestureOn}

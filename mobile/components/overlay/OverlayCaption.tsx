@@ -1,9 +1,9 @@
-// Both charts' names and times, and every reason to doubt the pair.
-import { chartLabel, hasFrame, isAssumedPair } from '@chart-viewer/core'
+// Both charts' names and times, which a small screen must show, and then every reason to doubt the pair.
+import { briefLabel, hasFrame, isAssumedPair } from '@chart-viewer/core'
 import type { ReactNode } from 'react'
 
 import { Button } from '@/components/ui/Button'
-import { ChartCaption } from '@/components/viewer/ChartCaption'
+import { ChartCaption, ChartTrouble } from '@/components/viewer/ChartCaption'
 import { Remark } from '@/components/viewer/Remark'
 import { useWords, type Words } from '@/lib/i18n/language'
 import { layerWords, type OverlayState, type Pair } from '@/lib/overlay/overlay'
@@ -21,7 +21,7 @@ function whyNotDrawn(pair: Pair, { base, layer, placed }: OverlayState, words: W
   if (!layer.image)
     return layer.failure && t('overlay.layerFailed', { name, reason: t(`charts.failure.${layer.failure}`) })
   if (!base.image || placed) return null
-  return t('overlay.noFrame', { name, code: (hasFrame(base.image) ? pair.layer : pair.base).code })
+  return t('overlay.noFrame', { name, code: briefLabel(hasFrame(base.image) ? pair.layer : pair.base, words.language) })
 }
 
 export function OverlayCaption({ pair, state, swapped, onMatch }: Props): ReactNode {
@@ -29,7 +29,7 @@ export function OverlayCaption({ pair, state, swapped, onMatch }: Props): ReactN
   const { t, language } = words
   const { base, layer, placed, mismatch } = state
   const named = (name: string, isOnTop: boolean): string => (isOnTop && placed ? t('overlay.onTop', { name }) : name)
-  const baseName = named(pair.base.code || chartLabel(pair.base, language), swapped)
+  const baseName = named(briefLabel(pair.base, language), swapped)
   const layerName = named(layerWords(pair.layer, words), !swapped)
   const trouble = whyNotDrawn(pair, state, words)
   function retry(): void {
@@ -38,6 +38,20 @@ export function OverlayCaption({ pair, state, swapped, onMatch }: Props): ReactN
   }
   return (
     <>
+      <ChartCaption isBrief chart={pair.base} state={base} name={baseName} testID="overlay-base" />
+      {trouble ? (
+        <Remark testID="layer-failure" text={trouble}>
+          <Button kind="plain" label={t('common.retry')} onPress={retry} testID="layer-retry" />
+        </Remark>
+      ) : (
+        <ChartCaption
+          isBrief
+          chart={pair.layer}
+          state={layer}
+          name={layer.image ? layerName : t('overlay.loading', { name: layerName })}
+          testID="overlay-layer"
+        />
+      )}
       {placed && isAssumedPair(pair.base.id, pair.layer.id) && (
         <Remark testID="alignment-assumed" text={t('overlay.assumed')} />
       )}
@@ -48,19 +62,8 @@ export function OverlayCaption({ pair, state, swapped, onMatch }: Props): ReactN
           )}
         </Remark>
       )}
-      <ChartCaption chart={pair.base} state={base} name={baseName} testID="overlay-base" />
-      {trouble ? (
-        <Remark testID="layer-failure" text={trouble}>
-          <Button kind="plain" label={t('common.retry')} onPress={retry} testID="layer-retry" />
-        </Remark>
-      ) : (
-        <ChartCaption
-          chart={pair.layer}
-          state={layer}
-          name={layer.image ? layerName : t('overlay.loading', { name: layerName })}
-          testID="overlay-layer"
-        />
-      )}
+      <ChartTrouble chart={pair.base} state={base} />
+      <ChartTrouble chart={pair.layer} state={layer} />
     </>
   )
 }

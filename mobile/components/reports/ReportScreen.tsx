@@ -1,5 +1,5 @@
 // Report Detail. It shows the report's own files, so it works whole offline and on any plan.
-import { formatTimeWithYear } from '@chart-viewer/core'
+import { characterCount, formatTimeWithYear } from '@chart-viewer/core'
 import { router, useLocalSearchParams } from 'expo-router'
 import { useEffect, useState, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
@@ -32,6 +32,9 @@ import { useZoom } from '@/lib/viewer/useZoom'
 import { RenameDialog } from './RenameDialog'
 import { ReportPills } from './ReportPills'
 import { SceneCaption, SceneCredit } from '@/components/ink/SceneCaption'
+
+/** A longer one is set smaller, to leave room for the note. */
+const SHORT_TITLE = 20
 
 export function ReportScreen(): ReactNode {
   const { t } = useWords()
@@ -120,7 +123,12 @@ function ReportDetail({ report }: { report: Report }): ReactNode {
       title={t('reports.report')}
       caption={
         <View style={styles.caption}>
-          <Text role="heading" face="strong" testID="report-heading">
+          <Text
+            role="heading"
+            size={characterCount(report.title) > SHORT_TITLE ? 'caption' : 'body'}
+            face="strong"
+            testID="report-heading"
+          >
             {report.title}
           </Text>
           <SceneCaption scene={scene} />
@@ -128,20 +136,17 @@ function ReportDetail({ report }: { report: Report }): ReactNode {
       }
       credit={<SceneCredit scene={scene} />}
       controls={
-        <>
-          <ExportStatus exporter={exporter} />
-          <View style={styles.facts}>
-            <ReportPills report={report} />
-            {report.note !== '' && (
-              <Text selectable testID="report-note-text">
-                {report.note}
-              </Text>
-            )}
-            <Text size="micro" tone="quiet">
-              {t('reports.created', { time: formatTimeWithYear(report.createdAt, language) })}
+        <View style={styles.facts}>
+          {report.note !== '' && (
+            <Text selectable testID="report-note-text">
+              {report.note}
             </Text>
-          </View>
-        </>
+          )}
+          <ReportPills report={report} />
+          <Text size="micro" tone="quiet">
+            {t('reports.created', { time: formatTimeWithYear(report.createdAt, language) })}
+          </Text>
+        </View>
       }
       actions={actions}
     >
@@ -158,6 +163,7 @@ function ReportDetail({ report }: { report: Report }): ReactNode {
           {() => <StoredImage path={report.renderUri} />}
         </ZoomSurface>
       )}
+      <ExportStatus exporter={exporter} />
       {isRenaming && <RenameDialog report={report} onClose={() => setIsRenaming(false)} />}
     </ChartLayout>
   )

@@ -26,6 +26,8 @@ interface Props {
   panel?: Panel
   /** How it falls short of its set's time or place. */
   remark?: string
+  /** For a screen short of room, which gives every chart's times first and each `ChartTrouble` after them. */
+  isBrief?: boolean
   testID?: string
 }
 
@@ -46,14 +48,14 @@ const Name = ({ name }: Pick<Props, 'name'>): ReactNode =>
     </Text>
   )
 
-function Times({ chart, shown, state, name, panel, remark }: Props & { shown: ChartImage }): ReactNode {
+function Times({ chart, shown, state, name, panel, remark, isBrief }: Props & { shown: ChartImage }): ReactNode {
   const words = useDatedWords()
   const period = panel?.periodHours && timeOfPanel(chart, shown.issue, panel)
   const valid = period
     ? periodWords(period, words)
     : validWords(chart, shown.issue, words, panel?.leadHours ?? undefined)
   const issued = issueWords(chart, shown.issue, words)
-  const isCached = state.image !== undefined && state.isUnconfirmed
+  const demo = shown.demo && <Mark icon="flask" tone="accent" label={words.t('charts.demo')} />
   return (
     <>
       <View style={styles.line}>
@@ -61,9 +63,9 @@ function Times({ chart, shown, state, name, panel, remark }: Props & { shown: Ch
         <Text testID={valid ? 'chart-valid' : 'chart-time'} size="small" face="strong" style={styles.time}>
           {valid ?? issued}
         </Text>
-        {shown.demo && <Mark icon="flask" tone="accent" label={words.t('charts.demo')} />}
+        {!isBrief && demo}
       </View>
-      <View style={[styles.line, !isCached && styles.second]}>
+      <View style={[styles.line, !isCached(state) && styles.second]}>
         {valid && (
           <Text testID="chart-time" size="micro" tone="quiet" style={styles.time}>
             {issued}
@@ -72,8 +74,29 @@ function Times({ chart, shown, state, name, panel, remark }: Props & { shown: Ch
         {state.age && <Mark icon="time" tone="danger" label={ageWords(state.age, words)} testID="chart-age" />}
         <Status state={state} />
         {remark && <Mark icon="alert-circle" tone="warning" label={remark} testID="chart-remark" />}
+        {isBrief && demo}
       </View>
-      {isCached && <Unconfirmed chart={chart} state={state} shown={shown} />}
+      {!isBrief && <Trouble chart={chart} state={state} />}
+    </>
+  )
+}
+
+const isCached = ({ image, isUnconfirmed }: ChartImageState): boolean => image !== undefined && isUnconfirmed
+
+type TroubleProps = Pick<Props, 'chart' | 'state'>
+
+/** What a brief caption leaves out. */
+export const ChartTrouble = (props: TroubleProps): ReactNode => (
+  <View style={styles.indented}>
+    <Trouble {...props} />
+  </View>
+)
+
+function Trouble({ chart, state }: TroubleProps): ReactNode {
+  const words = useWords()
+  return (
+    <>
+      {state.image && isCached(state) && <Unconfirmed chart={chart} state={state} shown={state.image} />}
       {state.notice && (
         <View style={styles.trouble}>
           <Text testID="chart-notice" size="caption" tone="warning" style={styles.reason}>
@@ -149,6 +172,7 @@ function OfficialPage({ chart }: Pick<Props, 'chart'>): ReactNode {
 
 const styles = StyleSheet.create({
   caption: { paddingLeft: space.md, paddingVertical: 2 },
+  indented: { paddingLeft: space.md },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm, rowGap: 2 },
   second: { minHeight: typeScale.micro.lineHeight },
   time: { flexShrink: 1 },

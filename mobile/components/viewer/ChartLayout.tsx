@@ -78,10 +78,11 @@ export function ChartLayout({
               {caption && (
                 <ScrollView tabIndex={0}>
                   {caption}
-                  {controls}
+                  {!isBusy && controls}
                   {credit}
                 </ScrollView>
               )}
+              {isBusy && controls}
               {bar}
             </View>
           ) : (

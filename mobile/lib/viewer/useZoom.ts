@@ -30,4 +30,7 @@ function useHandedView(): PageView | null {
 }
 
 /** A zoom that starts where the screen before left this picture. */
-export const useHandedZoom = (picture: Size): Zoom => useZoom(viewOn(picture, useHandedView()))
+export function useHandedZoom(picture: Size | undefined): Zoom {
+  const handedView = useHandedView()
+  return useZoom(picture && viewOn(picture, handedView))
+}
