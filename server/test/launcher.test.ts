@@ -83,7 +83,7 @@ describe('--check-sources', () => {
     const { code, said } = await check('fbos39', 'aupa20')
     expect([code, said]).toEqual([1, expect.stringMatching(/^aupa20 +FRAME/m)])
     const page = readFileSync(/picture: (.*)/.exec(said)![1]!, 'utf8')
-    expect(page).toMatch(/aupa20.*overlay frame.*<img.*\n.*fbos39.*Base 10 Mar 2026 03:00 UTC(.*?Valid){3}.*<img/)
+    expect(page).toMatch(/aupa20.*map frame.*<img.*\n.*fbos39.*Base 10 Mar 2026 03:00 UTC(.*?Valid){3}.*<img/)
   })
 
   test('fails on a moved address, a missing large version and a stalled feed', async () => {
