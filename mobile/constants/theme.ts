@@ -11,6 +11,7 @@ export const colors = {
   clear: 'rgba(18,9,5,0)',
   paper: '#ffffff',
   land: 'rgba(222,140,20,0.3)',
+  landSmall: 'rgba(240,146,10,0.48)',
   diagramSea: '#101820',
   diagramLand: '#b0a28f',
 

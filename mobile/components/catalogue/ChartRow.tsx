@@ -71,7 +71,7 @@ function RowFace({
         {picture ? (
           <View testID="row-thumbnail" style={styles.thumbnail}>
             <StoredImage path={picture.localUri} contentFit="cover" />
-            <LandTint picture={picture} contentFit="cover" isCoarse />
+            <LandTint picture={picture} contentFit="cover" shownAs="row" />
           </View>
         ) : (
           <ChartDiagram chart={chart} size={PICTURE} isSeries={isSeries} />

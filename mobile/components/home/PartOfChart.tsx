@@ -40,7 +40,7 @@ export function PartOfChart({ picture, frameAspect }: { picture: TilePicture; fr
         </View>
       )}
       {crop && <StoredImage path={crop} contentFit="contain" onDisplay={() => setDrawnCrop(crop)} />}
-      <LandTint picture={measuredOn} box={box} />
+      <LandTint picture={measuredOn} box={box} shownAs="tile" />
       {mark && <View testID="place-mark" style={[styles.mark, { left: percent(mark.x), top: percent(mark.y) }]} />}
     </View>
   )
