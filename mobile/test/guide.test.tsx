@@ -53,11 +53,13 @@ test.each([
   expect(timetable()).toHaveTextContent(expected)
 })
 
-test('a key with no real sheet behind it says so, and one read from a sister sheet names it', async () => {
+test('a key with no real sheet behind it says so', async () => {
   await start({}, '/guide/awjp')
   expect(screen.getByTestId('guide-no-sheet')).toHaveTextContent(/No real sheet/)
-  act(() => router.setParams({ id: 'feas512' }))
-  await settle()
+})
+
+test('a key that was read from a sister sheet names it', async () => {
+  await start({}, '/guide/feas512')
   expect(screen.queryByTestId('guide-no-sheet')).toBeNull()
   expect(screen.getByTestId('guide-sister-sheet')).toHaveTextContent(/FEAS502/)
 })

@@ -70,7 +70,10 @@ export function ChartLayout({
             <View style={{ height: height / 2 }}>{guide}</View>
           ) : guidePlace === 'side' ? (
             <View style={[styles.side, styles.panel]}>
-              <Band>{caption}</Band>
+              <Band>
+                {caption}
+                {credit}
+              </Band>
               {guide}
             </View>
           ) : isBeside ? (
