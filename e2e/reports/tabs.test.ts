@@ -1,4 +1,7 @@
 // One drawing, one report and one sync, in two tabs of a browser.
+import { fileURLToPath } from 'node:url'
+
+import { build } from 'esbuild'
 import { expect, test } from 'vitest'
 
 import { browserSuite } from '../support/suite'
@@ -80,4 +83,19 @@ test('two tabs upload each file once', async () => {
   await saveAs(a, 'Front')
   await b.getByText('Synced').waitFor()
   expect(uploads).toEqual(['strokes', 'render', 'thumb', 'base'])
+})
+
+test('a tab that takes a lock sees all that the last holder stored', async () => {
+  const entryPoints = [fileURLToPath(new URL('../../mobile/lib/platform/locks.web.ts', import.meta.url))]
+  const { outputFiles } = await build({ entryPoints, bundle: true, write: false, globalName: 'app' })
+  const a = await open('/privacy')
+  const tabs = [a, await secondTab(a)]
+  for (const tab of tabs) await tab.addScriptTag({ content: outputFiles[0].text })
+  async function count(times) {
+    const addOne = async () => (localStorage.count = Number(localStorage.count ?? 0) + 1)
+    let last
+    for (let time = 0; time < times; time++) last = await window.app.locks.withLock('count', addOne)
+    return last
+  }
+  expect(Math.max(...(await Promise.all(tabs.map((tab) => tab.evaluate(count, 300)))))).toBe(600)
 })
