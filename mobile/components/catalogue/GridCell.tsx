@@ -43,7 +43,12 @@ export function GridCell({ cell, basis, onHold }: Props): ReactNode {
   return (
     <Pressable
       role="button"
-      aria-label={[`${unbroken(title)} ${note ?? ''}`, position, chart.shortNames[language], ...marks]
+      aria-label={[
+        [unbroken(title), note, ownTime].filter(Boolean).join(' '),
+        position,
+        chart.shortNames[language],
+        ...marks,
+      ]
         .filter(Boolean)
         .join(', ')}
       accessibilityActions={[{ name: 'longpress', label: t('catalogue.cellActions') }]}
@@ -53,7 +58,7 @@ export function GridCell({ cell, basis, onHold }: Props): ReactNode {
       onLongPress={() => onHold(cell)}
       style={({ pressed }) => [
         styles.cell,
-        { flexBasis: basis, maxWidth: isCode ? '100%' : 2.2 * basis },
+        { flexBasis: basis, maxWidth: position ? '100%' : 2.2 * basis },
         isPinned && styles.pinned,
         pressed && styles.pressed,
       ]}

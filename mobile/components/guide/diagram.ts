@@ -76,7 +76,7 @@ export function levelCaption({ place, levels, step, topics }: ChartDef): string 
 export function leadCaption({ leadHours }: ChartDef): string {
   const [first, last] = [leadHours[0], leadHours.at(-1)]
   if (first === undefined) return ''
-  return first === last ? `+${first}h` : `+${first}${leadHours.length > 2 ? '–' : '·'}${last}h`
+  return first === last ? `+${first}h` : `+${first}${leadHours.length > 2 ? '–' : '/'}${last}h`
 }
 
 /** Where each panel lies, in 0 to 1 of the panels' whole extent. Unmeasured ones are set in the squarest grid. */
