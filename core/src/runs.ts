@@ -9,5 +9,5 @@ export function scheduledRun({ schedule, timeBasis, isWholeDay }: ChartDef, now:
   if (timeBasis !== 'base' || isWholeDay) return null
   if (schedule.kind === 'interval') return latestAt(0, schedule.period, now - schedule.delay)
   if (schedule.kind !== 'runs') return null
-  return Math.max(...schedule.runs.map(({ at, delay }) => latestAt(at, schedule.period, now - delay)))
+  return schedule.runs.reduce((last, { at, delay }) => Math.max(last, latestAt(at, schedule.period, now - delay)), 0)
 }

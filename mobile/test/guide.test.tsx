@@ -3,7 +3,7 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native'
 import { router } from 'expo-router'
 import { BackHandler } from 'react-native'
 
-import { diagramOf } from '@/components/guide/diagram'
+import { coverageOf, leadCaption, levelCaption } from '@/components/guide/diagram'
 import { pinnedIds } from '@/lib/pins/store'
 
 import { api, picturesIn, press, settle, start } from './support/app'
@@ -97,7 +97,12 @@ test('an unknown chart has no guide', async () => {
 })
 
 test('every entry has a diagram, and those of the surface and model charts all differ', () => {
-  for (const chart of CATALOGUE) expect(JSON.stringify(diagramOf(chart))).not.toMatch(/NaN|null|Infinity/)
+  const diagramOf = (chart) => [coverageOf(chart, chart.mainPanel) ?? 'icon', levelCaption(chart), leadCaption(chart)]
+  for (const chart of CATALOGUE) {
+    expect(JSON.stringify(diagramOf(chart))).not.toMatch(/NaN|null|Infinity|undefined/)
+    // A chart of one place shows that place's own map, or marks it on Japan.
+    if (chart.place) expect(chart.mainPanel.frame ?? coverageOf(chart, chart.mainPanel).marks).toBeTruthy()
+  }
   const models = CATALOGUE.filter(({ family }) => ['surface', 'upper', 'numerical'].includes(family))
   expect(new Set(models.map((chart) => JSON.stringify(diagramOf(chart)))).size).toBe(models.length)
 })

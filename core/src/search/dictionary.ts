@@ -136,7 +136,8 @@ export function* buildDictionary(charts: readonly ChartDef[], glossary: readonly
   const allCodes = [...new Set([...codes.values()].flat())]
   function inCodes(key: string): Meaning | null {
     // Letters inside a code mean nothing (`as` in FEAS), but its digits do (`5782`).
-    const holds = (code: string): boolean => (/^\d+$/.test(key) ? code.includes(key) : code.startsWith(key))
+    const isNumber = /^\d+$/.test(key)
+    const holds = (code: string): boolean => (isNumber ? code.includes(key) : code.startsWith(key))
     if (!allCodes.some(holds)) return null
     return {
       label: BY_CODE,
@@ -211,7 +212,9 @@ export function* buildDictionary(charts: readonly ChartDef[], glossary: readonly
     const code = inCodes(key)
     // A first letter or two are more often a code's than a word's.
     const longer = code && key.length < 3 ? [] : [...words.atPrefix(key)]
-    const nearest = longer.sort(([a], [b]) => a.length - b.length).slice(0, MOST_COMPLETIONS)
+    // A letter or two begin too many of the glossary's words.
+    const likely = key.length < 4 ? longer.filter(([, [first]]) => !first?.mark) : longer
+    const nearest = likely.sort(([a], [b]) => a.length - b.length).slice(0, MOST_COMPLETIONS)
     return possibleOf([...nearest.flatMap(([, meant]) => meant), ...(code ? [code] : [])])
   }
 

@@ -12,6 +12,9 @@ const PREFECTURE_OF = new Map(PLACES.map(({ shortNames, prefecture }) => [shortN
 const everyday = weighByTargets('spas fsas*-japan radar rain-next-6h commentary-short fefe19')
 const onMountains = weighByTargets(MOUNTAIN)
 const atSea = weighByTargets(SEA)
+const inTown: Meaning['weigh'] = (chart) => 0.75 * everyday(chart)
+const inPort: Meaning['weigh'] = (chart) => 0.75 * Math.max(everyday(chart), atSea(chart))
+const nationwide: Meaning['weigh'] = ({ place }) => (place ? 0 : 0.3)
 
 const isUpland = ({ kind }: NamedPlace): boolean => kind === 'mountain' || kind === 'resort'
 const within = (place: Bilingual, wider: Bilingual): Bilingual =>
@@ -43,14 +46,14 @@ function aviationMeanings(place: NamedPlace, names: Bilingual): Meaning[] {
 export function meaningsOf(place: NamedPlace, isAirportOnly: boolean): Meaning[] {
   const names = isUpland(place) ? place.names : place.shortNames
   const covers = both(`Covers ${names.en}`, `${names.ja}を含む範囲`)
-  const general = (chart: ChartDef): number => {
-    if (isUpland(place)) return chart.names.ja.includes(`（${names.ja}）`) ? 1.1 : onMountains(chart)
-    return 0.75 * Math.max(everyday(chart), place.kind === 'port' ? atSea(chart) : 0)
-  }
+  // A volcano has an ashfall forecast that is named after it.
+  const ownName = `（${names.ja}）`
+  const upland = (chart: ChartDef): number => (chart.names.ja.endsWith(ownName) ? 1.1 : onMountains(chart))
+  const general = isUpland(place) ? upland : place.kind === 'port' ? inPort : inTown
   return [
     ...aviationMeanings(place, names).map((meaning) => ({ ...meaning, place, isForPilots: !isAirportOnly })),
     ...(isAirportOnly ? [] : [{ label: covers, weigh: general }]),
-    { label: covers, isBackdrop: true, weigh: (chart) => (chart.place ? 0 : 0.3) },
+    { label: covers, isBackdrop: true, weigh: nationwide },
   ]
 }
 

@@ -1,5 +1,7 @@
 // Scores the charts against a question's terms, and keeps those that answer it.
+import { distinct } from '../basics'
 import type { ChartDef } from '../catalogue/chart'
+import type { Element } from '../catalogue/elements'
 import type { Steps } from './dictionary'
 import { weighByTargets, type Meaning } from './meaning'
 import { pairsElementWithLevel } from './panels'
@@ -29,6 +31,12 @@ const EXACT_NAME = 10
 /** Breaks ties: the charts that most readers want, and the sheet that sums up its series. */
 const favour = weighByTargets('spas asas fsas* aupq* axfe578 fxfe* fxjp854 fbjp fb??39')
 const priorOf = (chart: ChartDef): number => 0.03 * favour(chart) + (chart.member ? 0 : 0.02)
+
+/** The charts that a meaning finds, by their index, and how well each answers. */
+interface Hits {
+  indexes: number[]
+  weights: number[]
+}
 
 /** A term's weight for each chart, and the meaning that gave it. */
 interface Weighed {
@@ -60,25 +68,37 @@ function spreadSeries(sorted: Scored[]): Scored[] {
 
 export function* buildRanking(charts: readonly ChartDef[]): Steps<Ranking> {
   const priors: number[] = []
+  const byElement = new Map<Element, number[]>()
   const byName = new Map<string, Set<number>>()
   for (const [index, chart] of charts.entries()) {
     priors.push(priorOf(chart))
+    for (const element of distinct(chart.panels.flatMap(({ elements }) => elements))) {
+      if (!byElement.has(element)) byElement.set(element, [])
+      byElement.get(element)?.push(index)
+    }
     for (const key of [chart.names, chart.shortNames].flatMap(Object.values).map(keyOf)) {
       byName.set(key, (byName.get(key) ?? new Set<number>()).add(index))
     }
     yield
   }
 
-  const hitsByMeaning = new WeakMap<Meaning, [index: number, weight: number][]>()
-  function hitsOf(meaning: Meaning): [number, number][] {
-    const known = hitsByMeaning.get(meaning)
-    if (known) return known
-    const hits: [number, number][] = []
+  // Kept by the function, which many meanings share.
+  const known = new WeakMap<Meaning['weigh'], Hits>()
+  function hitsOf({ weigh: weightOf, mark }: Meaning): Hits {
+    const hits = known.get(weightOf) ?? { indexes: [], weights: [] }
+    if (known.has(weightOf)) return hits
+    known.set(weightOf, hits)
+    if (mark) {
+      hits.indexes = distinct(mark.on.map((element) => byElement.get(element) ?? []).flat())
+      hits.weights = hits.indexes.map(() => 1)
+      return hits
+    }
     charts.forEach((chart, index) => {
-      const weight = meaning.weigh(chart)
-      if (weight > 0) hits.push([index, weight * IMPORTANCE[meaning.role ?? 'subject']])
+      const weight = weightOf(chart)
+      if (weight <= 0) return
+      hits.indexes.push(index)
+      hits.weights.push(weight)
     })
-    hitsByMeaning.set(meaning, hits)
     return hits
   }
 
@@ -86,17 +106,20 @@ export function* buildRanking(charts: readonly ChartDef[]): Steps<Ranking> {
     const meanings = (term.meanings ?? []).filter(({ isBackdrop }) => !(isBackdrop && isAlone))
     const weights = new Float32Array(charts.length)
     const because: Weighed['because'] = new Array(charts.length)
-    const repeated = new Set<number>()
+    const isRepeated = new Uint8Array(charts.length)
     for (const meaning of meanings) {
-      hitsOf(meaning).forEach(([index, weight]) => {
+      const hits = hitsOf(meaning)
+      const importance = IMPORTANCE[meaning.role ?? 'subject']
+      hits.indexes.forEach((index, at) => {
+        const weight = (hits.weights[at] ?? 0) * importance
         const earlier = because[index]
-        if (earlier && !meaning.isBackdrop && earlier.place === meaning.place) repeated.add(index)
+        if (earlier && !meaning.isBackdrop && earlier.place === meaning.place) isRepeated[index] = 1
         if (weight <= (weights[index] ?? 0)) return
         weights[index] = weight
         because[index] = meaning
       })
     }
-    for (const index of repeated) weights[index] = (weights[index] ?? 0) * (1 + SECOND_MEANING)
+    isRepeated.forEach((repeated, index) => repeated && (weights[index] = (weights[index] ?? 0) * (1 + SECOND_MEANING)))
     return { term, weights, because, isHint: meanings.length > 0 && meanings.every(({ role }) => role === 'hint') }
   }
 

@@ -38,8 +38,9 @@ function spansOf({ date, hour, isUtc }: When, isEvening: boolean, now: number): 
 }
 
 function timesOf(chart: ChartDef, run: number, { best }: Span, now: number): Omit<Validity, 'isExact'>[] {
-  const { panels, schedule, supportsPast } = chart
-  const times = panels.flatMap(({ leadHours: lead }) => (lead === null ? [] : { at: run + lead * HOUR, lead }))
+  const { panels, leadHours, schedule, supportsPast } = chart
+  const leads = panels.some((panel) => panel.leadHours === 0) ? [0, ...leadHours] : leadHours
+  const times = leads.map((lead) => ({ at: run + lead * HOUR, lead }))
   if (!supportsPast || schedule.kind !== 'runs' || best >= run) return times
   const earlier = schedule.runs
     .map(({ at }) => latestAt(at, schedule.period, best + schedule.period / 2))
