@@ -34,6 +34,12 @@ test('a forecast expires after its last valid time, and says how long ago', () =
   expect(ageAfter('fxfe502', 20 * HOUR)).toBeNull()
 })
 
+test('a forecast that is dated by its publication expires at the valid time that came with it', () => {
+  const times = timeFields({ basis: 'published', valid: ['2026-01-21T06:00:00.000Z'] })
+  const issue = { issueTimeUtc: RUN, publishedAt: RUN, revision: 'a', ...times }
+  expect(ageOf(findChart('fbjp'), issue, toMillis(RUN) + 5 * DAY)).toEqual({ kind: 'expired', count: 4, unit: 'day' })
+})
+
 test('an analysis is old once the timetable has put out two more, and never expires', () => {
   expect(ageAfter('aupq35', 27 * HOUR)).toBeNull()
   expect(ageAfter('aupq35', 29 * HOUR)).toEqual({ kind: 'old', count: 29, unit: 'hour' })

@@ -1,13 +1,13 @@
 // A pin is saved without being asked, within the user's choice and the limits.
 import { CHARTS, HOUR, MINUTE, toIso } from '@chart-viewer/core'
 import NetInfo from '@react-native-community/netinfo'
-import { act, screen } from '@testing-library/react-native'
+import { act, renderHook, screen } from '@testing-library/react-native'
 import { BackgroundTaskResult, registerTaskAsync, unregisterTaskAsync } from 'expo-background-task'
 import { defineTask } from 'expo-task-manager'
 import { AppState } from 'react-native'
 
 import { findSheet, imagesOf } from '@/lib/charts/cacheIndex'
-import { chartStateOf } from '@/lib/offline/useChartState'
+import { useChartState } from '@/lib/offline/useChartState'
 import '@/lib/shell/backgroundLaunch'
 
 import { api, launch, layOutPanes, picturesIn, press, quit, seed, settle, start } from './support/app'
@@ -80,7 +80,9 @@ describe('saving', () => {
     await airplaneMode()
     const run = api.issuesOf('fxfe502')[0].issueTimeUtc
     expect(api.issuesOf('asas').findIndex(({ issueTimeUtc }) => issueTimeUtc === run)).toBeGreaterThan(1)
-    expect(chartStateOf('asas', run)).toMatchObject({ issue: { issueTimeUtc: run }, isSaved: true, hasNewer: false })
+    await quit()
+    const onTile = renderHook(() => useChartState('asas', run))
+    expect(onTile.result.current).toMatchObject({ issue: { issueTimeUtc: run }, isSaved: true, hasNewer: false })
   })
 
   test('a picture that comes under a later revision than was listed is current, and is fetched once', async () => {

@@ -16,7 +16,7 @@ import { removeImages } from '@/lib/charts/imageCache'
 import { useOpenedChart } from '@/lib/charts/useChartImage'
 import { savingChoice } from '@/lib/charts/allowance'
 import { keepPinsSaved, refreshPins } from '@/lib/offline/saving'
-import { chartStateOf } from '@/lib/offline/useChartState'
+import { useChartState } from '@/lib/offline/useChartState'
 import { files } from '@/lib/platform/files'
 import { prepareToDraw } from '@/lib/shell/startServices'
 
@@ -296,7 +296,9 @@ test('through refreshes, outages, new runs and evictions, whatever a tile names 
   async function tapOffline(id, isKnown) {
     api.setFault('unreachable')
     if (isKnown) await setLinkType('none')
-    const { issue, isSaved } = chartStateOf(id)
+    const onTile = renderHook(() => useChartState(id))
+    const { issue, isSaved } = onTile.result.current
+    onTile.unmount()
     const viewer = renderHook(() => useOpenedChart(findChart(id)), { wrapper })
     for (const wait of [0, 3000]) {
       await pass(wait)

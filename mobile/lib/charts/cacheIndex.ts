@@ -1,8 +1,10 @@
 // The index of cached pictures. Each entry carries its own issue, so that a label can only come from its pixels.
 import { IMAGE_SIZES, isoTime, issueSchema, newestFirst, type ImageSize, type Issue } from '@chart-viewer/core'
+import { useSyncExternalStore } from 'react'
 import * as z from 'zod/mini'
 import { useStore } from 'zustand'
 
+import { inSlices } from '@/lib/platform/watching'
 import { storedCollection, type Records } from '@/lib/storage/storedCollection'
 
 import { serverState, useIsDemo } from './serverState'
@@ -50,7 +52,14 @@ export const imagesOf = (chartId: string): ChartImage[] =>
 
 export function useImagesOf(chartId: string): ChartImage[] {
   const isDemo = useIsDemo()
-  return useStore(cacheIndex, (index) => inMode(index[chartId], isDemo))
+  return useSyncExternalStore(
+    (redraw) =>
+      inSlices(
+        (listener) => cacheIndex.subscribe((now, before) => now[chartId] !== before[chartId] && listener()),
+        redraw,
+      ),
+    () => inMode(cacheIndex.getState()[chartId], isDemo),
+  )
 }
 
 /** Names a picture, whether or not it is on the device. */
@@ -75,6 +84,6 @@ export const findSheet = (images: ChartImage[], time?: string): ChartImage | und
   images.find(({ size, issue }) => size === 'full' && (!time || issue.issueTimeUtc === time))
 
 export const cacheBytes = (index: Records<ChartImage[]> = cacheIndex.getState()): number =>
-  allImages(index).reduce((sum, { bytes }) => sum + bytes, 0)
+  Object.values(index).reduce((all, images) => images.reduce((sum, { bytes }) => sum + bytes, all), 0)
 
 export const useCacheBytes = (): number => useStore(cacheIndex, cacheBytes)

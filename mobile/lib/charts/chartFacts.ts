@@ -1,10 +1,9 @@
 // Gathers a chart's facts from the queries, the download queue, the cache and the clock, and applies the rule to them.
 import { findChart, type ChartDef } from '@chart-viewer/core'
 import { replaceEqualDeep } from '@tanstack/react-query'
-import { shallow } from 'zustand/shallow'
 
 import { clock } from '@/lib/platform/clock'
-import { onAnyChange, stoppingAll } from '@/lib/platform/watching'
+import { inSlices, onAnyChange, stoppingAll } from '@/lib/platform/watching'
 
 import { cacheIndex, imagesOf } from './cacheIndex'
 import { obstacles } from './downloads'
@@ -25,7 +24,7 @@ const factsOf = (chartId: string): ChartFacts => ({
   now: clock.getState() + serverState.getState().clockOffset,
 })
 
-export function onFactsChange(chartIds: readonly string[], listener: () => void): () => void {
+export function watchFacts(chartIds: readonly string[], listener: () => void): () => void {
   const compare = (now: Record<string, unknown>, before: Record<string, unknown>): void => {
     if (chartIds.some((id) => now[id] !== before[id])) listener()
   }
@@ -37,8 +36,15 @@ export function onFactsChange(chartIds: readonly string[], listener: () => void)
   )
 }
 
-const isSameFacts = (a: ChartFacts, b: ChartFacts): boolean =>
-  a.known === b.known && a.images === b.images && a.obstacles === b.obstacles && a.now === b.now
+/** The same for Home and the catalogue, which hear of a change a moment later. */
+export const onFactsChange = (chartIds: readonly string[], redraw: () => void): (() => void) =>
+  inSlices((listener) => watchFacts(chartIds, listener), redraw)
+
+// Zustand's `shallow` builds two maps for each comparison, which is slow without a JIT.
+function hasSameFields<T extends object>(a: T, b: T): boolean {
+  for (const name in a) if (a[name] !== b[name]) return false
+  return true
+}
 
 const lastStates = new Map<string, { facts: ChartFacts; state: PictureState }>()
 
@@ -47,10 +53,10 @@ export function pictureStateOf(chart: ChartDef, choice: PictureChoice = {}): Pic
   const { time, size, notBefore } = choice
   const key = `${chart.id} ${time} ${size} ${notBefore && notBefore.issueTimeUtc}`
   const [facts, last] = [factsOf(chart.id), lastStates.get(key)]
-  if (last && isSameFacts(last.facts, facts)) return last.state
+  if (last && hasSameFields(last.facts, facts)) return last.state
   const { age, ...rest } = pictureState(chart, facts, choice)
   const next = { ...rest, age: replaceEqualDeep(last?.state.age, age) }
-  const state = last && shallow(last.state, next) ? last.state : next
+  const state = last && hasSameFields(last.state, next) ? last.state : next
   lastStates.set(key, { facts, state })
   return state
 }

@@ -14,7 +14,8 @@ import { backOff } from './issueQuery'
 /** By picture, while it is coming: the part that has arrived, from 0 to 1. */
 export const downloadProgress = createStore<Record<string, number | undefined>>(() => ({}))
 
-const PROGRESS_STEPS = 50
+/** Each step of the bar redraws it. */
+const PROGRESS_EVERY = 250
 const RECONNECT_WAIT = 500
 
 /** Saving is counted, whether `asked` for with a tap or `unasked`. A picture that the user has `opened` is not. */
@@ -38,6 +39,7 @@ export class DownloadJob {
   private running?: AbortController
   private retry?: ReturnType<typeof setTimeout>
   private failures = 0
+  private shownAt = 0
   /** The most bytes that it has had, and when it got that far. */
   private furthest?: { received: number; at: number }
   /** Unknown before the first byte. */
@@ -110,6 +112,7 @@ export class DownloadJob {
   }
 
   private showProgress(part: number | undefined): void {
+    this.shownAt = Date.now()
     const key = pictureKey(this.picture)
     const { [key]: shown, ...others } = downloadProgress.getState()
     if (shown !== part) downloadProgress.setState(part === undefined ? others : { ...others, [key]: part }, true)
@@ -120,7 +123,7 @@ export class DownloadJob {
     if (received > (this.furthest?.received ?? 0)) this.furthest = { received, at: Date.now() }
     this.uncounted[this.purpose] += added
     this.bytesToCome = (total ?? received) - received
-    this.showProgress(Math.floor((PROGRESS_STEPS * received) / (total ?? Infinity)) / PROGRESS_STEPS)
+    if (Date.now() - this.shownAt >= PROGRESS_EVERY) this.showProgress(received / (total ?? Infinity))
     // Bytes disprove a broken link, but not a bad file.
     const isDisproved = this.failure !== undefined && isUnanswered(this.failure)
     if (isDisproved) this.failure = undefined

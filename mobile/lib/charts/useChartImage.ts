@@ -4,7 +4,7 @@ import { useEffect, useState, useSyncExternalStore } from 'react'
 import { useStore } from 'zustand'
 
 import { isOfIssue, pictureKey, type ChartImage } from './cacheIndex'
-import { onFactsChange, pictureStateOf } from './chartFacts'
+import { pictureStateOf, watchFacts } from './chartFacts'
 import { downloadProgress } from './downloadJob'
 import { requestDownloads, resetRetries } from './downloads'
 import { keepWhileShown } from './imageCache'
@@ -34,7 +34,7 @@ export const useDownloadProgress = (download: string | undefined): number | unde
 
 const usePictureState = (chart: ChartDef, choice: PictureChoice): PictureState =>
   useSyncExternalStore(
-    (listener) => onFactsChange([chart.id], listener),
+    (listener) => watchFacts([chart.id], listener),
     () => pictureStateOf(chart, choice),
   )
 

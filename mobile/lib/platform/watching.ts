@@ -33,3 +33,25 @@ export function oncePerMicrotask(work: () => void): () => void {
     })
   }
 }
+
+const REDRAWS_A_TASK = 16
+const redrawsDue = new Set<() => void>()
+
+function redrawSome(): void {
+  const some = [...redrawsDue].slice(0, REDRAWS_A_TASK)
+  for (const redraw of some) redrawsDue.delete(redraw)
+  if (redrawsDue.size > 0) setTimeout(redrawSome)
+  for (const redraw of some) redraw()
+}
+
+/**
+ * Subscribes a view that is drawn many times over, such as a tile. The changes of one task reach it as one, and only a
+ * few such views are told in each task, so that an answer about forty charts does not hold up a touch.
+ */
+export function inSlices(subscribe: Watchable['subscribe'], redraw: () => void): Stop {
+  const stop = subscribe(() => {
+    if (redrawsDue.size === 0) setTimeout(redrawSome)
+    redrawsDue.add(redraw)
+  })
+  return stoppingAll(stop, () => void redrawsDue.delete(redraw))
+}
