@@ -67,17 +67,18 @@ describe('the viewer', () => {
 
   test('a swipe steps through the pins, but a pinch or a drag of a zoomed chart does not', async () => {
     const { page, centre, fingers } = await show('/chart/asas?from=home', 1, { pins: ['spas', 'asas', 'fsas24'] })
-    const place = () => page.getByTestId('pin-strip').getByRole('radio', { checked: true }).textContent()
+    const shownId = () => new URL(page.url()).pathname.split('/').at(-1)
+    await page.getByTestId('view-whole').click()
     await fingers.down(...around(centre, 30))
     await fingers.moveTo(around({ ...centre, x: centre.x + 120 }, 30))
     await fingers.up()
     await drag(fingers, centre, { x: -150, y: 10 })
-    await expect.poll(place).toBe('FSAS24')
+    await expect.poll(shownId).toBe('fsas24')
     await chartsShown(page)
     await pinch(fingers, centre, 3)
     await drag(fingers, centre, { x: 150, y: 0 })
     await rectOf(page.getByTestId('chart-image'))
-    expect(await place()).toBe('FSAS24')
+    expect(shownId()).toBe('fsas24')
   })
 
   test('a 2016 by 2946 sheet at six times is as sharp as its file', async () => {
