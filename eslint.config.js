@@ -31,6 +31,7 @@ const LIB_FLOORS = [
 ]
 const COMPONENT_FLOORS = [
   ['home', 'reports', 'settings', 'overlay', 'compare', 'split', 'weather'],
+  ['sets'],
   ['catalogue', 'export', 'sync', 'offline'],
   ['ink'],
   ['viewer'],

@@ -1,6 +1,8 @@
 // A part of the Earth, and where it lies on each map.
 import * as z from 'zod/mini'
 
+import { RADIANS, type Coordinates } from './frames'
+
 const between = (low: number, high: number): z.ZodMiniNumber<number> =>
   z.number().check(z.minimum(low), z.maximum(high))
 
@@ -17,7 +19,19 @@ export const setPlaceSchema = z.extend(areaSchema, { locationId: z.optional(z.st
 export type SetPlace = z.output<typeof setPlaceSchema>
 
 /** From Okinawa to Hokkaido. */
-export const JAPAN: SetPlace = { latitude: 35, longitude: 136.5, spanKm: 3400 }
+export const JAPAN: SetPlace = { latitude: 36, longitude: 136.5, spanKm: 3500 }
 
 /** Wide enough for a low and its fronts. */
 export const LOCATION_SPAN_KM = 2400
+
+export const KM_PER_DEGREE = 111.2
+
+/** Takes in both ends of a route in Japan, even on a tile, which is wider than it is high. */
+export function areaAround(from: Coordinates, to: Coordinates): Area {
+  const [latitude, longitude] = [(from.latitude + to.latitude) / 2, (from.longitude + to.longitude) / 2]
+  const degrees = Math.hypot(
+    to.latitude - from.latitude,
+    (to.longitude - from.longitude) * Math.cos(latitude * RADIANS),
+  )
+  return { latitude, longitude, spanKm: Math.max(LOCATION_SPAN_KM / 2, Math.round(2 * degrees * KM_PER_DEGREE)) }
+}

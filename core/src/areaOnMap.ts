@@ -1,9 +1,7 @@
 // Between a part of the Earth and the pixels of one map.
-import type { Area } from './area'
+import { KM_PER_DEGREE, type Area, type SetPlace } from './area'
 import { clamp } from './basics'
 import { project, unproject, type Box, type Coordinates, type MapFrame, type Point } from './frames'
-
-const KM_PER_DEGREE = 111.2
 
 /** A map's scale changes with latitude, so it is measured where it is needed. */
 function pixelsPerKm(frame: MapFrame, { latitude, longitude }: Coordinates): number {
@@ -27,6 +25,15 @@ export const isInside = ({ x, y }: Point, box: Box): boolean =>
 export function spotOf(frame: MapFrame, area: Area): Spot | undefined {
   const middle = project(frame, area)
   return isInside(middle, frame.box) ? { ...middle, span: area.spanKm * pixelsPerKm(frame, area) } : undefined
+}
+
+/** A named place must be on the map. Of a wider area, a regional map that lies within it shows its part. */
+export function isOffMap(frame: MapFrame, place: SetPlace): boolean {
+  const { left, top, right, bottom } = frame.box
+  const { x, y } = project(frame, place)
+  const isWithin =
+    Math.hypot((left + right) / 2 - x, (top + bottom) / 2 - y) < (place.spanKm * pixelsPerKm(frame, place)) / 2
+  return !spotOf(frame, place) && (place.locationId !== undefined || !isWithin)
 }
 
 export function areaOf(frame: MapFrame, spot: Spot): Area {

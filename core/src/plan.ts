@@ -7,6 +7,9 @@ import { toMillis } from './time'
 
 export const FREE_PIN_LIMIT = 4
 export const FREE_REPORT_LIMIT = 5
+/** On any plan. */
+export const SET_LIMIT = 20
+export const SET_NAME_LIMIT = 24
 
 export const PRODUCT_IDS = ['pro_lifetime', 'pro_monthly'] as const
 export type ProductId = (typeof PRODUCT_IDS)[number]

@@ -74,7 +74,7 @@ export function analysisGapHours(pins: PinIssues[]): number {
 }
 
 /** By the timetable. Undefined for a chart that is not made in runs. */
-function newestRun({ schedule }: ChartDef, now: number): number | undefined {
+export function newestRun({ schedule }: ChartDef, now: number): number | undefined {
   if (schedule.kind !== 'runs') return
   return Math.max(...schedule.runs.map(({ at, delay }) => latestAt(at, schedule.period, now - delay)))
 }

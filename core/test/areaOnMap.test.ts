@@ -1,7 +1,7 @@
 import * as fc from 'fast-check'
 import { expect, test } from 'vitest'
 
-import { areaOf, boxAround, CHARTS, findChart, isInside, JAPAN, spotOf } from '../src'
+import { areaOf, boxAround, CHARTS, findChart, isInside, isOffMap, JAPAN, spotOf } from '../src'
 
 const FRAMES = [...new Set(CHARTS.flatMap(({ panels }) => panels.flatMap(({ frame }) => frame ?? [])))]
 const fraction = fc.double({ min: 0, max: 1, noNaN: true })
@@ -63,4 +63,11 @@ test('a tile’s box keeps its shape, holds its spot and stays on the map', () =
     ),
     { seed: 25 },
   )
+})
+
+test('a regional map misses a town that is off it, but not an area that it lies within', () => {
+  const { frame } = findChart('fbsn39').mainPanel
+  expect(isOffMap(frame, { latitude: 34.69, longitude: 135.5, spanKm: 2400, locationId: 'osaka' })).toBe(true)
+  expect(isOffMap(frame, { latitude: 34.69, longitude: 135.5, spanKm: 2400 })).toBe(false)
+  expect(isOffMap(frame, { latitude: 25, longitude: 150, spanKm: 1500 })).toBe(true)
 })

@@ -1,4 +1,5 @@
 // The charts for a flight between two airports.
+import { KM_PER_DEGREE } from '../area'
 import { CHARTS, findChart } from '../catalogue'
 import type { ChartDef } from '../catalogue/chart'
 import { findLocation, LOCATIONS, type Location } from './gazetteer'
@@ -20,7 +21,6 @@ const REGION_CODES = Object.keys(PLACE_TABLE)
 /** The places printed under FXJP106. */
 const FORECAST_SECTION = ['ishigaki', 'naha', 'kagoshima', 'fukuoka', 'osaka', 'tokyo', 'sendai', 'sapporo']
 const NEAR_KM = 100
-const KM_PER_DEGREE = 111.2
 
 /** East and north of the origin. A flat Earth is close enough within a few hundred kilometres. */
 function offsetKm(origin: Location, { latitude, longitude }: Location): [east: number, north: number] {

@@ -2,6 +2,7 @@
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
+import { UndoLine } from '@/components/pins/UndoLine'
 import { Button } from '@/components/ui/Button'
 import type { IconName } from '@/components/ui/Icon'
 import { IconButton } from '@/components/ui/IconButton'
@@ -9,7 +10,6 @@ import { Text } from '@/components/ui/Text'
 import { colors, space } from '@/constants/theme'
 import { useWords } from '@/lib/i18n/language'
 import { awaitingSet, movePins, unpin } from '@/lib/pins/actions'
-import { undo, useLastChange } from '@/lib/pins/changes'
 import { stopEditing, useEditing } from '@/lib/pins/editing'
 import { canMove, MOVES, type Move } from '@/lib/pins/sets'
 import { shownSet, useShownKeys } from '@/lib/pins/store'
@@ -20,23 +20,6 @@ const ICONS: Record<Move, IconName> = {
   earlier: 'arrow-back',
   later: 'arrow-forward',
   last: 'play-skip-forward',
-}
-
-export function UndoButton({ testID }: { testID: string }): ReactNode {
-  const { t } = useWords()
-  const change = useLastChange()
-  return (
-    <Button
-      repeats
-      kind="plain"
-      icon="arrow-undo"
-      label={t('common.undo')}
-      spokenLabel={change && t('pins.undo', { change })}
-      testID={testID}
-      disabled={!change}
-      onPress={undo}
-    />
-  )
 }
 
 export const EditBar = (): ReactNode => useEditing((state) => state.isEditing) && <Tools />
@@ -87,10 +70,11 @@ function Tools(): ReactNode {
         />
       </View>
       <View style={styles.group}>
-        <Text size="caption" tone="quiet" maxFontSizeMultiplier={1.3} testID="edit-selection" style={styles.selection}>
-          {only ? subject(keys, words) + position : t('pins.editHint')}
-        </Text>
-        <UndoButton testID="pins-undo" />
+        <UndoLine testID="pins-undo">
+          <Text size="caption" maxFontSizeMultiplier={1.3} testID="edit-selection">
+            {only ? subject(keys, words) + position : t('pins.editHint')}
+          </Text>
+        </UndoLine>
         <Button kind="primary" label={t('common.done')} testID="pins-done" onPress={stopEditing} />
       </View>
     </View>
@@ -111,5 +95,4 @@ const styles = StyleSheet.create({
   group: { flexGrow: 1, flexShrink: 1, flexBasis: 300, flexDirection: 'row', alignItems: 'center', paddingVertical: 2 },
   deaf: { pointerEvents: 'none' },
   tool: { flex: 1 },
-  selection: { flex: 1 },
 })

@@ -4,7 +4,7 @@ import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { isAllWell, SavedSummary } from '@/components/offline/SavedSummary'
+import { isTrouble, SavedSummary } from '@/components/offline/SavedSummary'
 import { Button } from '@/components/ui/Button'
 import { Card } from '@/components/ui/Card'
 import { IconButton } from '@/components/ui/IconButton'
@@ -54,7 +54,7 @@ export function HomeHeader({ isRefreshing, onRefresh, onArrange }: Props): React
               </Text>
             )}
           </View>
-          {isAllWell(summary) && line}
+          {!isTrouble(summary) && line}
         </View>
         <View style={styles.tools}>
           {summary.total > 0 && (
@@ -94,7 +94,7 @@ export function HomeHeader({ isRefreshing, onRefresh, onArrange }: Props): React
           )}
         </View>
       </View>
-      {!isAllWell(summary) && line}
+      {isTrouble(summary) && line}
     </>
   )
 }
@@ -135,9 +135,9 @@ export function LapseNotice(): ReactNode {
 
 const styles = StyleSheet.create({
   header: { minHeight: TOUCH_TARGET, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
-  titles: { flexGrow: 1, flexBasis: 120, paddingLeft: space.xs },
+  titles: { flexGrow: 1, flexBasis: 120 },
   facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6, pointerEvents: 'none' },
-  word: { paddingHorizontal: 6 },
+  word: { paddingHorizontal: space.xs },
   tools: { flexDirection: 'row', alignItems: 'center', marginLeft: 'auto', marginRight: -space.sm },
   lapse: { gap: space.xs, padding: space.md, borderTopWidth: 2, borderTopColor: colors.accent },
   choices: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, marginTop: space.xs },

@@ -2,7 +2,7 @@
 import { clamp } from '@chart-viewer/core'
 import { BlurView } from 'expo-blur'
 import { LinearGradient } from 'expo-linear-gradient'
-import { router, Stack, useIsFocused } from 'expo-router'
+import { Stack, useIsFocused } from 'expo-router'
 import { useEffect, useRef, useState, type ReactNode } from 'react'
 import { RefreshControl, StyleSheet, useWindowDimensions, View } from 'react-native'
 import Animated, { useAnimatedRef } from 'react-native-reanimated'
@@ -10,13 +10,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useStore } from 'zustand'
 
 import { SetTabs } from '@/components/pins/SetTabs'
-import { Button } from '@/components/ui/Button'
-import { Card } from '@/components/ui/Card'
-import { Icon } from '@/components/ui/Icon'
-import { Notice } from '@/components/ui/Notice'
-import { Row } from '@/components/ui/Row'
+import { SetsDialog } from '@/components/sets/SetsDialog'
 import { Screen } from '@/components/ui/Screen'
-import { Text } from '@/components/ui/Text'
 import { colors, space } from '@/constants/theme'
 import { useWords } from '@/lib/i18n/language'
 import { refreshPins, refreshPinsIfStale } from '@/lib/offline/saving'
@@ -24,17 +19,16 @@ import { stopEditing, useEditing } from '@/lib/pins/editing'
 import { gridLayout, MARGIN, type GridLayout } from '@/lib/pins/gridLayout'
 import { keysIn } from '@/lib/pins/sets'
 import type { Starter } from '@/lib/pins/starterSets'
-import { homeView, showSet, usePinnedIds, useSets, useShownSet } from '@/lib/pins/store'
+import { homeView, showSet, useSets, useShownSet } from '@/lib/pins/store'
 import { lightHaptic } from '@/lib/platform/haptics'
 import { onBackButton } from '@/lib/platform/host'
 import { useIsTablet } from '@/lib/platform/window'
 
 import { EditBar } from './EditBar'
+import { HomeCards } from './HomeCards'
 import { HomeHeader, LapseNotice } from './HomeHeader'
 import { PinGrid } from './PinGrid'
 import { PlaceAndTime } from './PlaceAndTime'
-import { SetsDialog } from './SetsDialog'
-import { StarterList } from './StarterSets'
 
 function useGridLayout(): GridLayout {
   const window = useWindowDimensions()
@@ -53,12 +47,11 @@ export function HomeScreen(): ReactNode {
   const { top } = useSafeAreaInsets()
   const set = useShownSet()
   const keys = keysIn(set)
-  const hasPins = usePinnedIds().length > 0
   const isEmpty = keys.length === 0
   const layout = useGridLayout()
   const isWide = useIsTablet()
   const [isRefreshing, setRefreshing] = useState(false)
-  const [dialog, setDialog] = useState<{ opensOn: Starter | null }>()
+  const [dialog, setDialog] = useState<{ opensOn?: Starter }>()
 
   const scroller = useAnimatedRef<Animated.ScrollView>()
   const scrolled = useRef({ offset: 0, height: 0, headHeight: 0 })
@@ -110,9 +103,9 @@ export function HomeScreen(): ReactNode {
           style={[styles.head, { paddingTop: top + space.xs }]}
           onLayout={({ nativeEvent }) => (scrolled.current.headHeight = nativeEvent.layout.height)}
         >
-          <HomeHeader isRefreshing={isRefreshing} onRefresh={refresh} onArrange={() => setDialog({ opensOn: null })} />
+          <HomeHeader isRefreshing={isRefreshing} onRefresh={refresh} onArrange={() => setDialog({})} />
           <LapseNotice />
-          <View style={isWide ? styles.beside : styles.stacked}>
+          <View style={isWide && styles.beside}>
             <SetTabs chosenId={set.id} onChoose={showSet} />
             <View style={isWide && styles.line}>
               <PlaceAndTime set={set} />
@@ -129,10 +122,7 @@ export function HomeScreen(): ReactNode {
             reveal={reveal}
           />
         )}
-        <Cards
-          emptyMessage={isEmpty ? t(hasPins ? 'pins.sets.empty' : 'pins.empty') : undefined}
-          onStarter={(opensOn) => setDialog({ opensOn })}
-        />
+        <HomeCards isEmpty={isEmpty} onStarter={(opensOn) => setDialog({ opensOn })} />
       </Animated.ScrollView>
       {top > 0 && (
         <View style={styles.veil}>
@@ -145,64 +135,11 @@ export function HomeScreen(): ReactNode {
   )
 }
 
-interface CardsProps {
-  emptyMessage: string | undefined
-  onStarter: (starter: Starter) => void
-}
-
-/** What follows the tiles, or stands in their place. */
-function Cards({ emptyMessage, onStarter }: CardsProps): ReactNode {
-  const { t } = useWords()
-  const browse = (
-    <Button
-      kind={emptyMessage ? 'primary' : 'secondary'}
-      icon="albums-outline"
-      label={t('pins.browse')}
-      testID="browse-charts"
-      onPress={() => router.navigate('/catalogue')}
-    />
-  )
-  return (
-    <View style={[styles.cards, !emptyMessage && styles.afterTiles]}>
-      {emptyMessage ? (
-        <Card flush>
-          <Notice icon="pin-outline" title={emptyMessage} testID="home-empty">
-            {browse}
-          </Notice>
-        </Card>
-      ) : (
-        browse
-      )}
-      <Card flush>
-        <Row
-          icon="partly-sunny"
-          title={t('pins.weather')}
-          subtitle={t('pins.weatherHint')}
-          testID="weather-card"
-          onPress={() => router.push('/weather')}
-        />
-      </Card>
-      {emptyMessage && <StarterList heading={t('pins.starter.heading')} onOpen={onStarter} />}
-      <Card testID="disclaimer-banner" style={styles.banner}>
-        <Icon name="alert-circle" size={18} tone="warning" />
-        <Text size="caption" tone="quiet" style={styles.advice}>
-          {t('common.disclaimer.banner')}
-        </Text>
-      </Card>
-    </View>
-  )
-}
-
 const styles = StyleSheet.create({
   content: { paddingHorizontal: MARGIN, paddingBottom: space.lg },
-  head: { gap: space.xs, paddingBottom: space.xs },
-  stacked: { gap: 2 },
-  beside: { flexDirection: 'row', gap: space.sm },
+  head: { gap: 2, paddingBottom: space.xs },
+  beside: { flexDirection: 'row', gap: space.xl },
   line: { flexGrow: 1, flexShrink: 0, flexBasis: '55%' },
-  cards: { gap: space.md },
-  afterTiles: { marginTop: space.md },
-  banner: { flexDirection: 'row', alignItems: 'center', paddingVertical: space.md },
-  advice: { flex: 1 },
   veil: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
   fade: { height: space.sm },
 })

@@ -1,5 +1,5 @@
 // A pin on Home: opened by a tap, and moved by drag, keys or screen-reader actions.
-import { briefLabel, chartOfPin, findChart } from '@chart-viewer/core'
+import { chartOfPin, findChart } from '@chart-viewer/core'
 import { useMemo, useState, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Gesture, GestureDetector, type GestureType } from 'react-native-gesture-handler'
@@ -142,7 +142,7 @@ export function PinTile({ pinKey, layout, heights }: Props): ReactNode {
           <View style={styles.offer}>
             <Icon name="pin" size={12} tone="onAccent" />
             <Text size="micro" face="strong" tone="onAccent" maxFontSizeMultiplier={1.3}>
-              {briefLabel(sisterChart, words.language)}
+              {sisterChart.code}
             </Text>
           </View>
         </Pressable>
@@ -195,7 +195,6 @@ const styles = StyleSheet.create({
   offer: {
     flexDirection: 'row',
     alignItems: 'center',
-    maxWidth: 150,
     gap: space.xs,
     paddingHorizontal: space.sm,
     paddingVertical: space.xs,

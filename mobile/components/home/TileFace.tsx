@@ -73,7 +73,9 @@ export function TileFace({ tile, layout, showsBadge }: Props): ReactNode {
               {badge.label}
             </Text>
           )}
-          {shortfall && <Pill label={shortfall} icon={isDimmed ? 'time' : 'location'} testID="tile-shortfall" />}
+          {shortfall && !(tile.sister && isCompact) && (
+            <Pill label={shortfall} icon={isDimmed ? 'time' : 'location'} testID="tile-shortfall" />
+          )}
         </View>
       )}
     </View>

@@ -27,14 +27,14 @@ function saveNow(): void {
   void savePinsNow()
 }
 
-/** While all is well the line is folded into Home's header. Any trouble has a row of its own. */
-export const isAllWell = ({ kind }: Summary): boolean => kind === 'saved' || kind === 'checking' || kind === 'saving'
+/** Trouble has a row of its own. Otherwise the line is folded into Home's header. */
+export const isTrouble = ({ kind }: Summary): boolean => kind === 'old' || kind === 'failed' || kind === 'cutOff'
 
 /** It draws nothing for a set with no chart that can be saved. */
 export function SavedSummary({ summary }: { summary: Summary }): ReactNode {
   const { t } = useWords()
   const { kind, count, detail, progress, total } = summary
-  const isFolded = isAllWell(summary)
+  const isFolded = !isTrouble(summary)
   const size = isFolded ? 'micro' : 'caption'
   if (total === 0) return null
   return (
@@ -45,8 +45,8 @@ export function SavedSummary({ summary }: { summary: Summary }): ReactNode {
       onPress={saveNow}
       style={({ pressed }) => [styles.line, isFolded && styles.folded, pressed && styles.pressed]}
     >
-      <Icon size={isFolded ? 14 : 16} {...LOOKS[kind]} />
-      <Text size={size} tone="quiet" numberOfLines={isFolded ? 2 : undefined} style={styles.words}>
+      <Icon size={isFolded ? 12 : 16} {...LOOKS[kind]} />
+      <Text size={size} tone="quiet" style={styles.words}>
         <Text size={size} face="strong">
           {count}
         </Text>
@@ -73,7 +73,7 @@ const styles = StyleSheet.create({
   // Its touch target reaches up behind the title.
   folded: {
     alignItems: 'flex-start',
-    gap: space.xs,
+    gap: 2,
     marginTop: -space.lg,
     paddingTop: space.lg,
     paddingBottom: 0,

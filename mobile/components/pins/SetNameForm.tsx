@@ -1,4 +1,5 @@
 // Asks for a set's name, in place, and says why one is refused.
+import { SET_LIMIT, SET_NAME_LIMIT } from '@chart-viewer/core'
 import { useState, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
@@ -7,7 +8,7 @@ import { Field } from '@/components/ui/Field'
 import { Row } from '@/components/ui/Row'
 import { space } from '@/constants/theme'
 import { useWords } from '@/lib/i18n/language'
-import { NAME_LIMIT, nameFault, SET_LIMIT, type PinSet } from '@/lib/pins/sets'
+import { nameFault, type PinSet } from '@/lib/pins/sets'
 import { nameOf, useSets } from '@/lib/pins/store'
 
 interface Props {
@@ -35,7 +36,7 @@ export function SetNameForm({ set, onSave, onCancel }: Props): ReactNode {
         placeholder={t('pins.sets.nameExample')}
         // Never written back, which would break a word that is being converted.
         defaultValue={initial}
-        error={isTried && fault ? t(`pins.sets.nameFault.${fault}`, { limit: NAME_LIMIT }) : undefined}
+        error={isTried && fault ? t(`pins.sets.nameFault.${fault}`, { limit: SET_NAME_LIMIT }) : undefined}
         returnKeyType="done"
         submitBehavior="submit"
         testID="set-name"

@@ -14,6 +14,7 @@ export function SetTabs({ chosenId, onChoose }: { chosenId: string; onChoose: (s
     <Strip label={words.t('pins.sets.title')} items={sets} chosenId={chosenId} testID="set-tabs">
       {(set, index) => (
         <Chip
+          isSlim
           label={nameOf(set, words)}
           count={set.pins.length}
           chosen={set.id === chosenId}

@@ -55,6 +55,7 @@ function Times({ chart, shown, state, name, panel, remark, isBrief }: Props & { 
     ? periodWords(period, words)
     : validWords(chart, shown.issue, words, panel?.leadHours ?? undefined)
   const issued = issueWords(chart, shown.issue, words)
+  const isDemoBelow = isBrief || valid !== null
   const demo = shown.demo && <Mark icon="flask" tone="accent" label={words.t('charts.demo')} />
   return (
     <>
@@ -63,7 +64,7 @@ function Times({ chart, shown, state, name, panel, remark, isBrief }: Props & { 
         <Text testID={valid ? 'chart-valid' : 'chart-time'} size="small" face="strong" style={styles.time}>
           {valid ?? issued}
         </Text>
-        {!isBrief && demo}
+        {!isDemoBelow && demo}
       </View>
       <View style={[styles.line, !isCached(state) && styles.second]}>
         {valid && (
@@ -74,7 +75,7 @@ function Times({ chart, shown, state, name, panel, remark, isBrief }: Props & { 
         {state.age && <Mark icon="time" tone="danger" label={ageWords(state.age, words)} testID="chart-age" />}
         <Status state={state} />
         {remark && <Mark icon="alert-circle" tone="warning" label={remark} testID="chart-remark" />}
-        {isBrief && demo}
+        {isDemoBelow && demo}
       </View>
       {!isBrief && <Trouble chart={chart} state={state} />}
     </>

@@ -66,14 +66,14 @@ export function ShowOnHome({ chart, view }: { chart: ChartDef; view: ChartView }
       <IconButton
         icon="add-circle-outline"
         label={t('viewer.onHome')}
-        caption={t('viewer.onHomeCaption')}
+        caption={t('viewer.onHome')}
         testID="view-on-home"
         repeats={false}
         disabled={offers.length === 0}
         onPress={() => setOpen(true)}
       />
       {isOpen && (
-        <Dialog title={t('viewer.onHome')} onClose={() => setOpen(false)} testID="on-home-dialog">
+        <Dialog title={t('viewer.onHomeTitle')} onClose={() => setOpen(false)} testID="on-home-dialog">
           <Card flush>
             {offers.map((offer) => (
               <Row key={offer.testID} {...offer} onPress={() => take(offer)} />

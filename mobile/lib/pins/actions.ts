@@ -1,13 +1,14 @@
 // What the user does to pins and sets. Each is one step of Undo, and pins are those of the shown set unless one is named.
-import { chartOfPin, type SetPlace } from '@chart-viewer/core'
+import { chartOfPin, SET_LIMIT, type SetPlace } from '@chart-viewer/core'
 import { randomUUID } from 'expo-crypto'
 import { createStore } from 'zustand'
 
+import { showToast } from '@/lib/feedback/toast'
 import { words } from '@/lib/i18n/language'
 import { lightHaptic } from '@/lib/platform/haptics'
 
 import { arranged, change, earlierOrders, refusedChart } from './changes'
-import { cleanName, holds, indexAmong, inserted, keysIn, moved, SET_LIMIT, type Move, type PinSet } from './sets'
+import { cleanName, holds, indexAmong, inserted, keysIn, moved, type Move, type PinSet } from './sets'
 import { findSet, nameOf, pins, shownSet } from './store'
 import { subject } from './wording'
 
@@ -116,7 +117,7 @@ export function movePins(keys: string[], move: Move): void {
 export type Destination = { setId: string } | { name: string }
 
 /** The destination's set, and all the sets with it among them. */
-export function reach(destination: Destination): { set: PinSet; sets: PinSet[] } | undefined {
+function reach(destination: Destination): { set: PinSet; sets: PinSet[] } | undefined {
   const sets = pins.getState()
   if ('setId' in destination) {
     const set = findSet(destination.setId)
@@ -132,10 +133,13 @@ export const sendPins = (keys: string[], fromSetId: string, to: Destination, how
     const target = reach(to)
     if (!source || !target || target.set === source) return
     const sent = keysIn(source).filter((key) => keys.includes(key))
+    const fresh = sent.filter((key) => !keysIn(target.set).includes(key))
+    const set = nameOf(target.set, words())
+    if (how === 'copy' && fresh.length === 0) return void showToast(words().t('sets.alreadyThere', { set }))
     const copied = arranged(target.set.id, [...keysIn(target.set), ...sent], target.sets)
     return {
       sets: how === 'copy' ? copied : arranged(source.id, without(source, sent), copied),
-      message: words().t(`pins.sets.sent.${how}`, { chart: subject(sent, words()), set: nameOf(target.set, words()) }),
+      message: words().t(`pins.sets.sent.${how}`, { chart: subject(how === 'copy' ? fresh : sent, words()), set }),
       offer: 'undo',
     }
   })

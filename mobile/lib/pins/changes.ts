@@ -11,6 +11,7 @@ import { announce } from '@/lib/platform/host'
 
 import { distinctCharts, keyOf, keysIn, withPins, type Pin, type PinSet } from './sets'
 import { pins, showSet, shownSet } from './store'
+import { tileViews, type TileView } from './views'
 
 const UNDO_DEPTH = 50
 
@@ -18,6 +19,8 @@ interface Step {
   before: PinSet[]
   shownSetId: string
   wasPro: boolean
+  /** The keys of the tile views that came with it. */
+  viewKeys: string[]
   /** What was done, in words. */
   message: string
 }
@@ -89,6 +92,10 @@ export interface Change {
   offer?: 'undo' | Toast['action']
   /** The set that Home shows afterwards. */
   show?: string
+  /** For tiles that have none. */
+  views?: Record<string, TileView>
+  /** Runs once it has been made, which may be after a purchase. */
+  onDone?: () => void
 }
 
 const outline = (sets: PinSet[]): string =>
@@ -99,15 +106,17 @@ export function change(draft: () => Change | undefined): void {
   const before = pins.getState()
   const wanted = draft()
   if (!wanted || outline(wanted.sets) === outline(before)) return
-  const { sets, message, offer, show } = wanted
+  const { sets, message, offer, show, views = {}, onDone } = wanted
   const refused = refusedChart(sets)
   if (refused) return askForPro({ action: 'pin', chartId: refused }, () => change(draft))
 
-  const step = { before, shownSetId: shownSet().id, wasPro: isPro(), message }
+  const step = { before, shownSetId: shownSet().id, wasPro: isPro(), viewKeys: Object.keys(views), message }
   write(sets, [step, ...steps.getState()].slice(0, UNDO_DEPTH))
+  if (step.viewKeys.length > 0) void tileViews.save({ ...tileViews.getState(), ...views })
   showSet(show ?? step.shownSetId)
   if (offer) toast(message, offer === 'undo' ? { label: words().t('common.undo'), run: undo } : offer)
   else announce(message)
+  onDone?.()
 }
 
 /** After a lapse a pin may come back into the gap that it left, but not one that was removed while there was no limit. */
@@ -117,8 +126,11 @@ export function undo(): void {
   const refused = step.wasPro ? refusedChart(step.before) : undefined
   if (refused) return askForPro({ action: 'pin', chartId: refused }, undo)
   write(step.before, earlier)
+  const kept = Object.entries(tileViews.getState()).filter(([key]) => !step.viewKeys.includes(key))
+  if (step.viewKeys.length > 0) void tileViews.save(Object.fromEntries(kept))
   showSet(step.shownSetId)
-  announce(words().t('pins.undone', { change: step.message }))
+  // What it takes back may be in another set, and so out of sight.
+  toast(words().t('pins.undone', { change: step.message }))
 }
 
 /** What Undo would take back, in words. */

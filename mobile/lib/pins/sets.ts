@@ -1,5 +1,5 @@
 // The rules of a set of pins, with no storage and no plan: membership, order and names.
-import { characterCount, distinct, pinKey, type Level, type SetPlace } from '@chart-viewer/core'
+import { characterCount, distinct, pinKey, SET_NAME_LIMIT, type Level, type SetPlace } from '@chart-viewer/core'
 
 export interface Pin {
   id: string
@@ -18,9 +18,6 @@ export interface PinSet {
   /** Its maps all show this part of the Earth. */
   place?: SetPlace
 }
-
-export const SET_LIMIT = 20
-export const NAME_LIMIT = 24
 
 export const keyOf = ({ chartDefId, level }: Pin): string => pinKey(chartDefId, level)
 export const keysIn = ({ pins }: PinSet): string[] => pins.map(keyOf)
@@ -93,12 +90,12 @@ export const isSameName = (one: string, other: string): boolean => folded(one) =
 export function nameFault(typed: string, otherNames: string[]): 'missing' | 'tooLong' | 'taken' | null {
   const name = cleanName(typed)
   if (!name) return 'missing'
-  if (characterCount(name) > NAME_LIMIT) return 'tooLong'
+  if (characterCount(name) > SET_NAME_LIMIT) return 'tooLong'
   return otherNames.some((other) => isSameName(other, name)) ? 'taken' : null
 }
 
-/** `At sea`, or `At sea 2` where that is taken. */
+/** `A voyage`, or `A voyage 2` where that is taken. */
 export function unusedName(wanted: string, otherNames: string[], copy = 1): string {
-  const name = copy === 1 ? wanted : `${wanted} ${copy}`
+  const name = copy === 1 ? wanted : `${[...wanted].slice(0, SET_NAME_LIMIT - ` ${copy}`.length).join('')} ${copy}`
   return nameFault(name, otherNames) === 'taken' ? unusedName(wanted, otherNames, copy + 1) : name
 }

@@ -3,6 +3,7 @@ import {
   boxAround,
   framedPanels,
   hasProportions,
+  isOffMap,
   panelInView,
   panelsOfPin,
   placedPanels,
@@ -33,7 +34,7 @@ export interface TilePart {
   missesPlace?: boolean
 }
 
-export interface TileWish {
+export interface TileRequest {
   key: string
   /** The panel for the time chosen on Home. */
   timed?: Panel
@@ -43,7 +44,7 @@ export interface TileWish {
 }
 
 /** The pin's panel for the chosen time; else the one that holds the user's pick; else the one that stands for the pin. */
-export function panelOfTile(chart: ChartDef, { key, timed, pick }: TileWish): Panel | undefined {
+export function panelOfTile(chart: ChartDef, { key, timed, pick }: TileRequest): Panel | undefined {
   const own = panelsOfPin(key)
   const picked = pick && panelInView(chart, pick.page, pick.box)
   const usual = own.find(({ id }) => id === picked?.id) ?? own.find((panel) => panel === chart.mainPanel) ?? own[0]
@@ -63,9 +64,9 @@ function ownPart(
   chart: ChartDef,
   picture: IssuePicture,
   panel: PlacedPanel | null,
-  wish: TileWish,
+  request: TileRequest,
 ): Pick<TilePart, 'box' | 'panel'> {
-  const { pick, timed } = wish
+  const { pick, timed } = request
   // A box holds only on a page of its proportions.
   const picked = pick && hasProportions(picture, pick.page) ? pick.box : undefined
   const pickedPanel = picked ? panelInView(chart, picture, picked) : null
@@ -79,15 +80,15 @@ function ownPart(
 }
 
 /** A map shows the set's place where it reaches it. */
-export function partOf(chart: ChartDef, picture: IssuePicture, wish: TileWish): TilePart {
-  const { place } = wish
-  const wantedId = panelOfTile(chart, wish)?.id
+export function partOf(chart: ChartDef, picture: IssuePicture, request: TileRequest): TilePart {
+  const { place } = request
+  const wantedId = panelOfTile(chart, request)?.id
   const panel = placedPanels(chart, picture).find(({ id }) => id === wantedId) ?? null
   const frame = place && framedPanels(chart, picture).find(({ id }) => id === wantedId)?.frame
   const spot = frame && spotOf(frame, place)
   const { box, ...rest } = spot
     ? { box: boxAround(frame, spot, TILE_ASPECT), panel }
-    : { ...ownPart(chart, picture, panel, wish), missesPlace: frame !== undefined }
+    : { ...ownPart(chart, picture, panel, request), missesPlace: frame && isOffMap(frame, place) }
   const [width, height] = [picture.width * (box.right - box.left), picture.height * (box.bottom - box.top)]
   const mark =
     spot && place.locationId

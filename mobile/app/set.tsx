@@ -1,0 +1,1 @@
+export { SetLinkScreen as default } from '@/components/sets/SetLinkScreen'
