@@ -288,7 +288,7 @@ describe('gating', () => {
     await start({}, '/chart/aupq78')
     expect(screen.getByTestId('paywall')).toHaveTextContent(/Asia 850 and 700 hPa height, temperature.*frontal zones/)
     expect(screen.getByTestId('plan-comparison')).toHaveTextContent(
-      new RegExp(`Charts16${CHARTS.length}Pins4Unlimited`),
+      new RegExp(`Charts16${CHARTS.length}Map pages\\d+Pins4Unlimited`),
     )
   })
 

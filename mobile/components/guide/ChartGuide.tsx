@@ -11,7 +11,7 @@ import { unbroken } from '@/lib/catalogue/unbroken'
 import { useWords } from '@/lib/i18n/language'
 import { togglePin } from '@/lib/pins/actions'
 import { useIsPinned } from '@/lib/pins/store'
-import { useIsLocked, verdictOn } from '@/lib/plan/access'
+import { useIsLocked, verdictOn, whenDeclined } from '@/lib/plan/access'
 import { openChart, openGuide } from '@/lib/shell/navigation'
 
 import { Companions } from './Companions'
@@ -37,13 +37,16 @@ export function ChartGuide({ chart, onChoose = showGuide, onLeave }: Props): Rea
   const isLocked = useIsLocked(chart.id)
   const isPinned = useIsPinned(chart.id)
 
+  const returnIfDeclined = (): void => onLeave && whenDeclined(() => showGuide(chart))
   function open(panel?: number): void {
     onLeave?.()
     openChart(chart.id, panel === undefined ? {} : { panel })
+    returnIfDeclined()
   }
   function pin(): void {
     if (!isPinned && !verdictOn({ action: 'pin', chartId: chart.id }).allowed) onLeave?.()
     togglePin(chart.id)
+    returnIfDeclined()
   }
 
   return (

@@ -26,9 +26,10 @@ import { useIsTablet } from '@/lib/platform/window'
 
 import { EditBar } from './EditBar'
 import { HomeCards } from './HomeCards'
-import { HomeHeader, LapseNotice } from './HomeHeader'
+import { HomeHeader } from './HomeHeader'
 import { PinGrid } from './PinGrid'
 import { PlaceAndTime } from './PlaceAndTime'
+import { PlanNotice } from './PlanNotice'
 
 function useGridLayout(): GridLayout {
   const window = useWindowDimensions()
@@ -104,7 +105,7 @@ export function HomeScreen(): ReactNode {
           onLayout={({ nativeEvent }) => (scrolled.current.headHeight = nativeEvent.layout.height)}
         >
           <HomeHeader isRefreshing={isRefreshing} onRefresh={refresh} onArrange={() => setDialog({})} />
-          <LapseNotice />
+          <PlanNotice />
           <View style={isWide && styles.beside}>
             <SetTabs chosenId={set.id} onChoose={showSet} />
             <View style={isWide && styles.line}>

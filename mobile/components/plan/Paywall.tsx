@@ -1,5 +1,5 @@
 // The offer: what was asked for, Free beside Pro, and whichever products the user lacks.
-import { findChart, type ChartDef, type Intent } from '@chart-viewer/core'
+import { briefLabel, findChart, type ChartDef, type Intent } from '@chart-viewer/core'
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
@@ -24,7 +24,7 @@ import { useIsShort } from '@/lib/platform/window'
 
 import { ProductButtons, usePurchase } from './Purchase'
 
-const FEATURES = ['charts', 'pins', 'reports', 'tools', 'sync', 'split'] as const
+const FEATURES = ['charts', 'pages', 'pins', 'reports', 'tools', 'sync', 'split'] as const
 
 function AskedChart({ chart }: { chart: ChartDef }): ReactNode {
   const { language } = useWords()
@@ -101,6 +101,19 @@ function Asked({ intent, onClose }: { intent: Intent; onClose: () => void }): Re
   )
 }
 
+function AskedCharts({ chartIds }: { chartIds: string[] }): ReactNode {
+  const { t, language } = useWords()
+  const labels = chartIds.flatMap((id) => findChart(id) ?? []).map((chart) => briefLabel(chart, language))
+  return (
+    <Card style={[styles.asked, styles.row]}>
+      <Icon name="lock-closed" size={18} />
+      <Text testID="paywall-reason" style={styles.grow}>
+        {t('plan.severalCharts', { total: labels.length, charts: labels.join(t('offline.comma')) })}
+      </Text>
+    </Card>
+  )
+}
+
 function Comparison(): ReactNode {
   const { t } = useWords()
   return (
@@ -144,11 +157,13 @@ function Comparison(): ReactNode {
 
 interface Props {
   intent?: Intent
+  /** Every chart that was refused, where a set was asked for. */
+  chartIds?: string[]
   onClose: () => void
   onUnlocked?: () => void
 }
 
-export function Paywall({ intent, onClose, onUnlocked }: Props): ReactNode {
+export function Paywall({ intent, chartIds = [], onClose, onUnlocked }: Props): ReactNode {
   const { t } = useWords()
   const status = usePlanStatus()
   const purchase = usePurchase(onUnlocked)
@@ -191,7 +206,9 @@ export function Paywall({ intent, onClose, onUnlocked }: Props): ReactNode {
             </Text>
           </Card>
         )}
-        {intent && <Asked intent={intent} onClose={onClose} />}
+        {chartIds.length > 1
+          ? !isPro && <AskedCharts chartIds={chartIds} />
+          : intent && <Asked intent={intent} onClose={onClose} />}
         <Comparison />
         <Text size="caption" tone="quiet" style={styles.centred}>
           {t('plan.proFamilies')}

@@ -1,9 +1,10 @@
 // The viewer's actions, each shown only where it applies.
 import { baseFor, layersFor, type ChartDef, type Refusal } from '@chart-viewer/core'
 import { router } from 'expo-router'
-import type { ReactNode } from 'react'
+import type { ComponentProps, ReactNode } from 'react'
 
 import { PinToggle } from '@/components/pins/PinToggle'
+import type { IconName } from '@/components/ui/Icon'
 import type { ChartImage } from '@/lib/charts/cacheIndex'
 import { useWords } from '@/lib/i18n/language'
 import { useRefusal, withAccess } from '@/lib/plan/access'
@@ -27,9 +28,12 @@ export function ViewerActions({ chart, image, zoom, time, onTimes }: Props): Rea
   const { t } = useWords()
   const { id } = chart
   const isPro = useIsPro()
-  const tryNote = (refusal: Refusal | null): string | undefined => (isPro || refusal ? undefined : t('viewer.freeTry'))
-  const overlayNote = tryNote(useRefusal({ action: 'overlay' }))
-  const compareNote = tryNote(useRefusal({ action: 'compare', chartId: id }))
+  const overlayRefusal = useRefusal({ action: 'overlay' })
+  const compareRefusal = useRefusal({ action: 'compare', chartId: id })
+  const trialLook = (label: string, icon: IconName, refusal: Refusal | null): ComponentProps<typeof Action> =>
+    refusal
+      ? { icon: 'lock-closed', caption: label, label: `${label}, ${t('charts.state.locked')}` }
+      : { icon, label, note: isPro ? undefined : t('viewer.freeTry') }
   const overlay = (): void =>
     withAccess({ action: 'overlay' }, () => router.navigate({ pathname: '/overlay', params: { chart: id, time } }))
   const compare = (): void =>
@@ -44,18 +48,14 @@ export function ViewerActions({ chart, image, zoom, time, onTimes }: Props): Rea
       )}
       {(layersFor(chart).length > 0 || baseFor(chart)) && (
         <Action
-          icon="layers-outline"
-          label={t('overlay.title')}
-          note={overlayNote}
+          {...trialLook(t('overlay.title'), 'layers-outline', overlayRefusal)}
           testID="action-overlay"
           onPress={overlay}
         />
       )}
       {chart.supportsPast && (
         <Action
-          icon="git-compare-outline"
-          label={t('compare.title')}
-          note={compareNote}
+          {...trialLook(t('compare.title'), 'git-compare-outline', compareRefusal)}
           testID="action-compare"
           onPress={compare}
         />

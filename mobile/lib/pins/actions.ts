@@ -7,7 +7,7 @@ import { showToast } from '@/lib/feedback/toast'
 import { words } from '@/lib/i18n/language'
 import { lightHaptic } from '@/lib/platform/haptics'
 
-import { arranged, change, earlierOrders, refusedChart } from './changes'
+import { arranged, change, earlierOrders, refusedCharts } from './changes'
 import { cleanName, holds, indexAmong, inserted, keysIn, moved, type Move, type PinSet } from './sets'
 import { findSet, nameOf, pins, shownSet } from './store'
 import { subject } from './wording'
@@ -87,7 +87,7 @@ function swapped(outId: string, inKey: string): PinSet[] {
   return arranged(set.id, keys, withoutAnywhere([outId]))
 }
 
-export const canSwapPin = (outId: string, inKey: string): boolean => refusedChart(swapped(outId, inKey)) === undefined
+export const canSwapPin = (outId: string, inKey: string): boolean => refusedCharts(swapped(outId, inKey)).length === 0
 
 export const swapPin = (outId: string, inKey: string): void =>
   change(() => ({

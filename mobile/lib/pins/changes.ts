@@ -58,8 +58,8 @@ export const admitted = (wanted: string[], held: string[]): string[] =>
     )
     .slice(held.length)
 
-/** The first chart that `sets` would add against the plan. A chart pinned anywhere already is never refused. */
-export function refusedChart(sets: PinSet[]): string | undefined {
+/** The charts that `sets` would add against the plan. A chart pinned anywhere already is never refused. */
+export function refusedCharts(sets: PinSet[]): string[] {
   const present = new Set(distinctCharts(pins.getState()))
   const wanted = distinctCharts(sets)
   const added = wanted.filter((id) => !present.has(id))
@@ -67,7 +67,7 @@ export function refusedChart(sets: PinSet[]): string | undefined {
     added,
     wanted.filter((id) => present.has(id)),
   )
-  return added.find((id) => !allowed.includes(id))
+  return added.filter((id) => !allowed.includes(id))
 }
 
 function newPin(key: string): Pin {
@@ -107,8 +107,8 @@ export function change(draft: () => Change | undefined): void {
   const wanted = draft()
   if (!wanted || outline(wanted.sets) === outline(before)) return
   const { sets, message, offer, show, views = {}, onDone } = wanted
-  const refused = refusedChart(sets)
-  if (refused) return askForPro({ action: 'pin', chartId: refused }, () => change(draft))
+  const refused = refusedCharts(sets)
+  if (refused[0]) return askForPro({ action: 'pin', chartId: refused[0] }, () => change(draft), refused)
 
   const step = { before, shownSetId: shownSet().id, wasPro: isPro(), viewKeys: Object.keys(views), message }
   write(sets, [step, ...steps.getState()].slice(0, UNDO_DEPTH))
@@ -123,8 +123,8 @@ export function change(draft: () => Change | undefined): void {
 export function undo(): void {
   const [step, ...earlier] = steps.getState()
   if (!step) return
-  const refused = step.wasPro ? refusedChart(step.before) : undefined
-  if (refused) return askForPro({ action: 'pin', chartId: refused }, undo)
+  const refused = step.wasPro ? refusedCharts(step.before) : []
+  if (refused[0]) return askForPro({ action: 'pin', chartId: refused[0] }, undo, refused)
   write(step.before, earlier)
   const kept = Object.entries(tileViews.getState()).filter(([key]) => !step.viewKeys.includes(key))
   if (step.viewKeys.length > 0) void tileViews.save(Object.fromEntries(kept))

@@ -8,6 +8,7 @@ import { useShallow } from 'zustand/react/shallow'
 import { onAnyChange, stoppingAll, type Watchable } from '@/lib/platform/watching'
 
 import { isPro, onPlanChange } from './entitlement'
+import { paywallParams } from './paywallLink'
 import { trials, usedTrials } from './trials'
 
 /** What the free limits count. The folders that own it are above this one, so the shell hands it in. */
@@ -65,14 +66,19 @@ export function useLockedIds(chartIds: string[]): string[] {
 
 export const isLocked = (chartId: string): boolean => refusalOf({ action: 'open', chartId }) !== null
 
-/** What the Paywall interrupted, to name it and to carry on after a purchase. */
-export const interrupted = createStore<{ intent: Intent; proceed: () => void } | null>(() => null)
+/** What the Paywall interrupted: how to carry on after a purchase, and where to go back to without one. */
+export const interrupted = createStore<{ proceed: () => void; onDeclined?: () => void } | null>(() => null)
 
-/** Opens the Paywall, and carries on after a purchase. */
-export function askForPro(intent: Intent, proceed: () => void): void {
-  interrupted.setState({ intent, proceed }, true)
-  router.navigate('/paywall')
+/** Opens the Paywall, and carries on after a purchase. `chartIds` are all that were refused, where there are several. */
+export function askForPro(intent: Intent, proceed: () => void, chartIds?: string[]): void {
+  interrupted.setState({ proceed }, true)
+  const params = paywallParams({ intent, chartIds: chartIds ?? ('chartId' in intent ? [intent.chartId] : []) })
+  router.navigate({ pathname: '/paywall', params: { ...params } })
 }
+
+/** For a screen that closed to make way for the Paywall that it has just asked for. Otherwise it does nothing. */
+export const whenDeclined = (onDeclined: () => void): void =>
+  interrupted.setState((pending) => pending && { ...pending, onDeclined }, true)
 
 /** Does it now if the plan allows, and otherwise after a purchase on the Paywall. */
 export function withAccess(intent: Intent, proceed: () => void): void {

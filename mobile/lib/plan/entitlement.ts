@@ -2,6 +2,7 @@
 import { DAY, entitlementSchema, hasPro, NO_ENTITLEMENT, toMillis, type ProductId } from '@chart-viewer/core'
 import { useSyncExternalStore } from 'react'
 
+import { askForHint, looksOffline, networkHint } from '@/lib/api/network'
 import { clock, tick } from '@/lib/platform/clock'
 import { onAnyChange } from '@/lib/platform/watching'
 import { storedValue } from '@/lib/storage/storedValue'
@@ -20,19 +21,30 @@ export const onPlanChange = (listener: () => void): (() => void) => onAnyChange(
 
 export const useIsPro = (): boolean => useSyncExternalStore(onPlanChange, isPro)
 
-export type PlanStatus = 'free' | 'lapsed' | 'monthly' | 'lifetime'
+/** `unconfirmed` is a monthly plan whose date has passed, with no word from the store since. */
+export type PlanStatus = 'free' | 'unconfirmed' | 'lapsed' | 'monthly' | 'lifetime'
 
 function planStatus(): PlanStatus {
-  const isMonthly = entitlement.getState().source === 'monthly'
-  if (isPro()) return isMonthly ? 'monthly' : 'lifetime'
-  return isMonthly ? 'lapsed' : 'free'
+  const { source, pro, expiresAt, lastCheckedAt } = entitlement.getState()
+  if (isPro()) return source === 'monthly' ? 'monthly' : 'lifetime'
+  if (source !== 'monthly') return 'free'
+  return pro && expiresAt !== null && lastCheckedAt < expiresAt ? 'unconfirmed' : 'lapsed'
 }
 
 export const usePlanStatus = (): PlanStatus => useSyncExternalStore(onPlanChange, planStatus)
 
-/** Where the check fails, the stored plan stands until it expires. */
-export async function checkEntitlement(): Promise<void> {
-  await billing.getEntitlement().then(entitlement.save, () => undefined)
+async function isOffline(): Promise<boolean> {
+  if (!networkHint.getState().type) await askForHint()
+  return looksOffline()
+}
+
+/** Whether the store answered. Where it does not, the stored plan stands until it expires. */
+export async function checkEntitlement(): Promise<boolean> {
+  const answer = await billing.getEntitlement().catch(() => undefined)
+  // With no network a store can only repeat what it knew, and would not have heard of a renewal.
+  if (!answer || (!answer.pro && entitlement.getState().pro && (await isOffline()))) return false
+  await entitlement.save(answer)
+  return true
 }
 
 export type BillingOutcome = 'unlocked' | 'cancelled' | 'failed' | 'nothingToRestore'

@@ -1,5 +1,13 @@
 // The plan's facts and refusals, in words.
-import { CHARTS, findChart, FREE_PIN_LIMIT, FREE_REPORT_LIMIT, type Intent, type Refusal } from '@chart-viewer/core'
+import {
+  CATALOGUE,
+  CHARTS,
+  findChart,
+  FREE_PIN_LIMIT,
+  FREE_REPORT_LIMIT,
+  type Intent,
+  type Refusal,
+} from '@chart-viewer/core'
 
 import { labelIn } from '@/lib/charts/wording'
 import type { Words } from '@/lib/i18n/language'
@@ -7,6 +15,7 @@ import type { Words } from '@/lib/i18n/language'
 export const offerFacts = {
   allCharts: CHARTS.length,
   freeCharts: CHARTS.filter(({ tier }) => tier === 'free').length,
+  pages: CATALOGUE.length - CHARTS.length,
   pins: FREE_PIN_LIMIT,
   reports: FREE_REPORT_LIMIT,
 }

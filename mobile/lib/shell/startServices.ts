@@ -74,7 +74,7 @@ function startLateServices(): () => void {
     keepPinsSaved(),
     keepCrops(),
     onForeground(catchUp),
-    onReconnect(refreshScreens),
+    onReconnect(catchUp),
     startSync(),
   )
 }

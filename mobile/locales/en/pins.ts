@@ -57,15 +57,6 @@ export const pins = {
     hint: 'For any other place, zoom to it on a map and choose “To Home”.',
     outside: 'Place is off this map',
   },
-  lapse: {
-    title: 'Your Pro plan has ended',
-    kept: 'Every pin is kept, and free charts still open.',
-    locked: 'Paid charts ({{total}}) are locked until you renew.',
-    limit: 'To pin another chart, keep fewer than {{limit}}.',
-    gap: ' ',
-    renew: 'Renew Pro',
-    unpin: 'Unpin the locked',
-  },
   sets: {
     title: 'Sets',
     arrange: 'Sets and layout',

@@ -59,15 +59,6 @@ export const pins: typeof english = {
     hint: 'ほかの場所にするには、天気図でその範囲を拡大して「ホームへ」を選びます。',
     outside: '場所は図の範囲外',
   },
-  lapse: {
-    title: 'Proの有効期限が切れました',
-    kept: 'ピン留めはすべて残っていて、無料の天気図は開けます。',
-    locked: '{{total}}種類は、Proを再開するまで開けません。',
-    limit: '新しくピン留めするには、{{limit}}種類未満に減らしてください。',
-    gap: '',
-    renew: 'Proを再開',
-    unpin: '開けない図を外す',
-  },
   sets: {
     title: 'セット',
     arrange: 'セットと表示',
