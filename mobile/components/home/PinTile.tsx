@@ -68,7 +68,7 @@ export function PinTile({ pinKey, layout, heights }: Props): ReactNode {
   const chartId = chartOfPin(pinKey)
   const place = usePins(() => shownSet().place)
   const isFirstOfChart = usePins(() => keysIn(shownSet()).find((key) => chartOfPin(key) === chartId) === pinKey)
-  const name = isFirstOfChart ? chartId : pinKey
+  const name = isFirstOfChart ? chartId : pinKey === chartId ? `${chartId}@main` : pinKey
   const tile = useTile(pinKey, place, layout.isCompact)
   const { sister } = tile
   const sisterChart = sister && findChart(chartOfPin(sister))
