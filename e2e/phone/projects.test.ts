@@ -1,6 +1,6 @@
 // The native projects that Expo generates from the app's config. Generating them needs no vendor's SDK.
 import { execFileSync } from 'node:child_process'
-import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync, symlinkSync } from 'node:fs'
+import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync, symlinkSync, writeFileSync } from 'node:fs'
 import { createRequire } from 'node:module'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
@@ -12,7 +12,8 @@ import { parseAllDocuments } from 'yaml'
 import { EXPO_ENV } from '../../scripts/build/step'
 import { MOBILE } from './worklets'
 
-const copy = mkdtempSync(join(tmpdir(), 'chart-projects-'))
+const checkout = mkdtempSync(join(tmpdir(), 'chart-projects-'))
+const copy = join(checkout, 'mobile')
 const text = (...path) => readFileSync(join(copy, ...path), 'utf8')
 const sourcesIn = (...folders) =>
   folders
@@ -23,21 +24,31 @@ const sourcesIn = (...folders) =>
     .map((file) => readFileSync(file, 'utf8'))
 
 beforeAll(() => {
-  for (const name of ['app.json', 'package.json', 'assets', 'locales', 'plugins'])
+  for (const name of ['app.json', 'app.config.js', 'package.json', 'assets', 'locales', 'plugins'])
     cpSync(join(MOBILE, name), join(copy, name), { recursive: true })
+  writeFileSync(join(checkout, 'package.json'), JSON.stringify({ version: '1.20.3' }))
   symlinkSync(join(MOBILE, 'node_modules'), join(copy, 'node_modules'))
   const template = join(MOBILE, 'node_modules', 'expo', 'template.tgz')
   execFileSync(join(MOBILE, 'node_modules', '.bin', 'expo'), ['prebuild', '--no-install', '--template', template], {
     cwd: copy,
-    env: { ...process.env, ...EXPO_ENV, CI: '1' },
+    env: { ...process.env, ...EXPO_ENV, CI: '1', EXPO_PUBLIC_API_URL: 'https://charts.example/' },
   })
 })
-afterAll(() => rmSync(copy, { recursive: true }))
+afterAll(() => rmSync(checkout, { recursive: true }))
 
 describe('iOS', () => {
   const info = () => plist.parse(text('ios/WeatherChartViewer/Info.plist'))
   const purposeKeys = () => Object.keys(info()).filter((key) => key.endsWith('UsageDescription'))
   const delegate = () => text('ios/WeatherChartViewer/AppDelegate.swift')
+
+  test('takes its version and build number from the package', () => {
+    expect(info()).toMatchObject({ CFBundleShortVersionString: '1.20.3', CFBundleVersion: '1020003' })
+  })
+
+  test('claims links on the backend’s host', () => {
+    const entitlements = plist.parse(text('ios/WeatherChartViewer/WeatherChartViewer.entitlements'))
+    expect(entitlements['com.apple.developer.associated-domains']).toEqual(['applinks:charts.example'])
+  })
 
   test('has the scene life cycle that iOS 27 requires', () => {
     const [scene] = info().UIApplicationSceneManifest.UISceneConfigurations.UIWindowSceneSessionRoleApplication
@@ -90,6 +101,18 @@ describe('Android', () => {
     [...xml.matchAll(/<include domain="(\w+)" path="(.+?)"( requireFlags="\w+")?/g)].map((match) =>
       match.slice(1).filter(Boolean).join(' '),
     )
+
+  test('takes its version and build number from the package', () => {
+    expect(text('android/app/build.gradle')).toMatch(/versionCode 1020003\s+versionName "1\.20\.3"/)
+  })
+
+  test('claims only the links of sets on the backend’s host', () => {
+    const [verified] = /<intent-filter android:autoVerify="true"[^]*?<\/intent-filter>/.exec(manifest())
+    expect(verified.match(/<data .*>/g)).toEqual([
+      '<data android:scheme="https" android:host="charts.example" android:path="/set"/>',
+    ])
+    expect(verified).toContain('android.intent.category.BROWSABLE')
+  })
 
   test('asks for no more than it needs', () => {
     const asked = [...manifest().matchAll(/<uses-permission android:name="android\.permission\.(\w+)"([^>]*)>/g)]

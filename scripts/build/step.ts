@@ -12,9 +12,11 @@ export const ROOT = fileURLToPath(new URL('../..', import.meta.url))
 
 export const APP_INPUTS = [
   'mobile/**',
+  'mobile/public/.well-known/*',
   '!mobile/{node_modules,dist,ios,android,test}/**',
   '!mobile/{expo-env.d.ts,*.tsbuildinfo}',
   'core/src',
+  'package.json',
   'pnpm-lock.yaml',
 ]
 export const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', NODE_ENV: 'production' }

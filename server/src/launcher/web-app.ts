@@ -7,10 +7,12 @@ import sirv from 'sirv'
 import { WEB_APP } from '../lib/paths'
 
 const HASHED = /^\/(_expo|assets)\//
+// iOS wants this file as JSON, though its name has no extension.
+const APPLE_LINKS = '/.well-known/apple-app-site-association'
 
-export function webApp(): RequestListener {
-  if (!existsSync(WEB_APP)) return (_request, response) => response.writeHead(404).end('The web app is not built.')
-  const serveFile = sirv(WEB_APP, {
+export function webApp(folder = WEB_APP): RequestListener {
+  if (!existsSync(folder)) return (_request, response) => response.writeHead(404).end('The web app is not built.')
+  const serveFile = sirv(folder, {
     single: true,
     ignores: [HASHED],
     brotli: true,
@@ -20,6 +22,7 @@ export function webApp(): RequestListener {
     dotfiles: true,
     setHeaders(response, path) {
       response.setHeader('cache-control', HASHED.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache')
+      if (path === APPLE_LINKS) response.setHeader('content-type', 'application/json')
     },
   })
   return (request, response) => {
