@@ -11,7 +11,7 @@ describe('the Paywall', () => {
     await press('starter-exam')
     await press('starter-pin-all')
     expect(screen.getByTestId('paywall-reason')).toHaveTextContent(
-      /these 6 charts.*AUPQ78, AUPQ35, AXFE578, FXFE502, FXFE5782, FXJP854/,
+      /these 6 charts.*AUPQ78 · AUPQ35 · AXFE578 · FXFE502 · FXFE5782 · FXJP854/,
     )
     expect(screen.queryAllByTestId(/^swap-/)).toEqual([])
   })

@@ -11,7 +11,7 @@ import { Card } from '@/components/ui/Card'
 import { Icon } from '@/components/ui/Icon'
 import { Row } from '@/components/ui/Row'
 import { Text } from '@/components/ui/Text'
-import { colors, space } from '@/constants/theme'
+import { colors, readingColumn, space } from '@/constants/theme'
 import { useWords } from '@/lib/i18n/language'
 import { takeOffers } from '@/lib/pins/offers'
 import { fixedStarter, STARTERS, type Starter } from '@/lib/pins/starterSets'
@@ -66,7 +66,7 @@ export function HomeCards({
     />
   )
   return (
-    <View style={[styles.cards, !isEmpty && styles.afterTiles]}>
+    <View style={[styles.cards, isEmpty ? readingColumn : styles.afterTiles]}>
       {isEmpty && <TodayCard />}
       {isEmpty ? (
         <Card testID="home-empty" style={styles.cards}>

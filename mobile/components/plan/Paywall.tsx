@@ -108,7 +108,7 @@ function AskedCharts({ chartIds }: { chartIds: string[] }): ReactNode {
     <Card style={[styles.asked, styles.row]}>
       <Icon name="lock-closed" size={18} />
       <Text testID="paywall-reason" style={styles.grow}>
-        {t('plan.severalCharts', { total: labels.length, charts: labels.join(t('offline.comma')) })}
+        {t('plan.severalCharts', { total: labels.length, charts: labels.join(' · ') })}
       </Text>
     </Card>
   )

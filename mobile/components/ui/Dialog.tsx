@@ -48,7 +48,9 @@ export function Dialog({ title, onClose, children, footer, scrollRef, testID }: 
             </Text>
             <IconButton icon="close" label={t('common.close')} repeats={false} onPress={onClose} testID="sheet-close" />
           </View>
+          {/* Keyed, so that another page of the dialog starts at its top. */}
           <ScrollView
+            key={title}
             ref={scrollRef}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
