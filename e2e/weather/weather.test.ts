@@ -6,7 +6,7 @@ import { browserSuite } from '../support/suite'
 const suite = browserSuite()
 
 test("the device's coordinates are in no request, no log and no storage", async () => {
-  const page = await suite.open('/')
+  const page = await suite.open('/', { pins: ['asas'] })
   const context = page.context()
   await context.grantPermissions(['geolocation'])
   await context.setGeolocation({ latitude: 35.814321, longitude: 139.924321 })
@@ -43,4 +43,21 @@ test('with permission denied, no location is read, and the explanation and a Set
   await page.getByTestId('weather-settings').click()
   await page.getByText('open the site settings').waitFor()
   expect(await page.evaluate(() => document.body.dataset.wasRead)).toBeUndefined()
+})
+
+test('each opening takes a new position, and "Japan only" has Retry', async () => {
+  const page = await suite.open('/')
+  const context = page.context()
+  await context.grantPermissions(['geolocation'])
+  await context.setGeolocation({ latitude: 35.7, longitude: 139.8 })
+  await page.getByTestId('weather-card').click()
+  await page.getByRole('heading', { name: 'Tokyo' }).waitFor()
+  await page.goBack()
+
+  await context.setGeolocation({ latitude: 51.5, longitude: -0.1 })
+  await page.getByTestId('weather-card').click()
+  await page.getByText('The summary covers Japan only').waitFor()
+  await context.setGeolocation({ latitude: 43.06, longitude: 141.35 })
+  await page.getByTestId('weather-retry').click()
+  await page.getByRole('heading', { name: 'Sapporo' }).waitFor()
 })

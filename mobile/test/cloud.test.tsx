@@ -24,7 +24,6 @@ jest.mock('expo-location', () => ({
   PermissionStatus: { GRANTED: 'granted' },
   requestForegroundPermissionsAsync: jest.fn(),
   getForegroundPermissionsAsync: jest.fn(),
-  getLastKnownPositionAsync: jest.fn(),
   getCurrentPositionAsync: jest.fn(),
 }))
 
@@ -36,7 +35,6 @@ describe('current location weather', () => {
     for (const mock of Object.values(Location).filter(jest.isMockFunction)) mock.mockReset()
     Location.requestForegroundPermissionsAsync.mockResolvedValue({ status })
     Location.getForegroundPermissionsAsync.mockResolvedValue({ status })
-    Location.getLastKnownPositionAsync.mockResolvedValue(null)
     Location.getCurrentPositionAsync.mockResolvedValue({ coords: { latitude, longitude } })
   }
   beforeEach(() => standAt(35.731234, 139.811234))
@@ -55,7 +53,7 @@ describe('current location weather', () => {
   })
 
   test('it gives the distance, and Refresh after moving finds the new station', async () => {
-    Location.getLastKnownPositionAsync.mockResolvedValue({ coords: { latitude: 36.56, longitude: 139.75 } })
+    standAt(36.56, 139.75)
     await start({}, '/weather')
     expect(await screen.findByTestId('weather-summary')).toHaveTextContent(/Tokyo.*About 97 km from you/)
     Location.getCurrentPositionAsync.mockResolvedValue({ coords: { latitude: 43.06, longitude: 141.4 } })
@@ -83,7 +81,6 @@ describe('current location weather', () => {
     await press('weather-settings')
     expect(Linking.openSettings).toHaveBeenCalled()
     expect(Location.getCurrentPositionAsync).not.toHaveBeenCalled()
-    expect(Location.getLastKnownPositionAsync).not.toHaveBeenCalled()
     expect(callsTo('/weather')).toEqual([])
 
     Location.getForegroundPermissionsAsync.mockResolvedValue({ status: 'granted' })
@@ -92,11 +89,14 @@ describe('current location weather', () => {
     expect(Location.requestForegroundPermissionsAsync).toHaveBeenCalledTimes(1)
   })
 
-  test('far from any station it says so, and asks for no summary', async () => {
+  test('far from any station it says so, asks for no summary, and offers Retry', async () => {
     standAt(51.5, -0.1)
     await start({}, '/weather')
     expect(await screen.findByText('The summary covers Japan only')).toBeTruthy()
     expect(callsTo('/weather/summary')).toEqual([])
+    standAt(35.7, 139.8)
+    await press('weather-retry')
+    expect(await screen.findByText('Tokyo')).toBeTruthy()
   })
 
   test('a failure, or a position that never comes, says "Weather unavailable", and Retry mends it', async () => {

@@ -24,7 +24,11 @@ export function WeatherNotice({ weather, onRetry }: Props): ReactNode {
   const retry = <Button icon="refresh" label={t('common.retry')} testID="weather-retry" onPress={onRetry} />
 
   if (weather.kind === 'outsideJapan') {
-    return <Notice icon="earth" title={t('weather.outside.title')} message={t('weather.outside.message')} />
+    return (
+      <Notice icon="earth" title={t('weather.outside.title')} message={t('weather.outside.message')}>
+        {retry}
+      </Notice>
+    )
   }
   if (weather.kind !== 'denied') {
     const message = t(`weather.cause.${weather.kind === 'failed' ? causeOf(weather.cause) : 'noPosition'}`)

@@ -1,9 +1,7 @@
 // Reads the device's approximate position. It is used to pick a station, and is never sent, stored or logged.
-import { MINUTE } from '@chart-viewer/core'
 import type { Position } from '@chart-viewer/core/weather'
 import * as Location from 'expo-location'
 
-const RECENT = 10 * MINUTE
 const TIME_LIMIT = 15_000
 
 export async function isLocationAllowed(mayAsk: boolean): Promise<boolean> {
@@ -11,14 +9,13 @@ export async function isLocationAllowed(mayAsk: boolean): Promise<boolean> {
   return (await permission).status === Location.PermissionStatus.GRANTED
 }
 
-/** Rejects where location is switched off, or gives no fix in time. `isFresh` takes no earlier fix, however recent. */
-export async function readPosition(isFresh: boolean): Promise<Position> {
+/** Rejects where location is switched off, or gives no fix in time. It takes no earlier fix, since the user may have moved. */
+export async function readPosition(): Promise<Position> {
   let timer: ReturnType<typeof setTimeout> | undefined
   const tooLate = new Promise<never>((_, reject) => (timer = setTimeout(reject, TIME_LIMIT, new Error('No position'))))
   // `maximumAge` is for browsers, where the library would accept a position of any age.
-  const options = { accuracy: Location.Accuracy.Low, maximumAge: isFresh ? 0 : RECENT }
-  const known = isFresh ? Promise.resolve(null) : Location.getLastKnownPositionAsync({ maxAge: RECENT })
-  const fix = known.then((position) => position ?? Location.getCurrentPositionAsync(options))
+  const options = { accuracy: Location.Accuracy.Low, maximumAge: 0 }
+  const fix = Location.getCurrentPositionAsync(options)
   const { coords } = await Promise.race([fix, tooLate]).finally(() => clearTimeout(timer))
   return { lat: coords.latitude, lon: coords.longitude }
 }

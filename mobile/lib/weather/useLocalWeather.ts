@@ -24,8 +24,8 @@ const loadStations = (): Promise<{ stations: Station[] }> =>
     gcTime: DAY,
   })
 
-async function loadWeather(isFresh: boolean): Promise<LocalWeather> {
-  const [position, { stations }] = await Promise.all([readPosition(isFresh).catch(() => null), loadStations()])
+async function loadWeather(): Promise<LocalWeather> {
+  const [position, { stations }] = await Promise.all([readPosition().catch(() => null), loadStations()])
   if (!position) return { kind: 'noPosition' }
   const [nearest] = stationsNear(stations, position)
   if (!nearest) return { kind: 'outsideJapan' }
@@ -37,17 +37,13 @@ async function loadWeather(isFresh: boolean): Promise<LocalWeather> {
 export function useLocalWeather(): { weather: LocalWeather | undefined; isLoading: boolean; reload: () => void } {
   // Closing the system's question brings the app to the front, which reloads. That must not ask again.
   const mayAsk = useRef(true)
-  // After the first reading, the user may have moved.
-  const hasRead = useRef(false)
   const { data, error, isFetching, refetch } = useQuery({
     queryKey: ['local-weather'],
     async queryFn(): Promise<LocalWeather> {
       const isAllowed = await isLocationAllowed(mayAsk.current).catch(() => null)
       mayAsk.current = isAllowed === true
       if (!isAllowed) return { kind: isAllowed === null ? 'noPosition' : 'denied' }
-      const isFresh = hasRead.current
-      hasRead.current = true
-      return loadWeather(isFresh)
+      return loadWeather()
     },
     gcTime: 0,
   })
