@@ -21,13 +21,18 @@ const drawIcon = (size: number): Promise<unknown> =>
     .png({ palette: true })
     .toFile(join(DRAFT, `icon-${size}.png`))
 
+const hashOf = async (path: string): Promise<string> =>
+  createHash('sha256')
+    .update(await readFile(join(DRAFT, path)))
+    .digest('base64')
+
 async function bundleServiceWorker(): Promise<void> {
   // These have their content in their names, so the worker can take them from the browser's cache.
-  const hashed = await glob('{_expo,assets}/**', { cwd: DRAFT, dot: true })
-  const revision = createHash('sha256')
-    .update(await readFile(join(DRAFT, 'index.html')))
-    .digest('hex')
-  const kept = [{ url: '/index.html', revision }, ...hashed.sort().map((path) => ({ url: `/${path}`, revision: null }))]
+  const paths = await glob('{_expo,assets}/**', { cwd: DRAFT, dot: true })
+  const hashed = await Promise.all(
+    paths.sort().map(async (path) => ({ url: `/${path}`, revision: null, integrity: `sha256-${await hashOf(path)}` })),
+  )
+  const kept = [{ url: '/index.html', revision: await hashOf('index.html') }, ...hashed]
   await build({
     entryPoints: [join(ROOT, 'mobile', 'web', 'serviceWorker.ts')],
     outfile: join(DRAFT, 'sw.js'),

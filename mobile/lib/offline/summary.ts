@@ -14,6 +14,7 @@ import { useZone } from '@/lib/charts/zone'
 import { useWords, type Words } from '@/lib/i18n/language'
 import { readableCharts } from '@/lib/pins/readable'
 import { onPlanChange } from '@/lib/plan/entitlement'
+import { useAppCodeState, type AppCodeState } from '@/lib/platform/appCode'
 
 export interface Summary {
   /** `old` stands in for `saved`, `checking` and `saving` while any chart has expired or been replaced twice. */
@@ -105,9 +106,20 @@ function withOldCharts(line: Line, pins: Pin[], words: Words): Line {
   return { ...line, kind: isCalm ? 'old' : line.kind, detail }
 }
 
+/** Saved charts are of no use offline until a browser has saved the app that opens them. */
+function withAppCode(line: Line, appCode: AppCodeState, { t }: Words): Line {
+  if (appCode === 'saved') return line
+  if (line.kind === 'cutOff') return { ...line, detail: `${line.detail} · ${t('offline.appNotSaved')}` }
+  if (line.kind !== 'saved') return line
+  return appCode === 'saving'
+    ? { kind: 'saving', detail: t('offline.savingApp') }
+    : { kind: 'failed', detail: t('offline.appNotSaved') }
+}
+
 export function useSummary(chartIds: readonly string[]): Summary {
   const words = useWords()
   const zone = useZone()
+  const appCode = useAppCodeState()
   const readable = useShallow(readableCharts)
   const charts = useSyncExternalStore(onPlanChange, () => readable([...chartIds]))
   const read = useShallow((all: ChartDef[]) => all.map((chart) => pictureStateOf(chart)))
@@ -125,5 +137,6 @@ export function useSummary(chartIds: readonly string[]): Summary {
   const line = beingSaved ? whileSaving(pins, beingSaved, part, words) : whileNotSaving(pins, words, zone)
   const saved = states.filter(({ sheet }) => sheet).length
   const total = pins.length
-  return { ...withOldCharts(line, pins, words), total, count: words.t('offline.count', { saved, total }) }
+  const count = words.t(appCode === 'saved' ? 'offline.count' : 'offline.downloadedCount', { saved, total })
+  return { ...withOldCharts(withAppCode(line, appCode, words), pins, words), total, count }
 }

@@ -1,5 +1,8 @@
 export const offline = {
   count: '{{saved}} of {{total}} saved',
+  downloadedCount: '{{saved}} of {{total}} downloaded',
+  savingApp: 'saving the app',
+  appNotSaved: 'This browser has not saved the app, which cannot start offline',
   next: 'next update {{time}}',
   due: 'waiting for the next {{charts}}',
   saving: 'saving {{chart}}, {{percent}}%',

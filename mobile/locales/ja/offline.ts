@@ -2,6 +2,9 @@ import type { offline as english } from '../en/offline'
 
 export const offline: typeof english = {
   count: '{{saved}} / {{total}}種類 保存済み',
+  downloadedCount: '{{saved}} / {{total}}種類 取得済み',
+  savingApp: 'アプリ本体を保存中',
+  appNotSaved: 'アプリ本体がブラウザーに未保存のため、オフラインでは起動できません',
   next: '次の更新 {{time}}',
   due: '{{charts}}の更新待ち',
   saving: '{{chart}}を保存中 {{percent}}%',
