@@ -34,6 +34,25 @@
           animation: none;
         }
       }
+      /* Forced colours remove every fill, and a fill is what marks a choice. */
+      @media (forced-colors: active) {
+        :is([aria-checked='true'], [aria-selected='true'], [aria-pressed='true'])::after {
+          content: '';
+          position: absolute;
+          inset: 0;
+          border: 3px solid Highlight;
+          border-radius: 8px;
+          pointer-events: none;
+        }
+        /* These are shapes with no text: a switch's thumb, an ink's colour, a bar. */
+        :is([role='switch'], [role='radio'], [role='slider'], [role='progressbar']) div:empty {
+          forced-color-adjust: none;
+          outline: 1px solid CanvasText;
+        }
+        [role='img'] {
+          forced-color-adjust: none;
+        }
+      }
     </style>
   </head>
   <body>

@@ -41,7 +41,15 @@ export function SwitchRow({ isOn, onPress, testID, ...row }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   pressed: { backgroundColor: colors.pressed },
-  track: { width: 50, padding: 3, borderRadius: 15, backgroundColor: colors.pressed },
+  // The clear border is drawn where a browser forces its own colours.
+  track: {
+    width: 50,
+    padding: 2,
+    borderWidth: 1,
+    borderColor: colors.clear,
+    borderRadius: 15,
+    backgroundColor: colors.pressed,
+  },
   trackOn: { alignItems: 'flex-end', backgroundColor: colors.accent },
   thumb: { width: 24, height: 24, borderRadius: 12, backgroundColor: colors.quiet },
   thumbOn: { backgroundColor: colors.onAccent },

@@ -5,6 +5,7 @@ import { StyleSheet, Text as NativeText, type TextProps, type TextStyle } from '
 import { fonts, strongFaces } from '@/constants/fonts'
 import { colors, typeScale, type Tone } from '@/constants/theme'
 import { useWords } from '@/lib/i18n/language'
+import { textRuns } from '@/lib/platform/textRuns'
 
 interface Props extends TextProps {
   size?: keyof typeof typeScale
@@ -22,8 +23,12 @@ const faces = StyleSheet.create({
   ...strongFaces,
 })
 
-export function Text({ size = 'body', tone = 'text', face = 'regular', style, ...props }: Props): ReactNode {
+export function Text({ size = 'body', tone = 'text', face = 'regular', style, children, ...props }: Props): ReactNode {
   const { language } = useWords()
   const typeface = faces[face === 'strong' ? language : face]
-  return <NativeText maxFontSizeMultiplier={2} {...props} style={[sizes[size], tones[tone], typeface, style]} />
+  return (
+    <NativeText maxFontSizeMultiplier={2} {...props} style={[sizes[size], tones[tone], typeface, style]}>
+      {textRuns(children)}
+    </NativeText>
+  )
 }

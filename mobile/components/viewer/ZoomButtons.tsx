@@ -5,9 +5,7 @@ import { Platform, StyleSheet, View, type StyleProp, type ViewStyle } from 'reac
 import { IconButton } from '@/components/ui/IconButton'
 import { useWords } from '@/lib/i18n/language'
 import type { Zoom } from '@/lib/viewer/useZoom'
-import { moved, type Stage } from '@/lib/viewer/zoomMath'
-
-const STEP = 1.6
+import { zoomedByStep, type Stage } from '@/lib/viewer/zoomMath'
 
 interface Props {
   zoom: Zoom
@@ -18,14 +16,11 @@ interface Props {
 export function ZoomButtons({ zoom, stage, style }: Props): ReactNode {
   const { t } = useWords()
   if (Platform.OS !== 'web') return null
-  function zoomBy(factor: number): void {
-    const centre = { x: stage.pane.width / 2, y: stage.pane.height / 2 }
-    zoom.set(moved(zoom.get(), stage, centre, centre, factor))
-  }
+  const zoomBy = (step: 1 | -1): void => zoom.set(zoomedByStep(zoom.get(), stage, step))
   return (
     <View style={[styles.buttons, style]}>
-      <IconButton icon="remove" label={t('viewer.zoomOut')} testID="zoom-out" onPress={() => zoomBy(1 / STEP)} />
-      <IconButton icon="add" label={t('viewer.zoomIn')} testID="zoom-in" onPress={() => zoomBy(STEP)} />
+      <IconButton icon="remove" label={t('viewer.zoomOut')} testID="zoom-out" onPress={() => zoomBy(-1)} />
+      <IconButton icon="add" label={t('viewer.zoomIn')} testID="zoom-in" onPress={() => zoomBy(1)} />
     </View>
   )
 }

@@ -13,8 +13,8 @@ import { zoomGestures, type ZoomOptions } from '@/lib/viewer/zoomGestures'
 import { held, stageFor, type Stage } from '@/lib/viewer/zoomMath'
 
 import { SurfaceZoom } from './SmallCopy'
-import { WheelZoom } from './WheelZoom'
 import { ZoomButtons } from './ZoomButtons'
+import { ZoomInput } from './ZoomInput'
 
 interface Props extends ZoomOptions {
   zoom: Zoom
@@ -68,7 +68,7 @@ function Staged({
     }
   })
   return (
-    <WheelZoom zoom={zoom} stage={stage}>
+    <ZoomInput zoom={zoom} stage={stage}>
       <GestureDetector gesture={gesture}>
         <View collapsable={false} style={styles.centre}>
           <Animated.View accessible role="img" aria-label={label} testID={testID} style={[stage.fitted, placement]}>
@@ -78,7 +78,7 @@ function Staged({
       </GestureDetector>
       {above?.(stage)}
       {!onStage && <ZoomButtons zoom={zoom} stage={stage} style={styles.buttons} />}
-    </WheelZoom>
+    </ZoomInput>
   )
 }
 

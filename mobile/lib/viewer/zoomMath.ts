@@ -52,6 +52,14 @@ export function moved(view: ZoomView, stage: Stage, from: Point, to: Point, fact
   return held({ scale, x, y }, stage)
 }
 
+const ZOOM_STEP = 1.6
+
+/** One press of a button or a key, in or out, about the pane's centre. */
+export function zoomedByStep(view: ZoomView, stage: Stage, step: 1 | -1): ZoomView {
+  const centre = { x: stage.pane.width / 2, y: stage.pane.height / 2 }
+  return moved(view, stage, centre, centre, ZOOM_STEP ** step)
+}
+
 export function isWhole({ scale }: ZoomView): boolean {
   'worklet'
   return scale < 1.01

@@ -2,6 +2,7 @@ export const common = {
   appName: 'Weather Chart Viewer',
   tagline: "The Japan Meteorological Agency's specialist charts, for study and daily reading.",
   reports: 'Reports',
+  zoomKeys: 'Arrow keys move the chart, and + and - zoom it',
   retry: 'Retry',
   cancel: 'Cancel',
   back: 'Back',

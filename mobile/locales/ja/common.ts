@@ -4,6 +4,7 @@ export const common: typeof english = {
   appName: '専門天気図ビューア',
   tagline: '気象庁の専門天気図を、試験勉強にも毎日の解析にも。',
   reports: 'レポート',
+  zoomKeys: '矢印キーで移動、+と-で拡大・縮小',
   retry: '再試行',
   cancel: 'キャンセル',
   back: '戻る',
