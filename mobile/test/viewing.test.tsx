@@ -270,7 +270,7 @@ describe('Overlay', () => {
     await chooseLayer('fsas24')
     expect(await drawn()).toEqual(['asas 2026-01-21T06:00:00.000Z', `fsas24 ${LATEST}`])
     expect(inside('overlay-base').getByTestId('chart-time')).toHaveTextContent('21 Jan 06:00 UTC (15:00 JST)')
-    expect(screen.getByTestId('overlay-layer')).toHaveTextContent(/Run 21 Jan 00:00 UTC.*Valid 22 Jan 00:00 UTC/)
+    expect(screen.getByTestId('overlay-layer')).toHaveTextContent(/Valid 22 Jan 00:00 UTC.*Run 21 Jan 00:00 UTC/)
     await pick(SIX_BEFORE)
     await chooseLayer('aupq35')
     expect(await drawn()).toEqual([`asas ${SIX_BEFORE}`, `aupq35 ${LATEST}`])
@@ -308,11 +308,14 @@ describe('Overlay', () => {
     expect(usedTrials()).toEqual(['overlay'])
   })
 
-  test.each(['asas', 'fsas24'])('on a small fallback of %s no layer is drawn, and no trial spent', async (id) => {
+  test.each([
+    ['asas', 'ASAS'],
+    ['fsas24', '24 h forecast, Asia'],
+  ])('on a small fallback of %s no layer is drawn, and no trial spent', async (id, name) => {
     serveSmallFallback(id, LATEST)
     await start({}, '/overlay?chart=fsas24')
     expect(await drawn()).toEqual([`asas ${LATEST}`])
-    expect(screen.getByTestId('layer-failure')).toHaveTextContent(new RegExp(`this ${id} is not the usual sheet`, 'i'))
+    expect(screen.getByTestId('layer-failure')).toHaveTextContent(new RegExp(`this ${name} is not the usual sheet`))
     expect(screen.getByTestId('action-annotate')).toBeDisabled()
     expect(usedTrials()).toEqual([])
   })
