@@ -8,7 +8,7 @@ import { createLocalLocks, type Locks } from './localLocks'
 const TURN_SHOWN_FOR = 2000
 const LOOK_AGAIN_AFTER = 4
 
-const pause = (ms: number): Promise<void> => new Promise((resolve) => setTimeout(resolve, ms))
+const hideLastTurn = new Map<string, () => void>()
 
 async function waitForLastTurn(key: string): Promise<number> {
   for (;;) {
@@ -16,14 +16,20 @@ async function waitForLastTurn(key: string): Promise<number> {
     const shown = held.flatMap(({ name }) => (name?.startsWith(`${key}#`) ? Number(name.slice(key.length + 1)) : []))
     const turn = Number(localStorage.getItem(key)) || 0
     if (shown.every((number) => number <= turn)) return turn
-    await pause(LOOK_AGAIN_AFTER)
+    await new Promise((resolve) => setTimeout(resolve, LOOK_AGAIN_AFTER))
   }
 }
 
 function endTurn(key: string, turn: number): Promise<void> {
   return new Promise((resolve, reject) => {
     localStorage.setItem(key, String(turn))
-    const show = (): Promise<void> => (resolve(), pause(TURN_SHOWN_FOR))
+    const show = (): Promise<void> =>
+      new Promise((hide) => {
+        hideLastTurn.get(key)?.()
+        hideLastTurn.set(key, hide)
+        setTimeout(hide, TURN_SHOWN_FOR)
+        resolve()
+      })
     navigator.locks.request(`${key}#${turn}`, { mode: 'shared' }, show).catch(reject)
   })
 }
