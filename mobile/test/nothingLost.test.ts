@@ -77,8 +77,14 @@ test('no stroke that was kept or saved is lost, none is doubled, and every recor
       }
       if (!editor) return action === 'open' || action === 'draw' ? open(tab, number) : undefined
       if (action === 'draw') editor.add({ color: 'red', width: 2, tool: 'pen', points: [[++drawn / 1000, 0]] })
-      if (action === 'undo') (addTo(givenUp, shown.slice(-1)), editor.undo())
-      if (action === 'keep' && (await editor.flush())) (addTo(acknowledged, shown), reached.kept++)
+      if (action === 'undo') {
+        addTo(givenUp, shown.slice(-1))
+        editor.undo()
+      }
+      if (action === 'keep' && (await editor.flush())) {
+        addTo(acknowledged, shown)
+        reached.kept++
+      }
       if (action === 'save' && 'report' in (await editor.save())) {
         addTo(acknowledged, shown)
         reached.saved++

@@ -5,7 +5,6 @@ import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 
-import { DemoPill } from '@/components/ui/DemoPill'
 import type { IconName } from '@/components/ui/Icon'
 import { Pill } from '@/components/ui/Pill'
 import { Text } from '@/components/ui/Text'
@@ -22,7 +21,7 @@ const LOOKS: Record<Report['syncState'], { icon: IconName; tone: Tone }> = {
   conflict: { icon: 'git-branch-outline', tone: 'warning' },
 }
 
-export function ReportPills({ report }: { report: Report }): ReactNode {
+export function ReportPills({ report, children }: { report: Report; children?: ReactNode }): ReactNode {
   const { t, language } = useWords()
   const state = useSyncState(report)
   const hasEdit = useStore(drafts, (all) => all[report.id]?.isUnsaved)
@@ -31,7 +30,7 @@ export function ReportPills({ report }: { report: Report }): ReactNode {
     <View style={styles.pills}>
       <Pill testID="report-sync" label={t(`reports.syncState.${state}`)} {...LOOKS[state]} />
       {hasEdit && <Pill testID="report-edit-waiting" icon="brush" tone="warning" label={t('reports.editWaiting')} />}
-      {report.demo && <DemoPill />}
+      {children}
       {version && (
         <Text size="micro" tone="warning" testID="report-version" style={styles.version}>
           {t(`reports.version.${version}`, { time: formatTimeWithYear(report.updatedAt, language) })}

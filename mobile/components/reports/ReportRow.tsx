@@ -4,6 +4,7 @@ import { useRef, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable'
 
+import { DemoPill } from '@/components/ui/DemoPill'
 import { Icon } from '@/components/ui/Icon'
 import { Pressable } from '@/components/ui/Pressable'
 import { Text } from '@/components/ui/Text'
@@ -60,7 +61,7 @@ export function ReportRow({ report }: { report: Report }): ReactNode {
           <Text size="micro" tone="quiet">
             {t('reports.created', { time: formatTimeWithYear(report.createdAt, language) })}
           </Text>
-          <ReportPills report={report} />
+          <ReportPills report={report}>{report.demo && <DemoPill />}</ReportPills>
         </View>
       </Pressable>
     </Swipeable>

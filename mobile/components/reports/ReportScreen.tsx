@@ -8,6 +8,7 @@ import { useStore } from 'zustand'
 import { ExportStatus } from '@/components/export/ExportStatus'
 import { CaptureStage } from '@/components/ink/CaptureStage'
 import { Button } from '@/components/ui/Button'
+import { DemoPill } from '@/components/ui/DemoPill'
 import { Notice } from '@/components/ui/Notice'
 import { Screen } from '@/components/ui/Screen'
 import { Text } from '@/components/ui/Text'
@@ -134,18 +135,24 @@ function ReportDetail({ report }: { report: Report }): ReactNode {
           <SceneCaption scene={scene} />
         </View>
       }
-      credit={<SceneCredit scene={scene} />}
+      credit={null}
       controls={
         <View style={styles.facts}>
+          {report.demo && <DemoPill />}
           {report.note !== '' && (
             <Text selectable testID="report-note-text">
               {report.note}
             </Text>
           )}
-          <ReportPills report={report} />
-          <Text size="micro" tone="quiet">
-            {t('reports.created', { time: formatTimeWithYear(report.createdAt, language) })}
-          </Text>
+          <View style={styles.foot}>
+            <View style={styles.standing}>
+              <ReportPills report={report} />
+              <Text size="micro" tone="quiet">
+                {t('reports.created', { time: formatTimeWithYear(report.createdAt, language) })}
+              </Text>
+            </View>
+            <SceneCredit scene={scene} />
+          </View>
         </View>
       }
       actions={actions}
@@ -171,5 +178,7 @@ function ReportDetail({ report }: { report: Report }): ReactNode {
 
 const styles = StyleSheet.create({
   caption: { paddingLeft: space.md, paddingRight: space.xs, paddingVertical: space.xs },
+  foot: { flexDirection: 'row', alignItems: 'center' },
+  standing: { flex: 1, gap: space.xs },
   facts: { gap: space.xs, paddingHorizontal: space.md, paddingVertical: space.xs },
 })
