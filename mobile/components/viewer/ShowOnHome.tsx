@@ -13,9 +13,9 @@ import { nameOf, useSets, useShownSet } from '@/lib/pins/store'
 import type { ChartView } from '@/lib/viewer/useChartView'
 import { showOnTile } from '@/lib/viewer/viewActions'
 
-type Offer = ComponentProps<typeof Row> & { onPress: () => void }
+type Choice = ComponentProps<typeof Row> & { onPress: () => void }
 
-function useOffers(chart: ChartDef, view: ChartView): Offer[] {
+function useChoices(chart: ChartDef, view: ChartView): Choice[] {
   const words = useWords()
   const { t, language } = words
   const set = useShownSet()
@@ -24,9 +24,9 @@ function useOffers(chart: ChartDef, view: ChartView): Offer[] {
   const isPinned = keysIn(set).includes(key)
   const allKeys = useSets().flatMap(keysIn)
   const tileKey = [key, chart.id].find((one) => allKeys.includes(one))
-  const offers: Offer[] = []
+  const choices: Choice[] = []
   if (panel && pinnableLevels(chart).length > 0)
-    offers.push({
+    choices.push({
       icon: isPinned ? 'remove-circle' : 'pin',
       title: t(isPinned ? 'viewer.unpinLevel' : 'viewer.pinLevel', { level: panel.tag[language] }),
       subtitle: t('viewer.levelHint'),
@@ -35,31 +35,31 @@ function useOffers(chart: ChartDef, view: ChartView): Offer[] {
     })
   // A map's tile shows its set's place, where the set has one.
   if (tileKey && !(set.place && chart.mainPanel?.frame))
-    offers.push({
+    choices.push({
       icon: 'crop',
       title: t('viewer.useOnTile'),
       testID: 'view-to-tile',
       onPress: () => void showOnTile(tileKey, view),
     })
   if (area && set.pins.length > 0)
-    offers.push({
+    choices.push({
       icon: 'location',
       title: t('viewer.useAsPlace', { set: nameOf(set, words) }),
       subtitle: t('pins.place.about'),
       testID: 'view-to-place',
       onPress: () => givePlace(set.id, area),
     })
-  return offers
+  return choices
 }
 
 export function ShowOnHome({ chart, view }: { chart: ChartDef; view: ChartView }): ReactNode {
   const { t } = useWords()
-  const offers = useOffers(chart, view)
+  const choices = useChoices(chart, view)
   const [isOpen, setOpen] = useState(false)
   if (!view.stage) return null
-  const take = (offer: Offer): void => {
+  const take = (choice: Choice): void => {
     setOpen(false)
-    offer.onPress()
+    choice.onPress()
   }
   return (
     <>
@@ -69,14 +69,14 @@ export function ShowOnHome({ chart, view }: { chart: ChartDef; view: ChartView }
         caption={t('viewer.onHome')}
         testID="view-on-home"
         repeats={false}
-        disabled={offers.length === 0}
+        disabled={choices.length === 0}
         onPress={() => setOpen(true)}
       />
       {isOpen && (
         <Dialog title={t('viewer.onHomeTitle')} onClose={() => setOpen(false)} testID="on-home-dialog">
           <Card flush>
-            {offers.map((offer) => (
-              <Row key={offer.testID} {...offer} onPress={() => take(offer)} />
+            {choices.map((choice) => (
+              <Row key={choice.testID} {...choice} onPress={() => take(choice)} />
             ))}
           </Card>
         </Dialog>

@@ -44,7 +44,7 @@ export const pin = (key: string): void =>
     return {
       sets,
       message: t('pins.addedTo', { chart, set: nameOf(set, words()) }),
-      offer: { label: t('pins.sets.another'), run },
+      button: { label: t('pins.sets.another'), run },
     }
   })
 
@@ -52,14 +52,14 @@ export const unpin = (keys: string[]): void =>
   change(() => ({
     sets: arranged(shownSet().id, without(shownSet(), keys)),
     message: words().t('pins.removed', { chart: subject(keys, words()) }),
-    offer: 'undo',
+    button: 'undo',
   }))
 
 export const unpinEverywhere = (chartIds: string[]): void =>
   change(() => ({
     sets: withoutAnywhere(chartIds),
     message: words().t('pins.removed', { chart: subject(chartIds, words()) }),
-    offer: 'undo',
+    button: 'undo',
   }))
 
 const withoutAnywhere = (chartIds: string[]): PinSet[] =>
@@ -93,7 +93,7 @@ export const swapPin = (outId: string, inKey: string): void =>
   change(() => ({
     sets: swapped(outId, inKey),
     message: words().t('pins.swapped', { chart: subject([inKey], words()), old: subject([outId], words()) }),
-    offer: 'undo',
+    button: 'undo',
   }))
 
 function reorder(keys: string[], order: string[]): void {
@@ -140,7 +140,7 @@ export const sendPins = (keys: string[], fromSetId: string, to: Destination, how
     return {
       sets: how === 'copy' ? copied : arranged(source.id, without(source, sent), copied),
       message: words().t(`pins.sets.sent.${how}`, { chart: subject(how === 'copy' ? fresh : sent, words()), set }),
-      offer: 'undo',
+      button: 'undo',
     }
   })
 
@@ -161,7 +161,7 @@ function changeSet(
     const sets = edit(set)
     const message = words().t(`pins.sets.${done}`, { set: nameOf(set, words()) })
     return sets.length > 0
-      ? { sets, message, offer: done === 'renamed' || done === 'reordered' ? undefined : 'undo' }
+      ? { sets, message, button: done === 'renamed' || done === 'reordered' ? undefined : 'undo' }
       : undefined
   })
 }

@@ -89,7 +89,7 @@ export interface Change {
   sets: PinSet[]
   message: string
   /** The toast's button. Without one the message is only spoken, as for a change that is plain to see. */
-  offer?: 'undo' | Toast['action']
+  button?: 'undo' | Toast['action']
   /** The set that Home shows afterwards. */
   show?: string
   /** For tiles that have none. */
@@ -106,7 +106,7 @@ export function change(draft: () => Change | undefined): void {
   const before = pins.getState()
   const wanted = draft()
   if (!wanted || outline(wanted.sets) === outline(before)) return
-  const { sets, message, offer, show, views = {}, onDone } = wanted
+  const { sets, message, button, show, views = {}, onDone } = wanted
   const refused = refusedCharts(sets)
   if (refused[0]) return askForPro({ action: 'pin', chartId: refused[0] }, () => change(draft), refused)
 
@@ -114,7 +114,7 @@ export function change(draft: () => Change | undefined): void {
   write(sets, [step, ...steps.getState()].slice(0, UNDO_DEPTH))
   if (step.viewKeys.length > 0) void tileViews.save({ ...tileViews.getState(), ...views })
   showSet(show ?? step.shownSetId)
-  if (offer) toast(message, offer === 'undo' ? { label: words().t('common.undo'), run: undo } : offer)
+  if (button) toast(message, button === 'undo' ? { label: words().t('common.undo'), run: undo } : button)
   else announce(message)
   onDone?.()
 }

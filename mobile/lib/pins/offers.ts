@@ -87,7 +87,7 @@ export const takeOffers = (offers: SharedSet[], destination?: string, onDone?: (
         taken.length > 1
           ? t('sets.addedToSets', { chart, total: taken.length })
           : t('pins.addedTo', { chart, set: nameOf(first, words()) }),
-      offer: 'undo',
+      button: 'undo',
       onDone,
     }
   })
