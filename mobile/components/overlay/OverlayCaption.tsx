@@ -21,7 +21,7 @@ function whyNotDrawn(pair: Pair, { base, layer, placed }: OverlayState, words: W
   if (!layer.image)
     return layer.failure && t('overlay.layerFailed', { name, reason: t(`charts.failure.${layer.failure}`) })
   if (!base.image || placed) return null
-  return t('overlay.noFrame', { name, code: (hasFrame(base.image) ? pair.layer : pair.base).code })
+  return t('overlay.noFrame', { name, code: briefLabel(hasFrame(base.image) ? pair.layer : pair.base, words.language) })
 }
 
 export function OverlayCaption({ pair, state, swapped, onMatch }: Props): ReactNode {
