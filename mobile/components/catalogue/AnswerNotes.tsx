@@ -79,7 +79,7 @@ export function AnswerNotes({ answer, hasRows }: { answer: Answer; hasRows: bool
   return (
     <View style={styles.notes}>
       {absent.length > 0 && <AbsentNotice absent={absent} />}
-      {marks.length > 0 && <Marks marks={marks} />}
+      {marks.length > 0 && <Marks key={marks[0]?.id} marks={marks} />}
       {words !== '' && (
         <Text role="status" testID="left-out" size="small" tone="warning">
           {t('catalogue.leftOut', { words })}

@@ -104,10 +104,9 @@ export function ChartFinder(): ReactNode {
   const items = matches
     ? matchItems(matches, columns)
     : familyItems(charts, columns, filter === 'pinned' ? null : openSeries)
-  // Other results make a new list, which starts at its top and has its rows in reading order for the keyboard.
-  const listKey = matches ? items.map(keyOf).join() : 'browsing'
+  const listKey = `${filter} ${matches ? items.map(keyOf).join() : ''}`
   const hasPane = isWide && !isShort && !grid
-  const [explained, explain] = useExplained((hasPane && charts[0]) || null, `${filter} ${listKey}`)
+  const [explained, explain] = useExplained((hasPane && charts[0]) || null, listKey)
 
   const toggleSeries = (id: string): void =>
     setOpenSeries((open) => (open.includes(id) ? open.filter((other) => other !== id) : [...open, id]))
@@ -171,10 +170,10 @@ export function ChartFinder(): ReactNode {
             <ChartGrid key={grid} by={grid} />
           ) : (
             <CatalogueList
-              key={listKey}
+              key={answer ? 'results' : 'families'}
               items={items}
               columns={columns}
-              filter={filter}
+              listKey={listKey}
               header={header}
               empty={
                 <EmptyList
