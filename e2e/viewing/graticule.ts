@@ -4,7 +4,8 @@ import sharp from 'sharp'
 
 type Brightness = (x: number, y: number) => number
 
-const REACH = 150
+/** Long enough for a height contour that runs beside a parallel to curve away from it. */
+const REACH = 240
 const SEARCHED = 25
 
 const steps = (limit: number, step: number): number[] =>
