@@ -38,7 +38,7 @@ const NAMES_LISTED = 3
 
 function namesOf(pins: Pin[], { t, language }: Words): string {
   const names = pins.slice(0, NAMES_LISTED).map(({ chart }) => briefLabel(chart, language))
-  const listed = names.join(t('offline.comma'))
+  const listed = names.join(names.some((name) => name.includes(',')) ? '; ' : t('offline.comma'))
   return pins.length > names.length ? t('offline.andMore', { listed, more: pins.length - names.length }) : listed
 }
 

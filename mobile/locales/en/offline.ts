@@ -38,7 +38,7 @@ export const offline = {
   choice: { always: 'Always', wifi: 'Wi-Fi only', off: 'Off' },
   choiceHint: {
     always: 'On mobile data, up to {{limit}} MB an hour',
-    wifi: 'On mobile data, only when you tap the line on Home',
+    wifi: 'On mobile data, only when you tap the line on Home. A hotspot may count as Wi-Fi',
     off: 'Only when you tap the line on Home',
   },
   used: 'Used this month: {{size}} MB',

@@ -40,7 +40,7 @@ export const offline: typeof english = {
   choice: { always: '常に保存', wifi: 'Wi-Fi接続時のみ', off: 'オフ' },
   choiceHint: {
     always: 'モバイル通信では1時間に{{limit}}MBまで保存します',
-    wifi: 'モバイル通信ではホームからの手動保存のみです',
+    wifi: 'モバイル通信ではホームからの手動保存のみです。テザリングはWi-Fi扱いになる場合があります',
     off: 'ホームの保存状況をタップしたときだけ保存します',
   },
   used: '今月の通信量：{{size}}MB',
