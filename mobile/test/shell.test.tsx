@@ -88,6 +88,13 @@ test('every package has the text of its licence', () => {
   expect(licences.packages.filter(({ text }) => !(licences.texts[text]?.length > 200))).toEqual([])
 })
 
+test.each(['en', 'ja'])('Settings credits the sources of the land and the places (%s)', async (language) => {
+  await start({ language }, '/settings')
+  for (const source of ['Natural Earth', 'GeoNames', 'OurAirports', 'OpenFlights'])
+    expect(screen.getByText(source)).toBeOnTheScreen()
+  for (const licence of [/CC BY 4\.0/, /ODbL/]) expect(screen.getByText(licence)).toBeOnTheScreen()
+})
+
 test('Home is drawn before any other tab', async () => {
   await start()
   expect(screen.getByTestId('home-empty')).toBeOnTheScreen()

@@ -24,11 +24,19 @@ export const settings = {
   sources: {
     agency: 'Japan Meteorological Agency website',
     noaa: 'NOAA Aviation Weather Center',
+    naturalEarth: 'Natural Earth',
+    geoNames: 'GeoNames',
+    ourAirports: 'OurAirports',
+    openFlights: 'OpenFlights',
   },
   terms: {
     agency:
       'Charts, observations and forecasts, under the Public Data License 1.0. Tinted, overlaid, composed and annotated charts are edited.',
     noaa: 'High-level significant weather and FL340 winds.',
+    naturalEarth: 'The shapes of the land. Public domain.',
+    geoNames: 'Positions of places, rounded, under CC BY 4.0.',
+    ourAirports: 'Positions of airports. Public domain.',
+    openFlights: 'Positions of airports, rounded, under the Open Database License (ODbL).',
   },
   about: 'About',
   privacy: 'Privacy',

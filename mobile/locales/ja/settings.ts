@@ -26,11 +26,19 @@ export const settings: typeof english = {
   sources: {
     agency: '気象庁ホームページ',
     noaa: '米国海洋大気庁（NOAA）航空気象センター',
+    naturalEarth: 'Natural Earth',
+    geoNames: 'GeoNames',
+    ourAirports: 'OurAirports',
+    openFlights: 'OpenFlights',
   },
   terms: {
     agency:
       '天気図・観測値・予報を、公共データ利用規約（第1.0版）に基づき利用しています。陸地の着色・重ね合わせ・合成・書き込みをした図は加工したものです。',
     noaa: '高高度悪天予想図とFL340の風・気温。',
+    naturalEarth: '陸地の形。パブリックドメインです。',
+    geoNames: '地点の位置。CC BY 4.0に基づき、値を丸めて利用しています。',
+    ourAirports: '空港の位置。パブリックドメインです。',
+    openFlights: '空港の位置。Open Database License（ODbL）に基づき、値を丸めて利用しています。',
   },
   about: 'このアプリについて',
   privacy: 'プライバシー',
