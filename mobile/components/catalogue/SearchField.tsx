@@ -3,10 +3,10 @@ import { QUERY_LIMIT } from '@chart-viewer/core/search'
 import type { ReactNode, Ref } from 'react'
 import { StyleSheet, TextInput, View } from 'react-native'
 
-import { inputStyle } from '@/components/ui/Field'
+import { inputStyle, searchProps } from '@/components/ui/Field'
 import { Icon } from '@/components/ui/Icon'
 import { IconButton } from '@/components/ui/IconButton'
-import { colors, space, TOUCH_TARGET } from '@/constants/theme'
+import { space, TOUCH_TARGET } from '@/constants/theme'
 import { useWords } from '@/lib/i18n/language'
 
 interface Props {
@@ -22,17 +22,11 @@ export function SearchField({ ref, hasText, onChange, onClear, onFocus }: Props)
   return (
     <View style={styles.field}>
       <TextInput
+        {...searchProps}
         ref={ref}
-        role="searchbox"
         aria-label={t('catalogue.search')}
         testID="catalogue-search"
         placeholder={t('catalogue.searchHint')}
-        placeholderTextColor={colors.quiet}
-        autoCapitalize="none"
-        autoComplete="off"
-        spellCheck={false}
-        enterKeyHint="search"
-        keyboardAppearance="dark"
         maxLength={QUERY_LIMIT}
         onFocus={onFocus}
         onChangeText={onChange}

@@ -14,12 +14,12 @@ import { FlatList, StyleSheet, TextInput, View } from 'react-native'
 
 import { Card } from '@/components/ui/Card'
 import { Chip } from '@/components/ui/Chip'
-import { inputStyle } from '@/components/ui/Field'
+import { inputStyle, searchProps } from '@/components/ui/Field'
 import { Notice } from '@/components/ui/Notice'
 import { Screen } from '@/components/ui/Screen'
 import { Strip } from '@/components/ui/Strip'
 import { Text } from '@/components/ui/Text'
-import { colors, readingColumn, space } from '@/constants/theme'
+import { readingColumn, space } from '@/constants/theme'
 import { useWords } from '@/lib/i18n/language'
 
 import { Explanation } from './Explanation'
@@ -49,17 +49,11 @@ export function GlossaryScreen(): ReactNode {
       <View style={styles.controls}>
         {/* Uncontrolled: writing the text back would break a Japanese keyboard's conversion. */}
         <TextInput
-          role="searchbox"
+          {...searchProps}
           aria-label={t('guide.glossary.search')}
           testID="glossary-search"
           placeholder={t('guide.glossary.searchHint')}
-          placeholderTextColor={colors.quiet}
-          autoCapitalize="none"
-          autoComplete="off"
-          spellCheck={false}
-          enterKeyHint="search"
           clearButtonMode="while-editing"
-          keyboardAppearance="dark"
           maxLength={LONGEST_QUERY}
           onChangeText={(text) => {
             setTyped(text)

@@ -3,7 +3,7 @@ import { findLocations, type Location, type LocationKind } from '@chart-viewer/c
 import { useState, type ReactNode } from 'react'
 
 import { Card } from '@/components/ui/Card'
-import { Field } from '@/components/ui/Field'
+import { Field, searchProps } from '@/components/ui/Field'
 import type { IconName } from '@/components/ui/Icon'
 import { Row } from '@/components/ui/Row'
 import { useWords } from '@/lib/i18n/language'
@@ -39,11 +39,10 @@ export function LocationSearch({ label, kind, onChoose, testID, children }: Prop
   return (
     <>
       <Field
+        {...searchProps}
         label={label}
         placeholder={t('pins.place.example')}
         maxLength={LONGEST_QUERY}
-        autoCorrect={false}
-        returnKeyType="search"
         testID={`${testID}-search`}
         onChangeText={setQuery}
         onSubmitEditing={() => found[0] && onChoose(found[0])}

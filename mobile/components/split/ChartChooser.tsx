@@ -6,7 +6,7 @@ import { useState, type ReactNode } from 'react'
 import { AnswerNotes } from '@/components/catalogue/AnswerNotes'
 import { Card } from '@/components/ui/Card'
 import { Dialog } from '@/components/ui/Dialog'
-import { Field } from '@/components/ui/Field'
+import { Field, searchProps } from '@/components/ui/Field'
 import { Row } from '@/components/ui/Row'
 import { Text } from '@/components/ui/Text'
 import { useAnswer } from '@/lib/catalogue/finding'
@@ -44,10 +44,9 @@ export function ChartChooser({ chosen, onChoose, onClose }: Props): ReactNode {
   return (
     <Dialog title={t('split.choose')} onClose={onClose} testID="chart-chooser">
       <Field
+        {...searchProps}
         label={t('catalogue.search')}
         testID="chooser-search"
-        autoCapitalize="none"
-        spellCheck={false}
         maxLength={QUERY_LIMIT}
         onChangeText={(text) => setQuery(text.trim())}
       />

@@ -12,6 +12,17 @@ interface Props extends TextInputProps {
   error?: string
 }
 
+/** For every box that searches. */
+export const searchProps = {
+  role: 'searchbox',
+  autoCapitalize: 'none',
+  autoComplete: 'off',
+  spellCheck: false,
+  enterKeyHint: 'search',
+  keyboardAppearance: 'dark',
+  placeholderTextColor: colors.quiet,
+} as const satisfies TextInputProps
+
 export function Field({ label, error, style, ...props }: Props): ReactNode {
   return (
     <View style={styles.field}>

@@ -21,7 +21,7 @@ import {
   type Zone,
 } from '@chart-viewer/core'
 
-import { useWords, words, type Words } from '@/lib/i18n/language'
+import { useWords, type Words } from '@/lib/i18n/language'
 
 import { useByServerTime } from './serverState'
 
@@ -50,9 +50,6 @@ export function labelIn(language: Language, chartId: string): string {
   const chart = findChart(chartId)
   return chart ? chartLabel(chart, language) : chartId.toUpperCase()
 }
-
-/** For code outside components. A component takes the language from `useWords`, and calls `labelIn`. */
-export const labelOf = (chartId: string): string => labelIn(words().language, chartId)
 
 function kindOf(chart: ChartDef, issue: Issue): 'analysis' | 'run' | 'published' | 'day' {
   const { basis, valid } = issueTimes(chart, issue)
