@@ -4,6 +4,7 @@ import { existsSync, mkdirSync, mkdtempSync, readFileSync, realpathSync, rmSync,
 import { tmpdir } from 'node:os'
 import { dirname, join } from 'node:path'
 
+import { CATALOGUE } from '@chart-viewer/core'
 import { extract } from 'tar'
 import { expect, onTestFinished, test } from 'vitest'
 
@@ -20,6 +21,15 @@ const ROOT = dirname(SERVER_ROOT)
 
 test('docs/charts.md is current (`pnpm chart-docs` rewrites it)', () => {
   expect(readFileSync(join(ROOT, 'docs/charts.md'), 'utf8')).toBe(chartDocs())
+})
+
+test('docs/charts.md heads exactly one row with each id, and shares a row between charts of one address pattern', () => {
+  const rows = chartDocs().match(/^\| `[^|]+/gm)!
+  const ids = rows.flatMap((row) => row.match(/(?<=`)[\w-]+(?=`)/g)!)
+  expect(ids.sort()).toEqual(CATALOGUE.map(({ id }) => id).sort())
+  expect(chartDocs()).toMatch(
+    /^\| `lsigp-201`, .*Lsigp_Fig\{END\}\.png.*, but fetched for `lsigp-204`, `lsigp-206` \|/m,
+  )
 })
 
 test('the package depends on the exact versions that the server is built with', () => {
