@@ -1,11 +1,12 @@
 // Files in IndexedDB, whose transactions make each write whole. They are bytes, as WebKit's private mode refuses a Blob.
-import { createStore, del, get, keys, promisifyRequest, set } from 'idb-keyval'
+import { del, get, keys, promisifyRequest, set } from 'idb-keyval'
 
+import { openStore } from './database.web'
 import type { DiskFiles } from './files'
 import { mediaTypeOf, withMemoryFiles } from './memoryFiles'
 import { MissingFileError } from './missingFile'
 
-const store = createStore('weather-chart-viewer', 'files')
+const store = openStore('weather-chart-viewer', 'files')
 const objectUrls = new Map<string, string>()
 
 async function read(path: string): Promise<Uint8Array<ArrayBuffer>> {

@@ -1,7 +1,8 @@
 // Local storage, which is quick and tells other tabs of a change, but holds only 5 MB. Once it is well filled, a long
 // text goes to IndexedDB and leaves a marker under its key.
-import { createStore, del, getMany, set, setMany } from 'idb-keyval'
+import { del, getMany, set, setMany } from 'idb-keyval'
 
+import { openStore } from './database.web'
 import type { KeyValues, OnChange } from './keyValues'
 
 /** In characters. Safari's whole allowance is 2.6 million. */
@@ -9,7 +10,7 @@ const WELL_FILLED = 1_000_000
 const LONG = 400
 const MARKER = 'indexeddb:'
 
-const overflow = createStore('weather-chart-viewer-entries', 'entries')
+const overflow = openStore('weather-chart-viewer-entries', 'entries')
 
 const isMarker = (text: string | null): boolean => !!text?.startsWith(MARKER)
 // Other tabs hear only of a value that differs.
