@@ -37,8 +37,8 @@ export const storedOrder = (page: Page): Promise<string[]> =>
     return (v === 1 ? data : data[0].pins).map((pin: { chartDefId: string }) => pin.chartDefId)
   })
 
-/** Stores sets of pins' keys by name, from any page of the app, and opens Home on them. */
-export async function storeSets(page: Page, sets: Record<string, string[]>, place?: SetPlace): Promise<void> {
+/** Stores sets of pins' keys by name, from any page of the app. They show at its next launch. */
+export async function writeSets(page: Page, sets: Record<string, string[]>, place?: SetPlace): Promise<void> {
   const createdAt = new Date(0).toISOString()
   const data = Object.entries(sets).map(([name, keys]) => ({
     id: name,
@@ -49,5 +49,10 @@ export async function storeSets(page: Page, sets: Record<string, string[]>, plac
       .map(({ chartId, level }, order) => ({ id: `${name}-${order}`, chartDefId: chartId, level, order, createdAt })),
   }))
   await page.evaluate((text) => localStorage.setItem('wcv/pins', text), JSON.stringify({ v: 3, data }))
+}
+
+/** The same, and opens Home on them. */
+export async function storeSets(page: Page, sets: Record<string, string[]>, place?: SetPlace): Promise<void> {
+  await writeSets(page, sets, place)
   await page.goto('/')
 }

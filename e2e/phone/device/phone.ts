@@ -14,7 +14,7 @@ export interface PhoneOptions extends Pick<Host, 'platform' | 'storage' | 'serve
   bundle: string
   /** Source that runs in the app's realm before the bundle, for example to count calls or to set the clock. */
   prelude?: string
-  /** Hears how long each task of the app took, in ms, with the promises that it settled. Parsing is not counted. */
+  /** Hears the process's CPU time for each task of the app, in ms, with the promises that it settled. */
   onTask?: (ms: number) => void
 }
 
@@ -29,14 +29,22 @@ export interface Phone {
   /** Each of these waits for a view with that testID. */
   press: (testId: string) => Promise<void>
   type: (testId: string, text: string) => Promise<void>
+  focus: (testId: string) => Promise<void>
   /** Tells a view that it fills the window. */
   layOut: (testId: string) => Promise<void>
+  /** Opens one of the app's paths as a link from outside does. */
+  open: (path: string) => void
   setAppState: (state: 'active' | 'background') => void
   /** Nothing more of the app runs. */
   stop: () => void
 }
 
 const FRAME_MS = 16
+
+function cpuTime(): number {
+  const { user, system } = process.cpuUsage()
+  return (user + system) / 1000
+}
 
 function timers(run: (work: () => void) => void): Bag {
   let lastId = 0
@@ -86,9 +94,9 @@ export function startPhone({ bundle, prelude = '', onTask, ...given }: PhoneOpti
   let isStopped = false
   function run(work: () => void): void {
     if (isStopped) return
-    const start = performance.now()
+    const start = cpuTime()
     // A tick that a microtask queues runs once every microtask has.
-    if (onTask) queueMicrotask(() => process.nextTick(() => onTask(performance.now() - start)))
+    if (onTask) queueMicrotask(() => process.nextTick(() => onTask(cpuTime() - start)))
     work()
   }
   const global = createContext()
@@ -143,6 +151,8 @@ export function startPhone({ bundle, prelude = '', onTask, ...given }: PhoneOpti
     },
     type: async (testId, text) => dispatch(await find(testId), 'topChange', { text, eventCount: ++keystrokes }),
     layOut: async (testId) => dispatch(await find(testId), 'topLayout', { layout: { x: 0, y: 0, ...WINDOW } }),
+    focus: async (testId) => dispatch(await find(testId), 'topFocus', {}),
+    open: (path) => emitDeviceEvent(host, 'url', { url: `weatherchartviewer:/${path}` }),
     setAppState: (state) => emitDeviceEvent(host, 'appStateDidChange', { app_state: state }),
     stop() {
       isStopped = true

@@ -25,7 +25,9 @@ function asyncStorage({ storage: { entries }, post }: Host): Bag {
 /** What XMLHttpRequest calls. Its arguments differ by platform. */
 function networking(host: Host): Bag {
   async function exchange(id: number, { method, url, headers, data, responseType }: Bag): Promise<void> {
-    const body = data.base64 === undefined ? data.string : Buffer.from(data.base64, 'base64')
+    // Waiting first keeps the native side's work out of the app's task.
+    await new Promise(setImmediate)
+    const body = data.base64 ? Buffer.from(data.base64, 'base64') : (host.storage.files.get(data.uri) ?? data.string)
     try {
       const [reply, bytes] = await send(host, url, { method, headers, body })
       const text = Buffer.from(bytes).toString(responseType === 'base64' ? 'base64' : 'utf8')
@@ -41,13 +43,20 @@ function networking(host: Host): Bag {
     ios(query: Bag, onStart: Function): void {
       const id = ++lastId
       host.post(() => onStart(id))
-      host.post(() => void exchange(id, query))
+      void exchange(id, query)
     },
     android(method: string, url: string, id: number, headers: string[][], data: Bag, responseType: string): void {
-      host.post(() => void exchange(id, { method, url, headers, data, responseType }))
+      void exchange(id, { method, url, headers, data, responseType })
     },
   }
   return { sendRequest: sendRequest[host.platform] }
+}
+
+const ROW_HEIGHT = 88
+
+/** Enough for a virtualised list to draw one screenful: it places its rows absolutely, and itself fills the window. */
+function measureLayout({ props }: Bag, _within: Bag, _onFail: Function, onSuccess: Function): void {
+  onSuccess(0, 0, WINDOW.width, props.position === 'absolute' ? ROW_HEIGHT : WINDOW.height)
 }
 
 // React Native uses its own JavaScript in place of these. Expo also looks here for a module that it lacks.
@@ -79,7 +88,7 @@ export function turboModules(host: Host): Bag {
     RNCAsyncStorage: asyncStorage(host),
     RNCNetInfo: { getCurrentState: () => host.answer(link) },
     RNCSafeAreaContext: constants({ initialWindowMetrics: INSETS }),
-    NativeDOMCxx: { getBoundingClientRect: () => [0, 0, 0, 0] },
+    NativeDOMCxx: { getBoundingClientRect: () => [0, 0, 0, 0], measureLayout },
     NativeMicrotasksCxx: { queueMicrotask },
     LinkingManager: { getInitialURL: async () => null },
     IntentAndroid: { getInitialURL: async () => null },
