@@ -54,6 +54,9 @@ function fileSystem({ storage: { files }, answer, appBytes }: Host): Bag {
       return this.listAsRecords().length > 0
     }
     create(): void {}
+    info(): { files: string[] } {
+      return { files: this.listAsRecords().map(({ uri }) => uri.slice(uri.lastIndexOf('/') + 1)) }
+    }
     listAsRecords(): { uri: string; isDirectory: boolean }[] {
       const folder = this.uri.replace(/\/?$/, '/')
       return [...files.keys()].filter((uri) => uri.startsWith(folder)).map((uri) => ({ uri, isDirectory: false }))

@@ -29,7 +29,10 @@ export interface FileStore extends DiskFiles {
   keepInMemory(path: string, bytes: Uint8Array): void
 }
 
-const fileAt = (path: string): File => new File(Paths.document, path)
+// Each File and Directory parses its address in JavaScript, which is slow without a JIT, so few of them are made.
+const DOCUMENTS = Paths.document.uri
+const uriOf = (path: string): string => DOCUMENTS + encodeURI(path)
+const fileAt = (path: string): File => new File(uriOf(path))
 
 const onDisk: DiskFiles = {
   async write(path, bytes) {
@@ -54,11 +57,12 @@ const onDisk: DiskFiles = {
     if (file.exists) file.delete()
   },
   async list(folder) {
-    const directory = new Directory(Paths.document, folder)
-    return directory.exists ? directory.list().map(({ name }) => `${folder}/${name}`) : []
+    const directory = new Directory(uriOf(folder))
+    const names = directory.exists ? directory.info().files : []
+    return (names ?? []).map((name) => `${folder}/${name}`)
   },
-  uri: async (path) => fileAt(path).uri,
-  readyUri: (path) => fileAt(path).uri,
+  uri: async (path) => uriOf(path),
+  readyUri: uriOf,
 }
 
 /** As many arguments as one call can safely take. */
