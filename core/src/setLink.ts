@@ -1,6 +1,6 @@
 // Sets of pins as a link. docs/sets.md gives the format. An entry point of its own, for the two screens that use it.
 import { base64urlnopad } from '@scure/base'
-import { bstr } from 'crc-32'
+import crc32 from 'crc-32'
 import { deflateSync, Inflate, strFromU8, strToU8 } from 'fflate'
 import * as z from 'zod/mini'
 
@@ -67,7 +67,7 @@ function unpacked({ name, pins, place }: PackedSet): SharedSet {
 }
 
 const CHECKSUM_LENGTH = 8
-const checksumOf = (body: string): string => (bstr(body) >>> 0).toString(16).padStart(CHECKSUM_LENGTH, '0')
+const checksumOf = (body: string): string => (crc32.bstr(body) >>> 0).toString(16).padStart(CHECKSUM_LENGTH, '0')
 
 /** What follows the `#`. It ends in a letter or a digit, since chat apps leave a last `-` or `_` out of a link. */
 export function writeSetFragment(sets: SharedSet[]): string {
