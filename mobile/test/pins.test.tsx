@@ -133,10 +133,10 @@ describe('many pins', () => {
     .map(({ id }) => id)
     .reverse()
 
-  test('are drawn a screenful at a time, and in order', async () => {
+  test('are drawn a screenful at first, then a row at a time, and in order', async () => {
     await start({ pins: many, pro: true })
     expect(order()).toEqual(many.slice(0, 8))
-    for (let step = 0; step < 4; step++) await settle(500)
+    for (let step = 0; step < 8; step++) await settle(500)
     expect(order()).toEqual(many)
   })
 })

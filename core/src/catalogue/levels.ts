@@ -40,5 +40,6 @@ export function panelsOfPin(key: string): Panel[] {
   const chart = findChart(chartOfPin(key))
   if (!chart) return []
   const under = (wanted: string): Panel[] => chart.panels.filter((panel) => pinKeyOfPanel(chart, panel) === wanted)
-  return under(key).length > 0 ? under(key) : under(chart.id)
+  const own = under(key)
+  return own.length > 0 ? own : under(chart.id)
 }

@@ -59,6 +59,7 @@ export function PinGrid({ keys, layout, scroller, hasScrolled, reveal }: Props):
   const count = useGradualCount({
     total,
     screenful,
+    step: columns,
     // New tiles would put the others back where the drag found them.
     isPaused: isDragging,
     headStart: hasScrolled || isEditing ? 0 : TIME_FOR_PICTURES,

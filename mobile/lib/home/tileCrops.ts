@@ -73,16 +73,23 @@ function cropAt({ place }: PinSet, pin: PinIssues, time?: number): Crop | undefi
   )
 }
 
-/** Those of Latest first, and then those of each time on offer. */
-function cropsOf(set: PinSet): Crop[] {
+const nextTask = (): Promise<void> => new Promise((resolve) => setTimeout(resolve))
+
+/** Those of Latest first, and then those of each time on offer. Each pin has a task, so that no touch has to wait. */
+async function cropsOf(set: PinSet): Promise<Crop[]> {
   const pinned = pinIssuesOf(set)
   const times = [undefined, ...timeChoices(pinned).map(({ time }) => time)]
-  return times.flatMap((time) => pinned.flatMap((pin) => cropAt(set, pin, time) ?? []))
+  const byPin: (Crop | undefined)[][] = []
+  for (const pin of pinned) {
+    await nextTask()
+    byPin.push(times.map((time) => cropAt(set, pin, time)))
+  }
+  return times.flatMap((_, index) => byPin.flatMap((ofPin) => ofPin[index] ?? []))
 }
 
-async function removeUnwanted(): Promise<void> {
-  const wanted = new Set(pins.getState().flatMap(cropsOf).map(pathOf))
-  for (const path of Object.keys(crops.getState()).filter((one) => !wanted.has(one))) {
+async function removeAllBut(wanted: Crop[]): Promise<void> {
+  const paths = new Set(wanted.map(pathOf))
+  for (const path of Object.keys(crops.getState()).filter((one) => !paths.has(one))) {
     crops.setState(({ [path]: _removed, ...rest }) => rest, true)
     // What cannot be removed now is found again at the next launch.
     await files.remove(path).catch(() => undefined)
@@ -95,9 +102,11 @@ const QUIET_FOR = 3000
 export function keepCrops(): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined
   async function work(own: typeof timer): Promise<void> {
-    await inTurn(removeUnwanted)
+    const bySet = new Map<string, Crop[]>()
+    for (const set of pins.getState()) if (timer === own) bySet.set(set.id, await cropsOf(set))
+    await inTurn(() => (timer === own ? removeAllBut([...bySet.values()].flat()) : undefined))
     // One at a time, so that a tile in view never waits behind more than one.
-    for (const crop of cropsOf(shownSet())) if (timer === own) await inTurn(makeCrop, crop)
+    for (const crop of bySet.get(shownSet().id) ?? []) if (timer === own) await inTurn(makeCrop, crop)
   }
   function stop(): void {
     clearTimeout(timer)
