@@ -6,7 +6,6 @@ import { UndoLine } from '@/components/pins/UndoLine'
 import { Button } from '@/components/ui/Button'
 import type { IconName } from '@/components/ui/Icon'
 import { IconButton } from '@/components/ui/IconButton'
-import { Text } from '@/components/ui/Text'
 import { colors, space } from '@/constants/theme'
 import { useWords } from '@/lib/i18n/language'
 import { awaitingSet, movePins, unpin } from '@/lib/pins/actions'
@@ -32,7 +31,7 @@ function Tools(): ReactNode {
   const keys = useEditing((state) => state.selectedKeys)
   const isLifted = useEditing((state) => state.liftedKey !== null)
   const [only, another] = keys
-  const position = only && !another ? ` · ${all.indexOf(only) + 1} / ${all.length}` : ''
+  const position = only && !another ? `${all.indexOf(only) + 1} / ${all.length} · ` : ''
   return (
     <View testID="edit-bar" style={[styles.bar, isLifted && styles.deaf]}>
       <View style={styles.group}>
@@ -70,11 +69,7 @@ function Tools(): ReactNode {
         />
       </View>
       <View style={styles.group}>
-        <UndoLine testID="pins-undo">
-          <Text size="caption" maxFontSizeMultiplier={1.3} testID="edit-selection">
-            {only ? subject(keys, words) + position : t('pins.editHint')}
-          </Text>
-        </UndoLine>
+        <UndoLine testID="pins-undo" heading={only && position + subject(keys, words)} hint={t('pins.editHint')} />
         <Button kind="primary" label={t('common.done')} testID="pins-done" onPress={stopEditing} />
       </View>
     </View>

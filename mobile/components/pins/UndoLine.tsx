@@ -9,20 +9,28 @@ import { undo, useLastChange } from '@/lib/pins/changes'
 
 interface Props {
   testID: string
-  /** Stands over the words. */
-  children?: ReactNode
+  /** One line over the words. */
+  heading?: string
+  /** Shown while there is nothing else to say. */
+  hint?: string
 }
 
-export function UndoLine({ testID, children }: Props): ReactNode {
+/** Its words take three lines at most, so that the controls around it hold still under a finger. */
+export function UndoLine({ testID, heading, hint }: Props): ReactNode {
   const { t } = useWords()
   const change = useLastChange()
+  const note = change ?? (heading ? undefined : hint)
   return (
     <View style={styles.line}>
       <View style={styles.words}>
-        {children}
-        {change && (
+        {heading && (
+          <Text size="caption" numberOfLines={1} maxFontSizeMultiplier={1.3} testID="edit-selection">
+            {heading}
+          </Text>
+        )}
+        {note && (
           <Text size="micro" tone="quiet" numberOfLines={2} maxFontSizeMultiplier={1.3} testID="last-change">
-            {change}
+            {note}
           </Text>
         )}
       </View>
@@ -41,6 +49,6 @@ export function UndoLine({ testID, children }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  line: { flex: 1, flexDirection: 'row', alignItems: 'center' },
+  line: { flex: 1, minHeight: 48, flexDirection: 'row', alignItems: 'center' },
   words: { flex: 1 },
 })

@@ -101,7 +101,9 @@ function whileNotSaving(pins: Pin[], words: Words, zone: Zone): Line {
 function withOldCharts(line: Line, pins: Pin[], words: Words): Line {
   const old = pins.filter(({ state }) => state.age)
   if (old.length === 0) return line
-  const detail = [words.t('offline.old', { charts: namesOf(old, words) }), line.detail].filter(Boolean).join(' · ')
+  const isAll = old.length === pins.length && pins.length > 1
+  const named = isAll ? words.t('offline.allOld') : words.t('offline.old', { charts: namesOf(old, words) })
+  const detail = [named, line.detail].filter(Boolean).join(' · ')
   const isCalm = line.kind === 'saved' || line.kind === 'checking' || line.kind === 'saving'
   return { ...line, kind: isCalm ? 'old' : line.kind, detail }
 }

@@ -23,6 +23,8 @@ interface Step {
   viewKeys: string[]
   /** What was done, in words. */
   message: string
+  /** It was plain to see, so it had no toast, and nor has its undoing. */
+  isPlain: boolean
 }
 
 /** Newest first. */
@@ -110,7 +112,14 @@ export function change(draft: () => Change | undefined): void {
   const refused = refusedCharts(sets)
   if (refused[0]) return askForPro({ action: 'pin', chartId: refused[0] }, () => change(draft), refused)
 
-  const step = { before, shownSetId: shownSet().id, wasPro: isPro(), viewKeys: Object.keys(views), message }
+  const step = {
+    before,
+    shownSetId: shownSet().id,
+    wasPro: isPro(),
+    viewKeys: Object.keys(views),
+    message,
+    isPlain: !button,
+  }
   write(sets, [step, ...steps.getState()].slice(0, UNDO_DEPTH))
   if (step.viewKeys.length > 0) void tileViews.save({ ...tileViews.getState(), ...views })
   showSet(show ?? step.shownSetId)
@@ -129,8 +138,9 @@ export function undo(): void {
   const kept = Object.entries(tileViews.getState()).filter(([key]) => !step.viewKeys.includes(key))
   if (step.viewKeys.length > 0) void tileViews.save(Object.fromEntries(kept))
   showSet(step.shownSetId)
-  // What it takes back may be in another set, and so out of sight.
-  toast(words().t('pins.undone', { change: step.message }))
+  const message = words().t('pins.undone', { change: step.message })
+  if (step.isPlain) announce(message)
+  else toast(message)
 }
 
 /** What Undo would take back, in words. */

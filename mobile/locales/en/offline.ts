@@ -10,6 +10,7 @@ export const offline = {
   checking: 'Checking',
   missing: 'Not saved: {{charts}}',
   old: 'Out of date: {{charts}}',
+  allOld: 'All out of date',
   because: '{{charts}}: {{reason}}',
   andMore: '{{listed}} and {{more}} more',
   comma: ', ',

@@ -12,6 +12,7 @@ export const offline: typeof english = {
   checking: '確認中',
   missing: '未保存：{{charts}}',
   old: '古い図：{{charts}}',
+  allOld: 'すべて古い図です',
   because: '{{charts}}：{{reason}}',
   andMore: '{{listed}}ほか{{more}}種類',
   comma: '、',
