@@ -145,7 +145,7 @@ test('if Home fails to draw, it says so, the other tabs work, and it can be trie
     const { fromCodePoint } = String
     window.mend = () => (String.fromCodePoint = fromCodePoint)
     String.fromCodePoint = (...points) => fromCodePoint(...points.map((point) => (point === glyph ? -1 : point)))
-  }, glyphs['grid-outline'])
+  }, glyphs['partly-sunny'])
   await page.reload()
   await page.getByTestId('fault').waitFor()
   await page.getByTestId('tab-settings').click()
