@@ -87,6 +87,7 @@ test('where a canvas is scrambled, no picture of noise is made: Save and Export 
   await page.goto('/')
   await page.getByTestId('pin-tile-asas').locator('img').first().waitFor()
   await page.getByTestId('pin-tile-asas').click()
+  await page.getByTestId('view-whole').click()
   await annotate(page)
   await page.getByTestId('ink-save').click()
   await page.getByTestId('report-save').click()
