@@ -14,6 +14,8 @@ const MAP_PAGES = `satellite radar risk-map typhoon warnings sea-warnings sea-fo
 
 async function tapRow(page, chart) {
   await page.getByTestId('catalogue-search').fill(chart.code ?? chart.names.en)
+  // The last query's rows stay until this one's are drawn, and each may then be reused for another chart.
+  await page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve)))
   await page.getByTestId(`chart-row-${chart.id}`).click()
 }
 const whatOpened = (page) =>

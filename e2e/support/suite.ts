@@ -29,7 +29,7 @@ export function browserSuite(options: StackOptions = {}): Suite {
     stack: () => stack,
     async open(path, device, origin = stack.url) {
       const page = await newDevice(browser, origin, device)
-      page.on('pageerror', (error) => errors.push(error.message))
+      page.on('pageerror', (error) => errors.push(error.stack ?? error.message))
       await page.goto(path)
       return page
     },
