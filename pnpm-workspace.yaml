@@ -15,3 +15,7 @@ ignoredBuiltDependencies:
   - esbuild
   - sharp
   - unrs-resolver
+
+# FlashList throws if a row reports its size after the list has become shorter, as it can while a search is typed.
+patchedDependencies:
+  '@shopify/flash-list@2.0.2': patches/@shopify__flash-list@2.0.2.patch

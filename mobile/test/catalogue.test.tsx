@@ -35,6 +35,16 @@ describe('finding a chart', () => {
     expect(rows()).toEqual(['feas50'])
   })
 
+  test('a row that reports its size after a search has shortened the list does no harm', async () => {
+    await start({}, '/catalogue')
+    await type('feas')
+    const [fourthRow] = screen.getByTestId('catalogue-list').findAll(({ props }) => props.index === 3 && props.onLayout)
+    const { onLayout } = fourthRow.props
+    await type('fbjp112')
+    expect(rows()).toEqual(['fbjp112'])
+    expect(() => onLayout({ nativeEvent: { layout: { width: 390, height: 80 } } })).not.toThrow()
+  })
+
   test('the field is never written to while kana turn into kanji', async () => {
     await start({}, '/catalogue')
     const field = screen.getByTestId('catalogue-search')
