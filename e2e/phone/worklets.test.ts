@@ -19,7 +19,7 @@ test('no worklet in the app calls a plain function', () => {
 
 test('a helper in another file that loses its directive is found', () => {
   const planted = (file) => (file.endsWith('zoomMath.ts') ? read(file).replaceAll("'worklet'", '') : read(file))
-  expect(checkWorklets(files, planted).faults).toContainEqual(expect.stringMatching(/^zoomGestures\.ts calls/))
+  expect(checkWorklets(files, planted).faults).toContainEqual(expect.stringMatching(/^useZoomGestures\.ts calls/))
 })
 
 test.each([

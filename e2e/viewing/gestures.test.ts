@@ -81,6 +81,19 @@ describe('the viewer', () => {
     expect(shownId()).toBe('fsas24')
   })
 
+  test('a swipe still steps when the viewer is drawn again under the finger', async () => {
+    const { page, chart, centre, fingers } = await show('/chart/asas?from=home', 1, { pins: ['asas', 'fsas24'] })
+    await page.getByTestId('view-whole').click()
+    const before = await rectOf(chart)
+    await fingers.down(centre)
+    await fingers.moveTo([{ ...centre, x: centre.x - 75 }])
+    await page.setViewportSize({ ...PHONE, width: PHONE.width - 20 })
+    await expect.poll(async () => (await rectOf(chart)).width).toBeLessThan(before.width)
+    await fingers.moveTo([{ ...centre, x: centre.x - 150 }])
+    await fingers.up()
+    await expect.poll(() => new URL(page.url()).pathname).toBe('/chart/fsas24')
+  })
+
   test('a 2016 by 2946 sheet at six times is as sharp as its file', async () => {
     const { page, chart, whole, centre, fingers } = await show('/chart/aupq35', 1, { pro: true })
     await pinch(fingers, centre, 6)

@@ -9,7 +9,7 @@ import { colors, radius, space } from '@/constants/theme'
 import { useIsCovered } from '@/lib/viewer/useIsCovered'
 import { useMeasuredSize } from '@/lib/viewer/useMeasuredSize'
 import type { Zoom } from '@/lib/viewer/useZoom'
-import { zoomGestures, type ZoomOptions } from '@/lib/viewer/zoomGestures'
+import { useZoomGestures, type ZoomOptions } from '@/lib/viewer/useZoomGestures'
 import { held, stageFor, type Stage } from '@/lib/viewer/zoomMath'
 
 import { SurfaceZoom } from './SmallCopy'
@@ -58,7 +58,7 @@ function Staged({
 }: Omit<Props, 'picture'> & { stage: Stage }): ReactNode {
   const isCovered = useIsCovered()
   useLayoutEffect(() => onStage?.(stage), [onStage, stage])
-  const zooming = zoomGestures(zoom, stage, { twoFingers, isHeldStill, onSwipe })
+  const zooming = useZoomGestures(zoom, stage, { twoFingers, isHeldStill, onSwipe })
   const gesture = gestureFor ? Gesture.Simultaneous(zooming, gestureFor(stage)) : zooming
   const placement = useAnimatedStyle(() => {
     const { scale, x, y } = held(zoom.get(), stage)

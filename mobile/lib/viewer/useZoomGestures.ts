@@ -1,6 +1,6 @@
 // Pinch, pan, double tap and swipe, as changes to a zoom state.
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler'
-import { makeMutable, withTiming, type SharedValue } from 'react-native-reanimated'
+import { useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
 
 import type { Zoom } from './useZoom'
@@ -17,15 +17,16 @@ export interface ZoomOptions {
   onSwipe?: (step: 1 | -1) => void
 }
 
-export function zoomGestures(
+export function useZoomGestures(
   zoom: Zoom,
   stage: Stage,
   { twoFingers = false, isHeldStill, onSwipe }: ZoomOptions,
 ): ComposedGesture {
   const fewestFingers = twoFingers ? 2 : 1
-  const hold = makeMutable<{ grip: Grip; view: ZoomView } | null>(null)
+  // These outlast the gestures, which are made again when the screen is redrawn, even under a finger.
+  const hold = useSharedValue<{ grip: Grip; view: ZoomView } | null>(null)
   // The view that a single finger landed on. A second finger makes the touch a pinch, and never a swipe.
-  const swipeFrom = makeMutable<ZoomView | null>(null)
+  const swipeFrom = useSharedValue<ZoomView | null>(null)
 
   // The fingers are read directly. The library's pinch waits for them to part, so two cannot simply drag;
   // its focus leaps as one lifts; and on the web that focus is measured from the page, not the pane.
