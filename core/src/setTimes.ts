@@ -5,7 +5,7 @@ import { panelsOfPin, pinKeyOfPanel } from './catalogue/levels'
 import { stepsOf } from './catalogue/series'
 import type { Issue } from './issue'
 import { covers, panelTimes, type PanelTime } from './panelTimes'
-import { latestAt } from './schedule'
+import { scheduledRun } from './runs'
 import { HOUR, toMillis } from './time'
 
 export interface PinIssues {
@@ -73,18 +73,12 @@ export function analysisGapHours(pins: PinIssues[]): number {
   return times.length > 0 ? (Math.max(...times) - Math.min(...times)) / HOUR : 0
 }
 
-/** By the timetable. Undefined for a chart that is not made in runs. */
-export function newestRun({ schedule }: ChartDef, now: number): number | undefined {
-  if (schedule.kind !== 'runs') return
-  return Math.max(...schedule.runs.map(({ at, delay }) => latestAt(at, schedule.period, now - delay)))
-}
-
 /** The key of a pin that shows the same fields at a time that this one lacks: FXFE504's for FXFE502's. */
 export function sisterAt({ key, chart, latest }: PinIssues, time: number, now: number): string | undefined {
   const [own] = panelsOfPin(key)
   for (const sister of stepsOf(chart)) {
     // Sheets of one model come out together, so the one in hand tells the sister's run better than the clock does.
-    const run = sister.schedule === chart.schedule && latest ? toMillis(latest.issueTimeUtc) : newestRun(sister, now)
+    const run = sister.schedule === chart.schedule && latest ? toMillis(latest.issueTimeUtc) : scheduledRun(sister, now)
     const isWanted = ({ levels, leadHours }: Panel): boolean =>
       levels.join() === own?.levels.join() && leadHours !== null && run === time - leadHours * HOUR
     const panel = sister === chart ? undefined : sister.panels.find(isWanted)

@@ -2,7 +2,7 @@
 import { findChart } from './catalogue'
 import type { ChartDef } from './catalogue/chart'
 import { stepsOf } from './catalogue/series'
-import { newestRun } from './setTimes'
+import { scheduledRun } from './runs'
 import { spacing } from './schedule'
 import { DAY, HOUR } from './time'
 
@@ -27,6 +27,6 @@ export function surfaceChartsFor(days: number): ChartDef[] {
 
 /** When the run that the timetable has out now is last valid. */
 export function lastValidTime(chart: ChartDef, now: number): number | undefined {
-  const run = newestRun(chart, now)
-  return run === undefined ? undefined : run + lastLead(chart)
+  const run = scheduledRun(chart, now)
+  return run === null ? undefined : run + lastLead(chart)
 }

@@ -1,10 +1,10 @@
 // A link to some sets: as a QR code, as text, and the ways to hand it on. It needs no network.
-import { setStringAsync } from 'expo-clipboard'
 import { useState, type ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 
 import { Button } from '@/components/ui/Button'
 import { Card } from '@/components/ui/Card'
+import { CopyButton } from '@/components/ui/CopyButton'
 import { Text } from '@/components/ui/Text'
 import { useWords } from '@/lib/i18n/language'
 import { shareText } from '@/lib/platform/shareText'
@@ -31,19 +31,14 @@ export function LinkShown({ link }: { link: string }): ReactNode {
 
 export function LinkButtons({ link }: { link: string }): ReactNode {
   const { t } = useWords()
-  const [copying, setCopying] = useState<'copy' | 'copied' | 'notCopied'>('copy')
   const [hasFailed, setFailed] = useState(false)
-  async function copy(): Promise<void> {
-    setCopying((await setStringAsync(link).catch(() => false)) ? 'copied' : 'notCopied')
-  }
   return (
     <>
-      <Button
+      <CopyButton
         kind={shareText ? 'secondary' : 'primary'}
-        icon={copying === 'copied' ? 'checkmark' : 'copy-outline'}
-        label={t(`sets.share.${copying}`)}
+        text={link}
+        labelAt={(stage) => t(`sets.share.${stage}`)}
         testID="set-link-copy"
-        onPress={() => void copy()}
         style={styles.half}
       />
       {shareText && (

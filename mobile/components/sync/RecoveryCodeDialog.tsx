@@ -1,31 +1,25 @@
 // Shows the recovery code, to copy or write down.
-import { setStringAsync } from 'expo-clipboard'
-import { useState, type ReactNode } from 'react'
+import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 
-import { Button } from '@/components/ui/Button'
 import { Card } from '@/components/ui/Card'
+import { CopyButton } from '@/components/ui/CopyButton'
 import { Dialog } from '@/components/ui/Dialog'
 import { Text } from '@/components/ui/Text'
 import { useWords } from '@/lib/i18n/language'
 
 export function RecoveryCodeDialog({ code, onClose }: { code: string; onClose: () => void }): ReactNode {
   const { t } = useWords()
-  const [copying, setCopying] = useState<'copy' | 'copied' | 'notCopied'>('copy')
-  async function copy(): Promise<void> {
-    setCopying((await setStringAsync(code).catch(() => false)) ? 'copied' : 'notCopied')
-  }
   return (
     <Dialog
       title={t('sync.code.title')}
       onClose={onClose}
       footer={
-        <Button
+        <CopyButton
           kind="primary"
-          icon={copying === 'copied' ? 'checkmark' : 'copy-outline'}
-          label={t(`sync.code.${copying}`)}
+          text={code}
+          labelAt={(stage) => t(`sync.code.${stage}`)}
           testID="sync-copy-code"
-          onPress={() => void copy()}
           style={styles.wide}
         />
       }
