@@ -12,8 +12,10 @@ const spaces = pgTable('sync_spaces', {
   keyHash: bytea('key_hash').notNull(),
   position: integer().notNull().default(0),
   /** Kept by triggers: see the migration that adds it. */
-  bytes: bigint({ mode: 'number' }),
+  bytes: bigint({ mode: 'number' }).notNull().default(65_536),
 })
+
+export type Space = typeof spaces.$inferSelect
 
 const members = pgTable('sync_members', {
   space: uuid().notNull(),
@@ -70,10 +72,10 @@ export async function deleteSpace(db: Db, key: string): Promise<void> {
   await db.delete(spaces).where(eq(spaces.keyHash, hashOf(key)))
 }
 
-/** Holds the space's row until the transaction ends, and says whether it still exists. */
-export async function lockSpace(transaction: Db, space: string): Promise<boolean> {
-  const rows = await transaction.select({ id: spaces.id }).from(spaces).where(eq(spaces.id, space)).for('update')
-  return rows.length > 0
+/** Holds the space's row until the transaction ends, and gives it if it still exists. */
+export async function lockSpace(transaction: Db, space: string): Promise<Space | undefined> {
+  const [row] = await transaction.select().from(spaces).where(eq(spaces.id, space)).for('update')
+  return row
 }
 
 /** What all spaces count for against the server's cap. */

@@ -7,7 +7,7 @@ import type { Change, ChangesReply, ReportPart } from '@chart-viewer/core/sync'
 import type { Db } from '../db/database'
 import * as files from '../db/report-files'
 import { changesAfter, countRecords, isInHistory, readChange, writeChange, type Cursor } from '../db/reports'
-import { lockSpace, nextPosition } from '../db/sync-spaces'
+import { lockSpace, nextPosition, type Space } from '../db/sync-spaces'
 import { ApiError } from '../errors'
 import { checkServerRoom } from './storage'
 import { checkUpload } from './uploads'
@@ -82,13 +82,9 @@ export class SyncedReports {
   async upload(owner: files.Owner, part: ReportPart, bytes: Buffer): Promise<string> {
     await checkUpload(part, bytes)
     const digest = createHash('sha256').update(bytes).digest('hex').slice(0, 32)
-    await this.exclusively(owner.space, async (db) => {
-      await files.dropAbandonedFiles(db, owner.space)
+    await this.exclusively(owner.space, async (db, space) => {
       if ((await files.fileNames(db, owner)).includes(fileName(part, digest))) return
-      if ((await files.bytesStored(db, owner.space)) + bytes.length > this.limits.bytesPerKey) {
-        throw new ApiError('quota_exceeded', `A key holds at most ${this.limits.bytesPerKey / 2 ** 30} GB of files.`)
-      }
-      await checkServerRoom(db, this.cap, bytes.length)
+      await this.checkRoomForFile(db, space, bytes.length)
       await files.writeFile(db, owner, fileName(part, digest), bytes)
     })
     return digest
@@ -115,6 +111,17 @@ export class SyncedReports {
     return { size, body }
   }
 
+  private async checkRoomForFile(db: Db, space: Space, size: number): Promise<void> {
+    const { bytesPerKey } = this.limits
+    // A space counts for more than its files' bytes, so these need adding up only near the quota.
+    if (space.bytes + size > bytesPerKey) {
+      await files.dropAbandonedFiles(db, space.id)
+      if ((await files.bytesStored(db, space.id)) + size > bytesPerKey)
+        throw new ApiError('quota_exceeded', `A key holds at most ${bytesPerKey / 2 ** 30} GB of files.`)
+    }
+    await checkServerRoom(db, this.cap, size)
+  }
+
   private async checkRoomForReport(db: Db, space: string): Promise<void> {
     const { reportsPerKey, recordsPerKey, recordBytes } = this.limits
     const { live, all } = await countRecords(db, space)
@@ -125,10 +132,11 @@ export class SyncedReports {
     )
   }
 
-  private exclusively(space: string, work: (transaction: Db) => Promise<void>): Promise<void> {
+  private exclusively(id: string, work: (transaction: Db, space: Space) => Promise<void>): Promise<void> {
     return this.db.transaction(async (transaction) => {
-      if (!(await lockSpace(transaction, space))) throw new ApiError('not_found', 'The cloud copy has been deleted.')
-      await work(transaction)
+      const space = await lockSpace(transaction, id)
+      if (!space) throw new ApiError('not_found', 'The cloud copy has been deleted.')
+      await work(transaction, space)
     })
   }
 }
