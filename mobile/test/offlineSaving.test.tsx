@@ -19,6 +19,7 @@ import {
   line,
   openTile,
   pictureCalls,
+  REAL_WEIGHTS,
   secondsUntil,
   setLinkType,
   shownSheet,
@@ -206,6 +207,26 @@ describe('the choice and the limits', () => {
     expect([...pins].sort((a, b) => savedAt(a).localeCompare(savedAt(b))).at(-1)).toBe('aupq78')
     await launch('/settings')
     expect(screen.getByTestId('saving-usage')).toHaveTextContent(/Used this month: 4.1 MB/)
+  })
+
+  test("the next pin's sheet comes before the thumbnails of Home, which is covered", async () => {
+    api.setPadding(REAL_WEIGHTS)
+    api.link.setQuality({ bitsPerSecond: 2e6 })
+    await seed({ pro: true, pins: EIGHT })
+    await launch('/chart/asas?from=home')
+    await secondsUntil(() => sheetCalls().length > 1, 10)
+    expect([...new Set(pictureCalls())].slice(0, 3)).toEqual(['asas thumb', 'asas full', 'fsas24 full'])
+  })
+
+  test('a sheet is asked for as the one before it ends, and none is asked for twice', async () => {
+    api.setPadding({ full: 1_000_000 })
+    api.link.setQuality({ bitsPerSecond: 8e6 })
+    await start({ pro: true, pins: ['aupq35', 'aupq78', 'axfe578'] })
+    await secondsUntil(() => sheetCalls().length > 0, 5)
+    api.link.traffic.mostAtOnce = 0
+    await secondsUntil(() => savedTimes('axfe578').length > 0, 10)
+    expect(api.link.traffic.mostAtOnce).toBe(2)
+    expect(sheetCalls()).toEqual(['aupq35 full', 'aupq78 full', 'axfe578 full'])
   })
 
   test('Wi-Fi only waits for Wi-Fi, and stops a sheet midway when it goes', async () => {

@@ -17,6 +17,8 @@ export const downloadProgress = createStore<Record<string, number | undefined>>(
 /** Each step of the bar redraws it. */
 const PROGRESS_EVERY = 250
 const RECONNECT_WAIT = 500
+/** About how long a new request takes to bring its first byte. */
+const ROUND_TRIP = 100
 
 /** Saving is counted, whether `asked` for with a tap or `unasked`. A picture that the user has `opened` is not. */
 export type Purpose = 'opened' | 'asked' | 'unasked'
@@ -34,6 +36,8 @@ export class DownloadJob {
   failure?: FailureKind
   /** The picture, where it has come whole and could not be stored. */
   inMemory?: ChartImage
+  /** It is running, and at its present pace will have all its bytes within a round trip. */
+  isEnding = false
 
   private readonly transfer: Transfer
   private running?: AbortController
@@ -44,6 +48,8 @@ export class DownloadJob {
   private furthest?: { received: number; at: number }
   /** Unknown before the first byte. */
   private bytesToCome?: number
+  /** Of the present request. */
+  private firstPart?: { received: number; at: number }
   private uncounted = { opened: 0, asked: 0, unasked: 0 }
   private arrived?: { image: ChartImage; bytes: Uint8Array }
 
@@ -87,6 +93,8 @@ export class DownloadJob {
     noteSpent(this.uncounted)
     this.uncounted = { opened: 0, asked: 0, unasked: 0 }
     this.running = undefined
+    this.firstPart = undefined
+    this.isEnding = false
     // The bar holds still while the link reconnects.
     if (!this.isUnderWay) this.showProgress(undefined)
     this.listeners.onChange()
@@ -128,6 +136,17 @@ export class DownloadJob {
     const isDisproved = this.failure !== undefined && isUnanswered(this.failure)
     if (isDisproved) this.failure = undefined
     if (isDisproved || (this.purpose === 'unasked' && this.hold)) this.listeners.onChange()
+    if (total) this.notePace(received, total)
+  }
+
+  private notePace(received: number, total: number): void {
+    const first = (this.firstPart ??= { received, at: Date.now() })
+    // The first parts come in a burst, which says little of the pace.
+    const bytesPerMs = (received - first.received) / Math.max(Date.now() - first.at, ROUND_TRIP)
+    const isEnding = total - received <= bytesPerMs * ROUND_TRIP
+    if (isEnding === this.isEnding) return
+    this.isEnding = isEnding
+    this.listeners.onChange()
   }
 
   private noteFailure(kind: FailureKind): void {

@@ -12,7 +12,7 @@ import { findImage, imagesOf, pictureKey, type ChartImage, type PictureId } from
 import { DownloadJob, type Purpose } from './downloadJob'
 
 /** Most urgent first. A more urgent download pauses the others, which carry on afterwards. */
-const PRIORITIES = ['opened', 'tile', 'neighbour', 'pin', 'extra'] as const
+const PRIORITIES = ['opened', 'neighbour', 'tile', 'pin', 'extra'] as const
 export type Priority = (typeof PRIORITIES)[number]
 
 export interface DownloadRequest extends PictureId {
@@ -92,7 +92,8 @@ function readyAmong(wanted: Queued[]): Queued[] {
   const ready = wanted.filter((request) => {
     const job = jobs.get(request.key)
     const hold = purposeOf(request) === 'unasked' && (job ? job.hold : holdOn(request))
-    const hasNoRoom = unstored && request !== unstored && !isAwaited(request) && request.rank >= unstored.rank
+    const isNoMoreUrgent = unstored && !isAwaited(request) && (isAwaited(unstored) || request.rank >= unstored.rank)
+    const hasNoRoom = isNoMoreUrgent && request !== unstored
     const failure = hasNoRoom ? 'diskFull' : job?.failure
     if (hold || failure)
       (found[request.chartId] ??= {})[request.key] = hold ? { hold } : { failure, inMemory: job?.inMemory }
@@ -111,6 +112,12 @@ function chooseAmong(ready: Queued[]): Queued[] {
   return [...new Set([...underWay, ...candidates])].slice(0, equals.every(isAwaited) && !isThin() ? AT_ONCE : 1)
 }
 
+/** One picture that is ending lets the next one start, so that a fast link does not rest between them. */
+function chooseWithNext(ready: Queued[]): Queued[] {
+  const ending = isThin() ? undefined : ready.find(({ key }) => jobs.get(key)?.isEnding)
+  return ending ? [ending, ...chooseAmong(ready.filter((request) => request !== ending))] : chooseAmong(ready)
+}
+
 function start(request: Queued): void {
   const { key, priority } = request
   // Another tab may have saved it meanwhile.
@@ -126,7 +133,7 @@ function start(request: Queued): void {
 /** It waits a microtask, so that requests made together are ranked together. */
 const takeTurnSoon = oncePerMicrotask(() => {
   const wanted = leadingRequests()
-  const chosen = chooseAmong(readyAmong([...wanted.values()]))
+  const chosen = chooseWithNext(readyAmong([...wanted.values()]))
   for (const [key, job] of jobs) if (!chosen.some((request) => request.key === key)) job.pause()
   chosen.forEach(start)
   const abandoned = [...jobs.keys()].filter((key) => !wanted.has(key))

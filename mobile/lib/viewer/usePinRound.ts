@@ -29,8 +29,10 @@ export function usePinRound(pinKey: string | undefined, view: ChartView): PinRou
   const previous = index > 0 ? pins[index - 1] : undefined
   const next = index >= 0 ? pins[index + 1] : undefined
 
-  // The neighbours wait for this chart, so that they never slow it.
-  useFetchAhead(view.stage ? [next, previous].flatMap((pin) => pin?.chart.id ?? []) : [], warmSheet)
+  useFetchAhead(
+    [next, previous].flatMap((pin) => pin?.chart.id ?? []),
+    warmSheet,
+  )
 
   if (!pinKey || (!previous && !next)) return null
   function open(key: string | undefined): void {
