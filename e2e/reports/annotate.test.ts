@@ -18,6 +18,25 @@ async function savedPicture(page) {
   return pictureIn(page, 'report-image')
 }
 
+test('a tap straight after a quick stroke is not lost', async () => {
+  const page = await open('/chart/asas')
+  await openAnnotate(page)
+  const [{ x, y }] = await onScreen(page, [0.1, 0.5])
+  const session = await page.context().newCDPSession(page)
+  // Each touch carries its own time, so that the stroke is as quick on any machine.
+  let timestamp = Date.now() / 1000
+  const touch = (type, ...touchPoints) =>
+    session.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp: (timestamp += 0.01) })
+  const save = await centreOf(page.getByTestId('ink-save'))
+  await touch('touchStart', { x, y })
+  for (let step = 1; step <= 8; step++) await touch('touchMove', { x: x + 35 * step, y })
+  await touch('touchEnd')
+  await expect.poll(() => countLines(page)).toBe(1)
+  await touch('touchStart', save)
+  await touch('touchEnd')
+  await expect.poll(() => page.getByTestId('report-title').count()).toBe(1)
+})
+
 test('saved while zoomed in, a report is the whole chart at full size with its ink in place', async () => {
   const page = await open('/chart/asas')
   await page.getByTestId('chart-image').waitFor()

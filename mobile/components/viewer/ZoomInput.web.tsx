@@ -52,6 +52,8 @@ export function ZoomInput({ zoom, stage, children }: ZoomInputProps): ReactNode 
     const listening = new AbortController()
     const { signal } = listening
     element.addEventListener('wheel', onWheel, { passive: false, signal })
+    // Or Chromium takes a quick drag for a scroll that is still gliding, and spends the next tap on stopping it.
+    element.addEventListener('touchmove', (event) => event.preventDefault(), { passive: false, signal })
     // The keys work wherever the focus is. Of two panes, the one with the focus hears them first.
     element.addEventListener('keydown', onKey, { signal })
     if (isInFront) document.addEventListener('keydown', onKey, { signal })
