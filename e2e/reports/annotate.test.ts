@@ -5,7 +5,7 @@ import { expect, test } from 'vitest'
 import { seriousFaults } from '../support/axe'
 import { pictureIn, setOffline } from '../support/browser'
 import { browserSuite } from '../support/suite'
-import { centreOf, fingersOn } from '../support/touch'
+import { centreOf, fingersOn, hurriedFinger } from '../support/touch'
 import { colourAt, readPdf, RED } from './pdf'
 import { countLines, download, draw, onScreen, openAnnotate, saveAs } from './steps'
 
@@ -18,23 +18,23 @@ async function savedPicture(page) {
   return pictureIn(page, 'report-image')
 }
 
-test('a tap straight after a quick stroke is not lost', async () => {
+test('a tap straight after a quick stroke, or a quick swipe of a report, is not lost', async () => {
   const page = await open('/chart/asas')
   await openAnnotate(page)
-  const [{ x, y }] = await onScreen(page, [0.1, 0.5])
-  const session = await page.context().newCDPSession(page)
-  // Each touch carries its own time, so that the stroke is as quick on any machine.
-  let timestamp = Date.now() / 1000
-  const touch = (type, ...touchPoints) =>
-    session.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp: (timestamp += 0.01) })
-  const save = await centreOf(page.getByTestId('ink-save'))
-  await touch('touchStart', { x, y })
-  for (let step = 1; step <= 8; step++) await touch('touchMove', { x: x + 35 * step, y })
-  await touch('touchEnd')
+  const [start] = await onScreen(page, [0.1, 0.5])
+  const finger = await hurriedFinger(page)
+  await finger.flick(start, 280)
   await expect.poll(() => countLines(page)).toBe(1)
-  await touch('touchStart', save)
-  await touch('touchEnd')
-  await expect.poll(() => page.getByTestId('report-title').count()).toBe(1)
+  await finger.tap(await centreOf(page.getByTestId('ink-save')))
+  await page.getByTestId('report-title').fill('Front')
+  await page.getByTestId('report-save').click()
+  await page.getByText('Report saved.').last().waitFor()
+
+  await page.goto('/reports')
+  await finger.flick({ ...(await centreOf(page.getByTestId(/^report-row-/))), x: 340 }, -280)
+  await page.getByTestId('confirm-yes').click({ trial: true })
+  await finger.tap(await centreOf(page.getByTestId('confirm-yes')))
+  await expect.poll(() => page.getByTestId(/^report-row-/).count()).toBe(0)
 })
 
 test('saved while zoomed in, a report is the whole chart at full size with its ink in place', async () => {

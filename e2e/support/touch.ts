@@ -60,3 +60,22 @@ export async function tapper(
     timestamp += gap / 1000
   }
 }
+
+/** A flick and a tap that carry their own times, so that each is as quick on any machine. */
+export async function hurriedFinger(
+  page: Page,
+): Promise<{ flick: (from: Point, across: number) => Promise<void>; tap: (point: Point) => Promise<void> }> {
+  const session = await page.context().newCDPSession(page)
+  let timestamp = Date.now() / 1000
+  async function touch(...path: Point[]): Promise<void> {
+    for (const [index, point] of [...path, undefined].entries()) {
+      const type = !point ? 'touchEnd' : index === 0 ? 'touchStart' : 'touchMove'
+      timestamp += 0.01
+      await session.send('Input.dispatchTouchEvent', { type, touchPoints: point ? [point] : [], timestamp })
+    }
+  }
+  return {
+    flick: ({ x, y }, across) => touch(...Array.from({ length: 9 }, (_, step) => ({ x: x + (across * step) / 8, y }))),
+    tap: (point) => touch(point),
+  }
+}

@@ -1,6 +1,6 @@
 // One report in the list. A swipe to the left asks to delete it.
 import { formatTimeWithYear } from '@chart-viewer/core'
-import { useRef, type ReactNode } from 'react'
+import { useEffect, useRef, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable'
 
@@ -11,6 +11,7 @@ import { Text } from '@/components/ui/Text'
 import { StoredImage } from '@/components/viewer/StoredImage'
 import { colors, radius, space } from '@/constants/theme'
 import { useWords } from '@/lib/i18n/language'
+import { claimDrags } from '@/lib/platform/drags'
 import { askToDelete, openReport } from '@/lib/reports/actions'
 import { sceneOf } from '@/lib/reports/scene'
 import { sceneSummary } from '@/lib/reports/wording'
@@ -25,6 +26,8 @@ export function ReportRow({ report }: { report: Report }): ReactNode {
   const swipeable = useRef<SwipeableMethods>(null)
   // A mouse that lets go of a swipe also clicks the row.
   const isSwiped = useRef(false)
+  const row = useRef<View>(null)
+  useEffect(() => claimDrags(row.current, () => isSwiped.current), [])
   const { name, time } = sceneSummary(sceneOf(report), words)
   const remove = (): Promise<boolean> => askToDelete(report, reachOfDeleting(report))
   return (
@@ -42,6 +45,7 @@ export function ReportRow({ report }: { report: Report }): ReactNode {
       )}
     >
       <Pressable
+        ref={row}
         role="button"
         testID={`report-row-${report.id}`}
         accessibilityActions={[{ name: 'delete', label: t('reports.delete') }]}

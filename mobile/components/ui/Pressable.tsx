@@ -1,6 +1,12 @@
 // Every pressable thing. It ignores the second tap of a double tap, which would land on whatever the first one moved there.
-import type { MouseEvent, ReactNode } from 'react'
-import { Platform, Pressable as NativePressable, type GestureResponderEvent, type PressableProps } from 'react-native'
+import type { MouseEvent, ReactNode, Ref } from 'react'
+import {
+  Platform,
+  Pressable as NativePressable,
+  type GestureResponderEvent,
+  type PressableProps,
+  type View,
+} from 'react-native'
 
 /** From one finger's landing to the next. */
 const DOUBLE_TAP_MS = 450
@@ -53,6 +59,7 @@ export function admitTap(repeatingName?: string): boolean {
 export interface TapProps extends PressableProps {
   /** For zoom, next or undo. The control is known by its `testID` or label, so it may be redrawn between taps. */
   repeats?: boolean
+  ref?: Ref<View>
 }
 
 export function Pressable({ repeats, onPress, ...props }: TapProps): ReactNode {

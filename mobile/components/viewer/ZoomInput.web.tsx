@@ -4,6 +4,7 @@ import { useEffect, useRef, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useWords } from '@/lib/i18n/language'
+import { claimDrags } from '@/lib/platform/drags'
 import { isWhole, moved, zoomedByStep, type Stage, type ZoomView } from '@/lib/viewer/zoomMath'
 
 import type { ZoomInputProps } from './ZoomInput'
@@ -32,6 +33,7 @@ export function ZoomInput({ zoom, stage, children }: ZoomInputProps): ReactNode 
   const pane = useRef<View>(null)
   const isInFront = useIsFocused()
 
+  useEffect(() => claimDrags(pane.current), [])
   useEffect(() => {
     const element = pane.current as unknown as HTMLElement
     function onWheel(event: WheelEvent): void {
@@ -52,8 +54,6 @@ export function ZoomInput({ zoom, stage, children }: ZoomInputProps): ReactNode 
     const listening = new AbortController()
     const { signal } = listening
     element.addEventListener('wheel', onWheel, { passive: false, signal })
-    // Or Chromium takes a quick drag for a scroll that is still gliding, and spends the next tap on stopping it.
-    element.addEventListener('touchmove', (event) => event.preventDefault(), { passive: false, signal })
     // The keys work wherever the focus is. Of two panes, the one with the focus hears them first.
     element.addEventListener('keydown', onKey, { signal })
     if (isInFront) document.addEventListener('keydown', onKey, { signal })
