@@ -14,7 +14,7 @@ export interface Age {
 }
 
 /** The end of the last time that a forecast is valid for. Null for an analysis, and where that time is not known. */
-export function expiresAt(chart: ChartDef, issue: Issue): number | null {
+function expiresAt(chart: ChartDef, issue: Issue): number | null {
   const ends = [...issueTimes(chart, issue).valid.map(toMillis), ...panelTimes(chart, issue).map(({ to }) => to)]
   const last = Math.max(...ends)
   return last > toMillis(issue.issueTimeUtc) ? last : null

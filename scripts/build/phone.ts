@@ -4,7 +4,7 @@ import { join } from 'node:path'
 
 import { APP_INPUTS, EXPO_ENV, ROOT, runTool, type Step } from './step'
 
-export const PHONE_BUNDLES = join(ROOT, 'mobile', 'dist', 'native')
+const PHONE_BUNDLES = join(ROOT, 'mobile', 'dist', 'native')
 
 /** The path of a platform's bundle, in this checkout's export or in another's. */
 export function bundleOf(platform: 'ios' | 'android', exported = PHONE_BUNDLES): string {

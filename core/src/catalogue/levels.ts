@@ -4,7 +4,7 @@ import type { ChartDef, Level, Panel } from './chart'
 import { findChart } from './index'
 
 /** The level that tells a panel from the sheet's others: 500 for "700 and 500 hPa" beside "850 and 700 hPa". */
-export function levelOfPanel({ panels }: ChartDef, { levels }: Panel): Level | undefined {
+function levelOfPanel({ panels }: ChartDef, { levels }: Panel): Level | undefined {
   const others = panels.filter((other) => other.levels.join() !== levels.join())
   return levels.find((level) => !others.some((other) => other.levels.includes(level)))
 }

@@ -20,7 +20,7 @@ export const selectPins = (selectedKeys: string[]): void => editing.setState({ i
 export const stopEditing = (): void => editing.setState(editing.getInitialState())
 
 /** A browser's click follows its finger's lifting by a moment. */
-export const TIME_FOR_CLICK = 100
+const TIME_FOR_CLICK = 100
 let settling: ReturnType<typeof setTimeout> | undefined
 
 export function liftPin(key: string): void {

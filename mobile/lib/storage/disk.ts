@@ -4,7 +4,7 @@ import { createStore } from 'zustand'
 
 import { keyValues } from '@/lib/platform/keyValues'
 
-export const PREFIX = 'wcv/'
+const PREFIX = 'wcv/'
 const DAMAGED_PREFIX = 'wcv-damaged/'
 const envelopeSchema = z.object({ v: z.int(), data: z.unknown() })
 

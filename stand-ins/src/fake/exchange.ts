@@ -34,7 +34,7 @@ export const jsonReply = (content: unknown, status = 200): Reply => ({
 export const errorReply = (code: ErrorCode, message: string): Reply =>
   jsonReply({ error: { code, message } }, ERROR_STATUS[code])
 
-export class Refusal extends Error {
+class Refusal extends Error {
   constructor(
     readonly code: ErrorCode,
     message: string,
