@@ -80,9 +80,9 @@ const swapsOf = (key: string): string[] =>
   [...key.slice(1)].map((letter, at) => key.slice(0, at) + letter + key.charAt(at) + key.slice(at + 2))
 
 export function* buildDictionary(charts: readonly ChartDef[], glossary: readonly GlossaryEntry[]): Steps<Dictionary> {
-  const words = new SearchableMap<Meaning[]>()
+  const words = new Map<string, Meaning[]>()
   const sounds = new Map<string, Meaning[]>()
-  const join = (map: Map<string, Meaning[]> | typeof words, key: string, meanings: Meaning[]): void =>
+  const join = (map: Map<string, Meaning[]>, key: string, meanings: Meaning[]): void =>
     void map.set(key, [...new Set([...(map.get(key) ?? []), ...meanings])])
 
   function add(word: string, ...meanings: Meaning[]): void {
@@ -189,6 +189,13 @@ export function* buildDictionary(charts: readonly ChartDef[], glossary: readonly
     add(word, { label, role: 'hint', weigh: (chart) => (described.has(chart) ? IN_PURPOSE : 0) })
   }
 
+  // A tree finds words by their start or despite a slip, but is slow to read and change, so it is filled last.
+  const tree = new SearchableMap<Meaning[]>()
+  for (const [key, meanings] of words) {
+    tree.set(key, meanings)
+    yield
+  }
+
   function despiteSlip(key: string): Meaning[] | null {
     // One kanji for another is a slip of conversion. In a short word, one letter for another is another word.
     const isShort = key.length < (/^[a-z\d]+$/.test(key) ? 6 : isKana(key) ? 5 : 3)
@@ -203,7 +210,7 @@ export function* buildDictionary(charts: readonly ChartDef[], glossary: readonly
     }
     const meanings = [
       ...nearIn(codeKeys).flatMap((code) => inCodes(code) ?? []),
-      ...nearIn(words).flatMap((word) => words.get(word) ?? []),
+      ...nearIn(tree).flatMap((word) => words.get(word) ?? []),
     ]
     return possibleOf(meanings)
   }
@@ -211,7 +218,7 @@ export function* buildDictionary(charts: readonly ChartDef[], glossary: readonly
   function byStart(key: string): Meaning[] | null {
     const code = inCodes(key)
     // A first letter or two are more often a code's than a word's.
-    const longer = code && key.length < 3 ? [] : [...words.atPrefix(key)]
+    const longer = code && key.length < 3 ? [] : [...tree.atPrefix(key)]
     // A letter or two begin too many of the glossary's words.
     const likely = key.length < 4 ? longer.filter(([, [first]]) => !first?.mark) : longer
     const nearest = likely.sort(([a], [b]) => a.length - b.length).slice(0, MOST_COMPLETIONS)
