@@ -139,6 +139,13 @@ test('a tab that draws no frames, as one opened in the background, still saves t
   await expect.poll(() => page.evaluate(() => document.body.textContent)).toContain('1 of 1 saved')
 })
 
+test('Home is drawn even if the store of pictures never answers', async () => {
+  const page = await open('/api/health', DEVICE)
+  await page.addInitScript(() => (indexedDB.open = () => new EventTarget()))
+  await page.goto('/')
+  await expect.poll(() => tile(page, 'asas').count()).toBe(1)
+})
+
 test('if Home fails to draw, it says so, the other tabs work, and it can be tried again', async () => {
   const page = await open('/', DEVICE)
   await page.addInitScript((glyph) => {

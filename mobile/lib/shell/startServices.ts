@@ -51,13 +51,18 @@ function catchUp(): void {
   void checkEntitlement()
 }
 
+/** Home's first frame is better with its pictures, but a store that has stalled must not leave the screen blank. */
+const WAIT_FOR_PICTURES = 1000
+
 /** Hands the lower floors what they need from above, and reads storage. */
 export async function prepareToDraw(): Promise<void> {
-  const reading = Promise.all([findCrops(), loadStorage(), restoreIssues()])
+  const finding = findCrops()
+  const reading = Promise.all([loadStorage(), restoreIssues()])
   keepNewestOf(pinnedIds)
   countAgainstLimits({ pinnedIds, reportCount: countReports, stores: [pins, reports] })
   await reading
-  await warmTiles(tilesAtLaunch())
+  const warming = finding.then(() => warmTiles(tilesAtLaunch()))
+  await Promise.race([warming, new Promise((resolve) => setTimeout(resolve, WAIT_FOR_PICTURES))])
 }
 
 function startLateServices(): () => void {
