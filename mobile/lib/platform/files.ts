@@ -29,10 +29,7 @@ export interface FileStore extends DiskFiles {
   keepInMemory(path: string, bytes: Uint8Array): void
 }
 
-// Each File or Directory that is made parses its address in JavaScript, which is slow without a JIT.
-const DOCUMENTS = Paths.document.uri
-const fileAt = (path: string): File => new File(DOCUMENTS, path)
-const uriOf = (path: string): string => DOCUMENTS + path.split('/').map(encodeURIComponent).join('/')
+const fileAt = (path: string): File => new File(Paths.document, path)
 
 const onDisk: DiskFiles = {
   async write(path, bytes) {
@@ -57,13 +54,13 @@ const onDisk: DiskFiles = {
     if (file.exists) file.delete()
   },
   async list(folder) {
-    const directory = new Directory(DOCUMENTS, folder)
-    // `list` would make a File of each entry.
+    const directory = new Directory(Paths.document, folder)
+    // `list` makes a File of each entry, and parses its address in JavaScript, which is slow without a JIT.
     const names = directory.exists ? directory.info().files : []
     return (names ?? []).map((name) => `${folder}/${name}`)
   },
-  uri: async (path) => uriOf(path),
-  readyUri: uriOf,
+  uri: async (path) => fileAt(path).uri,
+  readyUri: (path) => fileAt(path).uri,
 }
 
 /** As many arguments as one call can safely take. */
