@@ -1,8 +1,7 @@
 // Debian's WebKitGTK on a virtual screen, driven through WebDriver's HTTP protocol.
-import { once } from 'node:events'
-import { createServer, type AddressInfo } from 'node:net'
 import { fileURLToPath } from 'node:url'
 
+import { freePort } from '@chart-viewer/stand-ins/port'
 import { vi } from 'vitest'
 
 import { findProgram } from '../support/programs'
@@ -10,15 +9,6 @@ import { runDuringTest } from './processes'
 import { PATIENCE, tabOver, WINDOW, type Tab } from './tab'
 
 const WINDOW_SCRIPT = fileURLToPath(new URL('webkitWindow.js', import.meta.url))
-
-/** The driver cannot be asked to pick one. */
-async function freePort(): Promise<number> {
-  const server = createServer().listen(0, '127.0.0.1')
-  await once(server, 'listening')
-  const { port } = server.address() as AddressInfo
-  await once(server.close(), 'close')
-  return port
-}
 
 async function command<Result>(url: string, body?: object): Promise<Result> {
   const reply = await fetch(url, body && { method: 'POST', body: JSON.stringify(body) })

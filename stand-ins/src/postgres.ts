@@ -1,12 +1,12 @@
 // A throwaway PostgreSQL server on loopback, from Debian's package, for tests and benchmarks.
 import { execFile, spawnSync } from 'node:child_process'
-import { once } from 'node:events'
 import { existsSync, readdirSync } from 'node:fs'
 import { chown, mkdtemp, rm } from 'node:fs/promises'
-import { createServer, type AddressInfo } from 'node:net'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { promisify } from 'node:util'
+
+import { freePort } from './port'
 
 export interface Postgres {
   /** For DATABASE_URL. */
@@ -40,14 +40,6 @@ async function installedPrograms(): Promise<string> {
   const programs = findPrograms()
   if (!programs) throw new Error(`PostgreSQL is not in ${VERSIONS}: install the postgresql package.`)
   return programs
-}
-
-async function freePort(): Promise<number> {
-  const probe = createServer().listen(0, '127.0.0.1')
-  await once(probe, 'listening')
-  const { port } = probe.address() as AddressInfo
-  await once(probe.close(), 'close')
-  return port
 }
 
 const idOfPostgres = async (flag: string): Promise<number> => Number((await run('id', [flag, 'postgres'])).stdout)
