@@ -6,8 +6,9 @@ import { useState, type ReactNode } from 'react'
 import { GuideBesideChart } from '@/components/guide/GuideBesideChart'
 import { IconButton } from '@/components/ui/IconButton'
 import { useChipTime } from '@/lib/charts/chipTime'
-import { useMissedTime } from '@/lib/home/pinIssues'
+import { useMissedTime, usePinIssues } from '@/lib/home/pinIssues'
 import { useWords } from '@/lib/i18n/language'
+import { useShownSet } from '@/lib/pins/store'
 import { withAccess } from '@/lib/plan/access'
 import { useCanSplit } from '@/lib/split/useCanSplit'
 import { useChartView, type ChartView, type ViewRequest } from '@/lib/viewer/useChartView'
@@ -42,9 +43,10 @@ export function ChartViewer({ chart, time, request }: Props): ReactNode {
     headerTitle: () => <ChartTitle chart={chart} />,
     headerRight: () => <GuideButton onPress={() => setIsGuideOpen((isOpen) => !isOpen)} />,
   }
-  const round = usePinRound(request.pinKey, view)
+  const pins = usePinIssues(useShownSet())
+  const round = usePinRound(pins, request.pinKey, view)
   const grid = useGridSteps(chart, view, request)
-  const missedTime = useMissedTime(request.pinKey)
+  const missedTime = useMissedTime(pins.find(({ key }) => key === request.pinKey))
   const chipTime = useChipTime()
   const remark = missedTime
     ? t('pins.time.lacks', { time: chipTime({ from: missedTime, to: missedTime }) })

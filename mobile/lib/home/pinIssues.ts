@@ -15,7 +15,6 @@ import { imagesOf, type ChartImage } from '@/lib/charts/cacheIndex'
 import { onFactsChange, shownPicturesOf } from '@/lib/charts/chartFacts'
 import { readableCharts, useReadableSet } from '@/lib/pins/readable'
 import { chartsIn, keysIn, type PinSet } from '@/lib/pins/sets'
-import { useShownSet } from '@/lib/pins/store'
 
 import { useChosenTime } from './chosenTime'
 
@@ -58,9 +57,8 @@ export function usePinIssues(set: PinSet): PinIssues[] {
 }
 
 /** The time chosen on Home, where this pin of the shown set is known to have no panel for it. */
-export function useMissedTime(key: string | undefined): number | undefined {
+export function useMissedTime(pin: PinIssues | undefined): number | undefined {
   const time = useChosenTime()
-  const pin = usePinIssues(useShownSet()).find((one) => one.key === key)
   if (!pin || time === undefined) return
   const nearest = panelNearest(pin, time)
   return nearest && !covers(nearest, time) ? time : undefined

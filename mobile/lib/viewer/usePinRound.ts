@@ -4,7 +4,6 @@ import { router } from 'expo-router'
 
 import { useFetchAhead } from '@/lib/charts/useFetchAhead'
 import { useChosenTime } from '@/lib/home/chosenTime'
-import { usePinIssues } from '@/lib/home/pinIssues'
 import { pinLink } from '@/lib/home/pinLink'
 import { warmSheet } from '@/lib/home/tileCrops'
 import { useShownSet } from '@/lib/pins/store'
@@ -21,10 +20,10 @@ export interface PinRound {
 }
 
 /** At a chosen time it passes over the pins that have no panel for it. Null where there is no other pin to step to. */
-export function usePinRound(pinKey: string | undefined, view: ChartView): PinRound | null {
+export function usePinRound(shownPins: PinIssues[], pinKey: string | undefined, view: ChartView): PinRound | null {
   const set = useShownSet()
   const time = useChosenTime()
-  const pins = usePinIssues(set).filter((pin) => time === undefined || pin.key === pinKey || panelAt(pin, time))
+  const pins = shownPins.filter((pin) => time === undefined || pin.key === pinKey || panelAt(pin, time))
   const index = pins.findIndex(({ key }) => key === pinKey)
   const previous = index > 0 ? pins[index - 1] : undefined
   const next = index >= 0 ? pins[index + 1] : undefined
